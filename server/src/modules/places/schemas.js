@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const placeSchema = z
+  .object({
+    zipCode: z.string().nullable(),
+    city: z.string(),
+    state: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    timeZone: z.string(),
+  })
+  .meta({ id: 'Place' });
