@@ -1,0 +1,98 @@
+-- Up Migration
+
+create table posters (
+  id uuid primary key,
+  calendar_id uuid not null references calendars on delete cascade,
+  aspect_ratio real not null,
+  thumbhash text not null,
+  created_at timestamptz not null,
+  unique (calendar_id, id)
+);
+
+create table events (
+  id uuid primary key default gen_random_uuid(),
+  calendar_id uuid not null references calendars on delete cascade,
+  title text not null check (char_length(title) between 1 and 120),
+  type text not null check (type in ('meeting', 'service', 'social', 'fundraiser', 'other')),
+  all_day boolean not null,
+  start_date date not null,
+  start_time time,
+  end_date date not null check (end_date - start_date between 0 and 365),
+  end_time time,
+  time_zone text not null,
+  rrule text,
+  -- Last local date up to which rrule is expanded into occurrences.
+  expanded_until date not null,
+  venue jsonb,
+  description text not null default '' check (char_length(description) <= 5000),
+  visibility text not null check (visibility in ('public', 'members')),
+  poster_id uuid,
+  source text not null check (source in ('app', 'paste', 'import')),
+  version integer not null default 1,
+  updated_at timestamptz not null,
+  updated_by uuid references users on delete set null,
+  check (all_day = (start_time is null) and all_day = (end_time is null)),
+  unique (calendar_id, id),
+  foreign key (calendar_id, poster_id) references posters (calendar_id, id)
+);
+create index on events (poster_id) where poster_id is not null;
+create index on events (updated_by);
+create index on events (expanded_until) where rrule is not null;
+
+create table occurrences (
+  id uuid primary key default gen_random_uuid(),
+  event_id uuid not null,
+  calendar_id uuid not null,
+  -- The local date that the rule produced.
+  recurrence_date date not null,
+  all_day boolean not null,
+  start_date date not null,
+  start_time time,
+  end_date date not null,
+  end_time time,
+  time_zone text not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at >= starts_at),
+  -- Cancelled by an editor.
+  is_cancelled boolean not null default false,
+  -- No longer produced by the rule, and retained for its RSVPs or bookmarks.
+  is_dropped boolean not null default false,
+  status text not null generated always as (
+    case when is_cancelled or is_dropped then 'cancelled' else 'scheduled' end
+  ) stored,
+  unique (event_id, recurrence_date),
+  foreign key (calendar_id, event_id) references events (calendar_id, id) on delete cascade
+);
+create index on occurrences (calendar_id, starts_at, id, end_date, start_date) include (event_id);
+
+create table rsvps (
+  occurrence_id uuid not null references occurrences on delete cascade,
+  user_id uuid not null references users on delete cascade,
+  answer text not null check (answer in ('going', 'maybe', 'no')),
+  guest_count smallint not null check (guest_count between 0 and 3),
+  primary key (occurrence_id, user_id) include (answer, guest_count)
+);
+create index on rsvps (user_id);
+
+create table bookmarks (
+  user_id uuid not null references users on delete cascade,
+  occurrence_id uuid not null references occurrences on delete cascade,
+  primary key (user_id, occurrence_id)
+);
+create index on bookmarks (occurrence_id);
+
+-- The only definition of who may see an event, for reads and for notification audiences.
+-- The nil UUID stands for a guest. Always constrain user_id.
+create view event_viewers as
+  select e.id as event_id, e.calendar_id, viewer.id as user_id
+  from events e
+  join calendars c on c.id = e.calendar_id
+  cross join (
+    select id from users where deleted_at is null
+    union all
+    select '00000000-0000-0000-0000-000000000000'::uuid
+  ) viewer
+  where (e.visibility = 'public' and c.visibility = 'public')
+    or exists (
+      select from member_viewers m where m.calendar_id = e.calendar_id and m.user_id = viewer.id
+    );

@@ -1,0 +1,35 @@
+import pg from 'pg';
+
+const { DATE, INT8, TIME, TIMESTAMPTZ } = pg.types.builtins;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Converts "2027-03-09 19:00:00.5+00" to "2027-03-09T19:00:00.500Z" without allocating a Date. */
+function formatTimestamp(text) {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
+// Dates, times and instants are returned in the string formats of the API.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, (text) => text);
+types.setTypeParser(TIME, (text) => text.slice(0, 5));
+types.setTypeParser(TIMESTAMPTZ, formatTimestamp);
+types.setTypeParser(INT8, Number);
+
+export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }) {
+  const pool = new pg.Pool({
+    connectionString: DATABASE_URL,
+    max: DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    types,
+  });
+
+  // An unhandled "error" event would end the process. The pool discards the broken connection, and
+  // a query in progress rejects with the same error.
+  const ignoreError = () => {};
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
+
+  return pool;
+}

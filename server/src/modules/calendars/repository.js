@@ -1,0 +1,47 @@
+const SUMMARY_COLUMNS = `
+  c.id, c.name, c.organization, c.city, c.state, c.visibility, c.time_zone as "timeZone",
+  json_build_object('lat', c.lat, 'lng', c.lng) as geo`;
+
+export async function listCalendarSummaries(client, { afterId, limit }) {
+  const { rows } = await client.query({
+    name: 'listCalendarSummaries',
+    text: `select ${SUMMARY_COLUMNS} from calendars c
+           where $1::uuid is null or c.id > $1
+           order by c.id limit $2`,
+    values: [afterId, limit],
+  });
+  return rows;
+}
+
+export async function findCalendar(client, calendarId) {
+  const { rows } = await client.query(
+    `select ${SUMMARY_COLUMNS}, c.version, c.description, c.address,
+       c.meeting_schedule as "meetingSchedule",
+       (
+         select count(*) from memberships where calendar_id = c.id and status = 'active'
+       ) as "memberCount"
+     from calendars c where c.id = $1`,
+    [calendarId],
+  );
+  return rows[0];
+}
+
+export async function insertCalendar(client, calendar, now) {
+  const { rows } = await client.query(
+    `insert into calendars (name, organization, address, city, state, lat, lng, time_zone, created_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     returning id`,
+    [
+      calendar.name,
+      calendar.organization,
+      calendar.address,
+      calendar.city,
+      calendar.state,
+      calendar.lat,
+      calendar.lng,
+      calendar.timeZone,
+      now,
+    ],
+  );
+  return rows[0].id;
+}

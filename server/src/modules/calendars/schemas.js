@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { idSchema, visibilitySchema } from '../../lib/schemas.js';
+
+export const organizationSchema = z.enum(['demolay', 'jobsDaughters', 'rainbow']);
+
+export const calendarParamsSchema = z.object({ calendarId: idSchema });
+
+export const calendarSummarySchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    organization: organizationSchema,
+    city: z.string(),
+    state: z.string(),
+    region: z.string(),
+    geo: z.object({ lat: z.number(), lng: z.number() }),
+    timeZone: z.string(),
+    visibility: visibilitySchema,
+  })
+  .meta({ id: 'CalendarSummary' });
+
+export const calendarSchema = calendarSummarySchema
+  .extend({
+    version: z.int(),
+    description: z.string().nullable(),
+    address: z.string().nullable(),
+    meetingSchedule: z.string().nullable(),
+    memberCount: z.int().nullable(),
+  })
+  .meta({
+    id: 'Calendar',
+    description: 'The nullable fields are null for a non-member of a members-only calendar.',
+  });

@@ -1,0 +1,3 @@
+export async function pingDatabase(client) {
+  await client.query('select 1');
+}

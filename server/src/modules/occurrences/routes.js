@@ -1,0 +1,29 @@
+import {
+  occurrencePageSchema,
+  occurrenceParamsSchema,
+  occurrenceQuerySchema,
+  occurrenceSchema,
+} from './schemas.js';
+import { getOccurrence, listOccurrences } from './service.js';
+
+export default async function registerOccurrenceRoutes(app) {
+  app.get('/v1/occurrences', {
+    config: { isPublic: true },
+    schema: {
+      operationId: 'listOccurrences',
+      querystring: occurrenceQuerySchema,
+      response: { 200: occurrencePageSchema },
+    },
+    handler: ({ caller, query }) => listOccurrences(app.pool, caller, query),
+  });
+
+  app.get('/v1/occurrences/:occurrenceId', {
+    config: { isPublic: true },
+    schema: {
+      operationId: 'getOccurrence',
+      params: occurrenceParamsSchema,
+      response: { 200: occurrenceSchema },
+    },
+    handler: ({ caller, params }) => getOccurrence(app.pool, caller, params.occurrenceId),
+  });
+}

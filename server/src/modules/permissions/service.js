@@ -1,0 +1,32 @@
+import { ForbiddenError, NotFoundError } from '../../lib/errors.js';
+import { findCalendarAccess } from './repository.js';
+
+/** Returns `{ isMember, isMemberViewer, isAdvisor, permissions }` at `caller.now`. */
+export async function getCalendarAccess(client, caller, calendarId) {
+  const access = await findCalendarAccess(client, caller, calendarId);
+  if (!access) throw new NotFoundError('Calendar', calendarId);
+  return access;
+}
+
+export async function requirePermission(client, caller, calendarId, permission) {
+  const access = await getCalendarAccess(client, caller, calendarId);
+  if (!access.permissions.includes(permission)) {
+    throw new ForbiddenError(
+      'PERMISSION_REQUIRED',
+      `Caller lacks permission "${permission}" on calendar ${calendarId}`,
+    );
+  }
+  return access;
+}
+
+/** Requires an active member of the calendar, or the guardian of one. */
+export async function requireMemberViewer(client, caller, calendarId) {
+  const access = await getCalendarAccess(client, caller, calendarId);
+  if (!access.isMemberViewer) {
+    throw new ForbiddenError(
+      'MEMBERSHIP_REQUIRED',
+      `Caller is not an active member of calendar ${calendarId}`,
+    );
+  }
+  return access;
+}

@@ -1,0 +1,44 @@
+import { ConflictError, ForbiddenError } from '../../lib/errors.js';
+import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { getOccurrence, lockOccurrence } from '../occurrences/service.js';
+import { requireMemberViewer } from '../permissions/service.js';
+import { deleteRsvp, listNamedRsvps, upsertRsvp } from './repository.js';
+import { rsvpCursorSchema } from './schemas.js';
+
+async function requireAnswerableOccurrence(client, caller, { occurrenceId, userId }) {
+  const occurrence = await lockOccurrence(client, caller, occurrenceId);
+
+  if (userId !== caller.userId) {
+    throw new ForbiddenError('PERMISSION_REQUIRED', `Caller cannot answer for user ${userId}`);
+  }
+  if (occurrence.status === 'cancelled') {
+    throw new ConflictError('OCCURRENCE_CANCELLED', `Occurrence ${occurrenceId} is cancelled`);
+  }
+  if (Date.parse(occurrence.endsAt) <= caller.now) {
+    throw new ConflictError(
+      'OCCURRENCE_ENDED',
+      `Occurrence ${occurrenceId} ended at ${occurrence.endsAt}`,
+    );
+  }
+}
+
+export async function saveRsvp(client, caller, rsvp) {
+  await requireAnswerableOccurrence(client, caller, rsvp);
+  await upsertRsvp(client, { ...rsvp, guestCount: rsvp.answer === 'no' ? 0 : rsvp.guestCount });
+  return getOccurrence(client, caller, rsvp.occurrenceId);
+}
+
+export async function clearRsvp(client, caller, { occurrenceId, userId }) {
+  await requireAnswerableOccurrence(client, caller, { occurrenceId, userId });
+  await deleteRsvp(client, { occurrenceId, userId });
+  return getOccurrence(client, caller, occurrenceId);
+}
+
+export async function listRsvps(client, caller, { occurrenceId, cursor, limit }) {
+  const { calendarId } = await getOccurrence(client, caller, occurrenceId);
+  await requireMemberViewer(client, caller, calendarId);
+
+  const afterKey = decodeCursor(cursor, rsvpCursorSchema);
+  const rsvps = await listNamedRsvps(client, { occurrenceId, afterKey, limit: limit + 1 });
+  return createPage(rsvps, limit, (rsvp) => [rsvp.displayName, rsvp.userId]);
+}

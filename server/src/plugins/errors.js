@@ -1,0 +1,52 @@
+import fastifyPlugin from 'fastify-plugin';
+import { ApiError, BadRequestError } from '../lib/errors.js';
+
+const FRAMEWORK_ERROR_CODES = {
+  413: 'PAYLOAD_TOO_LARGE',
+  415: 'UNSUPPORTED_MEDIA_TYPE',
+  429: 'RATE_LIMITED',
+};
+
+// Socket errors, and the SQLSTATE classes for connection failure, exhaustion and shutdown.
+const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|08|53|57P)/;
+// pg reports these without a code.
+const CONNECTION_ERROR_MESSAGE = /^Connection terminated|when trying to connect$|not queryable$/;
+
+function isConnectionError(error) {
+  return CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+}
+
+function createValidationError(error) {
+  const fields = error.validation.map(({ instancePath, message }) => ({
+    field: instancePath.slice(1).replaceAll('/', '.') || error.validationContext,
+    message,
+  }));
+  const summary = fields.map(({ field, message }) => `${field}: ${message}`).join('; ');
+  return new BadRequestError('VALIDATION_FAILED', summary, { fields });
+}
+
+function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return createValidationError(error);
+  if (error.statusCode < 500) {
+    const code = FRAMEWORK_ERROR_CODES[error.statusCode] ?? 'BAD_REQUEST';
+    return new ApiError(error.statusCode, code, error.message);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError(503, 'SERVICE_UNAVAILABLE', 'The database is unavailable');
+  }
+  return new ApiError(500, 'INTERNAL_ERROR', 'Internal server error');
+}
+
+export default fastifyPlugin(async (app) => {
+  app.setErrorHandler((error, request, reply) => {
+    const { statusCode, code, message, details } = convertToApiError(error);
+    if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+    if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+    return reply.code(statusCode).type('application/json').send({ code, message, details });
+  });
+
+  app.setNotFoundHandler((request, reply) =>
+    reply.code(404).send({ code: 'NOT_FOUND', message: 'No route matches the method and path' }),
+  );
+});

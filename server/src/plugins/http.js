@@ -1,0 +1,25 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import fastifyPlugin from 'fastify-plugin';
+
+export default fastifyPlugin(async (app) => {
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+
+  // A route opts in with `config.rateLimit`. Counts are per client address and per process.
+  await app.register(rateLimit, { global: false });
+
+  if (app.config.CORS_ORIGINS.length > 0) {
+    await app.register(cors, {
+      origin: app.config.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: 600,
+    });
+  }
+
+  // Responses depend on the caller. A cacheable route overwrites this header.
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+});
