@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createEventFixture,
+  createUser,
+  fetchBody,
+  GUEST,
+  listOccurrences,
+  publishEvent,
+} from '../support/fixtures.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+async function listTitles(user, query) {
+  return (await listOccurrences(server, user, query)).map(({ title }) => title);
+}
+
+test('the default list holds only followed calendars', async () => {
+  const { member } = await createEventFixture(server, { title: 'Followed' });
+  await createEventFixture(server, { title: 'Not followed' });
+
+  assert.deepEqual(await listTitles(member), ['Followed']);
+});
+
+test('a user who follows nothing gets an empty list', async () => {
+  await createEventFixture(server);
+
+  assert.deepEqual(await listTitles(await createUser(server)), []);
+});
+
+test('pages of simultaneous occurrences neither repeat nor skip one', async () => {
+  const first = await createEventFixture(server, { rrule: 'FREQ=DAILY;COUNT=3' });
+  const second = await createEventFixture(server, { rrule: 'FREQ=DAILY;COUNT=3' });
+  const url = `/v1/occurrences?calendarIds=${first.calendarId},${second.calendarId}&limit=3`;
+
+  const firstPage = await fetchBody(server, GUEST, 'GET', url);
+  const lastPage = await fetchBody(server, GUEST, 'GET', `${url}&cursor=${firstPage.nextCursor}`);
+
+  const ids = new Set([...firstPage.items, ...lastPage.items].map(({ id }) => id));
+  assert.deepEqual([ids.size, lastPage.nextCursor], [6, null]);
+});
+
+test('a repeated calendar id lists its occurrences once', async () => {
+  const { calendarId } = await createEventFixture(server);
+  const url = `/v1/occurrences?calendarIds=${calendarId}&calendarIds=${calendarId}`;
+
+  assert.equal((await fetchBody(server, GUEST, 'GET', url)).items.length, 1);
+});
+
+test('a date range includes a multi-day event that overlaps it', async () => {
+  const { member } = await createEventFixture(server, { title: 'Camp', endDate: '2027-03-20' });
+
+  const titles = await listTitles(member, { fromDate: '2027-03-20', toDate: '2027-03-25' });
+
+  assert.deepEqual(titles, ['Camp']);
+});
+
+test('a date range selects by local date, not by UTC date', async () => {
+  const { member } = await createEventFixture(server, {
+    title: 'Late',
+    startTime: '22:00',
+    endTime: '23:00',
+  });
+
+  assert.deepEqual(await listTitles(member, { fromDate: '2027-03-13', toDate: '2027-03-13' }), [
+    'Late',
+  ]);
+  assert.deepEqual(await listTitles(member, { fromDate: '2027-03-14' }), []);
+});
+
+test('type filters the list', async () => {
+  const fixture = await createEventFixture(server);
+  await publishEvent(server, fixture, { title: 'Cleanup', type: 'service' });
+
+  assert.deepEqual(await listTitles(fixture.member, { type: 'service' }), ['Cleanup']);
+});
+
+test('search matches every word across title and venue', async () => {
+  const fixture = await createEventFixture(server, { title: 'Bowling' });
+  await publishEvent(server, fixture, { title: 'Bowling Night', venue: { name: 'Maple Lanes' } });
+
+  assert.deepEqual(await listTitles(fixture.member, { search: 'maple  BOWL' }), ['Bowling Night']);
+});
+
+test('search treats % as text', async () => {
+  const fixture = await createEventFixture(server);
+  await publishEvent(server, fixture, { title: '50% off' });
+
+  assert.deepEqual(await listTitles(fixture.member, { search: '%' }), ['50% off']);
+});
+
+test('a malformed cursor responds 400', async () => {
+  const response = await server.request(GUEST, 'GET', '/v1/occurrences?cursor=abc');
+
+  assert.deepEqual([response.statusCode, response.body.code], [400, 'INVALID_CURSOR']);
+});

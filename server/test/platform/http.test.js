@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createApiServer } from '../../src/app.js';
+import { parseConfig } from '../../src/config.js';
+import { createPool } from '../../src/database/pool.js';
+import { GUEST } from '../support/fixtures.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+test('GET /health responds 200 when the database answers', async () => {
+  const response = await server.request(GUEST, 'GET', '/health');
+
+  assert.deepEqual([response.statusCode, response.body], [200, { status: 'ok' }]);
+});
+
+test('GET /health responds 503 when the database refuses connections', async () => {
+  const config = {
+    ...server.config,
+    DATABASE_URL: 'postgres://127.0.0.1:1/none',
+    LOG_LEVEL: 'silent',
+  };
+  const app = await createApiServer({
+    config,
+    pool: createPool(config),
+    adapters: server.adapters,
+  });
+
+  const response = await app.inject('/health');
+
+  assert.deepEqual([response.statusCode, response.json().code], [503, 'SERVICE_UNAVAILABLE']);
+});
+
+test('a route that is not public rejects a guest', async () => {
+  const response = await server.request(GUEST, 'GET', '/v1/me');
+
+  assert.deepEqual([response.statusCode, response.body.code], [401, 'UNAUTHENTICATED']);
+});
+
+test('an unknown path responds 404 in the error format', async () => {
+  const response = await server.request(GUEST, 'GET', '/v1/unknown');
+
+  assert.deepEqual([response.statusCode, response.body.code], [404, 'NOT_FOUND']);
+});
+
+test('malformed JSON responds 400', async () => {
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/v1/auth/password',
+    headers: { 'content-type': 'application/json' },
+    body: '{"email":',
+  });
+
+  assert.deepEqual([response.statusCode, response.json().code], [400, 'BAD_REQUEST']);
+});
+
+test('a validation error names the field and its limit', async () => {
+  const response = await server.request(GUEST, 'GET', '/v1/calendars?limit=201');
+
+  assert.match(response.body.message, /^limit: .*200/);
+});
+
+test('parseConfig has no default JWT_SECRET', () => {
+  assert.throws(() => parseConfig({}), /JWT_SECRET/);
+});

@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createCalendarFixture, createMember, createUser } from '../support/fixtures.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+test('the profile lists the effective permissions of each membership', async () => {
+  const { calendarId } = await createCalendarFixture(server);
+  const scribe = await createMember(server, calendarId, { preset: 'scribe' });
+
+  const { body } = await server.request(scribe, 'GET', '/v1/me');
+
+  assert.deepEqual(body.memberships[0].permissions, {
+    editEvents: true,
+    reviewSuggestions: false,
+    reviewRequests: false,
+    manageMembers: false,
+    recordHours: true,
+  });
+});
+
+test('homeZipCode accepts ZIP+4 and sets homeGeo', async () => {
+  const user = await createUser(server);
+
+  const { body } = await server.request(user, 'PATCH', '/v1/me', { homeZipCode: '50613-1234' });
+
+  assert.deepEqual([body.homeGeo.zipCode, body.homeGeo.city], ['50613', 'Cedar Falls']);
+});
+
+test('an unassigned homeZipCode responds 400', async () => {
+  const user = await createUser(server);
+
+  const response = await server.request(user, 'PATCH', '/v1/me', { homeZipCode: '00000' });
+
+  assert.deepEqual([response.statusCode, response.body.code], [400, 'UNKNOWN_ZIP_CODE']);
+});
