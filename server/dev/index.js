@@ -23,3 +23,6 @@ registerShutdownHandler(server.stop);
 
 console.log(`Trestle API: ${config.PUBLIC_URL}\nTest logins:`);
 console.table(testLogins);
+
+// `npm run dev` in the repository root starts Expo on this message.
+process.send?.({ port: config.PORT });

@@ -15,7 +15,8 @@ create table calendars (
   meeting_schedule text not null default '',
   visibility text not null default 'members' check (visibility in ('public', 'members')),
   version integer not null default 1,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  taken_down_at timestamptz
 );
 
 create table follows (
@@ -108,7 +109,7 @@ language sql stable as $$
     )
   from memberships m
   join calendars c on c.id = m.calendar_id
-  where m.status = 'active'
+  where m.status = 'active' and c.taken_down_at is null
 $$;
 
 -- Users who see what a member of the calendar sees: active members and their guardians.

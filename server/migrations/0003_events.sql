@@ -31,11 +31,13 @@ create table events (
   version integer not null default 1,
   updated_at timestamptz not null,
   updated_by uuid references users on delete set null,
+  taken_down_at timestamptz,
   check (all_day = (start_time is null) and all_day = (end_time is null)),
   unique (calendar_id, id),
   foreign key (calendar_id, poster_id) references posters (calendar_id, id)
 );
 create index on events (poster_id) where poster_id is not null;
+create index on events (calendar_id, visibility) include (id) where taken_down_at is null;
 create index on events (updated_by);
 create index on events (expanded_until) where rrule is not null;
 
@@ -80,19 +82,3 @@ create table bookmarks (
   primary key (user_id, occurrence_id)
 );
 create index on bookmarks (occurrence_id);
-
--- The only definition of who may see an event, for reads and for notification audiences.
--- The nil UUID stands for a guest. Always constrain user_id.
-create view event_viewers as
-  select e.id as event_id, e.calendar_id, viewer.id as user_id
-  from events e
-  join calendars c on c.id = e.calendar_id
-  cross join (
-    select id from users where deleted_at is null
-    union all
-    select '00000000-0000-0000-0000-000000000000'::uuid
-  ) viewer
-  where (e.visibility = 'public' and c.visibility = 'public')
-    or exists (
-      select from member_viewers m where m.calendar_id = e.calendar_id and m.user_id = viewer.id
-    );

@@ -13,7 +13,7 @@ const LOGIN_PROFILES = {
 
 const splitNames = (text) => text.split(' ');
 const BOY_NAMES = splitNames(
-  'Theo Marcus Owen Diego Caleb Henry Isaiah Leo Noah Ravi Wyatt André Miles',
+  'Theo Marcus Owen Diego Caleb Henry Isaiah Leo Noah Ravi Wyatt André Miles Ben Felix Gabe Hugo Ian Jude Kai Luke Nolan Omar',
 );
 const GIRL_NAMES = splitNames(
   'Ava Zoë Harper Lucía Imani Grace Mei Tessa Josie Amara Ruby Elena Wren',

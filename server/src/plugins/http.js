@@ -1,10 +1,14 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastifyPlugin from 'fastify-plugin';
 
 export default fastifyPlugin(async (app) => {
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+
+  // A route that reads a file passes its own `limits.fileSize` to `request.file`.
+  await app.register(multipart, { limits: { files: 1, fields: 10 } });
 
   // A route opts in with `config.rateLimit`. Counts are per client address and per process.
   await app.register(rateLimit, { global: false });

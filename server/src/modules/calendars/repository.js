@@ -6,7 +6,8 @@ export async function listCalendarSummaries(client, { afterId, limit }) {
   const { rows } = await client.query({
     name: 'listCalendarSummaries',
     text: `select ${SUMMARY_COLUMNS} from calendars c
-           where $1::uuid is null or c.id > $1
+           where c.id > coalesce($1::uuid, '00000000-0000-0000-0000-000000000000')
+             and c.taken_down_at is null
            order by c.id limit $2`,
     values: [afterId, limit],
   });

@@ -3,7 +3,7 @@ import { MAX_OCCURRENCE_DAY_COUNT } from '../recurrence/schedule.js';
 
 /**
  * Builds the query that returns whole `Occurrence` objects in start order. `idSql` selects the
- * column `id` and must apply `IS_VISIBLE`. Parameter $1 is the viewer's user id.
+ * column `id` and must apply `event_viewers`. Parameter $1 is the viewer's user id.
  */
 export function createOccurrenceSql(idSql) {
   return `
@@ -58,7 +58,10 @@ const MATCHES_FILTER = `exists (
     and concat_ws(' ', e.title, e.description, e.venue ->> 'name', e.venue ->> 'address', c.name)
       ilike all ($9::text[]))`;
 
-/** Takes one page of keys from each calendar's index range and merges them. */
+/**
+ * Takes one page of keys from each calendar's index range and merges them. Visibility is read once
+ * per calendar; `array_position`, unlike `= any`, keeps the planner on that index.
+ */
 function createCalendarPageSql(filterSql) {
   return createOccurrenceSql(`
     select page.id
@@ -67,7 +70,11 @@ function createCalendarPageSql(filterSql) {
     ) as calendar (id)
     cross join lateral (
       select o.id, o.starts_at from occurrences o
-      where o.calendar_id = calendar.id and ${IS_IN_PAGE_RANGE} and ${IS_VISIBLE} and ${filterSql}
+      where o.calendar_id = calendar.id and ${IS_IN_PAGE_RANGE} and ${filterSql}
+        and array_position(
+          array(select event_id from event_viewers where calendar_id = calendar.id and user_id = $1),
+          o.event_id
+        ) is not null
       order by o.starts_at, o.id limit $6
     ) page
     order by page.starts_at, page.id limit $6`);

@@ -11,7 +11,7 @@ export async function findCalendarAccess(client, { userId, now }, calendarId) {
              ) as "isMemberViewer"
            from calendars c
            left join effective_permissions($3) p on p.calendar_id = $1 and p.user_id = $2
-           where c.id = $1`,
+           where c.id = $1 and c.taken_down_at is null`,
     values: [calendarId, userId, now],
   });
   return rows[0];

@@ -19,6 +19,22 @@ export async function requirePermission(client, caller, calendarId, permission) 
   return access;
 }
 
+export async function requireAdvisor(client, caller, calendarId) {
+  const access = await getCalendarAccess(client, caller, calendarId);
+  if (!access.isAdvisor) {
+    throw new ForbiddenError(
+      'PERMISSION_REQUIRED',
+      `Caller is not an advisor of calendar ${calendarId}`,
+    );
+  }
+  return access;
+}
+
+export function requireAdmin(caller) {
+  if (!caller.isAdmin)
+    throw new ForbiddenError('PERMISSION_REQUIRED', 'Caller is not a platform admin');
+}
+
 /** Requires an active member of the calendar, or the guardian of one. */
 export async function requireMemberViewer(client, caller, calendarId) {
   const access = await getCalendarAccess(client, caller, calendarId);

@@ -1,0 +1,155 @@
+@font-face {
+  font-family: Manrope;
+  font-weight: 200 800;
+  font-display: swap;
+  src: url('manrope.woff2') format('woff2');
+}
+
+:root {
+  color-scheme: light dark;
+  --background: #f7f4ee;
+  --surface: #ffffff;
+  --surface-muted: #ece8df;
+  --text: #191e38;
+  --text-muted: #5b5f72;
+  --input-outline: #85889a;
+  --accent: #ffb647;
+  --on-accent: #191e38;
+  --accent-container: #ffebc8;
+  --on-accent-container: #855200;
+  --danger: #ae2418;
+  --danger-container: #fde6e2;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0f1222;
+    --surface: #1b2038;
+    --surface-muted: #282e4b;
+    --text: #f4f1ea;
+    --text-muted: #abb0c6;
+    --input-outline: #747b9c;
+    --accent-container: #3a2e1c;
+    --on-accent-container: #ffc873;
+    --danger: #ffa598;
+    --danger-container: #42202a;
+  }
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+body {
+  max-width: 560px;
+  margin: 0 auto;
+  padding: 20px 16px 48px;
+  background: var(--background);
+  color: var(--text);
+  font:
+    500 16px/1.45 Manrope,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+header {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  margin-bottom: 28px;
+  font-size: 21px;
+  font-weight: 700;
+  letter-spacing: -0.5px;
+}
+
+main,
+form,
+.card {
+  display: grid;
+  gap: 12px;
+}
+
+h1 {
+  font-size: 30px;
+  line-height: 35px;
+  letter-spacing: -1px;
+}
+
+h2 {
+  margin-top: 12px;
+  font-size: 21px;
+  letter-spacing: -0.5px;
+}
+
+a {
+  color: inherit;
+}
+
+label {
+  font-size: 13px;
+  font-weight: 600;
+}
+
+input {
+  width: 100%;
+  min-height: 48px;
+  padding: 0 14px;
+  border: 1px solid var(--input-outline);
+  border-radius: 14px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+}
+
+.overline {
+  margin-bottom: -8px;
+  color: var(--on-accent-container);
+  font-size: 12px;
+  font-weight: 700;
+  letter-spacing: 1.2px;
+  text-transform: uppercase;
+}
+
+.muted {
+  color: var(--text-muted);
+}
+
+.error {
+  color: var(--danger);
+  font-weight: 700;
+}
+
+.card {
+  padding: 16px;
+  border-radius: 22px;
+  background: var(--surface);
+}
+
+.code {
+  font-size: 30px;
+  font-weight: 700;
+  letter-spacing: 4px;
+  text-align: center;
+}
+
+.button {
+  display: grid;
+  place-items: center;
+  min-height: 52px;
+  padding: 8px 20px;
+  border: 0;
+  border-radius: 26px;
+  background: var(--accent);
+  color: var(--on-accent);
+  font: inherit;
+  font-weight: 700;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.button.secondary {
+  background: var(--surface);
+  color: var(--text);
+}
