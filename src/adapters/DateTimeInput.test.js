@@ -1,0 +1,34 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SheetHost } from '../components/ui/SheetHost';
+import { DateTimeInput } from './DateTimeInput';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const confirmPickerValue = Platform.select({
+  ios(date) {
+    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  },
+  android: (date) => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date),
+});
+
+test.each([
+  ['date', '2027-03-09'],
+  ['time', '23:30'],
+])('the %s picker reports the wall-clock value %s', (mode, expected) => {
+  const onChange = jest.fn();
+  render(<DateTimeInput mode={mode} value={null} label="Starts" onChange={onChange} />, {
+    wrapper: SheetHost,
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Starts' }));
+
+  confirmPickerValue(new Date('2027-03-09T23:30:00-06:00'));
+
+  expect(onChange).toHaveBeenCalledWith(expected);
+});

@@ -1,0 +1,64 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, Fragment, useContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useAdapters } from '../adapters/context';
+import { selectIsOffline } from './connection';
+import { createSession } from './session';
+
+const SessionContext = createContext(null);
+
+/** Renders nothing until the stored account and its cache are restored. */
+export function SessionProvider({ children }) {
+  const adapters = useAdapters();
+  const [session] = useState(() => createSession(adapters));
+  const account = useStore(session.store, (state) => state.account);
+
+  useEffect(() => {
+    session.restoreAccount();
+    const stopMonitoring = session.connection.startMonitoring();
+    const appStateSubscription = AppState.addEventListener('change', (status) =>
+      focusManager.setFocused(status === 'active'),
+    );
+    return () => {
+      stopMonitoring();
+      appStateSubscription.remove();
+      session.store.getState().account?.close();
+    };
+  }, [session]);
+
+  if (!account) return null;
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+/** Remounts its children when the account changes, so that no query or state carries over. */
+export function AccountBoundary({ children }) {
+  const generation = useSessionState((state) => state.generation);
+  return <Fragment key={generation}>{children}</Fragment>;
+}
+
+/** @returns {ReturnType<typeof createSession>} */
+export function useSession() {
+  return useContext(SessionContext);
+}
+
+export function useSessionState(selector) {
+  return useStore(useSession().store, selector);
+}
+
+/** @returns {Awaited<ReturnType<typeof import('./account').openAccount>>} */
+export function useAccount() {
+  return useSessionState((state) => state.account);
+}
+
+export function useApi() {
+  return useAccount().api;
+}
+
+export function useIsOffline() {
+  return useStore(useSession().connection.store, selectIsOffline);
+}

@@ -1,0 +1,34 @@
+export class ApiError extends Error {
+  /** `status` is 0 when no response arrived. */
+  constructor(status, { code, message, details }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+const COMMON_MESSAGES = {
+  NETWORK_ERROR: 'We can’t reach Trestle right now. Check your connection and try again.',
+  SERVICE_UNAVAILABLE: 'Trestle is having trouble right now. Try again in a minute.',
+  RATE_LIMITED: 'That was a lot of tries at once. Wait a minute and try again.',
+  UNAUTHENTICATED: 'Sign in again to continue.',
+  PERMISSION_REQUIRED: 'You don’t have permission to do that. Ask an advisor.',
+  MEMBERSHIP_REQUIRED: 'Only members of this chapter can do that.',
+  NOT_FOUND: 'This was removed, or it’s for members only.',
+  VALIDATION_FAILED: 'Something you entered wasn’t accepted. Check it and try again.',
+  PAYLOAD_TOO_LARGE: 'That’s too large to send.',
+};
+
+/** Returns the user's wording for `error`. A feature passes the messages of its own codes. */
+export function getErrorMessage(error, featureMessages = {}) {
+  return (
+    featureMessages[error.code] ?? COMMON_MESSAGES[error.code] ?? 'Something went wrong. Try again.'
+  );
+}
+
+/** True if the same request may succeed later. */
+export function isTransientError({ status }) {
+  return status === 0 || status === 429 || status >= 500;
+}

@@ -1,0 +1,4 @@
+// Key prefixes that one feature invalidates on behalf of another.
+export const PROFILE_KEY = ['profile'];
+export const CALENDARS_KEY = ['calendars'];
+export const OCCURRENCES_KEY = ['occurrences'];

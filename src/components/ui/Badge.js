@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TONES } from './tones';
+
+export function Badge({ label, icon, tone = 'muted' }) {
+  const { backgroundClass, color } = TONES[tone];
+  return (
+    <View
+      className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${backgroundClass}`}
+    >
+      {icon && <Icon name={icon} size={13} color={color} />}
+      <Text variant="label" color={color} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

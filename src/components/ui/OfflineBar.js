@@ -1,0 +1,31 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { View } from 'react-native';
+import { useIsOffline } from '../../api/SessionProvider';
+import { formatInstant } from '../../lib/dates';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+function formatMessage(updatedAt) {
+  if (!updatedAt) return 'Offline';
+  return `Offline, last updated ${isToday(updatedAt) ? format(updatedAt, 'h:mm a') : formatInstant(updatedAt)}`;
+}
+
+/** Shows while offline. `updatedAt` is a query's `dataUpdatedAt`; `message` replaces the wording. */
+export function OfflineBar({ updatedAt, message }) {
+  if (!useIsOffline()) return null;
+
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      className="min-h-[36px] flex-row items-center justify-center gap-1.5 rounded-card bg-accent-container px-4 py-2"
+    >
+      <Icon name="cloud-offline-outline" size={17} color="on-accent-container" />
+      <Text variant="caption" weight="semibold" color="on-accent-container" className="shrink">
+        {message ?? formatMessage(updatedAt)}
+      </Text>
+    </View>
+  );
+}

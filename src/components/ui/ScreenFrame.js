@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { FLOATING_SHADOW } from '../../theme/tokens';
+import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
+
+const FOOTER_PADDING = 16;
+
+function Footer({ onLayout, children }) {
+  const { bottom } = useScreenInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom - FOOTER_PADDING }}>
+      <View
+        className={`gap-3 rounded-t-hero bg-surface ${CONTENT_COLUMN_CLASS}`}
+        style={{ ...FLOATING_SHADOW, paddingTop: FOOTER_PADDING, paddingBottom: bottom }}
+        onLayout={onLayout}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+/** The safe areas, fixed top bar and footer that Screen and ListScreen share. */
+export function ScreenFrame({ topBar, footer, isTopInset = true, onFooterLayout, children }) {
+  const { top, left, right } = useScreenInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: isTopInset ? top : 0, paddingLeft: left, paddingRight: right }}
+    >
+      {topBar && <View className={`pb-2.5 ${CONTENT_COLUMN_CLASS}`}>{topBar}</View>}
+      <View className="flex-1">{children}</View>
+      {footer && <Footer onLayout={onFooterLayout}>{footer}</Footer>}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useConfirmation } from './ConfirmDialog';
+
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'You have changes that aren’t saved yet.',
+  confirmLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * Asks before the screen is removed while `hasUnsavedChanges`. Returns `disableGuard`, to call
+ * before navigating away after a save.
+ */
+export function useUnsavedChangesGuard(hasUnsavedChanges) {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isDisabledRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function disableGuard() {
+    isDisabledRef.current = true;
+  };
+}
