@@ -1,0 +1,1 @@
+export { PasswordSignInScreen as default } from '../../../src/features/auth/PasswordSignInScreen';

@@ -1,0 +1,1 @@
+export { EventDetailScreen as default } from '../../../src/features/eventDetail/EventDetailScreen';

@@ -1,0 +1,1 @@
+export { RsvpListScreen as default } from '../../../src/features/eventDetail/RsvpListScreen';

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useAccount } from '../../api/SessionProvider';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { OfflineBar } from '../../components/ui/OfflineBar';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { useDetailSelection } from '../../components/ui/SplitView';
+import { useToday } from '../../lib/useNow';
+import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { OccurrenceListScreen } from '../eventDetail/components/OccurrenceListScreen';
+import { createUpcomingRows } from '../occurrences/dayRows';
+import { useBookmarkedOccurrences } from './useBookmarkedOccurrences';
+
+function BookmarkList() {
+  const { query, occurrences } = useBookmarkedOccurrences();
+  const today = useToday();
+  const rows = useMemo(() => createUpcomingRows(occurrences, today), [occurrences, today]);
+  const selection = useDetailSelection('/occurrences', occurrences[0]?.id);
+
+  const header = (
+    <>
+      <ScreenHeader
+        overline="Saved events"
+        title="Bookmarks"
+        subtitle={occurrences.length > 0 && `${occurrences.length} coming up`}
+      />
+      <OfflineBar updatedAt={query.dataUpdatedAt} />
+    </>
+  );
+  const emptyState = query.data ? (
+    <EmptyState
+      icon="bookmark"
+      title="Nothing saved yet"
+      message="Tap the bookmark on any event to keep it here."
+    >
+      <Button label="Browse events" icon="home-outline" onPress={() => router.navigate('/')} />
+    </EmptyState>
+  ) : (
+    <QueryFallback query={query} skeleton={<SkeletonRows hasThumbnail />} />
+  );
+
+  return (
+    <OccurrenceListScreen
+      header={header}
+      rows={rows}
+      selection={selection}
+      emptyState={emptyState}
+    />
+  );
+}
+
+export function BookmarksScreen() {
+  if (!useAccount().isGuest) return <BookmarkList />;
+
+  return (
+    <Screen>
+      <ScreenHeader overline="Saved events" title="Bookmarks" />
+      <SignInPrompt
+        icon="bookmark"
+        title="Sign in to save events"
+        message="With a free account, your bookmarks follow you to every device."
+      />
+    </Screen>
+  );
+}

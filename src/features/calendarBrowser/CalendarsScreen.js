@@ -1,0 +1,131 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { OfflineBar } from '../../components/ui/OfflineBar';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SearchField } from '../../components/ui/SearchField';
+import { SectionTitle } from '../../components/ui/Section';
+import { SplitView, useDetailSelection } from '../../components/ui/SplitView';
+import { useRefreshQueries } from '../../api/useRefreshQueries';
+import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import { useCalendars } from '../calendars/api';
+import { createCalendarRows, sortCalendars } from './calendarRows';
+import { CalendarPage } from './components/CalendarPage';
+import { CalendarRow } from './components/CalendarRow';
+import { LocationBanner } from './components/LocationBanner';
+import { OrganizationFilter } from './components/OrganizationFilter';
+import { OriginSheet } from './components/OriginSheet';
+import { useOrigin } from './useOrigin';
+
+const NO_FILTER = { search: '', organization: null };
+
+function getOverline({ point }) {
+  if (!point) return 'Find your chapter';
+  return point.city ? `Near ${point.city}, ${point.state}` : 'Near you';
+}
+
+export function CalendarsScreen() {
+  const calendarsQuery = useCalendars();
+  const origin = useOrigin();
+  const refreshQueries = useRefreshQueries(CALENDARS_KEY, PROFILE_KEY);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [prefersNearest, setPrefersNearest] = useState(true);
+  const [isOriginSheetOpen, setIsOriginSheetOpen] = useState(false);
+  const isNearestFirst = prefersNearest && origin.point !== null;
+
+  const entries = useMemo(
+    () => sortCalendars(calendarsQuery.data ?? [], { origin: origin.point, isNearestFirst }),
+    [calendarsQuery.data, origin.point, isNearestFirst],
+  );
+  const rows = useMemo(() => createCalendarRows(entries, filter), [entries, filter]);
+  const { selectedId, openDetail } = useDetailSelection('/calendars', entries[0]?.calendar.id);
+
+  const openOriginSheet = () => setIsOriginSheetOpen(true);
+
+  function selectNearest() {
+    setPrefersNearest(true);
+    if (!origin.point) openOriginSheet();
+  }
+
+  function renderRow({ item: { key, type, ...row }, index }) {
+    if (type === 'calendar') return <CalendarRow {...row} onOpen={openDetail} />;
+    return (
+      <View className={index === 0 ? 'pb-3' : 'py-3'}>
+        <SectionTitle>{row.title}</SectionTitle>
+      </View>
+    );
+  }
+
+  const header = (
+    <>
+      <ScreenHeader
+        overline={getOverline(origin)}
+        title="Calendars"
+        actions={
+          <IconButton icon="location-outline" label="Change location" onPress={openOriginSheet} />
+        }
+      />
+      <OfflineBar updatedAt={calendarsQuery.dataUpdatedAt} />
+      <SearchField
+        label="Search calendars"
+        placeholder="Name, city or state"
+        value={filter.search}
+        onChangeText={(search) => setFilter({ ...filter, search })}
+      />
+      <View className="flex-row flex-wrap justify-between gap-2">
+        <ChipGroup label="Sort order">
+          <Chip
+            label="Nearest"
+            icon="navigate"
+            isSelected={isNearestFirst}
+            onPress={selectNearest}
+          />
+          <Chip label="A–Z" isSelected={!isNearestFirst} onPress={() => setPrefersNearest(false)} />
+        </ChipGroup>
+        <OrganizationFilter
+          organization={filter.organization}
+          onChange={(organization) => setFilter({ ...filter, organization })}
+        />
+      </View>
+      {!origin.point && !origin.isLoading && (
+        <LocationBanner origin={origin} onEnterZipCode={openOriginSheet} />
+      )}
+    </>
+  );
+
+  const emptyState = calendarsQuery.data ? (
+    <EmptyState
+      icon="search"
+      title="No calendars found"
+      message="Try a nearby city, or just the state."
+    >
+      <Button label="Show all calendars" onPress={() => setFilter(NO_FILTER)} />
+    </EmptyState>
+  ) : (
+    <QueryFallback query={calendarsQuery} />
+  );
+
+  return (
+    <SplitView detail={selectedId && <CalendarPage key={selectedId} calendarId={selectedId} />}>
+      <ListScreen
+        header={header}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        emptyState={emptyState}
+        onRefresh={refreshQueries}
+      />
+      <OriginSheet
+        origin={origin}
+        isOpen={isOriginSheetOpen}
+        onClose={() => setIsOriginSheetOpen(false)}
+      />
+    </SplitView>
+  );
+}

@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import {
+  buildCalendar,
+  buildOccurrence,
+  buildProfile,
+  createId,
+} from '../../../dev/testing/builders';
+import {
+  createTestApp,
+  fillField,
+  launchTestApp,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/testApp';
+
+const calendars = [
+  buildCalendar({
+    id: createId(),
+    name: 'Saguaro Assembly',
+    organization: 'rainbow',
+    city: 'Tucson',
+    state: 'AZ',
+    region: 'Arizona',
+    geo: { lat: 32.2, lng: -110.9 },
+  }),
+  buildCalendar(),
+];
+const WATERLOO = {
+  zipCode: '50701',
+  city: 'Waterloo',
+  state: 'IA',
+  lat: 42.478,
+  lng: -92.366,
+  timeZone: 'America/Chicago',
+};
+
+const listRegionHeaders = () =>
+  screen.getAllByText(/^\w+ · \d+$/).map((header) => header.props.children);
+
+test('with location allowed, the nearest region comes first', async () => {
+  const { adapters, launchApp } = createTestApp({ session: 'guest', calendars });
+  adapters.location.getPermissionStatus.mockResolvedValue('granted');
+
+  await launchApp('/calendars');
+  await screen.findByText('Cedar Falls, IA · 3.0 mi');
+
+  expect(listRegionHeaders()).toEqual(['Iowa · 1', 'Arizona · 1']);
+});
+
+test('without a location, the list is A–Z under a banner', async () => {
+  await launchTestApp('/calendars', { session: 'guest', calendars });
+
+  await screen.findByText('See the nearest chapters first');
+  await screen.findByText('Saguaro Assembly');
+
+  expect(listRegionHeaders()).toEqual(['Arizona · 1', 'Iowa · 1']);
+});
+
+test('a blocked location permission links to Settings', async () => {
+  const { adapters, launchApp } = createTestApp({ session: 'guest' });
+  adapters.location.getPermissionStatus.mockResolvedValue('blocked');
+  await launchApp('/calendars');
+
+  await pressButton('Allow in Settings');
+
+  expect(adapters.links.openSettings).toHaveBeenCalled();
+});
+
+test('a ZIP code becomes the origin', async () => {
+  const { api } = await launchTestApp('/calendars', { session: 'guest', calendars });
+  api.setHandler('searchPlaces', () => ({ items: [WATERLOO], nextCursor: null }));
+  await pressButton('Enter ZIP code');
+
+  await fillField('ZIP code', ' 50701-1234 ');
+  await pressButton('Show nearest');
+
+  expect(await screen.findByText('Near Waterloo, IA')).toBeVisible();
+});
+
+test('the organization filter hides other organizations', async () => {
+  await launchTestApp('/calendars', { calendars });
+  await pressButton(/^All groups/);
+
+  await pressControl('radio', 'Rainbow for Girls');
+
+  expect(listRegionHeaders()).toEqual(['Arizona · 1']);
+});
+
+test.each(['guest', 'signedIn'])('following a calendar fills the feed (%s)', async (session) => {
+  const profile = buildProfile({ followedCalendarIds: [] });
+  await launchTestApp('/calendars', { session, profile, occurrences: [buildOccurrence()] });
+
+  await pressButton('Follow Cedar Falls Chapter');
+  await pressControl('tab', 'Feed');
+
+  expect(await screen.findByText('Pancake Breakfast')).toBeVisible();
+});
+
+test('a guest’s follow survives a relaunch', async () => {
+  const { launchApp } = await launchTestApp('/calendars', { session: 'guest' });
+  await pressButton('Follow Cedar Falls Chapter');
+
+  await launchApp('/calendars');
+
+  expect(
+    await screen.findByRole('button', { name: 'Following Cedar Falls Chapter' }),
+  ).toBeVisible();
+});
+
+test('a failed unfollow is undone', async () => {
+  const { api } = await launchTestApp('/calendars');
+  api.setHandler('unfollowCalendar', () => createErrorResponse(500, 'INTERNAL_ERROR'));
+
+  await pressButton('Following Cedar Falls Chapter');
+  await screen.findByText('Something went wrong. Try again.');
+
+  expect(
+    await screen.findByRole('button', { name: 'Following Cedar Falls Chapter' }),
+  ).toBeVisible();
+});
+
+test('a row opens the calendar page with its meeting schedule', async () => {
+  await launchTestApp('/calendars');
+
+  await pressButton(/^Cedar Falls Chapter/);
+
+  expect(await screen.findByText('2nd and 4th Tuesdays, 7:00 PM')).toBeVisible();
+});

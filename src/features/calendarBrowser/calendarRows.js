@@ -1,0 +1,56 @@
+import { groupBy } from '../../lib/collections';
+import { splitSearchWords } from '../../lib/search';
+import { getDistanceMiles } from '../places/distance';
+
+const { compare: compareText } = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' });
+const SYNONYM_GROUPS = [
+  ['st', 'saint'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+];
+
+function listSearchWords({ name, city, state, region }) {
+  const words = splitSearchWords(`${name} ${city} ${state} ${region}`.replaceAll('-', ' '));
+  return words.flatMap((word) => SYNONYM_GROUPS.find((group) => group.includes(word)) ?? word);
+}
+
+/**
+ * Adds each calendar's distance from `origin` (or null) and its search words, and sorts by distance
+ * or else by region and name.
+ */
+export function sortCalendars(calendars, { origin, isNearestFirst }) {
+  const entries = calendars.map((calendar) => ({
+    calendar,
+    distanceMiles: origin && getDistanceMiles(origin, calendar.geo),
+    searchWords: listSearchWords(calendar),
+  }));
+  const compareGroups = isNearestFirst
+    ? (a, b) => a.distanceMiles - b.distanceMiles
+    : (a, b) => compareText(a.calendar.region, b.calendar.region);
+
+  return entries.sort(
+    (a, b) => compareGroups(a, b) || compareText(a.calendar.name, b.calendar.name),
+  );
+}
+
+/** Filters sorted entries and groups them under region headers, in order of first appearance. */
+export function createCalendarRows(entries, { search, organization }) {
+  const prefixes = splitSearchWords(search.replaceAll('-', ' '));
+  const matches = entries.filter(
+    ({ calendar, searchWords }) =>
+      (!organization || calendar.organization === organization) &&
+      prefixes.every((prefix) => searchWords.some((word) => word.startsWith(prefix))),
+  );
+
+  return [...groupBy(matches, ({ calendar }) => calendar.region)].flatMap(([region, group]) => [
+    { type: 'region', key: region, title: `${region} · ${group.length}` },
+    ...group.map(({ calendar, distanceMiles }, index) => ({
+      type: 'calendar',
+      key: calendar.id,
+      calendar,
+      distanceMiles,
+      isFirst: index === 0,
+      isLast: index === group.length - 1,
+    })),
+  ]);
+}

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { RowGroupItem } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { joinDetails } from '../../../lib/text';
+import { useLayout } from '../../../theme/useLayout';
+import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
+import { ORGANIZATIONS } from '../../calendars/organizations';
+import { formatDistance } from '../../places/distance';
+import { CalendarRelation } from './CalendarRelation';
+
+export const CalendarRow = memo(function CalendarRow({
+  calendar,
+  distanceMiles,
+  isFirst,
+  isLast,
+  onOpen,
+}) {
+  const { isCompact } = useLayout();
+  const { shortName } = ORGANIZATIONS[calendar.organization];
+  const location = joinDetails(
+    `${calendar.city}, ${calendar.state}`,
+    distanceMiles !== null && formatDistance(distanceMiles),
+  );
+
+  return (
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <View className={isCompact ? '' : 'flex-row items-center'}>
+        <Touchable
+          label={`${calendar.name}, ${shortName}, ${location}`}
+          className="shrink grow flex-row items-center gap-3 py-3 pl-4 pr-2"
+          onPress={() => onOpen(calendar.id)}
+        >
+          <CalendarAvatar calendar={calendar} />
+          <View className="flex-1">
+            <Text variant="headline">{calendar.name}</Text>
+            <Text variant="caption" color="text-muted">
+              {shortName}
+            </Text>
+            <Text variant="caption" color="text-muted">
+              {location}
+            </Text>
+          </View>
+        </Touchable>
+        <View className={isCompact ? 'items-start pb-3 pl-[72px]' : 'py-1 pr-4'}>
+          <CalendarRelation calendar={calendar} />
+        </View>
+      </View>
+    </RowGroupItem>
+  );
+});

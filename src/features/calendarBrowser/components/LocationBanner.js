@@ -1,0 +1,16 @@
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { DeviceLocationButton } from './DeviceLocationButton';
+
+export function LocationBanner({ origin, onEnterZipCode }) {
+  const message = origin.isPermissionBlocked
+    ? 'Location is off for Trestle. Allow it, or enter a ZIP code.'
+    : 'Share your location or enter a ZIP code.';
+
+  return (
+    <Banner icon="location-outline" title="See the nearest chapters first" message={message}>
+      <DeviceLocationButton origin={origin} size="small" tone="inverse" />
+      <Button label="Enter ZIP code" size="small" tone="surface" onPress={onEnterZipCode} />
+    </Banner>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { Button } from '../../../components/ui/Button';
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { QueryFallback } from '../../../components/ui/QueryFallback';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { useNow } from '../../../lib/useNow';
+import { useCalendarOccurrences } from '../../occurrences/api';
+import { listQueryOccurrences } from '../../occurrences/cache';
+import { OccurrenceCard } from '../../occurrences/components/OccurrenceCard';
+import { hasEnded } from '../../occurrences/schedule';
+
+const openOccurrence = (occurrenceId) => router.push(`/occurrences/${occurrenceId}`);
+
+export function UpcomingEvents({ calendarId }) {
+  const query = useCalendarOccurrences(calendarId);
+  const now = useNow();
+  if (!query.data)
+    return <QueryFallback query={query} skeleton={<SkeletonRows hasThumbnail rowCount={3} />} />;
+
+  const occurrences = listQueryOccurrences(query.data).filter(
+    (occurrence) => !hasEnded(occurrence, now),
+  );
+  return (
+    <>
+      <RowGroup>
+        {occurrences.map((occurrence) => (
+          <OccurrenceCard
+            key={occurrence.id}
+            occurrence={occurrence}
+            hasDate
+            hasVenue
+            onOpen={openOccurrence}
+          />
+        ))}
+        {occurrences.length === 0 && (
+          <ListRow
+            icon="calendar-clear-outline"
+            title="Nothing planned yet"
+            subtitle="New events will show up here."
+          />
+        )}
+      </RowGroup>
+      {query.hasNextPage && (
+        <Button
+          label="Show more events"
+          tone="surface"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export const ORGANIZATIONS = {
+  demolay: { name: 'DeMolay', shortName: 'DeMolay', tone: 'inverse' },
+  jobsDaughters: { name: 'Job’s Daughters', shortName: 'Job’s Daughters', tone: 'muted' },
+  rainbow: { name: 'Rainbow for Girls', shortName: 'Rainbow', tone: 'accentContainer' },
+};

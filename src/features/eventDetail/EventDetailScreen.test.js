@@ -1,0 +1,118 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import {
+  buildMembership,
+  buildOccurrence,
+  buildProfile,
+  createId,
+  USER_ID,
+} from '../../../dev/testing/builders';
+import {
+  createTestApp,
+  launchTestApp,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/testApp';
+
+const VENUE = {
+  name: 'Masonic Center',
+  address: '410 Alder St, Cedar Falls, IA',
+  lat: 42.5,
+  lng: -92.4,
+};
+
+function launchDetail(overrides, options) {
+  const occurrence = buildOccurrence(overrides);
+  return launchTestApp(`/occurrences/${occurrence.id}`, { occurrences: [occurrence], ...options });
+}
+
+test('going with 2 guests adds 3 to the count before the server answers', async () => {
+  const { api } = await launchDetail({ goingCount: 28 });
+  api.setHandler('saveRsvp', () => createErrorResponse(500, 'INTERNAL_ERROR'));
+
+  await pressControl('radio', 'Going');
+  await pressButton('Add a guest');
+  await pressButton('Add a guest');
+
+  expect(screen.getByText('31 going, including your 3')).toBeVisible();
+});
+
+test('an RSVP persists after a relaunch', async () => {
+  const { api, launchApp } = await launchDetail();
+  await pressControl('radio', 'Maybe');
+  await waitFor(() => expect(api.data.occurrences[0].rsvps).toHaveLength(1));
+
+  await launchApp('/');
+
+  expect(await screen.findByRole('radio', { name: 'Maybe', checked: true })).toBeVisible();
+});
+
+test('a fourth guest cannot be added', async () => {
+  await launchDetail({
+    goingCount: 4,
+    rsvps: [{ userId: USER_ID, answer: 'going', guestCount: 3 }],
+  });
+
+  expect(await screen.findByRole('button', { name: 'Add a guest' })).toBeDisabled();
+});
+
+test('a cancelled occurrence offers no RSVP', async () => {
+  await launchDetail({ status: 'cancelled' });
+
+  await screen.findByText('This event was cancelled');
+
+  expect(screen.queryByRole('radio', { name: 'Going' })).not.toBeOnTheScreen();
+});
+
+test('pressing the venue opens its address in the maps app', async () => {
+  const { adapters } = await launchDetail({ venue: VENUE });
+
+  await pressControl('link', /^Masonic Center/);
+
+  expect(adapters.maps.openAddress).toHaveBeenCalledWith('410 Alder St, Cedar Falls, IA');
+});
+
+test('a link in the description opens without its trailing punctuation', async () => {
+  const { adapters } = await launchDetail({ description: 'Sign up at example.org/shifts.' });
+
+  await pressControl('link', 'example.org/shifts');
+
+  expect(adapters.links.openUrl).toHaveBeenCalledWith('https://example.org/shifts');
+});
+
+test('the detail shows the source and the time of the last update', async () => {
+  await launchDetail({ source: 'app', updatedAt: '2027-02-27T22:12:00.000Z' });
+
+  expect(await screen.findByText('Added in the app · Updated Feb 27, 4:12 PM')).toBeVisible();
+});
+
+test('the poster opens in the viewer', async () => {
+  await launchDetail({
+    posterUrl: `/v1/posters/${createId()}`,
+    posterAspectRatio: 0.75,
+    posterThumbhash: '1QcSHQRnh493V4dIh4eXh1h4kJUI',
+  });
+
+  await pressButton(/^View poster/);
+
+  expect(await screen.findByRole('img', { name: 'Poster for Pancake Breakfast' })).toBeVisible();
+});
+
+test('a member can open the list of who is going', async () => {
+  const occurrence = buildOccurrence({ goingCount: 1 });
+  const profile = buildProfile({ memberships: [buildMembership()] });
+  const { api, launchApp } = createTestApp({ profile, occurrences: [occurrence] });
+  const rsvp = { userId: createId(), displayName: 'Jonah Okafor', answer: 'going', guestCount: 0 };
+  api.setHandler('listRsvps', () => ({ items: [rsvp], nextCursor: null }));
+  await launchApp(`/occurrences/${occurrence.id}`);
+
+  await pressButton('Who’s going, Jonah');
+
+  expect(await screen.findByText('Jonah Okafor')).toBeVisible();
+});
+
+test('an unknown occurrence says that it is not available', async () => {
+  await launchTestApp(`/occurrences/${createId()}`);
+
+  expect(await screen.findByText('This isn’t available')).toBeVisible();
+});

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../components/ui/Badge';
+import { Banner } from '../../../components/ui/Banner';
+import { RowGroup } from '../../../components/ui/Card';
+import { LinkedText } from '../../../components/ui/LinkedText';
+import { ListRow } from '../../../components/ui/ListRow';
+import { OfflineBar } from '../../../components/ui/OfflineBar';
+import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../../components/ui/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { Section } from '../../../components/ui/Section';
+import { SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
+import { Text } from '../../../components/ui/Text';
+import { formatInstant } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import { useMembership } from '../../currentUser/api';
+import { useOccurrence } from '../../occurrences/api';
+import { EVENT_TYPES } from '../../occurrences/eventTypes';
+import { EventActions } from './EventActions';
+import { EventHero } from './EventHero';
+import { EventTopBar } from './EventTopBar';
+import { GoingSummaryRow } from './GoingSummaryRow';
+import { RsvpPanel } from './RsvpPanel';
+import { ScheduleCard } from './ScheduleCard';
+import { VenueMap } from './VenueMap';
+
+const SOLID_TOP_BAR_OFFSET = 64;
+
+const SOURCE_LABELS = {
+  app: 'Added in the app',
+  paste: 'Added from pasted text',
+  import: 'Imported from a calendar file',
+};
+
+const SKELETON = (
+  <>
+    <SkeletonBlock className="h-48 rounded-hero" />
+    <SkeletonRows rowCount={2} />
+  </>
+);
+
+function EventHeading({ occurrence: { type, calendarName, title, visibility, status } }) {
+  return (
+    <>
+      <ScreenHeader
+        overline={joinDetails(type !== 'other' && EVENT_TYPES[type].label, calendarName)}
+        title={title}
+      />
+      {visibility === 'members' && (
+        <View className="items-start pl-1">
+          <Badge label="Members only" icon="lock-closed" />
+        </View>
+      )}
+      {status === 'cancelled' && (
+        <Banner tone="danger" icon="close-circle" title="This event was cancelled" />
+      )}
+    </>
+  );
+}
+
+function ChapterCard({ occurrence }) {
+  const isMember = useMembership(occurrence.calendarId)?.status === 'active';
+  return (
+    <RowGroup>
+      {isMember && <GoingSummaryRow occurrence={occurrence} />}
+      <ListRow
+        icon="compass-outline"
+        title={occurrence.calendarName}
+        subtitle="See the calendar"
+        onPress={() => router.push(`/calendars/${occurrence.calendarId}`)}
+      />
+    </RowGroup>
+  );
+}
+
+export function EventDetail({ occurrenceId }) {
+  const { query, occurrence } = useOccurrence(occurrenceId);
+  const [isScrolled, setIsScrolled] = useState(false);
+  if (!occurrence) return <QueryFallbackScreen query={query} skeleton={SKELETON} />;
+
+  return (
+    <View className="flex-1">
+      <EventTopBar occurrence={occurrence} isScrolled={isScrolled} />
+      <Screen
+        onScroll={(event) =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > SOLID_TOP_BAR_OFFSET)
+        }
+        hero={<EventHero occurrence={occurrence} />}
+        footer={<RsvpPanel occurrence={occurrence} />}
+      >
+        <OfflineBar updatedAt={query.dataUpdatedAt} />
+        <EventHeading occurrence={occurrence} />
+        <ScheduleCard occurrence={occurrence} />
+        <EventActions occurrence={occurrence} />
+        {occurrence.description !== '' && (
+          <Section title="About">
+            <LinkedText text={occurrence.description} className="px-1 pb-2" />
+          </Section>
+        )}
+        <VenueMap venue={occurrence.venue} />
+        <ChapterCard occurrence={occurrence} />
+        <Text variant="caption" color="text-muted" className="px-1">
+          {SOURCE_LABELS[occurrence.source]} · Updated {formatInstant(occurrence.updatedAt)}
+        </Text>
+      </Screen>
+    </View>
+  );
+}

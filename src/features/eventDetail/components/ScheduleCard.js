@@ -1,0 +1,27 @@
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { formatFullSchedule } from '../../occurrences/schedule';
+import { AddressRow } from '../../places/components/AddressRow';
+import { describeRule } from '../../recurrence/describeRule';
+
+export function ScheduleCard({ occurrence }) {
+  const { venue, rrule } = occurrence;
+  const { dates, times } = formatFullSchedule(occurrence);
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="time-outline"
+        title={dates}
+        subtitle={rrule ? `${times}\n${describeRule(rrule)}` : times}
+      />
+      {venue && (
+        <AddressRow
+          title={venue.name || venue.address}
+          address={venue.name && venue.address}
+          mapQuery={venue.address || venue.name}
+        />
+      )}
+    </RowGroup>
+  );
+}

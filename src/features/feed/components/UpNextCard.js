@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { useAccount } from '../../../api/SessionProvider';
+import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import { HeroCard } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { joinDetails } from '../../../lib/text';
+import { useNow, useToday } from '../../../lib/useNow';
+import { openSignIn } from '../../currentUser/components/SignInPrompt';
+import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
+import { RsvpButtons } from '../../occurrences/components/RsvpButtons';
+import { useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
+import { formatStartSummary } from '../../occurrences/schedule';
+
+export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
+  const occurrence = useOccurrenceWithQueue(storedOccurrence);
+  const { isGuest, userId } = useAccount();
+  const status = Date.parse(occurrence.startsAt) <= useNow() ? 'Happening now' : 'Up next';
+  const time = formatStartSummary(occurrence, useToday());
+  const caption = joinDetails(occurrence.calendarName, occurrence.venue?.name);
+
+  return (
+    <HeroCard>
+      <Touchable
+        label={`${occurrence.title}, ${time}, ${caption}, ${status}`}
+        className="gap-3"
+        onPress={() => onOpen(occurrence.id)}
+      >
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Badge label={status} tone="accent" />
+          <Text variant="caption" color="on-hero-muted" className="shrink grow">
+            {time}
+          </Text>
+          {occurrence.rrule && <Icon name="repeat" size={18} color="on-hero" />}
+        </View>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="title" color="on-hero" numberOfLines={3}>
+              {occurrence.title}
+            </Text>
+            <Text variant="caption" color="on-hero-muted">
+              {caption}
+            </Text>
+          </View>
+          {occurrence.posterUrl && <EventThumbnail event={occurrence} />}
+        </View>
+      </Touchable>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        {isGuest ? (
+          <Button label="Sign in to RSVP" size="small" onPress={openSignIn} />
+        ) : (
+          <RsvpButtons occurrence={occurrence} userId={userId} size="small" unselectedTone="hero" />
+        )}
+        {occurrence.goingCount > 0 && (
+          <Text variant="caption" color="on-hero-muted">
+            {occurrence.goingCount} going
+          </Text>
+        )}
+      </View>
+    </HeroCard>
+  );
+}

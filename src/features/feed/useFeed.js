@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import { deduplicateById } from '../../lib/collections';
+import { addDaysToDate } from '../../lib/dates';
+import { filterBySearch } from '../../lib/search';
+import { useDebouncedValue } from '../../lib/useDebouncedValue';
+import { useNow } from '../../lib/useNow';
+import { useOccurrencePages, useUpcomingOccurrences } from '../occurrences/api';
+import { listQueryOccurrences } from '../occurrences/cache';
+import { sortOccurrences } from '../occurrences/dayRows';
+import { hasEnded } from '../occurrences/schedule';
+
+// With fewer rows the list may not scroll, and so never reports that its end was reached.
+const MIN_OCCURRENCE_COUNT = 12;
+
+function getSearchText({ title, description, venue, calendarName }) {
+  return [title, description, venue?.name, venue?.address, calendarName].join(' ');
+}
+
+function filterOccurrences(occurrences, { type, search }) {
+  const ofType = type ? occurrences.filter((occurrence) => occurrence.type === type) : occurrences;
+  return filterBySearch(ofType, search, getSearchText);
+}
+
+/** The cached upcoming range, filtered on the device, followed by later pages from the server. */
+export function useFeed(filter) {
+  const now = useNow();
+  const upcomingQuery = useUpcomingOccurrences();
+  const upcoming = upcomingQuery.data;
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+
+  const upcomingOccurrences = useMemo(
+    () =>
+      sortOccurrences(
+        listQueryOccurrences(upcoming).filter((occurrence) => !hasEnded(occurrence, now)),
+      ),
+    [upcoming, now],
+  );
+  const cachedMatches = useMemo(
+    () => filterOccurrences(upcomingOccurrences, filter),
+    [upcomingOccurrences, filter],
+  );
+
+  const search = useDebouncedValue(filter.search.trim());
+  const laterQuery = useOccurrencePages(
+    { fromDate: upcoming && addDaysToDate(upcoming.toDate, 1), type: filter.type, search },
+    {
+      isEnabled:
+        Boolean(upcoming) && (hasReachedEnd || cachedMatches.length < MIN_OCCURRENCE_COUNT),
+    },
+  );
+
+  const occurrences = useMemo(
+    () =>
+      deduplicateById([
+        ...cachedMatches,
+        ...sortOccurrences(listQueryOccurrences(laterQuery.data)),
+      ]),
+    [cachedMatches, laterQuery.data],
+  );
+
+  function loadMore() {
+    setHasReachedEnd(true);
+    if (laterQuery.hasNextPage && !laterQuery.isFetching) laterQuery.fetchNextPage();
+  }
+
+  return { upcomingQuery, laterQuery, upcomingOccurrences, occurrences, loadMore };
+}

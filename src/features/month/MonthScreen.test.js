@@ -1,0 +1,49 @@
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { buildOccurrence } from '../../../dev/testing/builders';
+import { launchTestApp, pressButton } from '../../../dev/testing/testApp';
+
+test('pressing a day lists its events', async () => {
+  await launchTestApp('/month', { occurrences: [buildOccurrence({ startDate: '2027-03-13' })] });
+
+  await pressButton('13 March, Saturday, 1 event');
+
+  expect(await screen.findByText('Pancake Breakfast')).toBeVisible();
+});
+
+test('a multi-day event marks each of its days', async () => {
+  const campout = buildOccurrence({ allDay: true, startDate: '2027-03-19', endDate: '2027-03-21' });
+
+  await launchTestApp('/month', { occurrences: [campout] });
+
+  expect(await screen.findAllByRole('button', { name: /March, \w+, 1 event/ })).toHaveLength(3);
+});
+
+test('a month before the cached range is fetched', async () => {
+  await launchTestApp('/month', { occurrences: [buildOccurrence({ startDate: '2027-02-06' })] });
+
+  await pressButton('Previous month');
+
+  expect(
+    await screen.findByRole('button', { name: '6 February, Saturday, 1 event' }),
+  ).toBeVisible();
+});
+
+test('swiping left shows the next month', async () => {
+  await launchTestApp('/month');
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('monthSwipe'), [{ translationX: -120 }]),
+  );
+
+  expect(await screen.findByRole('heading', { name: 'April 2027' })).toBeVisible();
+});
+
+test('Today returns to the current date', async () => {
+  await launchTestApp('/month');
+  await pressButton('Next month');
+
+  await pressButton('Today');
+
+  expect(screen.getByRole('button', { name: /^1 March.*today, selected/ })).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useAccount } from '../../../api/SessionProvider';
+import { Badge } from '../../../components/ui/Badge';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { getToday } from '../../../lib/useNow';
+import { listBadges } from '../badges';
+import { useOccurrenceWithQueue } from '../mutationQueue/store';
+import { formatStartSummary, formatTimeSummary } from '../schedule';
+import { EventThumbnail } from './EventThumbnail';
+
+/** `hasDate` is for a card without a day header; `hasVenue` shows the venue, not the calendar. */
+export const OccurrenceCard = memo(function OccurrenceCard({
+  occurrence: storedOccurrence,
+  hasDate = false,
+  hasVenue = false,
+  isSelected = false,
+  onOpen,
+}) {
+  const occurrence = useOccurrenceWithQueue(storedOccurrence);
+  const { title, status, isBookmarked } = occurrence;
+  const badges = listBadges(occurrence, useAccount().userId);
+  const time = hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeSummary(occurrence);
+  const caption = hasVenue ? occurrence.venue?.name : occurrence.calendarName;
+  const labelParts = [
+    title,
+    time,
+    caption,
+    ...badges.map(({ label, accessibilityLabel }) => accessibilityLabel ?? label),
+    isBookmarked && 'Bookmarked',
+  ];
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onOpen(occurrence.id)}
+      className={`flex-row gap-3 p-3 ${isSelected ? 'bg-accent-container' : 'bg-surface'}`}
+    >
+      <EventThumbnail event={occurrence} />
+      <View className="flex-1 justify-center">
+        <View className="flex-row gap-2">
+          <Text
+            variant="headline"
+            numberOfLines={3}
+            color={status === 'cancelled' ? 'text-muted' : 'text'}
+            className={`flex-1 ${status === 'cancelled' ? 'line-through' : 'no-underline'}`}
+          >
+            {title}
+          </Text>
+          {isBookmarked && <Icon name="bookmark" size={15} color="on-accent-container" />}
+        </View>
+        <Text variant="caption">{time}</Text>
+        <View className="min-h-[24px] flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink grow">
+            {caption}
+          </Text>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </View>
+      </View>
+    </Touchable>
+  );
+});

@@ -1,0 +1,33 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { AccountBoundary, useSessionState } from '../../api/SessionProvider';
+import { BottomOverlayContext } from '../../components/ui/screenInsets';
+import { useLayout } from '../../theme/useLayout';
+import { TAB_BAR_HEIGHT, TabBar, TABS } from './components/TabBar';
+
+function TabScreenLayout({ children }) {
+  const { hasRail } = useLayout();
+  return (
+    <BottomOverlayContext value={hasRail ? 0 : TAB_BAR_HEIGHT}>
+      <AccountBoundary>{children}</AccountBoundary>
+    </BottomOverlayContext>
+  );
+}
+
+export function TabsLayout() {
+  const hasEntered = useSessionState((state) => state.hasEntered);
+  const { hasRail } = useLayout();
+  if (!hasEntered) return <Redirect href="/sign-in" />;
+
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+    >
+      {Object.keys(TABS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { Logo } from '../../../components/ui/Logo';
+import { useScreenInsets } from '../../../components/ui/screenInsets';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { FLOATING_SHADOW } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
+
+export const TAB_BAR_HEIGHT = 64;
+
+export const TABS = {
+  index: { label: 'Feed', icon: 'home' },
+  month: { label: 'Month', icon: 'calendar' },
+  calendars: { label: 'Calendars', icon: 'compass' },
+  bookmarks: { label: 'Bookmarks', icon: 'bookmark' },
+  profile: { label: 'Profile', icon: 'person' },
+};
+
+function Tab({ label, icon, isSelected, className, onPress }) {
+  const color = isSelected ? 'on-accent' : 'text';
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      className={`items-center justify-center rounded-hero ${isSelected ? 'bg-accent' : 'bg-transparent'} ${className}`}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+      <Text variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Rail({ children }) {
+  const { top, left } = useScreenInsets();
+  return (
+    <View
+      className="items-center gap-5 bg-background pb-4"
+      style={{ paddingTop: top, paddingLeft: left + 12 }}
+    >
+      <Logo />
+      <View role="tablist" className="shrink rounded-[32px] bg-surface p-1.5">
+        {children}
+      </View>
+    </View>
+  );
+}
+
+function FloatingBar({ children }) {
+  const { bottom } = useScreenInsets();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 items-center px-4"
+      style={{ bottom }}
+    >
+      <View
+        role="tablist"
+        className="w-full max-w-[440px] flex-row rounded-full bg-surface-floating p-1.5"
+        style={{ ...FLOATING_SHADOW, height: TAB_BAR_HEIGHT }}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function TabBar({ state, navigation }) {
+  const { hasRail } = useLayout();
+  const Container = hasRail ? Rail : FloatingBar;
+
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <Container>
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          {...TABS[route.name]}
+          isSelected={index === state.index}
+          className={hasRail ? 'h-16 w-[74px] shrink' : 'min-w-[44px] grow'}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </Container>
+  );
+}

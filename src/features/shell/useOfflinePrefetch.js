@@ -1,0 +1,11 @@
+import { useCalendars } from '../calendars/api';
+import { useProfile } from '../currentUser/api';
+import { useBookmarks, useUpcomingOccurrences } from '../occurrences/api';
+
+/** Keeps the queries that must open offline active, whichever screen is showing. */
+export function useOfflinePrefetch() {
+  useProfile();
+  useUpcomingOccurrences();
+  useBookmarks();
+  useCalendars();
+}
