@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+
+export function createMemoryStorage() {
+  const entries = new Map();
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, entries.get(key)]),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => entries.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
+  };
+}
+
+/** A test picks a value with `fireEvent(button, 'change', value)`. */
+function DateTimeInput({ label, onChange, children }) {
+  return (
+    <View accessible role="button" aria-label={label} onChange={onChange}>
+      {children}
+    </View>
+  );
+}
+
+export const createAsyncMock = (value) => jest.fn(async () => value);
+
+export function createFakeAdapters(api) {
+  return {
+    network: {
+      apiUrl: 'https://api.example.org',
+      fetch: api.fetch,
+      subscribeToConnectivity: jest.fn(() => () => {}),
+    },
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    imageCache: { clear: createAsyncMock() },
+    haptics: { playSuccess: jest.fn(), playFailure: jest.fn(), playSelection: jest.fn() },
+    links: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
+    location: {
+      getPermissionStatus: createAsyncMock('undetermined'),
+      requestPermission: createAsyncMock('undetermined'),
+      getPosition: createAsyncMock({ lat: 42.5, lng: -92.4 }),
+    },
+    maps: { isAvailable: true, AreaMap: () => null, openAddress: createAsyncMock() },
+    device: { name: 'Test phone', createUuid: randomUUID },
+    filePicker: { pickFile: createAsyncMock(null) },
+    sharing: {
+      shareText: createAsyncMock(),
+      shareFile: createAsyncMock(),
+      copyText: createAsyncMock(),
+    },
+    DateTimeInput,
+  };
+}

@@ -1,0 +1,26 @@
+import { GUEST } from '../../server/test/support/fixtures.js';
+import { captureScreen, signInDemoUser } from '../support/screenshots.js';
+import { expect, test } from '../support/test.js';
+
+test('the calendar list and page', async ({ device, server }) => {
+  await device.launchAppAs(await signInDemoUser(server, 'advisor'), '/calendars');
+  await expect(device.getText('Joined')).toBeVisible();
+  await captureScreen(device, 'calendars');
+
+  await device.pressButton(/^All groups/);
+  await captureScreen(device, 'calendars-filter');
+  await device.pressButton('Close');
+  await device.pressButton(/^Cedar Falls Chapter/);
+  await captureScreen(device, 'calendar-page');
+});
+
+test('the calendar list without a location', async ({ device }) => {
+  await device.launchAppAs(GUEST, '/calendars');
+  await expect(device.getText('See the nearest chapters first')).toBeVisible();
+  await captureScreen(device, 'calendars-no-location');
+
+  await device.pressButton('Enter ZIP code');
+  await device.fillField('ZIP code', '00000');
+  await device.pressButton('Show nearest');
+  await captureScreen(device, 'calendars-zip-error');
+});
