@@ -19,7 +19,9 @@ export async function findCalendar(client, calendarId) {
     `select ${SUMMARY_COLUMNS}, c.version, c.description, c.address,
        c.meeting_schedule as "meetingSchedule",
        (
-         select count(*) from memberships where calendar_id = c.id and status = 'active'
+         select count(*) from memberships m
+         join users u on u.id = m.user_id
+         where m.calendar_id = c.id and m.status = 'active' and u.deleted_at is null
        ) as "memberCount"
      from calendars c where c.id = $1`,
     [calendarId],
@@ -45,4 +47,31 @@ export async function insertCalendar(client, calendar, now) {
     ],
   );
   return rows[0].id;
+}
+
+/** Serializes changes to a calendar's info, roles and roster until the transaction ends. */
+export async function lockCalendar(client, calendarId) {
+  await client.query('select from calendars where id = $1 for no key update', [calendarId]);
+}
+
+export async function updateCalendarInfo(client, calendarId, calendar) {
+  await client.query(
+    `update calendars
+     set name = $2, description = $3, address = $4, meeting_schedule = $5, visibility = $6,
+       time_zone = $7, city = $8, state = $9, lat = $10, lng = $11, version = version + 1
+     where id = $1`,
+    [
+      calendarId,
+      calendar.name,
+      calendar.description,
+      calendar.address,
+      calendar.meetingSchedule,
+      calendar.visibility,
+      calendar.timeZone,
+      calendar.city,
+      calendar.state,
+      calendar.lat,
+      calendar.lng,
+    ],
+  );
 }

@@ -1,14 +1,121 @@
 export async function listUserMemberships(client, { userId, now }) {
   const { rows } = await client.query({
     name: 'listUserMemberships',
-    text: `select m.calendar_id as "calendarId", m.status,
+    text: `select m.calendar_id as "calendarId", m.status, m.decline_reason as "declineReason",
              coalesce(p.is_advisor, false) as "isAdvisor",
              coalesce(p.permissions, '{}') as permissions
            from memberships m
+           join calendars c on c.id = m.calendar_id
            left join effective_permissions($2) p on p.calendar_id = m.calendar_id and p.user_id = $1
-           where m.user_id = $1 and m.status <> 'removed'
+           where m.user_id = $1 and m.status <> 'removed' and c.taken_down_at is null
            order by m.joined_at, m.calendar_id`,
     values: [userId, now],
   });
   return rows;
+}
+
+export async function findMembership(client, { calendarId, userId }) {
+  const { rows } = await client.query(
+    `select m.status, m.is_blocked as "isBlocked", m.rejected_at as "rejectedAt"
+     from memberships m
+     join users u on u.id = m.user_id
+     where m.calendar_id = $1 and m.user_id = $2 and u.deleted_at is null`,
+    [calendarId, userId],
+  );
+  return rows[0];
+}
+
+/** A repeated request keeps its time, its "invited" mark and, unless it has a new one, its note. */
+export async function upsertRequestedMembership(
+  client,
+  { calendarId, userId, note, isInvited, now },
+) {
+  await client.query(
+    `insert into memberships as m (calendar_id, user_id, status, note, is_invited, requested_at)
+     values ($1, $2, 'requested', $3, $4, $5)
+     on conflict (calendar_id, user_id) do update
+     set status = 'requested', decline_reason = null, note = coalesce(nullif($3, ''), m.note),
+       is_invited = m.is_invited or $4, requested_at = coalesce(m.requested_at, $5)`,
+    [calendarId, userId, note, isInvited, now],
+  );
+}
+
+const CLEARED_REQUEST_COLUMNS = "note = '', is_invited = false, requested_at = null";
+
+export async function upsertActiveMembership(client, { calendarId, userId, now }) {
+  await client.query(
+    `insert into memberships as m (calendar_id, user_id, status, joined_at)
+     values ($1, $2, 'active', $3)
+     on conflict (calendar_id, user_id) do update
+     set status = 'active', joined_at = $3, decline_reason = null, rejected_at = null,
+       is_blocked = false, ${CLEARED_REQUEST_COLUMNS}
+     where m.status <> 'active'`,
+    [calendarId, userId, now],
+  );
+}
+
+export async function updateMembershipToDeclined(client, { calendarId, userId, reason }) {
+  await client.query(
+    `update memberships set status = 'declined', decline_reason = $3, ${CLEARED_REQUEST_COLUMNS}
+     where calendar_id = $1 and user_id = $2`,
+    [calendarId, userId, reason],
+  );
+}
+
+/** The row stays, because it holds the block and past installations refer to it. */
+export async function updateMembershipToRemoved(client, { calendarId, userId }) {
+  await client.query(
+    `update memberships set status = 'removed', decline_reason = null, ${CLEARED_REQUEST_COLUMNS}
+     where calendar_id = $1 and user_id = $2`,
+    [calendarId, userId],
+  );
+}
+
+export async function updateMembershipRejection(client, { calendarId, userId, isBlocked, now }) {
+  await client.query(
+    'update memberships set is_blocked = $3, rejected_at = $4 where calendar_id = $1 and user_id = $2',
+    [calendarId, userId, isBlocked, now],
+  );
+}
+
+export async function clearMembershipBlock(client, { calendarId, userId }) {
+  await client.query(
+    'update memberships set is_blocked = false where calendar_id = $1 and user_id = $2',
+    [calendarId, userId],
+  );
+}
+
+export async function deleteMembershipRoles(client, { calendarId, userId }) {
+  await client.query('delete from membership_roles where calendar_id = $1 and user_id = $2', [
+    calendarId,
+    userId,
+  ]);
+}
+
+/** Ends current terms yesterday, and deletes the terms that start on or after `today`. */
+export async function endMemberInstallations(client, { calendarId, userId, today }) {
+  await client.query(
+    `with deleted as (
+       delete from installations where calendar_id = $1 and user_id = $2 and term_start >= $3
+     )
+     update installations set term_end = $3::date - 1
+     where calendar_id = $1 and user_id = $2 and term_start < $3 and term_end >= $3`,
+    [calendarId, userId, today],
+  );
+}
+
+/** Deletes the RSVPs of a user and their guardians to future events that they cannot see. */
+export async function deleteHiddenFutureRsvps(client, { calendarId, userId, now }) {
+  await client.query(
+    `delete from rsvps r
+     using occurrences o
+     where o.id = r.occurrence_id and o.calendar_id = $1 and o.starts_at > $3
+       and r.user_id in (
+         select $2::uuid union all select guardian_id from guardianships where dependent_id = $2
+       )
+       and not exists (
+         select from event_viewers v where v.event_id = o.event_id and v.user_id = r.user_id
+       )`,
+    [calendarId, userId, now],
+  );
 }

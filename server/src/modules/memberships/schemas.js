@@ -6,6 +6,7 @@ export const membershipSchema = z
   .object({
     calendarId: idSchema,
     status: z.enum(['requested', 'active', 'declined']),
+    declineReason: z.string().nullable(),
     isAdvisor: z.boolean(),
     permissions: permissionsSchema,
   })

@@ -16,3 +16,7 @@ export const permissionsSchema = z
 export function createPermissionFlags(grantedNames) {
   return Object.fromEntries(PERMISSION_NAMES.map((name) => [name, grantedNames.includes(name)]));
 }
+
+export function listGrantedNames(permissionFlags) {
+  return PERMISSION_NAMES.filter((name) => permissionFlags[name]);
+}

@@ -1,16 +1,28 @@
 import { z } from 'zod';
 import { addressSchema, createPageSchema } from '../../lib/schemas.js';
-import { placeSchema } from './schemas.js';
+import { suggestAddresses } from './addressSuggestions.js';
+import { addressSuggestionSchema, placeSchema } from './schemas.js';
 import { searchPlaces } from './service.js';
+
+const searchQuerySchema = z.object({ query: addressSchema });
 
 export default async function registerPlaceRoutes(app) {
   app.get('/v1/places', {
     config: { isPublic: true },
     schema: {
       operationId: 'searchPlaces',
-      querystring: z.object({ query: addressSchema }),
+      querystring: searchQuerySchema,
       response: { 200: createPageSchema(placeSchema) },
     },
     handler: async ({ query }) => ({ items: searchPlaces(query.query), nextCursor: null }),
+  });
+
+  app.get('/v1/address-suggestions', {
+    schema: {
+      operationId: 'suggestAddresses',
+      querystring: searchQuerySchema,
+      response: { 200: createPageSchema(addressSuggestionSchema) },
+    },
+    handler: async ({ query }) => ({ items: suggestAddresses(query.query), nextCursor: null }),
   });
 }

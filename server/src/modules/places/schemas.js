@@ -10,3 +10,7 @@ export const placeSchema = z
     timeZone: z.string(),
   })
   .meta({ id: 'Place' });
+
+export const addressSuggestionSchema = z
+  .object({ address: z.string(), street: z.string(), locality: z.string(), place: placeSchema })
+  .meta({ id: 'AddressSuggestion' });

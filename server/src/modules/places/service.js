@@ -3,6 +3,7 @@ import { getGazetteer, stateNamesByCode } from './gazetteer.js';
 import { createPlaceKey, normalizePlaceName, splitPlaceWords } from './normalize.js';
 
 const MAX_RESULT_COUNT = 8;
+const MAX_LOCALITY_WORD_COUNT = 8;
 const TRAILING_ZIP_CODE = /(?:^|\D)(\d{5})(?:[-\s]?\d{4})?$/;
 const TRAILING_COUNTRY = /[\s,]+(usa?|united states( of america)?)\.?$/i;
 
@@ -54,6 +55,19 @@ export function geocodeAddress(address) {
   return findZipCode(text) ?? findTrailingCity(splitPlaceWords(text));
 }
 
+/** Returns the city that ends `address`, with city-level coordinates and the address's time zone. */
+export function getAddressCity(address) {
+  const place = geocodeAddress(address);
+  if (!place) {
+    throw new BadRequestError(
+      'UNKNOWN_PLACE',
+      'address does not end in a US city and state or a ZIP code',
+    );
+  }
+  const { city, state, lat, lng } = findCity(place.city, place.state) ?? place;
+  return { city, state, lat, lng, timeZone: place.timeZone };
+}
+
 /** Matches a whole city name followed by the start of a state's code or name. */
 function searchByCityAndState(words) {
   return listWordSplits(words).flatMap(({ head, tail }) =>
@@ -72,21 +86,25 @@ function takeMatches(places, isMatch) {
   return matches;
 }
 
-/** Completes a partly typed city, "city, state" or ZIP code. */
-export function searchPlaces(query) {
-  const { places, zipCodes } = getGazetteer();
-  if (/^\d{1,4}$/.test(query)) {
-    return takeMatches(zipCodes, (place) => place.zipCode.startsWith(query));
-  }
-
+/** Completes a partly typed city or "city, state". */
+export function searchCities(query) {
   const words = splitPlaceWords(query);
-  if (words.length === 0) return [];
+  if (words.length === 0 || words.length > MAX_LOCALITY_WORD_COUNT) return [];
 
   const prefix = words.join(' ');
   const matches = new Set([
-    geocodeAddress(query),
-    ...takeMatches(places, (place) => place.normalizedCity.startsWith(prefix)),
+    ...takeMatches(getGazetteer().places, (place) => place.normalizedCity.startsWith(prefix)),
     ...searchByCityAndState(words),
   ]);
+  return [...matches].slice(0, MAX_RESULT_COUNT);
+}
+
+/** Completes a partly typed city, "city, state" or ZIP code. */
+export function searchPlaces(query) {
+  if (/^\d{1,4}$/.test(query)) {
+    return takeMatches(getGazetteer().zipCodes, (place) => place.zipCode.startsWith(query));
+  }
+
+  const matches = new Set([geocodeAddress(query), ...searchCities(query)]);
   return [...matches].filter(Boolean).slice(0, MAX_RESULT_COUNT);
 }

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
+
+export const memberParamsSchema = z.object({ calendarId: idSchema, userId: idSchema });
+export const memberRoleParamsSchema = memberParamsSchema.extend({ roleId: idSchema });
+export const nameCursorSchema = z.tuple([nameSchema, idSchema]);
+export const removalSchema = z.object({ isBlocked: z.boolean().default(false) });
+
+const namedUserSchema = z.object({ userId: idSchema, displayName: z.string() });
+
+export const contactSchema = namedUserSchema.extend({
+  isDependent: z.boolean(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+});
+
+export const memberSchema = contactSchema
+  .extend({
+    isAdult: z.boolean().nullable(),
+    isAdvisor: z.boolean(),
+    roles: z.array(z.object({ id: idSchema, name: z.string() })),
+    officeTitles: z.array(z.string()),
+    joinedAt: instantSchema.nullable(),
+  })
+  .meta({
+    id: 'Member',
+    description: 'email, phone and isAdult are null unless the caller is an advisor.',
+  });
+
+export const blockedUserSchema = namedUserSchema.meta({ id: 'BlockedUser' });
