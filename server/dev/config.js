@@ -12,6 +12,9 @@ export function createDevConfig(overrides = {}) {
     PUBLIC_URL: `http://localhost:${process.env.PORT ?? DEFAULT_PORT}`,
     JWT_SECRET: 'development-only-secret-never-used-in-production',
     MEDIA_DIRECTORY: path.join(import.meta.dirname, '../media'),
+    // The fake mail sender opens no connection.
+    SMTP_URL: 'smtp://unused.invalid',
+    MAIL_FROM: 'trestle@example.org',
     CORS_ORIGINS: '*',
     LOG_LEVEL: 'warn',
     ...process.env,

@@ -8,6 +8,8 @@ const config = parseConfig({
   PUBLIC_URL: 'http://localhost',
   JWT_SECRET: crypto.randomUUID(),
   MEDIA_DIRECTORY: 'unused',
+  SMTP_URL: 'smtp://unused.invalid',
+  MAIL_FROM: 'unused@example.org',
   LOG_LEVEL: 'silent',
 });
 const app = await createApiServer({ config, pool: {}, adapters: {} });

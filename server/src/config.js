@@ -16,7 +16,38 @@ const configSchema = z.object({
   CORS_ORIGINS: commaSeparatedList,
   TRUSTED_PROXIES: commaSeparatedList,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.email(),
+  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMS_GATEWAY_USERNAME: z.string().min(1).optional(),
+  SMS_GATEWAY_PASSWORD: z.string().min(1).optional(),
+  SMS_FROM: z.string().min(1).optional(),
+  SMS_WEBHOOK_SECRET: z.string().min(32).optional(),
+  SEND_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
+  DAILY_EMAIL_CODE_LIMIT: z.coerce.number().int().min(1).default(10_000),
+  DAILY_SMS_CODE_LIMIT: z.coerce.number().int().min(1).default(1000),
+  APPLE_CLIENT_IDS: commaSeparatedList,
+  GOOGLE_CLIENT_IDS: commaSeparatedList,
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: commaSeparatedList.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+    ),
+  ),
 });
+
+const SMS_SETTING_NAMES = Object.keys(configSchema.shape).filter((name) => name.startsWith('SMS_'));
+
+function hasConsistentSmsSettings(config) {
+  const isSet = (name) => config[name] !== undefined;
+  return SMS_SETTING_NAMES.every(isSet) || !SMS_SETTING_NAMES.some(isSet);
+}
 
 /** Parses environment variables with `schema`; the error names each invalid variable. */
 export function parseEnvironment(schema, environment) {
@@ -28,7 +59,8 @@ export function parseEnvironment(schema, environment) {
 }
 
 export function parseConfig(environment) {
-  return parseEnvironment(configSchema, environment);
+  const message = `Expected all or none of ${SMS_SETTING_NAMES.join(', ')}`;
+  return parseEnvironment(configSchema.refine(hasConsistentSmsSettings, message), environment);
 }
 
 export function parseDatabaseConfig(environment) {

@@ -1,9 +1,15 @@
 import { systemClock } from './clock.js';
+import { createIdentityVerifier } from './identityVerifier.js';
+import { createMailSender } from './mailSender.js';
 import { createPosterStore } from './posterStore.js';
+import { createSmsSender } from './smsSender.js';
 
 export function createProductionAdapters(config) {
   return {
     clock: systemClock,
+    mailSender: createMailSender(config),
+    smsSender: config.SMS_GATEWAY_URL ? createSmsSender(config) : null,
+    identityVerifier: createIdentityVerifier(config),
     posterStore: createPosterStore(config.MEDIA_DIRECTORY),
   };
 }

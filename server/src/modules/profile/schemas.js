@@ -1,20 +1,41 @@
 import { z } from 'zod';
-import { idSchema } from '../../lib/schemas.js';
+import { idSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
 import { membershipSchema } from '../memberships/schemas.js';
 import { placeSchema } from '../places/schemas.js';
+
+const notificationSettings = {
+  notifyNew: z.boolean(),
+  notifyChanges: z.boolean(),
+  digest: z.enum(['none', 'weekly', 'monthly']),
+  defaultReminders: z.array(z.int32().min(0).max(10_080)).max(3),
+};
 
 export const profileSchema = z
   .object({
     id: idSchema,
     displayName: z.string(),
     email: z.string(),
+    phone: z.string().nullable(),
+    phoneVerified: z.boolean(),
+    smsOptOut: z.boolean(),
+    hasPassword: z.boolean(),
+    twoStep: z.boolean(),
+    needsTwoStepReview: z.boolean(),
+    twoStepResetAt: instantSchema.nullable(),
+    recoveryCodeCount: z.int32(),
     isAdmin: z.boolean(),
+    isAdult: z.boolean(),
     homeGeo: placeSchema.nullable(),
+    ...notificationSettings,
     followedCalendarIds: z.array(idSchema),
     memberships: z.array(membershipSchema),
   })
   .meta({ id: 'Profile' });
 
 export const profileChangesSchema = z
-  .object({ homeZipCode: z.string().trim().max(10).nullable() })
+  .object({
+    displayName: nameSchema,
+    homeZipCode: z.string().trim().max(10).nullable(),
+    ...notificationSettings,
+  })
   .partial();

@@ -1,3 +1,4 @@
+import { isAdult } from '../../lib/age.js';
 import { listUserMemberships } from '../memberships/repository.js';
 import { createPermissionFlags } from '../permissions/schemas.js';
 import { findZipCode, getZipCode } from '../places/service.js';
@@ -8,6 +9,8 @@ export async function getProfile(client, caller) {
   const memberships = await listUserMemberships(client, caller);
   return {
     ...user,
+    isAdult: isAdult(user, caller.now),
+    phoneVerified: user.phone !== null,
     homeGeo: user.homeZipCode && findZipCode(user.homeZipCode),
     memberships: memberships.map((membership) => ({
       ...membership,
