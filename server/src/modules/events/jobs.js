@@ -1,21 +1,28 @@
 import { runTransaction } from '../../database/transaction.js';
-import { addDays } from '../../lib/time.js';
+import { addDays, addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { getHorizonDate, scheduleOccurrence } from '../recurrence/expansion.js';
 import { listRuleDates } from '../recurrence/rules.js';
+import { deleteEventChangesBefore } from './changeRepository.js';
 import { insertOccurrences } from './occurrenceRepository.js';
+import { createRow } from './occurrenceRows.js';
+import { deletePublicationsBefore } from './publicationRepository.js';
 import { lockUnexpandedSeries, updateExpandedUntil } from './repository.js';
 
 const BATCH_SIZE = 200;
+const HISTORY_RETENTION_MS = 90 * DAY_MS;
+
+function listNewRows(event, horizonDate) {
+  return listRuleDates(event, addDays(event.expandedUntil, 1), horizonDate)
+    .filter((date) => !event.excludedDates.includes(date))
+    .map((date) => createRow(event, scheduleOccurrence(event, date)));
+}
 
 async function extendSeriesBatch(client, horizonDate) {
   const events = await lockUnexpandedSeries(client, { horizonDate, limit: BATCH_SIZE });
-  for (const event of events) {
-    const dates = listRuleDates(event, addDays(event.expandedUntil, 1), horizonDate);
-    const schedules = dates.map((date) => scheduleOccurrence(event, date));
-    if (schedules.length > 0) await insertOccurrences(client, event, schedules);
-  }
-
+  const rows = events.flatMap((event) => listNewRows(event, horizonDate));
   const eventIds = events.map((event) => event.id);
+
+  await insertOccurrences(client, rows);
   await updateExpandedUntil(client, eventIds, horizonDate);
   return events.length;
 }
@@ -28,5 +35,11 @@ async function extendSeries({ pool, adapters }) {
   } while (eventCount === BATCH_SIZE);
 }
 
-export const jobs = { extendSeries };
-export const schedules = { extendSeries: '20 8 * * *' };
+async function purgeEventHistory({ pool, adapters }) {
+  const cutoffTime = addMilliseconds(adapters.clock.getTime(), -HISTORY_RETENTION_MS);
+  await deleteEventChangesBefore(pool, cutoffTime);
+  await deletePublicationsBefore(pool, cutoffTime);
+}
+
+export const jobs = { extendSeries, purgeEventHistory };
+export const schedules = { extendSeries: '20 8 * * *', purgeEventHistory: '40 8 * * *' };

@@ -1,56 +1,74 @@
-const SCHEDULE_COLUMNS = `recurrence_date, all_day, start_date, start_time, end_date, end_time,
-  time_zone, starts_at, ends_at`;
-const SCHEDULE_VALUES = `s."recurrenceDate", s."allDay", s."startDate", s."startTime", s."endDate",
-  s."endTime", s."timeZone", s."startsAt", s."endsAt"`;
-const SCHEDULE_RECORDS = `jsonb_to_recordset($1) as s (
-  id uuid, "recurrenceDate" date, "allDay" boolean, "startDate" date, "startTime" time,
-  "endDate" date, "endTime" time, "timeZone" text, "startsAt" timestamptz, "endsAt" timestamptz)`;
+// The writable columns of an occurrence row, as [column, property, type].
+const ROW_FIELDS = [
+  ['event_id', 'eventId', 'uuid'],
+  ['calendar_id', 'calendarId', 'uuid'],
+  ['recurrence_date', 'recurrenceDate', 'date'],
+  ['all_day', 'allDay', 'boolean'],
+  ['start_date', 'startDate', 'date'],
+  ['start_time', 'startTime', 'time'],
+  ['end_date', 'endDate', 'date'],
+  ['end_time', 'endTime', 'time'],
+  ['time_zone', 'timeZone', 'text'],
+  ['starts_at', 'startsAt', 'timestamptz'],
+  ['ends_at', 'endsAt', 'timestamptz'],
+  ['is_cancelled', 'isCancelled', 'boolean'],
+  ['is_dropped', 'isDropped', 'boolean'],
+  ['is_moved', 'isMoved', 'boolean'],
+  ['overrides', 'overrides', 'jsonb'],
+  ['rescheduled_from', 'rescheduledFrom', 'timestamptz'],
+  ['rescheduled_from_date', 'rescheduledFromDate', 'date'],
+  ['rescheduled_from_time', 'rescheduledFromTime', 'time'],
+];
 
-/** The lock conflicts with a concurrent RSVP or bookmark, so none is deleted with a dropped row. */
-export async function lockEventOccurrences(client, eventId) {
+const joinFields = (formatField) => ROW_FIELDS.map(formatField).join(', ');
+const COLUMNS = joinFields(([column]) => column);
+const SELECTED_COLUMNS = `o.id, ${joinFields(([column, property]) => `o.${column} as "${property}"`)}`;
+const RECORD_VALUES = joinFields(([, property]) => `r."${property}"`);
+const RECORDS = `jsonb_to_recordset($1) as r (
+  id uuid, ${joinFields(([, property, type]) => `"${property}" ${type}`)})`;
+
+export async function findOccurrenceRow(client, occurrenceId) {
   const { rows } = await client.query(
-    `select id, recurrence_date as "recurrenceDate", ends_at as "endsAt"
-     from occurrences where event_id = $1
-     order by recurrence_date for update`,
+    `select ${SELECTED_COLUMNS} from occurrences o where o.id = $1`,
+    [occurrenceId],
+  );
+  return rows[0];
+}
+
+/** Returns the event's rows with `participantIds`: the users who answered or saved each. */
+export async function lockEventOccurrences(client, eventId) {
+  // The lock waits for concurrent RSVPs and saves, which only a later statement can see.
+  await client.query('select from occurrences where event_id = $1 for update', [eventId]);
+  const { rows } = await client.query(
+    `select ${SELECTED_COLUMNS},
+       array(
+         select user_id from rsvps where occurrence_id = o.id
+         union select user_id from bookmarks where occurrence_id = o.id
+         union select user_id from reminders where occurrence_id = o.id and offset_minutes <> '{}'
+       ) as "participantIds"
+     from occurrences o where o.event_id = $1
+     order by o.recurrence_date`,
     [eventId],
   );
   return rows;
 }
 
-export async function insertOccurrences(client, event, schedules) {
+export async function insertOccurrences(client, rows) {
   await client.query(
-    `insert into occurrences (event_id, calendar_id, ${SCHEDULE_COLUMNS})
-     select $2, $3, ${SCHEDULE_VALUES} from ${SCHEDULE_RECORDS}
+    `insert into occurrences (id, ${COLUMNS})
+     select r.id, ${RECORD_VALUES} from ${RECORDS}
      on conflict (event_id, recurrence_date) do nothing`,
-    [JSON.stringify(schedules), event.id, event.calendarId],
+    [JSON.stringify(rows)],
   );
 }
 
-export async function updateOccurrenceSchedules(client, schedules) {
+export async function updateOccurrences(client, rows) {
   await client.query(
-    `update occurrences o set (${SCHEDULE_COLUMNS}, is_dropped) = (${SCHEDULE_VALUES}, false)
-     from ${SCHEDULE_RECORDS} where o.id = s.id`,
-    [JSON.stringify(schedules)],
+    `update occurrences o set (${COLUMNS}) = (${RECORD_VALUES}) from ${RECORDS} where o.id = r.id`,
+    [JSON.stringify(rows)],
   );
 }
 
-/** Deletes the rows that nobody answered or saved, and marks the others as dropped. */
-export async function dropOccurrences(client, occurrenceIds) {
-  await client.query(
-    `delete from occurrences o
-     where o.id = any ($1)
-       and not exists (select from rsvps where occurrence_id = o.id)
-       and not exists (select from bookmarks where occurrence_id = o.id)`,
-    [occurrenceIds],
-  );
-  await client.query('update occurrences set is_dropped = true where id = any ($1)', [
-    occurrenceIds,
-  ]);
-}
-
-export async function updateOccurrenceCancellation(client, { occurrenceId, isCancelled }) {
-  await client.query('update occurrences set is_cancelled = $2 where id = $1', [
-    occurrenceId,
-    isCancelled,
-  ]);
+export async function deleteOccurrences(client, rows) {
+  await client.query('delete from occurrences where id = any ($1)', [rows.map(({ id }) => id)]);
 }

@@ -1,14 +1,25 @@
 import { createPosterUrlSql, parsePosterId } from '../posters/url.js';
 
+const MAX_VENUE_COUNT = 50;
+
 const EVENT_COLUMNS = `
   e.id, e.calendar_id as "calendarId", e.version, e.title, e.type, e.all_day as "allDay",
   e.start_date as "startDate", e.start_time as "startTime", e.end_date as "endDate",
   e.end_time as "endTime", e.time_zone as "timeZone", e.rrule, e.venue, e.description,
-  e.visibility, ${createPosterUrlSql('e.poster_id')} as "posterUrl", e.source,
-  e.updated_at as "updatedAt", e.expanded_until as "expandedUntil"`;
+  e.visibility, ${createPosterUrlSql('e.poster_id')} as "posterUrl",
+  e.poster_description as "posterDescription", e.agenda_sessions as "agendaSessions", e.source,
+  e.updated_at as "updatedAt", e.expanded_until as "expandedUntil",
+  e.excluded_dates::text[] as "excludedDates"`;
 
-function createEditableRow(event) {
+const WRITABLE_COLUMNS = `calendar_id, version, title, type, all_day, start_date, start_time,
+  end_date, end_time, time_zone, rrule, expanded_until, excluded_dates, venue, description,
+  visibility, poster_id, poster_description, agenda_sessions, source, updated_by, updated_at`;
+
+function createEventRow({ userId, now }, event) {
   return {
+    id: event.id,
+    calendar_id: event.calendarId,
+    version: event.version,
     title: event.title,
     type: event.type,
     all_day: event.allDay,
@@ -19,49 +30,38 @@ function createEditableRow(event) {
     time_zone: event.timeZone,
     rrule: event.rrule,
     expanded_until: event.expandedUntil,
+    excluded_dates: event.excludedDates,
     venue: event.venue,
     description: event.description,
     visibility: event.visibility,
     poster_id: parsePosterId(event.posterUrl),
-  };
-}
-
-export async function insertEvent(client, { userId, now }, event) {
-  const row = {
-    ...createEditableRow(event),
-    calendar_id: event.calendarId,
+    poster_description: event.posterDescription,
+    agenda_sessions: event.agendaSessions,
     source: event.source,
     updated_by: userId,
     updated_at: now,
   };
-  const columns = Object.keys(row).join(', ');
-  const { rows } = await client.query(
-    `insert into events as e (${columns})
-     select ${columns} from jsonb_populate_record(null::events, $1)
-     returning ${EVENT_COLUMNS}`,
-    [row],
-  );
-  return rows[0];
 }
 
-export async function updateEventFields(client, event) {
-  const row = createEditableRow(event);
-  const columns = Object.keys(row).join(', ');
+export async function insertEvents(client, caller, events) {
   await client.query(
-    `update events set (${columns}) = (select ${columns} from jsonb_populate_record(null::events, $2))
-     where id = $1`,
-    [event.id, row],
+    `insert into events (id, ${WRITABLE_COLUMNS})
+     select id, ${WRITABLE_COLUMNS} from jsonb_populate_recordset(null::events, $1)`,
+    [JSON.stringify(events.map((event) => createEventRow(caller, event)))],
   );
 }
 
-export async function incrementEventVersion(client, { userId, now }, eventId) {
-  const { rows } = await client.query(
-    `update events e set version = version + 1, updated_by = $2, updated_at = $3
-     where id = $1
-     returning ${EVENT_COLUMNS}`,
-    [eventId, userId, now],
+export async function updateEventRow(client, caller, event) {
+  await client.query(
+    `update events set (${WRITABLE_COLUMNS}) =
+       (select ${WRITABLE_COLUMNS} from jsonb_populate_record(null::events, $2))
+     where id = $1`,
+    [event.id, createEventRow(caller, event)],
   );
-  return rows[0];
+}
+
+export async function deleteEventRow(client, eventId) {
+  await client.query('delete from events where id = $1', [eventId]);
 }
 
 export async function findVisibleEvent(client, { eventId, userId }) {
@@ -74,12 +74,38 @@ export async function findVisibleEvent(client, { eventId, userId }) {
   return rows[0];
 }
 
-export async function lockEvent(client, eventId) {
+export async function findEditorName(client, eventId) {
   const { rows } = await client.query(
-    `select ${EVENT_COLUMNS} from events e where e.id = $1 for no key update`,
+    `select u.display_name as "displayName" from events e
+     join users u on u.id = e.updated_by
+     where e.id = $1 and u.deleted_at is null`,
     [eventId],
   );
-  return rows[0];
+  return rows[0]?.displayName ?? null;
+}
+
+export async function lockEvent(client, eventId) {
+  await client.query('select from events where id = $1 for no key update', [eventId]);
+}
+
+/** Lists the venues of the calendar's events, sessions and single dates, most used first. */
+export async function listCalendarVenues(client, { calendarId, userId }) {
+  const { rows } = await client.query(
+    `select used.venue ->> 'name' as name, used.venue ->> 'address' as address
+     from events e
+     join event_viewers v on v.event_id = e.id
+     cross join lateral (
+       select e.venue
+       union select s -> 'venue' from jsonb_array_elements(e.agenda_sessions) s
+       union select o.overrides -> 'venue' from occurrences o where o.event_id = e.id
+     ) used (venue)
+     where e.calendar_id = $1 and v.user_id = $2 and jsonb_typeof(used.venue) = 'object'
+     group by 1, 2
+     order by count(*) desc, max(e.updated_at) desc, 1
+     limit ${MAX_VENUE_COUNT}`,
+    [calendarId, userId],
+  );
+  return rows;
 }
 
 /** Locks a batch of series that are not yet expanded through `horizonDate`. */

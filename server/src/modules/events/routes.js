@@ -1,35 +1,73 @@
 import { runTransaction } from '../../database/transaction.js';
+import { createPageSchema, noContentSchema } from '../../lib/schemas.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
-import { occurrenceParamsSchema, occurrenceSchema } from '../occurrences/schemas.js';
+import { publishOnce } from './publication.js';
 import {
-  baseVersionSchema,
-  eventFieldsSchema,
+  baseVersionQuerySchema,
+  editTargetSchema,
+  eventCreationSchema,
   eventParamsSchema,
   eventSchema,
   eventUpdateSchema,
+  mergePreviewSchema,
+  mergeRequestSchema,
+  updatePreviewSchema,
+  venueSchema,
 } from './schemas.js';
-import { cancelOccurrence, createEvent, getEvent, updateEvent } from './service.js';
+import {
+  createEvent,
+  deleteEvent,
+  listVenues,
+  previewEventUpdate,
+  previewMerge,
+  updateEvent,
+} from './service.js';
+import { getEventSnapshot } from './targets.js';
+
+function parseUpdate({ params, body }) {
+  const { idempotencyKey, baseVersion, scope, occurrenceId, timeChange, ...fields } = body;
+  const edit = { ...params, baseVersion, scope, occurrenceId, timeChange, fields };
+  return { idempotencyKey, edit };
+}
 
 export default async function registerEventRoutes(app) {
   app.post('/v1/calendars/:calendarId/events', {
     schema: {
       operationId: 'createEvent',
       params: calendarParamsSchema,
-      body: eventFieldsSchema,
+      body: eventCreationSchema,
       response: { 201: eventSchema },
     },
-    handler({ caller, params, body }, reply) {
+    handler({ caller, params, body: { idempotencyKey, ...fields } }, reply) {
+      const request = { ...params, fields };
       reply.code(201);
       return runTransaction(app.pool, (client) =>
-        createEvent(client, caller, { calendarId: params.calendarId, fields: body }),
+        publishOnce(client, caller, { idempotencyKey, request }, () =>
+          createEvent(client, caller, request),
+        ),
       );
     },
   });
 
+  app.get('/v1/calendars/:calendarId/venues', {
+    schema: {
+      operationId: 'listVenues',
+      params: calendarParamsSchema,
+      response: { 200: createPageSchema(venueSchema.pick({ name: true, address: true })) },
+    },
+    handler: ({ caller, params }) => listVenues(app.pool, caller, params.calendarId),
+  });
+
   app.get('/v1/events/:eventId', {
     config: { isPublic: true },
-    schema: { operationId: 'getEvent', params: eventParamsSchema, response: { 200: eventSchema } },
-    handler: ({ caller, params }) => getEvent(app.pool, caller, params.eventId),
+    schema: {
+      operationId: 'getEvent',
+      params: eventParamsSchema,
+      querystring: editTargetSchema,
+      response: { 200: eventSchema },
+    },
+    handler: ({ caller, params, query }) =>
+      getEventSnapshot(app.pool, caller, { ...params, ...query }),
   });
 
   app.put('/v1/events/:eventId', {
@@ -39,22 +77,50 @@ export default async function registerEventRoutes(app) {
       body: eventUpdateSchema,
       response: { 200: eventSchema },
     },
-    handler: ({ caller, params, body: { baseVersion, ...fields } }) =>
-      runTransaction(app.pool, (client) =>
-        updateEvent(client, caller, { eventId: params.eventId, baseVersion, fields }),
-      ),
+    handler({ caller, params, body }) {
+      const { idempotencyKey, edit } = parseUpdate({ params, body });
+      return runTransaction(app.pool, (client) =>
+        publishOnce(client, caller, { idempotencyKey, request: edit }, () =>
+          updateEvent(client, caller, edit),
+        ),
+      );
+    },
   });
 
-  app.post('/v1/occurrences/:occurrenceId/cancel', {
+  app.delete('/v1/events/:eventId', {
     schema: {
-      operationId: 'cancelOccurrence',
-      params: occurrenceParamsSchema,
-      body: baseVersionSchema,
-      response: { 200: occurrenceSchema },
+      operationId: 'deleteEvent',
+      params: eventParamsSchema,
+      querystring: baseVersionQuerySchema,
+      response: { 204: noContentSchema },
     },
-    handler: ({ caller, params, body }) =>
-      runTransaction(app.pool, (client) =>
-        cancelOccurrence(client, caller, { ...params, ...body }),
-      ),
+    async handler({ caller, params, query }, reply) {
+      const edit = { ...params, ...query };
+      await runTransaction(app.pool, (client) => deleteEvent(client, caller, edit));
+      reply.code(204);
+    },
+  });
+
+  app.post('/v1/events/:eventId/update-previews', {
+    schema: {
+      operationId: 'previewEventUpdate',
+      params: eventParamsSchema,
+      body: eventUpdateSchema,
+      response: { 200: updatePreviewSchema },
+    },
+    handler({ caller, params, body }) {
+      const { edit } = parseUpdate({ params, body });
+      return runTransaction(app.pool, (client) => previewEventUpdate(client, caller, edit));
+    },
+  });
+
+  app.post('/v1/events/:eventId/merge-previews', {
+    schema: {
+      operationId: 'previewEventMerge',
+      params: eventParamsSchema,
+      body: mergeRequestSchema,
+      response: { 200: mergePreviewSchema },
+    },
+    handler: ({ caller, params, body }) => previewMerge(app.pool, caller, { ...params, ...body }),
   });
 }

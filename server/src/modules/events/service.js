@@ -1,96 +1,166 @@
-import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { findCalendar } from '../calendars/repository.js';
+import { ConflictError } from '../../lib/errors.js';
 import { getOccurrence } from '../occurrences/service.js';
-import { requirePermission } from '../permissions/service.js';
+import { requireMemberViewer, requirePermission } from '../permissions/service.js';
 import { requireCalendarPoster } from '../posters/service.js';
-import { expandEvent, getHorizonDate } from '../recurrence/expansion.js';
-import { planOccurrenceChanges } from '../recurrence/reconcile.js';
+import { describeDeletion, describeUpdate, recordChanges } from './changes.js';
+import { createEvents } from './creation.js';
+import { mergeEvents } from './diff.js';
 import { normalizeEvent } from './normalize.js';
 import {
-  dropOccurrences,
+  deleteOccurrences,
+  findOccurrenceRow,
   insertOccurrences,
   lockEventOccurrences,
-  updateOccurrenceCancellation,
-  updateOccurrenceSchedules,
+  updateOccurrences,
 } from './occurrenceRepository.js';
+import { hasSameTimes, isRowCancelled } from './occurrenceRows.js';
 import {
-  findVisibleEvent,
-  incrementEventVersion,
-  insertEvent,
-  lockEvent,
-  updateEventFields,
+  deleteEventRow,
+  findEditorName,
+  insertEvents,
+  listCalendarVenues,
+  updateEventRow,
 } from './repository.js';
-import { eventSchema } from './schemas.js';
+import { getEventSnapshot, lockEditTarget } from './targets.js';
+import { listFollowingRows, planUpdate } from './updatePlan.js';
 
-export async function getEvent(client, caller, eventId) {
-  const event = await findVisibleEvent(client, { eventId, userId: caller.userId });
-  if (!event) throw new NotFoundError('Event', eventId);
-  return event;
-}
-
-async function lockEventForEdit(client, caller, { eventId, baseVersion }) {
-  await lockEvent(client, eventId);
-  const event = await getEvent(client, caller, eventId);
-  await requirePermission(client, caller, event.calendarId, 'editEvents');
-
-  if (event.version !== baseVersion) {
-    throw new ConflictError(
-      'VERSION_CONFLICT',
-      `Event ${eventId} has version ${event.version}; baseVersion is ${baseVersion}`,
-      eventSchema.parse(event),
-    );
-  }
-  return event;
-}
-
-async function prepareEvent(client, fields, now) {
-  const event = { ...normalizeEvent(fields), expandedUntil: getHorizonDate(now) };
-  if (event.posterUrl) await requireCalendarPoster(client, event);
-  return { event, schedules: expandEvent(event, event.expandedUntil) };
-}
+const incrementVersion = (event) => ({ ...event, version: event.version + 1 });
 
 export async function createEvent(client, caller, { calendarId, fields, source = 'app' }) {
-  await requirePermission(client, caller, calendarId, 'editEvents');
-  const { timeZone } = await findCalendar(client, calendarId);
-
-  const { event, schedules } = await prepareEvent(
-    client,
-    { timeZone, visibility: 'public', ...fields, calendarId, source },
-    caller.now,
-  );
-  const createdEvent = await insertEvent(client, caller, event);
-  await insertOccurrences(client, createdEvent, schedules);
-  return createdEvent;
+  const [event] = await createEvents(client, caller, { calendarId, source, drafts: [fields] });
+  return event;
 }
 
-export async function updateEvent(client, caller, { eventId, baseVersion, fields }) {
-  const storedEvent = await lockEventForEdit(client, caller, { eventId, baseVersion });
-  const { event, schedules } = await prepareEvent(
-    client,
-    { ...storedEvent, ...fields },
-    caller.now,
-  );
+async function prepareUpdate(client, caller, edit) {
+  const { fields, timeChange } = edit;
+  const target = await lockEditTarget(client, caller, edit);
+  const { id, calendarId } = target.event;
+  if (fields.posterUrl) {
+    await requireCalendarPoster(client, { posterUrl: fields.posterUrl, calendarId });
+  }
 
-  const plan = planOccurrenceChanges({
-    stored: await lockEventOccurrences(client, eventId),
-    expected: schedules,
-    wasSeries: storedEvent.rrule !== null,
-    isSeries: event.rrule !== null,
-    now: caller.now,
-  });
-  await dropOccurrences(client, plan.droppedIds);
-  await updateOccurrenceSchedules(client, plan.updates);
-  await insertOccurrences(client, event, plan.inserts);
-
-  await updateEventFields(client, event);
-  return incrementEventVersion(client, caller, eventId);
+  const rows = await lockEventOccurrences(client, id);
+  return { target, plan: planUpdate({ target, rows, fields, timeChange, now: caller.now }) };
 }
 
-export async function cancelOccurrence(client, caller, { occurrenceId, baseVersion }) {
-  const { eventId } = await getOccurrence(client, caller, occurrenceId);
-  await lockEventForEdit(client, caller, { eventId, baseVersion });
+/** Validates `edit` as updateEvent does, and returns what an editor must decide before saving. */
+export async function previewEventUpdate(client, caller, edit) {
+  const { plan } = await prepareUpdate(client, caller, edit);
+  return {
+    isAlreadyRescheduled: plan.updates.some(
+      ({ before, after }) => before.rescheduledFrom !== null && !hasSameTimes(before, after),
+    ),
+    droppedDates: plan.updates
+      .filter(({ before, after }) => after.isDropped && !isRowCancelled(before))
+      .map(({ before }) => ({
+        startDate: before.startDate,
+        participantCount: before.participantIds.length,
+      })),
+  };
+}
 
-  await updateOccurrenceCancellation(client, { occurrenceId, isCancelled: true });
-  await incrementEventVersion(client, caller, eventId);
+/**
+ * Saves `edit`: `{ eventId, scope?, occurrenceId?, baseVersion, fields, timeChange?, permission? }`.
+ * Scope "following" ends the series and continues it as a new event, which is the one returned.
+ */
+export async function updateEvent(client, caller, edit) {
+  const { target, plan } = await prepareUpdate(client, caller, edit);
+  const { event, updates, inserts, deletions } = plan;
+  const oldEvent = target.event;
+
+  if (target.scope === 'following') {
+    const earlierEvent = { ...oldEvent, rrule: target.earlier.rrule };
+    await updateEventRow(client, caller, incrementVersion(earlierEvent));
+    await insertEvents(client, caller, [incrementVersion(event)]);
+  } else {
+    await updateEventRow(client, caller, incrementVersion(event));
+  }
+
+  const updatedRows = updates.map(({ after }) => after);
+  await deleteOccurrences(client, deletions);
+  await updateOccurrences(client, updatedRows);
+  await insertOccurrences(client, inserts);
+
+  const { timeChange } = edit;
+  await recordChanges(client, caller, [
+    ...updates.flatMap((update) => describeUpdate({ ...update, oldEvent, event, timeChange })),
+    ...deletions.map((row) => describeDeletion(oldEvent, row)),
+  ]);
+  return getEventSnapshot(client, caller, target.scope === 'this' ? edit : { eventId: event.id });
+}
+
+async function setCancellation(client, caller, { occurrenceId, baseVersion }, isCancelled) {
+  const { event } = await lockEditTarget(client, caller, { occurrenceId, baseVersion });
+  const before = await findOccurrenceRow(client, occurrenceId);
+  if (before.isDropped && !isCancelled) {
+    throw new ConflictError(
+      'OCCURRENCE_DROPPED',
+      `Event ${event.id} no longer produces the date ${before.recurrenceDate}`,
+    );
+  }
+
+  const after = { ...before, isCancelled };
+  await updateOccurrences(client, [after]);
+  await updateEventRow(client, caller, incrementVersion(event));
+  await recordChanges(client, caller, describeUpdate({ oldEvent: event, event, before, after }));
   return getOccurrence(client, caller, occurrenceId);
+}
+
+export function cancelOccurrence(client, caller, edit) {
+  return setCancellation(client, caller, edit, true);
+}
+
+export function restoreOccurrence(client, caller, edit) {
+  return setCancellation(client, caller, edit, false);
+}
+
+/** Returns the rows that `target` covers, and the fields that keep the series from making them. */
+function planDeletion(target, rows) {
+  const { scope, event, row, earlier } = target;
+  if (scope === 'all') return { deletions: rows };
+  if (scope === 'following') {
+    return { deletions: listFollowingRows(target, rows), fields: { rrule: earlier.rrule } };
+  }
+  return {
+    deletions: rows.filter(({ id }) => id === row.id),
+    fields: { excludedDates: [...event.excludedDates, row.recurrenceDate] },
+  };
+}
+
+/** Deletes `{ eventId?, scope?, occurrenceId?, baseVersion }`. An event goes with its last date. */
+export async function deleteEvent(client, caller, edit) {
+  const target = await lockEditTarget(client, caller, edit);
+  const { event } = target;
+  const rows = await lockEventOccurrences(client, event.id);
+  const { deletions, fields } = planDeletion(target, rows);
+
+  if (deletions.length === rows.length) {
+    await deleteEventRow(client, event.id);
+  } else {
+    await deleteOccurrences(client, deletions);
+    await updateEventRow(client, caller, incrementVersion({ ...event, ...fields }));
+  }
+  const changes = deletions.map((row) => describeDeletion(event, row));
+  await recordChanges(client, caller, changes);
+}
+
+/** Merges `draft`, which started from `base`, with the stored event. Saves nothing. */
+export async function previewMerge(client, caller, { base, draft, resolutions, ...selector }) {
+  const event = await getEventSnapshot(client, caller, selector);
+  await requirePermission(client, caller, event.calendarId, 'editEvents');
+
+  const baseFields = { ...event, ...base };
+  const merge = mergeEvents({
+    base: baseFields,
+    draft: normalizeEvent({ ...baseFields, ...draft }),
+    stored: event,
+    resolutions,
+  });
+  return { ...merge, event, editorName: await findEditorName(client, event.id) };
+}
+
+export async function listVenues(client, caller, calendarId) {
+  await requireMemberViewer(client, caller, calendarId);
+  const items = await listCalendarVenues(client, { calendarId, userId: caller.userId });
+  return { items, nextCursor: null };
 }

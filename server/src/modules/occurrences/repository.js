@@ -1,6 +1,12 @@
 import { createPosterUrlSql } from '../posters/url.js';
 import { MAX_OCCURRENCE_DAY_COUNT } from '../recurrence/schedule.js';
 
+// The fields of the event `e` as they apply to its occurrence `o`.
+const TITLE = `coalesce(o.overrides ->> 'title', e.title)`;
+const TYPE = `coalesce(o.overrides ->> 'type', e.type)`;
+const VENUE = `coalesce(o.overrides -> 'venue', e.venue)`;
+const DESCRIPTION = `coalesce(o.overrides ->> 'description', e.description)`;
+
 /**
  * Builds the query that returns whole `Occurrence` objects in start order. `idSql` selects the
  * column `id` and must apply `event_viewers`. Parameter $1 is the viewer's user id.
@@ -8,7 +14,12 @@ import { MAX_OCCURRENCE_DAY_COUNT } from '../recurrence/schedule.js';
 export function createOccurrenceSql(idSql) {
   return `
     select o.id, o.event_id as "eventId", o.calendar_id as "calendarId", c.name as "calendarName",
-      e.version, e.title, e.type, e.rrule, e.venue, e.description, e.visibility, e.source,
+      e.version, ${TITLE} as title, ${TYPE} as type, ${VENUE} as venue,
+      ${DESCRIPTION} as description, e.rrule, e.visibility, e.source,
+      coalesce(o.overrides ->> 'posterDescription', e.poster_description) as "posterDescription",
+      e.agenda_sessions as "agendaSessions", o.rescheduled_from as "rescheduledFrom",
+      o.rescheduled_from_date as "rescheduledFromDate",
+      o.rescheduled_from_time as "rescheduledFromTime",
       e.updated_at as "updatedAt", o.status, o.all_day as "allDay", o.time_zone as "timeZone",
       o.start_date as "startDate", o.start_time as "startTime", o.starts_at as "startsAt",
       o.end_date as "endDate", o.end_time as "endTime", o.ends_at as "endsAt",
@@ -19,7 +30,8 @@ export function createOccurrenceSql(idSql) {
     join occurrences o on o.id = selected.id
     join events e on e.id = o.event_id
     join calendars c on c.id = o.calendar_id
-    left join posters p on p.id = e.poster_id
+    left join posters p
+      on p.id = case when o.overrides ? 'posterUrl' then o.override_poster_id else e.poster_id end
     cross join lateral (
       select
         coalesce(sum(1 + r.guest_count) filter (where r.answer = 'going'), 0) as "goingCount",
@@ -54,8 +66,8 @@ const MATCHES_FILTER = `exists (
   select from events e
   join calendars c on c.id = e.calendar_id
   where e.id = o.event_id
-    and ($8::text is null or e.type = $8)
-    and concat_ws(' ', e.title, e.description, e.venue ->> 'name', e.venue ->> 'address', c.name)
+    and ($8::text is null or ${TYPE} = $8)
+    and concat_ws(' ', ${TITLE}, ${DESCRIPTION}, ${VENUE} ->> 'name', ${VENUE} ->> 'address', c.name)
       ilike all ($9::text[]))`;
 
 /**

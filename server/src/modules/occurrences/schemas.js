@@ -7,6 +7,7 @@ import {
   instantSchema,
   MAX_PAGE_SIZE,
   pageQuerySchema,
+  timeSchema,
 } from '../../lib/schemas.js';
 import { eventSchema, eventTypeSchema } from '../events/schemas.js';
 import { rsvpSchema } from '../rsvps/schemas.js';
@@ -20,6 +21,9 @@ export const occurrenceSchema = eventSchema
     startsAt: instantSchema,
     endsAt: instantSchema,
     status: z.enum(['scheduled', 'cancelled']),
+    rescheduledFrom: instantSchema.nullable().describe('The start before the latest reschedule.'),
+    rescheduledFromDate: z.iso.date().nullable(),
+    rescheduledFromTime: timeSchema.nullable(),
     posterThumbhash: z.string().nullable(),
     posterAspectRatio: z.number().nullable(),
     goingCount: z.int(),

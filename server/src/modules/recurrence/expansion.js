@@ -5,7 +5,7 @@ import { resolveSchedule } from './schedule.js';
 const HORIZON_MONTH_COUNT = 24;
 // Long enough to reach the next February 29.
 const FIRST_DATE_SEARCH_MONTH_COUNT = 96;
-const MAX_SERIES_DATE_COUNT = 2000;
+export const MAX_SERIES_DATE_COUNT = 2000;
 const PREVIEW_DATE_COUNT = 6;
 
 /** Returns the last date for which series have occurrence rows at the instant `now`. */

@@ -25,7 +25,12 @@ export function createRuleError(code, rrule, reason) {
   return new BadRequestError(code, `rrule "${rrule}" ${reason}`, { field: 'rrule' });
 }
 
-function parseRuleParts(rrule) {
+export function formatRuleParts(parts) {
+  return [...parts].map((entry) => entry.join('=')).join(';');
+}
+
+/** Validates `rrule` and returns a Map from each part's name to its value. */
+export function parseRuleParts(rrule) {
   const entries = rrule
     .toUpperCase()
     .replace(/^RRULE:|\s/g, '')
@@ -65,7 +70,7 @@ export function normalizeRule(event) {
       throw createRuleError('INVALID_RULE', event.rrule, `has an invalid UNTIL: ${error.message}`);
     }
   }
-  return [...parts].map((entry) => entry.join('=')).join(';');
+  return formatRuleParts(parts);
 }
 
 /**

@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import { insertEventChanges } from './changeRepository.js';
+import { diffEvents, isSessionField } from './diff.js';
+import {
+  applyRow,
+  extractResolvedSchedule,
+  hasSameTimes,
+  isRowCancelled,
+} from './occurrenceRows.js';
+
+/** The `oldValue` or `newValue` of a change record. */
+function summarizeOccurrence(event, row) {
+  const { title, visibility, venue, agendaSessions } = applyRow(event, row);
+  const status = isRowCancelled(row) ? 'cancelled' : 'scheduled';
+  return { title, visibility, status, venue, agendaSessions, ...extractResolvedSchedule(row) };
+}
+
+function createChange(type, row, values) {
+  const { id: occurrenceId, eventId, calendarId } = row;
+  return { id: crypto.randomUUID(), type, calendarId, eventId, occurrenceId, ...values };
+}
+
+function isVenueChange({ field, from, to }) {
+  if (!isSessionField(field)) return field === 'venue';
+  return from !== null && to !== null && !isDeepStrictEqual(from.venue, to.venue);
+}
+
+function listChangeTypes(oldValue, newValue, isCorrection) {
+  if (newValue.status === 'cancelled') return oldValue.status === 'cancelled' ? [] : ['cancelled'];
+  return [
+    oldValue.status === 'cancelled' && 'restored',
+    !hasSameTimes(oldValue, newValue) && (isCorrection ? 'corrected' : 'rescheduled'),
+    diffEvents(oldValue, newValue).some(isVenueChange) && 'venueChanged',
+  ].filter(Boolean);
+}
+
+/** A new event has one record, which names its next date. */
+export function describeCreation({ event, rows }, now) {
+  const isUpcoming = (row) => !row.isCancelled && Date.parse(row.endsAt) > now;
+  const row = rows.find(isUpcoming) ?? rows.at(-1);
+  return createChange('created', row, { newValue: summarizeOccurrence(event, row) });
+}
+
+/** Returns the records for the row `before` of `oldEvent` becoming the row `after` of `event`. */
+export function describeUpdate({ oldEvent, event, before, after, timeChange }) {
+  const oldValue = summarizeOccurrence(oldEvent, before);
+  const newValue = summarizeOccurrence(event, after);
+  const isCorrection = before.rescheduledFrom !== null && timeChange === 'correct';
+  return listChangeTypes(oldValue, newValue, isCorrection).map((type) =>
+    createChange(type, after, { oldValue, newValue }),
+  );
+}
+
+export function describeDeletion(event, row) {
+  const oldValue = summarizeOccurrence(event, row);
+  return createChange('deleted', row, { oldValue, participantIds: row.participantIds });
+}
+
+/** The only writer of change records. `changes` were made together and share one batch id. */
+export async function recordChanges(client, caller, changes) {
+  if (changes.length === 0) return;
+  await insertEventChanges(client, caller, { batchId: crypto.randomUUID(), changes });
+}

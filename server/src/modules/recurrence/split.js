@@ -1,0 +1,36 @@
+import { addDays, countDaysBetween } from '../../lib/time.js';
+import { listRecurrenceDates } from './expansion.js';
+import { formatRuleParts, parseRuleParts } from './rules.js';
+
+function endRuleOn(rrule, lastDate) {
+  const parts = parseRuleParts(rrule);
+  parts.delete('COUNT');
+  return formatRuleParts(parts.set('UNTIL', lastDate.replaceAll('-', '')));
+}
+
+function reduceRuleCount(rrule, usedCount) {
+  const parts = parseRuleParts(rrule);
+  if (parts.has('COUNT')) parts.set('COUNT', Math.max(1, parts.get('COUNT') - usedCount));
+  return formatRuleParts(parts);
+}
+
+/**
+ * Divides a series into `earlier`, which ends before `splitDate`, and `later`. Together they
+ * produce the dates of `event`. Returns null if the series has no date before `splitDate`.
+ */
+export function splitSeries(event, splitDate) {
+  const dates = listRecurrenceDates(event, event.expandedUntil);
+  const earlierCount = dates.filter((date) => date < splitDate).length;
+  if (earlierCount === 0) return null;
+
+  const lastDate = dates[earlierCount - 1];
+  const startDate = dates[earlierCount] ?? splitDate;
+  return {
+    earlier: { rrule: endRuleOn(event.rrule, lastDate), lastDate },
+    later: {
+      rrule: reduceRuleCount(event.rrule, earlierCount),
+      startDate,
+      endDate: addDays(startDate, countDaysBetween(event.startDate, event.endDate)),
+    },
+  };
+}
