@@ -41,8 +41,9 @@ export async function insertCalendarRecord(client, calendar, now) {
 export async function insertMemberRecord(client, member, now) {
   const { calendarId, userId, preset = 'member', status = 'active' } = member;
   await client.query(
-    'insert into memberships (calendar_id, user_id, status, joined_at) values ($1, $2, $3, $4)',
-    [calendarId, userId, status, now],
+    `insert into memberships (calendar_id, user_id, status, joined_at, requested_at)
+     values ($1, $2, $3, $4, $5)`,
+    [calendarId, userId, status, now, status === 'requested' ? now : null],
   );
   await client.query(
     `insert into membership_roles (calendar_id, user_id, role_id)

@@ -10,6 +10,8 @@ alter table memberships
   add column is_blocked boolean not null default false,
   add check (not is_blocked or status in ('declined', 'removed'));
 
+-- The default role is given to each new member.
+alter table roles add column is_default boolean not null default false;
 create unique index on roles (calendar_id) where preset = 'advisor';
 
 create table invites (

@@ -4,15 +4,18 @@ import { PERSISTED_QUERY } from '../../api/queryClient';
 import { PROFILE_KEY } from '../../api/queryKeys';
 import { useAccount, useApi } from '../../api/SessionProvider';
 
-/** The query has no data for a guest. */
-export function useProfile() {
-  const { api, isGuest } = useAccount();
-  return useQuery({
+export function createProfileQuery({ api, isGuest }) {
+  return {
     ...PERSISTED_QUERY,
     queryKey: PROFILE_KEY,
     queryFn: () => readBody(api.GET('/v1/me')),
     enabled: !isGuest,
-  });
+  };
+}
+
+/** The query has no data for a guest. */
+export function useProfile() {
+  return useQuery(createProfileQuery(useAccount()));
 }
 
 export function useUpdateProfile() {

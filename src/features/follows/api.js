@@ -12,6 +12,10 @@ export function getGuestCalendarIds(account) {
   return guestFollows.getStore(account).getState().calendarIds;
 }
 
+export function clearGuestFollows(account) {
+  guestFollows.getStore(account).setState({ calendarIds: [] });
+}
+
 /** Returns undefined until a signed-in user's profile has loaded. */
 export function useFollowedCalendarIds() {
   const { isGuest } = useAccount();

@@ -75,3 +75,11 @@ export async function updateCalendarInfo(client, calendarId, calendar) {
     ],
   );
 }
+
+/** Permissions are computed in SQL, and PostgreSQL can lack an alias that Node accepts. */
+export async function isDatabaseTimeZone(client, timeZone) {
+  const { rowCount } = await client.query('select from pg_timezone_names where name = $1', [
+    timeZone,
+  ]);
+  return rowCount > 0;
+}

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { idSchema, visibilitySchema } from '../../lib/schemas.js';
+import {
+  addressSchema,
+  descriptionSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  timeZoneSchema,
+  visibilitySchema,
+} from '../../lib/schemas.js';
 
 export const organizationSchema = z.enum(['demolay', 'jobsDaughters', 'rainbow']);
 
@@ -31,3 +39,16 @@ export const calendarSchema = calendarSummarySchema
     id: 'Calendar',
     description: 'The nullable fields are null for a non-member of a members-only calendar.',
   });
+
+export const calendarUpdateSchema = z
+  .object({
+    name: nameSchema,
+    description: descriptionSchema,
+    address: addressSchema,
+    meetingSchedule: noteSchema,
+    visibility: visibilitySchema,
+    timeZone: timeZoneSchema,
+  })
+  .partial()
+  .extend({ baseVersion: z.int32().min(1) })
+  .meta({ description: 'An omitted field keeps its stored value.' });

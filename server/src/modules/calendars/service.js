@@ -1,12 +1,21 @@
+import { BadRequestError, ConflictError } from '../../lib/errors.js';
 import { createPage, decodeCursor } from '../../lib/pagination.js';
 import { idSchema } from '../../lib/schemas.js';
 import { insertOffices } from '../offices/repository.js';
-import { getCalendarAccess } from '../permissions/service.js';
+import { getCalendarAccess, requireAdvisor } from '../permissions/service.js';
 import { stateNamesByCode } from '../places/gazetteer.js';
+import { getAddressCity } from '../places/service.js';
 import { PRESET_ROLES } from '../roles/presets.js';
 import { insertRoles } from '../roles/repository.js';
 import { STARTER_OFFICE_TITLES } from './organizations.js';
-import { findCalendar, insertCalendar, listCalendarSummaries } from './repository.js';
+import {
+  findCalendar,
+  insertCalendar,
+  isDatabaseTimeZone,
+  listCalendarSummaries,
+  lockCalendar,
+  updateCalendarInfo,
+} from './repository.js';
 
 const HIDDEN_DETAILS = {
   description: null,
@@ -41,4 +50,28 @@ export async function createCalendar(client, { name, organization, address, plac
   await insertRoles(client, calendarId, PRESET_ROLES);
   await insertOffices(client, calendarId, STARTER_OFFICE_TITLES[organization]);
   return calendarId;
+}
+
+export async function updateCalendar(client, caller, { calendarId, baseVersion, ...fields }) {
+  await lockCalendar(client, calendarId);
+  await requireAdvisor(client, caller, calendarId);
+  const calendar = await getCalendar(client, caller, calendarId);
+  if (calendar.version !== baseVersion) {
+    throw new ConflictError(
+      'VERSION_CONFLICT',
+      `Calendar ${calendarId} has version ${calendar.version}; baseVersion is ${baseVersion}`,
+      calendar,
+    );
+  }
+  if (fields.timeZone && !(await isDatabaseTimeZone(client, fields.timeZone))) {
+    throw new BadRequestError(
+      'UNKNOWN_TIME_ZONE',
+      `timeZone "${fields.timeZone}" is not supported`,
+    );
+  }
+
+  const hasNewAddress = fields.address !== undefined && fields.address !== calendar.address;
+  const { city, state, lat, lng } = hasNewAddress ? getAddressCity(fields.address) : calendar;
+  await updateCalendarInfo(client, calendarId, { ...calendar, ...fields, city, state, lat, lng });
+  return getCalendar(client, caller, calendarId);
 }

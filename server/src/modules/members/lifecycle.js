@@ -10,10 +10,11 @@ import {
   updateMembershipToRemoved,
   upsertActiveMembership,
 } from '../memberships/repository.js';
-import { listAdvisorIds } from './repository.js';
+import { insertDefaultRole, listAdvisorIds } from './repository.js';
 
 export async function activateMembership(client, { calendarId, userId, now }) {
   await upsertActiveMembership(client, { calendarId, userId, now });
+  await insertDefaultRole(client, { calendarId, userId });
   await insertFollow(client, { userId, calendarId });
 }
 

@@ -91,3 +91,12 @@ export async function deleteMemberRole(client, { calendarId, userId, roleId }) {
     [calendarId, userId, roleId],
   );
 }
+
+export async function insertDefaultRole(client, { calendarId, userId }) {
+  await client.query(
+    `insert into membership_roles (calendar_id, user_id, role_id)
+     select $1, $2, id from roles where calendar_id = $1 and is_default
+     on conflict do nothing`,
+    [calendarId, userId],
+  );
+}

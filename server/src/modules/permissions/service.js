@@ -46,3 +46,10 @@ export async function requireMemberViewer(client, caller, calendarId) {
   }
   return access;
 }
+
+/** Requires that the caller may act on behalf of `userId`. */
+export function requireAuthorityOverUser(caller, userId) {
+  if (userId !== caller.userId) {
+    throw new ForbiddenError('PERMISSION_REQUIRED', `Caller cannot act for user ${userId}`);
+  }
+}

@@ -5,5 +5,5 @@ export const PRESET_ROLES = [
   { preset: 'officer', name: 'Officer', permissions: ['editEvents', 'reviewSuggestions'] },
   { preset: 'scribe', name: 'Scribe', permissions: ['editEvents', 'recordHours'] },
   { preset: 'serviceLead', name: 'Service hours lead', permissions: ['recordHours'] },
-  { preset: 'member', name: 'Member', permissions: [] },
+  { preset: 'member', name: 'Member', permissions: [], isDefault: true },
 ];

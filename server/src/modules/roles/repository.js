@@ -1,9 +1,10 @@
 /** Returns the ids of the new roles. */
 export async function insertRoles(client, calendarId, roles) {
   const { rows } = await client.query(
-    `insert into roles (calendar_id, name, preset, permissions)
-     select $1, name, preset, permissions
-     from jsonb_to_recordset($2) as role (name text, preset text, permissions text[])
+    `insert into roles (calendar_id, name, preset, permissions, is_default)
+     select $1, name, preset, permissions, "isDefault" is true
+     from jsonb_to_recordset($2)
+       as role (name text, preset text, permissions text[], "isDefault" boolean)
      returning id`,
     [calendarId, JSON.stringify(roles)],
   );
@@ -12,7 +13,7 @@ export async function insertRoles(client, calendarId, roles) {
 
 export async function listCalendarRoles(client, calendarId) {
   const { rows } = await client.query(
-    `select r.id, r.name, r.preset, r.permissions, r.version,
+    `select r.id, r.name, r.preset, r.permissions, r.version, r.is_default as "isDefault",
        (
          select count(*) from membership_roles mr
          join users u on u.id = mr.user_id

@@ -21,6 +21,7 @@ export const roleSchema = z
     name: z.string(),
     preset: presetSchema,
     permissions: permissionsSchema,
+    isDefault: z.boolean(),
     version: z.int(),
     memberCount: z.int(),
     officeCount: z.int(),

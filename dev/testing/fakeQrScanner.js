@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+
+/** A test scans with `fireEvent(screen.getByTestId('scanner'), 'scan', text)`. */
+function ScannerView({ onScan }) {
+  return <View testID="scanner" onScan={onScan} />;
+}
+
+export function createFakeQrScanner() {
+  return {
+    getPermissionStatus: jest.fn(async () => 'granted'),
+    requestPermission: jest.fn(async () => 'granted'),
+    ScannerView,
+  };
+}
