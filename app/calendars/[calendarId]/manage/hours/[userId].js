@@ -1,0 +1,1 @@
+export { MemberHoursScreen as default } from '../../../../../src/features/hours/MemberHoursScreen';

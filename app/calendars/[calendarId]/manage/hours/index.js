@@ -1,0 +1,1 @@
+export { ManageHoursScreen as default } from '../../../../../src/features/hours/ManageHoursScreen';

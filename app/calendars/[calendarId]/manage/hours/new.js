@@ -1,0 +1,1 @@
+export { AddHoursScreen as default } from '../../../../../src/features/hours/AddHoursScreen';

@@ -1,0 +1,137 @@
+import { BadRequestError, ConflictError, NotFoundError } from '../../lib/errors.js';
+import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { getLocalDate } from '../../lib/time.js';
+import { findCalendar } from '../calendars/repository.js';
+import { findCalendarAccess } from '../permissions/repository.js';
+import { requirePermission } from '../permissions/service.js';
+import { CSV_REPORTS, writeCsv } from './csv.js';
+import {
+  deleteEntry,
+  filterActiveMemberIds,
+  findCurrentTerm,
+  findEntry,
+  insertManualEntries,
+  isGuardianOf,
+  listEntries,
+  listMemberTotals,
+  lockEntry,
+  updateEntry,
+} from './repository.js';
+import { entryCursorSchema, HOURS_STEP } from './schemas.js';
+
+export async function requireActiveMembers(client, { calendarId, userIds }) {
+  const activeIds = await filterActiveMemberIds(client, { calendarId, userIds });
+  const inactiveId = userIds.find((userId) => !activeIds.includes(userId));
+  if (inactiveId) {
+    throw new ConflictError(
+      'NOT_ACTIVE_MEMBER',
+      `User ${inactiveId} is not an active member of calendar ${calendarId}`,
+    );
+  }
+}
+
+async function rejectFutureDate(client, caller, { calendarId, date }) {
+  const { timeZone } = await findCalendar(client, calendarId);
+  const today = getLocalDate(caller.now, timeZone);
+  if (date > today) {
+    throw new BadRequestError('FUTURE_DATE', `date ${date} is after the current date ${today}`, {
+      field: 'date',
+    });
+  }
+}
+
+async function isSelfOrGuardian(client, caller, userId) {
+  if (userId === caller.userId) return true;
+  return isGuardianOf(client, { guardianId: caller.userId, dependentId: userId });
+}
+
+async function canViewEntry(client, caller, { calendarId, userId }) {
+  const access = await findCalendarAccess(client, caller, calendarId);
+  return access?.permissions.includes('recordHours') || isSelfOrGuardian(client, caller, userId);
+}
+
+async function lockEditableEntry(client, caller, { entryId, baseVersion }) {
+  const entry = await lockEntry(client, entryId);
+  if (!entry || !(await canViewEntry(client, caller, entry))) {
+    throw new NotFoundError('Hour entry', entryId);
+  }
+  await requirePermission(client, caller, entry.calendarId, 'recordHours');
+
+  if (entry.version !== baseVersion) {
+    throw new ConflictError(
+      'VERSION_CONFLICT',
+      `Hour entry ${entryId} has version ${entry.version}; baseVersion is ${baseVersion}`,
+      entry,
+    );
+  }
+  return entry;
+}
+
+export async function createEntries(client, caller, entries) {
+  await requirePermission(client, caller, entries.calendarId, 'recordHours');
+  await rejectFutureDate(client, caller, entries);
+  await requireActiveMembers(client, entries);
+  await insertManualEntries(client, caller, entries);
+}
+
+export async function correctEntry(client, caller, correction) {
+  const { calendarId, date } = await lockEditableEntry(client, caller, correction);
+  if (correction.date !== date) {
+    await rejectFutureDate(client, caller, { calendarId, date: correction.date });
+  }
+  await updateEntry(client, caller, correction);
+  return findEntry(client, correction.entryId);
+}
+
+export async function removeEntry(client, caller, { entryId, baseVersion }) {
+  await lockEditableEntry(client, caller, { entryId, baseVersion });
+  await deleteEntry(client, entryId);
+}
+
+/** Requires `recordHours`, and returns `{ calendarId, fromDate, toDate }` with the term as default. */
+async function resolveReportRange(client, caller, query) {
+  const { calendarId } = query;
+  await requirePermission(client, caller, calendarId, 'recordHours');
+
+  const term = await findCurrentTerm(client, calendarId, caller.now);
+  const { fromDate = term.fromDate, toDate = term.toDate } = query;
+  if (toDate < fromDate) {
+    throw new BadRequestError(
+      'INVALID_DATE_RANGE',
+      `toDate ${toDate} is before fromDate ${fromDate}`,
+    );
+  }
+  return { calendarId, fromDate, toDate };
+}
+
+async function getEntryPage(client, { cursor, limit, ...filters }) {
+  const afterKey = decodeCursor(cursor, entryCursorSchema);
+  const entries = await listEntries(client, { ...filters, afterKey, limit: limit + 1 });
+  return createPage(entries, limit, (entry) => [entry.date, entry.id]);
+}
+
+export async function listCalendarEntries(client, caller, query) {
+  return getEntryPage(client, { ...query, ...(await resolveReportRange(client, caller, query)) });
+}
+
+export async function listUserEntries(client, caller, query) {
+  if (!(await isSelfOrGuardian(client, caller, query.userId))) {
+    throw new NotFoundError('User', query.userId);
+  }
+  return getEntryPage(client, { ...query, minHours: HOURS_STEP });
+}
+
+export async function getCalendarTotals(client, caller, query) {
+  const range = await resolveReportRange(client, caller, query);
+  const members = await listMemberTotals(client, range);
+  return { ...range, members, totalHours: members.reduce((sum, { hours }) => sum + hours, 0) };
+}
+
+export async function exportReport(client, caller, { report, ...query }) {
+  const range = await resolveReportRange(client, caller, query);
+  const { filters, columns } = CSV_REPORTS[report];
+  return {
+    fileName: `${report}-${range.fromDate}-to-${range.toDate}.csv`,
+    csv: writeCsv(await listEntries(client, { ...range, ...filters }), columns),
+  };
+}

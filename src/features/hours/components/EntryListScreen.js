@@ -1,0 +1,42 @@
+import { RowGroupItem } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { QueryFallback } from '../../../components/ui/QueryFallback';
+import { TopBar } from '../../../components/ui/TopBar';
+import { useRefreshQueries } from '../../../api/useRefreshQueries';
+import { HOURS_KEY } from '../api';
+import { EntryRow } from './EntryRow';
+
+/** Lists the entries of `query`. With `onSelectEntry`, each is a button. */
+export function EntryListScreen({
+  query,
+  emptyMessage,
+  hasCalendarNames,
+  onSelectEntry,
+  ...props
+}) {
+  const entries = query.data ?? [];
+  const emptyState = query.data ? (
+    <EmptyState icon="time" title="No hours yet" message={emptyMessage} />
+  ) : (
+    <QueryFallback query={query} />
+  );
+
+  const renderEntry = ({ item: entry, index }) => (
+    <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+      <EntryRow entry={entry} hasCalendarName={hasCalendarNames} onSelect={onSelectEntry} />
+    </RowGroupItem>
+  );
+
+  return (
+    <ListScreen
+      topBar={<TopBar />}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.id}
+      emptyState={emptyState}
+      onRefresh={useRefreshQueries(HOURS_KEY)}
+      {...props}
+    />
+  );
+}

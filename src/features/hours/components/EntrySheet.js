@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useIsOffline } from '../../../api/SessionProvider';
+import { Button } from '../../../components/ui/Button';
+import { useConfirmation } from '../../../components/ui/ConfirmDialog';
+import { FieldError } from '../../../components/ui/FieldError';
+import { OfflineBar } from '../../../components/ui/OfflineBar';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useFeedback } from '../../../components/ui/useFeedback';
+import { useDeleteEntry, useUpdateEntry } from '../api';
+import { describeRecorder, entryFormSchema, formatHours, showEntryError } from '../entries';
+import { ActivityFields, HoursField } from './EntryFields';
+
+export function createRemovalConfirmation({ displayName, title, hours, source }) {
+  const consequences = [
+    hours > 0 && `lose ${formatHours(hours)}`,
+    source === 'attendance' && 'no longer be marked present',
+  ];
+  return {
+    title: 'Remove this entry?',
+    message: `${displayName} will ${consequences.filter(Boolean).join(' and ')} for ${title}.`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  };
+}
+
+function EntryForm({ entry, onClose }) {
+  const [baseVersion, setBaseVersion] = useState(entry.version);
+  const isOffline = useIsOffline();
+  const updateEntry = useUpdateEntry(entry);
+  const deleteEntry = useDeleteEntry(entry.calendarId);
+  const requestConfirmation = useConfirmation();
+  const { reportSuccess, reportFailure } = useFeedback();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(entryFormSchema),
+    defaultValues: { title: entry.title, date: entry.date, hours: String(entry.hours) },
+  });
+
+  const createCallbacks = (successMessage) => ({
+    onSuccess() {
+      onClose();
+      reportSuccess(successMessage);
+    },
+    onError(error) {
+      // The error shows the other recorder's change, so the next attempt may replace it.
+      if (error.code === 'VERSION_CONFLICT') setBaseVersion(error.details.version);
+      showEntryError(setError, error);
+      reportFailure();
+    },
+  });
+
+  const saveEntry = handleSubmit((fields) =>
+    updateEntry.mutate({ ...fields, baseVersion }, createCallbacks('Hours saved')),
+  );
+
+  async function removeEntry() {
+    if (await requestConfirmation(createRemovalConfirmation(entry))) {
+      deleteEntry.mutate({ id: entry.id, version: baseVersion }, createCallbacks('Entry removed'));
+    }
+  }
+
+  return (
+    <>
+      <OfflineBar message="Offline. Connect to change hours." />
+      {entry.source === 'manual' && <ActivityFields control={control} />}
+      <HoursField control={control} />
+      <FieldError message={formState.errors.root?.message} />
+      <Button
+        label="Save"
+        isLoading={updateEntry.isPending}
+        isDisabled={isOffline}
+        onPress={saveEntry}
+      />
+      <Button
+        label="Remove entry"
+        tone="danger"
+        isLoading={deleteEntry.isPending}
+        isDisabled={isOffline}
+        onPress={removeEntry}
+      />
+      <Text variant="caption" color="text-muted" className="text-center">
+        {describeRecorder(entry)}
+      </Text>
+    </>
+  );
+}
+
+/** Returns `openEntry(entry)` and the props of an EntrySheet, which keeps its entry as it closes. */
+export function useEntrySheet() {
+  const [state, setState] = useState({ isOpen: false });
+  return {
+    openEntry: (entry) => setState({ entry, isOpen: true }),
+    sheetProps: { ...state, onClose: () => setState((current) => ({ ...current, isOpen: false })) },
+  };
+}
+
+export function EntrySheet({ entry, isOpen, onClose }) {
+  return (
+    <Sheet title={entry?.displayName} subtitle={entry?.title} isOpen={isOpen} onClose={onClose}>
+      {entry && <EntryForm key={`${entry.id}/${entry.version}`} entry={entry} onClose={onClose} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Avatar } from '../../../components/ui/Avatar';
+import { RowGroup } from '../../../components/ui/Card';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { FieldError } from '../../../components/ui/FieldError';
+import { ListRow } from '../../../components/ui/ListRow';
+import { SearchField } from '../../../components/ui/SearchField';
+import { Section } from '../../../components/ui/Section';
+import { toggleItem } from '../../../lib/collections';
+import { filterBySearch } from '../../../lib/search';
+
+export function MembersField({ control, members }) {
+  const [search, setSearch] = useState('');
+  const {
+    field: { value: userIds, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'userIds' });
+  const matches = filterBySearch(members, search, (member) => member.displayName);
+
+  return (
+    <Section title={userIds.length > 0 ? `Who took part · ${userIds.length}` : 'Who took part'}>
+      <FieldError message={error?.message} />
+      <SearchField
+        label="Search members"
+        placeholder="Search members"
+        value={search}
+        onChangeText={setSearch}
+      />
+      <RowGroup>
+        {matches.length === 0 && <ListRow title="No one by that name" titleColor="text-muted" />}
+        {matches.map(({ userId, displayName }) => (
+          <ChoiceRow
+            key={userId}
+            role="checkbox"
+            title={displayName}
+            leading={<Avatar name={displayName} />}
+            isSelected={userIds.includes(userId)}
+            onPress={() => onChange(toggleItem(userIds, userId))}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useAdapters } from '../../../adapters/context';
+import { Card } from '../../../components/ui/Card';
+import { useConfirmation } from '../../../components/ui/ConfirmDialog';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { OfflineBar } from '../../../components/ui/OfflineBar';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { SearchField } from '../../../components/ui/SearchField';
+import { Stepper } from '../../../components/ui/Stepper';
+import { Text } from '../../../components/ui/Text';
+import { TopBar } from '../../../components/ui/TopBar';
+import { formatDateWithYear } from '../../../lib/dates';
+import { filterBySearch } from '../../../lib/search';
+import { joinDetails } from '../../../lib/text';
+import { useAttendanceMarks } from '../attendanceApi';
+import { HOURS_STEP, MAX_ENTRY_HOURS } from '../entries';
+import { applyPendingMarks, createRosterRows } from '../roster';
+import { createRemovalConfirmation, EntrySheet, useEntrySheet } from './EntrySheet';
+import { RosterRow } from './RosterRow';
+
+function HoursPerMarkCard({ hours, onChange }) {
+  return (
+    <Card className="flex-row items-center">
+      <View accessible className="flex-1 gap-0.5">
+        <Text variant="headline">Hours each</Text>
+        <Text variant="caption" color="text-muted">
+          For those you mark next
+        </Text>
+      </View>
+      <Stepper
+        value={hours}
+        min={HOURS_STEP}
+        max={MAX_ENTRY_HOURS}
+        step={HOURS_STEP}
+        decreaseLabel="15 minutes less each"
+        increaseLabel="15 minutes more each"
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
+export function Roster({ occurrence, attendance, onRefresh }) {
+  const [search, setSearch] = useState('');
+  const [adjustedHours, setAdjustedHours] = useState();
+  const { haptics } = useAdapters();
+  const requestConfirmation = useConfirmation();
+  const { openEntry, sheetProps } = useEntrySheet();
+  const { toggleMark, pendingMarks } = useAttendanceMarks(occurrence);
+
+  const members = applyPendingMarks(attendance.roster, pendingMarks);
+  const isServiceEvent = attendance.defaultHours > 0;
+  const hoursPerMark = adjustedHours ?? attendance.defaultHours;
+
+  async function toggleMember(member) {
+    const { entry, isSaving } = member;
+    if (isSaving) return;
+    // A second tap would not bring other hours back.
+    const hasOtherHours = entry !== null && entry.hours !== hoursPerMark;
+    if (hasOtherHours && !(await requestConfirmation(createRemovalConfirmation(entry)))) return;
+
+    haptics.playSelection();
+    toggleMark({ ...member, hours: adjustedHours });
+  }
+
+  const header = (
+    <>
+      <OfflineBar message="Offline. Connect to take attendance." />
+      <ScreenHeader
+        overline={joinDetails(occurrence.title, formatDateWithYear(occurrence.startDate, 'MMM d'))}
+        title="Attendance"
+        subtitle={`${members.filter((member) => member.isPresent).length} of ${members.length} present`}
+      />
+      {isServiceEvent && <HoursPerMarkCard hours={hoursPerMark} onChange={setAdjustedHours} />}
+      <SearchField
+        label="Search the roster"
+        placeholder="Search the roster"
+        value={search}
+        onChangeText={setSearch}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ListScreen
+        topBar={<TopBar />}
+        header={header}
+        data={createRosterRows(filterBySearch(members, search, (member) => member.displayName))}
+        renderItem={({ item }) => (
+          <RosterRow
+            row={item}
+            isServiceEvent={isServiceEvent}
+            onToggle={toggleMember}
+            onSelectEntry={openEntry}
+          />
+        )}
+        keyExtractor={(row) => row.member.userId}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title="No one by that name"
+            message="Check the spelling, or clear the search."
+          />
+        }
+        onRefresh={onRefresh}
+      />
+      <EntrySheet {...sheetProps} />
+    </>
+  );
+}
