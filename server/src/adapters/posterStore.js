@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Stores each poster as one JPEG file per size under `mediaDirectory`. */
@@ -12,5 +12,6 @@ export function createPosterStore(mediaDirectory) {
       await writeFile(getFilePath(posterId, size), image, { flush: true });
     },
     readImage: (posterId, size) => readFile(getFilePath(posterId, size)),
+    deleteImages: (posterId) => rm(getDirectory(posterId), { recursive: true, force: true }),
   };
 }

@@ -1,0 +1,21 @@
+import { ApiError, BadRequestError } from './errors.js';
+
+function convertMultipartError(error, maxByteCount) {
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
+    const message = `file exceeds the limit of ${maxByteCount} bytes`;
+    return new ApiError(413, 'PAYLOAD_TOO_LARGE', message, { field: 'file', maxByteCount });
+  }
+  return new BadRequestError('INVALID_UPLOAD', `Body is not a multipart upload: ${error.message}`);
+}
+
+/** Returns the bytes of the file in a multipart request. */
+export async function readUploadedFile(request, maxByteCount) {
+  const bytes = await request
+    .file({ limits: { fileSize: maxByteCount } })
+    .then((part) => part?.toBuffer())
+    .catch((error) => {
+      throw convertMultipartError(error, maxByteCount);
+    });
+  if (!bytes) throw new BadRequestError('INVALID_UPLOAD', 'Body has no part "file"');
+  return bytes;
+}
