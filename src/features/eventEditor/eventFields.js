@@ -1,11 +1,50 @@
-import { addDaysToDate } from '../../lib/dates';
+// `fields` is the form's state, and also the request body that publishes it.
+import { deduplicateById } from '../../lib/collections';
+import { addDaysToDate, countDaysBetween } from '../../lib/dates';
 
 const DEFAULT_TIMES = { startTime: '19:00', endTime: '20:30' };
-const EMPTY_VENUE = { name: '', address: '' };
+const DEFAULT_SESSION_LENGTH_MS = 60 * 60 * 1000;
+
+const extractVenue = (venue) => ({ name: venue?.name ?? '', address: venue?.address ?? '' });
+
+function extractSession({ id, title, startDate, startTime, endDate, endTime, venue }) {
+  return { id, title, startDate, startTime, endDate, endTime, venue: extractVenue(venue) };
+}
+
+// Wall-clock values are read as UTC, where arithmetic has no offset changes.
+const parseWallClock = (date, time) => Date.parse(`${date}T${time ?? '00:00'}:00Z`);
+const parseStart = ({ startDate, startTime }) => parseWallClock(startDate, startTime);
+
+export function getLengthMs(schedule) {
+  return parseWallClock(schedule.endDate, schedule.endTime) - parseStart(schedule);
+}
+
+const sortSessions = (sessions) => [...sessions].sort((a, b) => parseStart(a) - parseStart(b));
+
+/** Returns the form's fields for an event or an occurrence. */
+export function extractFields(event) {
+  return {
+    title: event.title,
+    type: event.type,
+    allDay: event.allDay,
+    startDate: event.startDate,
+    startTime: event.startTime,
+    endDate: event.endDate,
+    endTime: event.endTime,
+    timeZone: event.timeZone,
+    rrule: event.rrule ?? null,
+    venue: extractVenue(event.venue),
+    description: event.description ?? '',
+    visibility: event.visibility,
+    posterUrl: event.posterUrl ?? null,
+    posterDescription: event.posterDescription ?? '',
+    agendaSessions: sortSessions(event.agendaSessions ?? []).map(extractSession),
+  };
+}
 
 export function createBlankFields({ timeZone }, today) {
   const date = addDaysToDate(today, 1);
-  return {
+  return extractFields({
     title: '',
     type: 'meeting',
     allDay: false,
@@ -13,52 +52,12 @@ export function createBlankFields({ timeZone }, today) {
     endDate: date,
     ...DEFAULT_TIMES,
     timeZone,
-    rrule: null,
-    venue: EMPTY_VENUE,
-    description: '',
-  };
+    visibility: 'public',
+  });
 }
 
-export function extractFields(event) {
-  const {
-    title,
-    type,
-    allDay,
-    startDate,
-    startTime,
-    endDate,
-    endTime,
-    timeZone,
-    rrule,
-    description,
-  } = event;
-  const { name, address } = event.venue ?? EMPTY_VENUE;
-  return {
-    title,
-    type,
-    allDay,
-    startDate,
-    startTime,
-    endDate,
-    endTime,
-    timeZone,
-    rrule,
-    venue: { name, address },
-    description,
-  };
-}
-
-// Wall-clock values are read as UTC, where arithmetic has no offset changes.
-const parseWallClock = (date, time) => Date.parse(`${date}T${time ?? '00:00'}:00Z`);
-
-/** Returns the changes that move the start and keep the event's length. */
-export function moveStart(schedule, startChanges) {
-  const { startDate, startTime } = { ...schedule, ...startChanges };
-  const lengthMs =
-    parseWallClock(schedule.endDate, schedule.endTime) -
-    parseWallClock(schedule.startDate, schedule.startTime);
-  const end = new Date(parseWallClock(startDate, startTime) + Math.max(0, lengthMs)).toISOString();
-
+function createTimes({ startDate, startTime }, lengthMs) {
+  const end = new Date(parseWallClock(startDate, startTime) + lengthMs).toISOString();
   return {
     startDate,
     startTime,
@@ -67,7 +66,39 @@ export function moveStart(schedule, startChanges) {
   };
 }
 
+/** Returns the changes that move the start and keep the event's length. */
+export function moveStart(schedule, startChanges) {
+  return createTimes({ ...schedule, ...startChanges }, Math.max(0, getLengthMs(schedule)));
+}
+
 /** Returns the changes that turn all-day on or off. Times are kept, for turning it off again. */
 export function switchAllDay(schedule, allDay) {
   return allDay || schedule.startTime ? { allDay } : { allDay, ...DEFAULT_TIMES };
+}
+
+/** A new session starts when the last one ends, or else with the event. */
+export function createSession(fields, id) {
+  const lastSession = fields.agendaSessions.at(-1);
+  const start = lastSession
+    ? { startDate: lastSession.endDate, startTime: lastSession.endTime }
+    : { startDate: fields.startDate, startTime: fields.startTime ?? DEFAULT_TIMES.startTime };
+  return extractSession({ id, title: '', ...createTimes(start, DEFAULT_SESSION_LENGTH_MS) });
+}
+
+export function removeSession(sessions, sessionId) {
+  return sessions.filter(({ id }) => id !== sessionId);
+}
+
+export function upsertSession(sessions, session) {
+  return sortSessions(deduplicateById([...sessions, session]));
+}
+
+/** Moves every session by the same number of days, so that the first is on `firstDate`. */
+export function moveSessions(sessions, firstDate) {
+  const dayCount = countDaysBetween(sessions[0].startDate, firstDate);
+  return sessions.map((session) => ({
+    ...session,
+    startDate: addDaysToDate(session.startDate, dayCount),
+    endDate: addDaysToDate(session.endDate, dayCount),
+  }));
 }

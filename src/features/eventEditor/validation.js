@@ -4,39 +4,69 @@ import {
   MAX_ADDRESS_LENGTH,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
 } from '../../lib/limits';
+import { MISSING_POSTER_MESSAGE } from '../posters/messages';
 import { RULE_ERROR_MESSAGES } from '../recurrence/useRulePreview';
+import { getLengthMs } from './eventFields';
+
+export const MAX_SESSION_COUNT = 100;
+export const SESSION_LIMIT_MESSAGE = `An itinerary can have up to ${MAX_SESSION_COUNT} sessions.`;
 
 const SCHEDULE_ERROR_MESSAGES = {
   ...RULE_ERROR_MESSAGES,
   END_BEFORE_START: 'The event can’t end before it starts.',
   EVENT_TOO_LONG: 'An event can last up to 366 days.',
-};
-
-const FORM_ERROR_MESSAGES = {
-  VERSION_CONFLICT:
-    'Someone else changed this event while you were editing. Reopen it to see their version.',
+  START_TAKEN: 'This event already has a date that starts then. Pick another day or time.',
+  START_OVERLAPS_EARLIER_DATES:
+    'This would overlap the earlier dates. Pick a later start, or edit all dates.',
+  ITINERARY_CANNOT_REPEAT: 'An event with sessions can’t repeat. Turn off the repeat.',
 };
 
 function checkLength(text, maxLength) {
   return text.trim().length > maxLength ? formatLengthError(maxLength) : undefined;
 }
 
-/** Returns a message per invalid text field. The server checks the schedule. */
-export function validateFields({ title, venue, description }) {
-  const errors = {
-    title: title.trim() === '' ? 'Give the event a title.' : checkLength(title, MAX_NAME_LENGTH),
-    venueName: checkLength(venue.name, MAX_NAME_LENGTH),
-    venueAddress: checkLength(venue.address, MAX_ADDRESS_LENGTH),
-    description: checkLength(description, MAX_DESCRIPTION_LENGTH),
-  };
-  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
+function checkTitle(title, missingMessage) {
+  return title.trim() === '' ? missingMessage : checkLength(title, MAX_NAME_LENGTH);
 }
 
-/** Assigns a failed publish to the schedule, or else to the whole form. */
-export function convertPublishError(error) {
-  const scheduleMessage = SCHEDULE_ERROR_MESSAGES[error.code];
-  return scheduleMessage
-    ? { schedule: scheduleMessage }
-    : { form: getErrorMessage(error, FORM_ERROR_MESSAGES) };
+export const findFirstError = (errors) => Object.values(errors).find(Boolean);
+
+export function validateVenue({ name, address }) {
+  return {
+    name: checkLength(name, MAX_NAME_LENGTH),
+    address: checkLength(address, MAX_ADDRESS_LENGTH),
+  };
+}
+
+export function validateSession(session) {
+  return {
+    title: checkTitle(session.title, 'Give the session a title.'),
+    schedule: getLengthMs(session) < 0 ? 'The session can’t end before it starts.' : undefined,
+    venue: findFirstError(validateVenue(session.venue)),
+  };
+}
+
+function checkSessions(sessions) {
+  if (sessions.length > MAX_SESSION_COUNT) return SESSION_LIMIT_MESSAGE;
+  return sessions.map((session) => findFirstError(validateSession(session))).find(Boolean);
+}
+
+/** Returns a message per invalid field. The server checks the event's schedule. */
+export function validateFields(fields) {
+  return {
+    title: checkTitle(fields.title, 'Give the event a title.'),
+    venue: findFirstError(validateVenue(fields.venue)),
+    agendaSessions: checkSessions(fields.agendaSessions),
+    description: checkLength(fields.description, MAX_DESCRIPTION_LENGTH),
+    posterDescription: checkLength(fields.posterDescription, MAX_NOTE_LENGTH),
+  };
+}
+
+/** Assigns a refused request to its field, or else to the whole form. */
+export function convertRequestError(error, formMessages) {
+  if (error.code === 'UNKNOWN_POSTER') return { posterUrl: MISSING_POSTER_MESSAGE };
+  const schedule = SCHEDULE_ERROR_MESSAGES[error.code];
+  return schedule ? { schedule } : { form: getErrorMessage(error, formMessages) };
 }

@@ -132,3 +132,10 @@ export function parseRule(rrule) {
   };
   return canonicalizeRule(formatRule(repeat)) === canonicalizeRule(rrule) ? repeat : null;
 }
+
+/** A rule that repeats on the weekday of `oldStartDate` follows the start to `newStartDate`. */
+export function moveRuleStart(rrule, oldStartDate, newStartDate) {
+  const repeat = rrule && parseRule(rrule);
+  const formatRuleFrom = (date) => formatRule({ ...repeat, ...getWeekdayPattern(date) });
+  return repeat && formatRuleFrom(oldStartDate) === rrule ? formatRuleFrom(newStartDate) : rrule;
+}

@@ -1,55 +1,135 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { OfflineBar } from '../../../components/ui/OfflineBar';
-import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../../components/ui/Screen';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader';
-import { Section } from '../../../components/ui/Section';
-import { TopBar } from '../../../components/ui/TopBar';
-import { getToday } from '../../../lib/useNow';
-import { useCalendar } from '../../calendars/api';
-import { createEditorStore, EditorStoreContext } from '../editorStore';
-import { createBlankFields, extractFields } from '../eventFields';
+import { useStore } from 'zustand';
+import { useAdapters } from '../../../adapters/context';
+import { useAccount } from '../../../api/SessionProvider';
+import { useConfirmation } from '../../../components/ui/ConfirmDialog';
+import { useFeedback } from '../../../components/ui/useFeedback';
+import { DISCARD_CONFIRMATION } from '../../../components/ui/useUnsavedChangesGuard';
+import { formatDateWithYear } from '../../../lib/dates';
+import { navigateBack } from '../../../lib/navigation';
+import { useRefreshEvents } from '../api';
+import { findDraft } from '../drafts';
+import { createEditorStore, EditorStoreContext, selectIsDirty } from '../editorStore';
+import { useAutosave } from '../useAutosave';
+import { usePublishFlow } from '../usePublishFlow';
+import { DraftStatus } from './DraftStatus';
+import { EventForm } from './EventForm';
+import { MergeView } from './MergeView';
 import { PublishBar } from './PublishBar';
-import { ScheduleFields } from './ScheduleFields';
-import { DescriptionField, TitleField, VenueFields } from './TextFields';
-import { TypeField } from './TypeField';
+import { TimeChangeSheet } from './TimeChangeSheet';
 
-function EventForm({ calendar, event }) {
-  const [store] = useState(() =>
-    createEditorStore({
-      calendarId: calendar.id,
-      baseEvent: event,
-      initialFields: event ? extractFields(event) : createBlankFields(calendar, getToday()),
-    }),
-  );
+const DISCARD_EDIT_CONFIRMATION = {
+  ...DISCARD_CONFIRMATION,
+  message: 'The form goes back to the published version.',
+};
+const DISCARD_DRAFT_CONFIRMATION = {
+  ...DISCARD_CONFIRMATION,
+  title: 'Discard this draft?',
+  message: 'It hasn’t been published, so everything in it will be lost.',
+  confirmLabel: 'Discard draft',
+};
 
-  return (
-    <EditorStoreContext value={store}>
-      <Screen topBar={<TopBar hasCloseIcon />} footer={<PublishBar />}>
-        <ScreenHeader overline={calendar.name} title={event ? 'Edit event' : 'New event'} />
-        <OfflineBar message="You’re offline. Publish once you’re back online." />
-        <TitleField />
-        <TypeField />
-        <Section title="When">
-          <ScheduleFields />
-        </Section>
-        <Section title="Where">
-          <VenueFields />
-        </Section>
-        <Section title="Details">
-          <DescriptionField />
-        </Section>
-      </Screen>
-    </EditorStoreContext>
-  );
+function selectScopeLabel({ baseEvent, scope }) {
+  if (!baseEvent?.rrule) return undefined;
+  const date = formatDateWithYear(baseEvent.startDate, 'MMMM d');
+  return { this: `${date} only`, following: `${date} and after`, all: 'All dates' }[scope];
 }
 
-/** Edits `event`, or without one creates an event in the calendar. */
-export function EventEditor({ calendarId, event }) {
-  const query = useCalendar(calendarId);
-  return query.data ? (
-    <EventForm calendar={query.data} event={event} />
-  ) : (
-    <QueryFallbackScreen query={query} />
+/** Continues the draft `draftKey`, or else starts one from `initialState` (createEditorStore). */
+export function EventEditor({
+  calendar,
+  draftKey,
+  href,
+  initialState,
+  publishedEvent,
+  newEventTitle = 'New event',
+  notice,
+}) {
+  const account = useAccount();
+  const { device } = useAdapters();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const refreshEvents = useRefreshEvents(calendar.id);
+  const { reportSuccess } = useFeedback();
+
+  const [store] = useState(() => {
+    const newDraft = { ...initialState, calendarId: calendar.id };
+    const draft = findDraft(account, draftKey) ?? newDraft;
+    return createEditorStore({ idempotencyKey: device.createUuid(), ...draft });
+  });
+  const isNew = useStore(store, ({ baseEvent }) => !baseEvent);
+  const scopeLabel = useStore(store, selectScopeLabel);
+  const { savedFields, saveDraft, deleteDraft } = useAutosave(store, draftKey, href);
+
+  function closeEditor() {
+    deleteDraft();
+    // The user may have left while the request was in progress.
+    if (navigation.isFocused()) navigateBack();
+  }
+
+  const flow = usePublishFlow(store, {
+    onBeforeSend: saveDraft,
+    onPublished(message) {
+      reportSuccess(message);
+      refreshEvents();
+      closeEditor();
+    },
+  });
+
+  async function discardDraft() {
+    const state = store.getState();
+    const isDirty = selectIsDirty(state);
+    const confirmation = isNew ? DISCARD_DRAFT_CONFIRMATION : DISCARD_EDIT_CONFIRMATION;
+    if (isDirty && !(await requestConfirmation(confirmation))) return;
+
+    if (isNew || !isDirty) {
+      closeEditor();
+    } else {
+      const { baseEvent } = state;
+      state.rebaseDraft(publishedEvent?.version > baseEvent.version ? publishedEvent : baseEvent);
+      saveDraft();
+      reportSuccess('Back to the published version');
+    }
+  }
+
+  if (flow.prompt?.type === 'merge') {
+    const { merge } = flow.prompt;
+    return (
+      <EditorStoreContext value={store}>
+        <MergeView
+          key={merge.event.version}
+          merge={merge}
+          isPending={flow.isPending}
+          onApply={flow.applyMerge}
+          onBack={flow.closePrompt}
+        />
+      </EditorStoreContext>
+    );
+  }
+
+  return (
+    <EventForm
+      store={store}
+      overline={calendar.name}
+      title={isNew ? newEventTitle : 'Edit event'}
+      subtitle={scopeLabel}
+      status={<DraftStatus savedFields={savedFields} />}
+      offlineMessage="You’re offline. Your draft is safe here until you can publish."
+      notice={notice}
+      footer={
+        <PublishBar
+          isPending={flow.isPending}
+          onDiscard={discardDraft}
+          onPublish={() => flow.publishDraft()}
+        />
+      }
+    >
+      <TimeChangeSheet
+        isOpen={flow.prompt?.type === 'timeChange'}
+        onSelect={flow.publishDraft}
+        onClose={flow.closePrompt}
+      />
+    </EventForm>
   );
 }

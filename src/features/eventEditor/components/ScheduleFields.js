@@ -1,12 +1,16 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { DateTimePill } from '../../../components/ui/DateTimeField';
 import { FieldError } from '../../../components/ui/FieldError';
+import { ListRow } from '../../../components/ui/ListRow';
+import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { Text } from '../../../components/ui/Text';
+import { getTimeZoneName, US_TIME_ZONE_NAMES } from '../../../lib/timeZones';
 import { RepeatRow } from '../../recurrence/components/RepeatRow';
-import { useChangeFields, useEditorState } from '../editorStore';
-import { moveStart, switchAllDay } from '../eventFields';
+import { moveRuleStart } from '../../recurrence/repeat';
+import { useEditorActions, useEditorState } from '../editorStore';
+import { moveSessions, switchAllDay } from '../eventFields';
+import { TimeRangeRows } from './TimeRangeRows';
 
 function selectSchedule({
   fields: { allDay, startDate, startTime, endDate, endTime, timeZone, rrule },
@@ -14,57 +18,89 @@ function selectSchedule({
   return { allDay, startDate, startTime, endDate, endTime, timeZone, rrule };
 }
 
-function DateTimeRow({ title, name, date, time, onDateChange, onTimeChange }) {
+function TimeZoneRow({ timeZone, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const baseTimeZone = useEditorState(({ baseFields }) => baseFields.timeZone);
+  const timeZones = new Set([...Object.keys(US_TIME_ZONE_NAMES), baseTimeZone]);
+
   return (
-    <View className="flex-row flex-wrap items-center gap-1.5 px-4 py-3.5">
-      <Text variant="headline" className="grow">
-        {title}
-      </Text>
-      <DateTimePill mode="date" label={`${name} date`} value={date} onChange={onDateChange} />
-      {time && (
-        <DateTimePill mode="time" label={`${name} time`} value={time} onChange={onTimeChange} />
-      )}
-    </View>
+    <>
+      <ListRow
+        title="Time zone"
+        value={getTimeZoneName(timeZone)}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        title="Time zone"
+        subtitle="Where the event takes place"
+        options={[...timeZones].map((value) => ({ value, label: getTimeZoneName(value) }))}
+        value={timeZone}
+        isOpen={isOpen}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 }
 
-export function ScheduleFields() {
+function FirstDayRow({ sessions, onChange }) {
+  return (
+    <ListRow
+      title="First day"
+      subtitle="Every session moves with it"
+      trailing={
+        <DateTimePill
+          mode="date"
+          label="First day"
+          value={sessions[0].startDate}
+          onChange={(date) => onChange({ agendaSessions: moveSessions(sessions, date) })}
+        />
+      }
+    />
+  );
+}
+
+export function ScheduleFields({ canRepeat }) {
   const schedule = useEditorState(selectSchedule);
+  const sessions = useEditorState(({ fields }) => fields.agendaSessions);
   const error = useEditorState(({ errors }) => errors.schedule);
-  const changeFields = useChangeFields();
+  const { changeFields } = useEditorActions();
   const changeSchedule = (changes) => changeFields(changes, 'schedule');
-  const { allDay } = schedule;
+  const { allDay, startDate, timeZone, rrule } = schedule;
+  const isItinerary = sessions.length > 0;
+
+  function changeTimes(changes) {
+    const movedRule = moveRuleStart(rrule, startDate, changes.startDate ?? startDate);
+    changeSchedule(canRepeat ? { ...changes, rrule: movedRule } : changes);
+  }
 
   return (
     <>
       <RowGroup>
-        <SwitchRow
-          title="All day"
-          isOn={allDay}
-          onChange={(isOn) => changeSchedule(switchAllDay(schedule, isOn))}
-        />
-        <DateTimeRow
-          title="Starts"
-          name="Start"
-          date={schedule.startDate}
-          time={allDay ? null : schedule.startTime}
-          onDateChange={(startDate) => changeSchedule(moveStart(schedule, { startDate }))}
-          onTimeChange={(startTime) => changeSchedule(moveStart(schedule, { startTime }))}
-        />
-        <DateTimeRow
-          title="Ends"
-          name="End"
-          date={schedule.endDate}
-          time={allDay ? null : schedule.endTime}
-          onDateChange={(endDate) => changeSchedule({ endDate })}
-          onTimeChange={(endTime) => changeSchedule({ endTime })}
-        />
-        <RepeatRow
-          rrule={schedule.rrule}
-          startDate={schedule.startDate}
-          timeZone={schedule.timeZone}
-          onChange={(rrule) => changeSchedule({ rrule })}
-        />
+        {isItinerary && <FirstDayRow sessions={sessions} onChange={changeSchedule} />}
+        {!isItinerary && (
+          <SwitchRow
+            title="All day"
+            isOn={allDay}
+            onChange={(isOn) => changeSchedule(switchAllDay(schedule, isOn))}
+          />
+        )}
+        {!isItinerary && <TimeRangeRows schedule={schedule} onChange={changeTimes} />}
+        {/* A merge can combine one editor's sessions with another's rule. */}
+        {canRepeat && (!isItinerary || rrule !== null) && (
+          <RepeatRow
+            rrule={rrule}
+            startDate={startDate}
+            timeZone={timeZone}
+            onChange={(value) => changeSchedule({ rrule: value })}
+          />
+        )}
+        {(isItinerary || !allDay) && (
+          <TimeZoneRow
+            timeZone={timeZone}
+            onChange={(value) => changeSchedule({ timeZone: value })}
+          />
+        )}
       </RowGroup>
       <FieldError message={error} />
     </>

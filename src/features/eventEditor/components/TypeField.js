@@ -1,22 +1,25 @@
 import { Chip, ChipScroller } from '../../../components/ui/Chip';
 import { EVENT_TYPES } from '../../occurrences/eventTypes';
-import { useChangeFields, useEditorState } from '../editorStore';
+import { useEditorActions, useEditorState } from '../editorStore';
 
-export function TypeField() {
-  const selectedType = useEditorState(({ fields }) => fields.type);
-  const changeFields = useChangeFields();
-
+export function TypeChips({ value, onChange }) {
   return (
     <ChipScroller label="Event type">
       {Object.entries(EVENT_TYPES).map(([type, { label, icon }]) => (
         <Chip
           key={type}
           label={label}
-          icon={type === selectedType ? icon : `${icon}-outline`}
-          isSelected={type === selectedType}
-          onPress={() => changeFields({ type })}
+          icon={type === value ? icon : `${icon}-outline`}
+          isSelected={type === value}
+          onPress={() => onChange(type)}
         />
       ))}
     </ChipScroller>
   );
+}
+
+export function TypeField() {
+  const selectedType = useEditorState(({ fields }) => fields.type);
+  const { changeFields } = useEditorActions();
+  return <TypeChips value={selectedType} onChange={(type) => changeFields({ type })} />;
 }

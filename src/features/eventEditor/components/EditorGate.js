@@ -1,0 +1,42 @@
+import { useAccount } from '../../../api/SessionProvider';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../../components/ui/Screen';
+import { TopBar } from '../../../components/ui/TopBar';
+import { useCalendar } from '../../calendars/api';
+import { useHasPermission, useProfile } from '../../currentUser/api';
+import { SignInPrompt } from '../../currentUser/components/SignInPrompt';
+
+/** Renders `children(calendar)` for a user who may edit the calendar's events. */
+export function EditorGate({ calendarId, children }) {
+  const { isGuest } = useAccount();
+  const profileQuery = useProfile();
+  const calendarQuery = useCalendar(calendarId);
+  const canEditEvents = useHasPermission(calendarId, 'editEvents');
+
+  if (isGuest) {
+    return (
+      <Screen topBar={<TopBar hasCloseIcon />}>
+        <SignInPrompt
+          icon="create"
+          title="Sign in to edit events"
+          message="Advisors and officers publish their chapter’s events here."
+        />
+      </Screen>
+    );
+  }
+
+  const pendingQuery = [profileQuery, calendarQuery].find((query) => !query.data);
+  if (pendingQuery) return <QueryFallbackScreen query={pendingQuery} />;
+  if (canEditEvents) return children(calendarQuery.data);
+
+  return (
+    <Screen topBar={<TopBar hasCloseIcon />}>
+      <EmptyState
+        icon="lock-closed"
+        title="Editing isn’t available"
+        message={`Only advisors and current officers of ${calendarQuery.data.name} can edit its events. Members can suggest a change from an event’s page.`}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Sheet } from '../../../components/ui/Sheet';
+import { formatDateWithYear } from '../../../lib/dates';
+import { describeRule } from '../../recurrence/describeRule';
+
+/** The parts of a series that an action on `occurrence` can apply to. */
+export function ScopeList({ occurrence, scopes = ['this', 'following', 'all'], onSelect }) {
+  const date = formatDateWithYear(occurrence.startDate, 'EEEE, MMMM d');
+  const rowProps = {
+    this: { icon: 'today-outline', title: 'This date', subtitle: date },
+    following: {
+      icon: 'play-forward-outline',
+      title: 'This and following',
+      subtitle: `From ${date}`,
+    },
+    all: { icon: 'repeat', title: 'All dates', subtitle: describeRule(occurrence.rrule) },
+  };
+
+  return (
+    <RowGroup>
+      {scopes.map((scope) => (
+        <ListRow key={scope} {...rowProps[scope]} onPress={() => onSelect(scope)} />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function ScopeSheet({ occurrence, scopes, onSelect, onClose, ...sheetProps }) {
+  function selectScope(scope) {
+    onClose();
+    onSelect(scope);
+  }
+
+  return (
+    <Sheet subtitle={occurrence.title} onClose={onClose} {...sheetProps}>
+      <ScopeList occurrence={occurrence} scopes={scopes} onSelect={selectScope} />
+    </Sheet>
+  );
+}
