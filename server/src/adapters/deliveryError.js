@@ -7,3 +7,8 @@ export class DeliveryError extends Error {
     this.isPermanent = isPermanent;
   }
 }
+
+/** A rejection handler for a job, which is then retried only if a retry can succeed. */
+export function rethrowUnlessPermanent(error) {
+  if (!error.isPermanent) throw error;
+}

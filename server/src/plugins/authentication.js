@@ -1,10 +1,13 @@
 import fastifyPlugin from 'fastify-plugin';
 import { createGuestCaller } from '../lib/caller.js';
-import { UnauthorizedError } from '../lib/errors.js';
-import { authenticateToken } from '../modules/authSessions/service.js';
+import { ForbiddenError, UnauthorizedError } from '../lib/errors.js';
+import { authenticateToken, hasRecentSignIn } from '../modules/authSessions/service.js';
 import { createTokenSigner } from '../modules/authSessions/tokenSigner.js';
 
-/** Sets `request.caller`. A route requires a token unless it sets `config.isPublic`. */
+/**
+ * Sets `request.caller`. A route requires a token unless it sets `config.isPublic`, and a sign-in
+ * from the last 10 minutes if it sets `config.requiresRecentSignIn`.
+ */
 export default fastifyPlugin(async (app) => {
   app.decorate('tokenSigner', await createTokenSigner(app.config.JWT_SECRET));
   app.decorateRequest('caller', null);
@@ -19,6 +22,13 @@ export default fastifyPlugin(async (app) => {
       request.caller = createGuestCaller(now);
     } else {
       throw new UnauthorizedError('UNAUTHENTICATED', 'Authorization header has no bearer token');
+    }
+
+    if (request.routeOptions.config.requiresRecentSignIn && !hasRecentSignIn(request.caller)) {
+      throw new ForbiddenError(
+        'RECENT_SIGN_IN_REQUIRED',
+        'The auth session last presented credentials more than 10 minutes ago',
+      );
     }
   });
 });

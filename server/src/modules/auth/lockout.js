@@ -1,15 +1,19 @@
-import { TooManyRequestsError } from '../../lib/errors.js';
+import { TooManyRequestsError, UnauthorizedError } from '../../lib/errors.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
-import { incrementAttemptCount } from './repository.js';
+import { deleteAttempts, incrementAttemptCount } from './repository.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
+const FAILURES = {
+  password: { code: 'INVALID_CREDENTIALS', message: 'email and password match no account' },
+  code: { code: 'CODE_NOT_ACCEPTED', message: 'code is wrong, expired or already used' },
+};
 
 /**
- * Counts an attempt before its secret is checked, so that concurrent requests cannot exceed the
- * limit. Takes the pool because the count must outlive a rollback. Returns the attempts remaining.
+ * Runs `checkSecret`, and rejects unless it resolves to true. The attempt is counted first, so that
+ * concurrent requests cannot exceed the limit. Takes the pool, as the count must outlive a rollback.
  */
-export async function reserveAttempt(pool, { kind, identifier, now }) {
+export async function runAttempt(pool, { kind, identifier, now }, checkSecret) {
   const { attemptCount, expiresAt } = await incrementAttemptCount(pool, {
     kind,
     identifier,
@@ -17,13 +21,16 @@ export async function reserveAttempt(pool, { kind, identifier, now }) {
     expiresAt: addMilliseconds(now, LOCK_DURATION_MS),
     maxAttemptCount: MAX_ATTEMPT_COUNT,
   });
+  const remainingAttemptCount = MAX_ATTEMPT_COUNT - attemptCount;
+  const lockDetails = { retryAfterSeconds: Math.ceil((Date.parse(expiresAt) - now) / 1000) };
 
-  if (attemptCount > MAX_ATTEMPT_COUNT) {
-    throw new TooManyRequestsError(
-      'SIGN_IN_LOCKED',
-      `${MAX_ATTEMPT_COUNT} ${kind} attempts failed; locked until ${expiresAt}`,
-      { retryAfterSeconds: Math.ceil((Date.parse(expiresAt) - now) / 1000) },
-    );
+  if (remainingAttemptCount < 0) {
+    const message = `${MAX_ATTEMPT_COUNT} ${kind} attempts failed; locked until ${expiresAt}`;
+    throw new TooManyRequestsError('SIGN_IN_LOCKED', message, lockDetails);
   }
-  return MAX_ATTEMPT_COUNT - attemptCount;
+  if (!(await checkSecret())) {
+    const details = { remainingAttemptCount, ...(remainingAttemptCount === 0 && lockDetails) };
+    throw new UnauthorizedError(FAILURES[kind].code, FAILURES[kind].message, details);
+  }
+  await deleteAttempts(pool, { kind, identifier });
 }

@@ -1,10 +1,15 @@
-export async function findCredentialsByEmail(client, email) {
+/** Returns the new user's id, or undefined if `email` was registered in the meantime. */
+export async function insertUser(client, user) {
+  const { displayName, birthYear, birthMonth, email, passwordHash, now } = user;
   const { rows } = await client.query(
-    `select id as "userId", password_hash as "passwordHash"
-     from users where email = $1 and deleted_at is null`,
-    [email],
+    `insert into users
+       (display_name, birth_year, birth_month, email, password_hash, terms_accepted_at, created_at)
+     values ($1, $2, $3, $4, $5, $6, $6)
+     on conflict (email) do nothing
+     returning id`,
+    [displayName, birthYear, birthMonth, email, passwordHash, now],
   );
-  return rows[0];
+  return rows[0]?.id;
 }
 
 /** An expired count restarts. Attempts past `maxAttemptCount` do not extend the expiry. */
@@ -29,4 +34,8 @@ export async function deleteAttempts(client, { kind, identifier }) {
     kind,
     identifier,
   ]);
+}
+
+export async function deleteExpiredAttempts(client, now) {
+  await client.query('delete from auth_attempts where expires_at <= $1', [now]);
 }

@@ -1,16 +1,54 @@
 import { UnauthorizedError } from '../../lib/errors.js';
-import { DAY_MS, HOUR_MS } from '../../lib/time.js';
-import { findAuthSession, insertAuthSession, updateLastUsedAt } from './repository.js';
+import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { idSchema } from '../../lib/schemas.js';
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time.js';
+import {
+  findAuthSession,
+  insertAuthSession,
+  selectAuthSessions,
+  updateAuthenticatedAt,
+  updateLastUsedAt,
+} from './repository.js';
 
 const TOKEN_AUDIENCE = 'authSession';
 const IDLE_TIMEOUT_MS = 180 * DAY_MS;
+const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
 // Writing last_used_at on every request would turn each read into a write.
 const LAST_USED_PRECISION_MS = HOUR_MS;
 
-/** Returns the bearer token of a new auth session. */
-export async function createAuthSession(client, tokenSigner, { userId, now }) {
-  const authSessionId = await insertAuthSession(client, { userId, now });
+function signBearerToken(tokenSigner, { userId, authSessionId }) {
   return tokenSigner.signToken(TOKEN_AUDIENCE, { sub: userId, sid: authSessionId });
+}
+
+/** Returns the bearer token of a new auth session. */
+export async function createAuthSession(client, tokenSigner, { userId, deviceName, now }) {
+  const authSessionId = await insertAuthSession(client, { userId, deviceName, now });
+  return signBearerToken(tokenSigner, { userId, authSessionId });
+}
+
+/** Records that the caller presented credentials again, and returns their bearer token. */
+export async function renewAuthSession(client, tokenSigner, caller) {
+  await updateAuthenticatedAt(client, caller.authSessionId, caller.now);
+  return signBearerToken(tokenSigner, caller);
+}
+
+export function hasRecentSignIn({ authenticatedAt, now }) {
+  return now - Date.parse(authenticatedAt) < RECENT_SIGN_IN_MS;
+}
+
+/** An auth session last used before the returned instant has expired. */
+export function getIdleCutoff(now) {
+  return addMilliseconds(now, -IDLE_TIMEOUT_MS);
+}
+
+export async function listAuthSessions(client, caller, { cursor, limit }) {
+  const rows = await selectAuthSessions(client, {
+    ...caller,
+    idleCutoff: getIdleCutoff(caller.now),
+    afterId: decodeCursor(cursor, idSchema),
+    limit: limit + 1,
+  });
+  return createPage(rows, limit, (row) => row.id);
 }
 
 /** @returns {Promise<import('../../lib/caller.js').Caller>} */

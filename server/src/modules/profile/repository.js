@@ -20,7 +20,11 @@ export async function findUser(client, userId) {
              (select count(*) from recovery_codes where user_id = $1) as "recoveryCodeCount",
              array(
                select calendar_id from follows where user_id = $1 order by calendar_id
-             ) as "followedCalendarIds"
+             ) as "followedCalendarIds",
+             array(
+               select distinct calendar_id from member_viewers where user_id = $1
+               order by calendar_id
+             ) as "memberCalendarIds"
            from users where id = $1`,
     values: [userId],
   });

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { idSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
 import { membershipSchema } from '../memberships/schemas.js';
 import { placeSchema } from '../places/schemas.js';
+import { reminderOffsetsSchema } from '../reminders/schemas.js';
 
 const notificationSettings = {
   notifyNew: z.boolean(),
   notifyChanges: z.boolean(),
   digest: z.enum(['none', 'weekly', 'monthly']),
-  defaultReminders: z.array(z.int32().min(0).max(10_080)).max(3),
+  defaultReminders: reminderOffsetsSchema,
 };
 
 export const profileSchema = z
@@ -28,6 +29,7 @@ export const profileSchema = z
     homeGeo: placeSchema.nullable(),
     ...notificationSettings,
     followedCalendarIds: z.array(idSchema),
+    memberCalendarIds: z.array(idSchema),
     memberships: z.array(membershipSchema),
   })
   .meta({ id: 'Profile' });

@@ -1,0 +1,5 @@
+import { deleteHiddenUsers } from './repository.js';
+
+export const jobs = {
+  purgeUsers: ({ pool }, { userIds }) => deleteHiddenUsers(pool, userIds),
+};

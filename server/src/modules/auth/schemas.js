@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { createTextSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
+import { challengeSchema } from '../challenges/schemas.js';
+import { profileSchema } from '../profile/schemas.js';
+
+const MAX_PASSWORD_LENGTH = 200;
+
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+export const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
+export const secretTokenSchema = z.string().max(200);
+export const deviceNameSchema = createTextSchema(120).optional();
+export const providerSchema = z.enum(['apple', 'google']);
+
+export const signUpSchema = z.object({
+  flowToken: secretTokenSchema,
+  displayName: nameSchema,
+  birthMonth: z.int32().min(1).max(12),
+  birthYear: z.int32().min(1900).max(2199),
+  hasAcceptedTerms: z.literal(true),
+  password: newPasswordSchema.optional(),
+});
+
+export const signInMethodsSchema = z.object({
+  hasTexts: z.boolean(),
+  providers: z.array(providerSchema),
+});
+
+/** A finished sign-in has `token`; any other result names its `step`. */
+export const signInResultSchema = z
+  .union([
+    z.object({ token: z.string(), user: profileSchema }),
+    z.object({
+      step: z.enum(['code', 'secondStep', 'email', 'signUp', 'newPassword']),
+      flowToken: z.string(),
+      challenge: challengeSchema.optional(),
+      isCodeSent: z.boolean().optional(),
+      suggestedName: z.string().optional(),
+    }),
+    z.object({ step: z.literal('twoStepResetScheduled'), twoStepResetAt: instantSchema }),
+    z.object({ step: z.literal('accountDeleted') }),
+  ])
+  .meta({ id: 'SignInResult' });

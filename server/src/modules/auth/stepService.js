@@ -1,0 +1,100 @@
+// The requests that answer a step of a sign-in.
+import { runTransaction } from '../../database/transaction.js';
+import { getAge, MIN_ACCOUNT_AGE } from '../../lib/age.js';
+import { BadRequestError, ConflictError, ForbiddenError } from '../../lib/errors.js';
+import { hashSecret } from '../../lib/secrets.js';
+import { deleteChallengeByLink } from '../challenges/repository.js';
+import { consumeCode } from '../challenges/service.js';
+import { findCredentials, insertIdentity } from '../credentials/repository.js';
+import { changePassword } from '../credentials/service.js';
+import { consumeRecoveryCode } from '../twoStep/recoveryCodes.js';
+import { advanceFlow } from './advanceFlow.js';
+import { closeStep, getFlow, sendFlowCode } from './flowSteps.js';
+import { runAttempt } from './lockout.js';
+import { hashPassword } from './passwords.js';
+import { insertUser } from './repository.js';
+import { requestCode } from './service.js';
+
+const CODE_STEPS = ['code', 'secondStep'];
+
+/** Returns the flow's state once its challenge is answered. */
+function applyChallengeProof({ challenge, ...state }) {
+  if (challenge.purpose === 'secondStep') return { ...state, isSecondStepDone: true };
+  const contactField = challenge.channel === 'sms' ? 'phone' : 'email';
+  return { ...state, method: challenge.channel, [contactField]: challenge.destination };
+}
+
+export async function verifyCode(context, caller, { flowToken, code }) {
+  const { pool } = context;
+  const { now } = caller;
+  const { id, step, state } = await getFlow(context, caller, { flowToken, steps: CODE_STEPS });
+  const { destination } = state.challenge;
+
+  await runAttempt(pool, { kind: 'code', identifier: destination, now }, async () => {
+    if (await consumeCode(context, { ownerId: id, destination, code, now })) return true;
+    return step === 'secondStep' && consumeRecoveryCode(pool, state.userId, code);
+  });
+  return advanceFlow(context, caller, applyChallengeProof(await closeStep(pool, id)));
+}
+
+export async function verifyLink(context, caller, { linkToken, deviceName }) {
+  const linkHash = hashSecret(context.config, linkToken);
+  const currentUser = await findCredentials(context.pool, 'id', caller.userId);
+
+  const state = await runTransaction(context.pool, async (client) => {
+    const flowId = await deleteChallengeByLink(client, { linkHash, now: caller.now });
+    if (!flowId)
+      throw new BadRequestError('LINK_EXPIRED', 'linkToken is wrong, expired or already used');
+
+    const provenState = applyChallengeProof(await closeStep(client, flowId));
+    // The rollback leaves the link usable after a sign-out.
+    if (currentUser && currentUser.email !== provenState.email) {
+      throw new ConflictError('OTHER_ACCOUNT_SIGNED_IN', 'linkToken is not for the caller’s email');
+    }
+    return provenState;
+  });
+  return advanceFlow(context, caller, { ...state, deviceName });
+}
+
+export async function resendCode(context, caller, { flowToken }) {
+  const flow = await getFlow(context, caller, { flowToken, steps: CODE_STEPS });
+  await sendFlowCode(context, caller, flow);
+}
+
+/** The step stays open, so that a mistyped address can be corrected. */
+export async function addSignUpEmail(context, caller, { flowToken, email }) {
+  const { state } = await getFlow(context, caller, { flowToken, steps: ['email'] });
+  const challenge = { purpose: 'verification', channel: 'email', destination: email };
+  return requestCode(context, caller, { ...state, challenge });
+}
+
+export async function signUp(context, caller, { flowToken, password, ...person }) {
+  const { pool } = context;
+  const { now } = caller;
+  const flow = await getFlow(context, caller, { flowToken, steps: ['signUp'] });
+  const age = getAge(person, now);
+  if (age < 0) {
+    throw new BadRequestError('VALIDATION_FAILED', 'birthYear and birthMonth are not in the past');
+  }
+
+  // Closing the step first leaves nothing stored about a child.
+  const state = await closeStep(pool, flow.id);
+  if (age < MIN_ACCOUNT_AGE) {
+    throw new ForbiddenError(
+      'UNDER_MINIMUM_AGE',
+      `An account requires an age of ${MIN_ACCOUNT_AGE}`,
+    );
+  }
+
+  const passwordHash = password && (await hashPassword(password));
+  const userId = await insertUser(pool, { ...person, email: state.email, passwordHash, now });
+  if (userId && state.identity) await insertIdentity(pool, userId, state.identity);
+  return advanceFlow(context, caller, state);
+}
+
+export async function resetPassword(context, caller, { flowToken, password }) {
+  const flow = await getFlow(context, caller, { flowToken, steps: ['newPassword'] });
+  const state = await closeStep(context.pool, flow.id);
+  await changePassword(context.pool, { ...caller, userId: state.userId }, password);
+  return advanceFlow(context, caller, { ...state, intent: 'signIn' });
+}

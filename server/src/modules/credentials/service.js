@@ -1,0 +1,72 @@
+import { runTransaction } from '../../database/transaction.js';
+import { ConflictError, UnauthorizedError } from '../../lib/errors.js';
+import { enqueueAccountNotice } from '../accountNotices/service.js';
+import { deleteUserFlows } from '../auth/flowRepository.js';
+import { runAttempt } from '../auth/lockout.js';
+import { hashPassword } from '../auth/passwords.js';
+import { deleteAttempts } from '../auth/repository.js';
+import { deleteOtherAuthSessions } from '../authSessions/repository.js';
+import { findChallenge } from '../challenges/repository.js';
+import { consumeCode, describeChallenge, issueChallenge } from '../challenges/service.js';
+import { lockCredentials, updateContact, updatePasswordHash } from './repository.js';
+
+/** Signs out every device of the user but the one with `authSessionId`. */
+export async function changePassword(pool, { userId, authSessionId }, password) {
+  const passwordHash = await hashPassword(password);
+  await runTransaction(pool, async (client) => {
+    const { email } = await lockCredentials(client, userId);
+    await updatePasswordHash(client, userId, passwordHash);
+    await deleteOtherAuthSessions(client, { userId, authSessionId });
+    await deleteUserFlows(client, userId);
+    await deleteAttempts(client, { kind: 'password', identifier: email });
+    await enqueueAccountNotice(client, { email, type: 'passwordChanged' });
+  });
+}
+
+/** Sends the code even if another account has `destination`; only its owner learns of that. */
+export async function startContactChange(context, { authSessionId, now }, contact) {
+  await issueChallenge(context, {
+    owner: { authSessionId },
+    purpose: 'verification',
+    ...contact,
+    now,
+  });
+  return describeChallenge(contact);
+}
+
+async function saveContact(client, user, contact) {
+  if (!(await updateContact(client, user.id, contact))) {
+    throw new ConflictError(
+      'CONTACT_IN_USE',
+      `Another account has this ${contact.channel} destination`,
+    );
+  }
+  await deleteUserFlows(client, user.id);
+  if ([user.email, user.phone].includes(contact.destination)) return;
+
+  const type = contact.channel === 'sms' ? 'phoneChanged' : 'emailChanged';
+  await enqueueAccountNotice(client, { email: user.email, type });
+}
+
+export async function confirmContactChange(context, { userId, authSessionId, now }, code) {
+  const { pool } = context;
+  const contact = await findChallenge(pool, authSessionId);
+  if (!contact)
+    throw new UnauthorizedError('CODE_NOT_ACCEPTED', 'The auth session has no challenge');
+
+  const { destination } = contact;
+  await runAttempt(pool, { kind: 'code', identifier: destination, now }, () =>
+    consumeCode(context, { ownerId: authSessionId, destination, code, now }),
+  );
+  await runTransaction(pool, async (client) =>
+    saveContact(client, await lockCredentials(client, userId), contact),
+  );
+}
+
+export async function removePhone(client, userId) {
+  const user = await lockCredentials(client, userId);
+  if (user.twoStep) {
+    throw new ConflictError('PHONE_REQUIRED', 'phone cannot be removed while twoStep is true');
+  }
+  await saveContact(client, user, { channel: 'sms', destination: null });
+}

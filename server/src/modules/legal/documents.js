@@ -1,0 +1,58 @@
+export const TERMS = {
+  title: 'Terms of Use',
+  summary:
+    'Trestle is a free calendar and roster app for youth fraternal chapters. It is independent of DeMolay, Job’s Daughters and Rainbow for Girls. By using it you agree to these terms.',
+  sections: {
+    'Your account': [
+      'You must be 13 or older to have an account. If you are under 18, use Trestle with a parent’s or guardian’s permission.',
+      'Use your real name, and keep your password and codes to yourself.',
+    ],
+    'What you post': [
+      'Events, posters and notes stay yours. You let Trestle store them and show them to the people who can see that calendar.',
+      'Post only what you have the right to share. Nothing unlawful, hateful, sexual, harassing or misleading is allowed, and neither is someone else’s private information.',
+    ],
+    Advisors: [
+      'Advisors decide who joins their chapter and what is public. They may use members’ contact details for chapter business only.',
+    ],
+    'Reports and removal': [
+      'Anyone signed in can report an event or a calendar. We can take down what breaks these terms.',
+    ],
+    'No guarantees': [
+      'Chapters run their own events and are responsible for them. Trestle is provided as it is: reminders and notices can be late or fail, so check important details with your chapter.',
+    ],
+    Leaving: [
+      'You can delete your account at any time. Events you wrote stay with the chapter, without your name.',
+    ],
+  },
+};
+
+export const PRIVACY_POLICY = {
+  title: 'Privacy Policy',
+  summary:
+    'Trestle keeps only what it needs to run your chapter’s calendar. It has no advertising and no analytics, and your information is never sold.',
+  sections: {
+    'What we keep': [
+      'Your name, birth month and year, and email address. If you add them: your phone number, your home ZIP code, a scrambled form of your password, and the identifier that Apple or Google gives us.',
+      'What you do in the app: calendars you follow or join, offices, RSVPs, bookmarks, reminders, attendance, service hours, settings, and the events, posters, suggestions, requests and reports you send.',
+      'The model of each signed-in device and when it was last used.',
+    ],
+    'What stays on your device': [
+      'Your location sorts nearby chapters on your device and is never sent to us. A guest’s follows are saved only on the device.',
+      'Location and other hidden details are removed from posters when they are uploaded.',
+    ],
+    'Who sees it': [
+      'Members of a chapter you join see your name, your office and your RSVPs. Its advisors also see your email and phone number, from the time you ask to join.',
+      'If you hold an office on a public calendar, anyone can see your first name and last initial. If you answer a public event, that chapter’s members see your name, and everyone else sees only how many are going.',
+      'The services that deliver our emails and texts receive your address or number and the message.',
+    ],
+    Texts: [
+      'We text only sign-in codes and security alerts. Message and data rates may apply. Reply STOP to end them, or START to get them again.',
+    ],
+    Children: [
+      'Children under 13 can’t create an account. If one tries, we discard what they entered.',
+    ],
+    'Deleting your account': [
+      'Deleting your account signs you out everywhere and hides you from your chapters at once. Your information is erased within 30 days. If you replied STOP, we keep only that number, so that it isn’t texted again.',
+    ],
+  },
+};
