@@ -1,0 +1,77 @@
+/** A second open report of the same target by the same user replaces the first one's reason. */
+export async function upsertReport(client, { userId, now }, report) {
+  await client.query(
+    `insert into reports (reporter_id, created_at, calendar_id, event_id, occurrence_id, category,
+       note, title, content, poster_id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     on conflict (coalesce(event_id, calendar_id), reporter_id) where status = 'open'
+     do update set category = $6, note = coalesce(nullif($7, ''), reports.note)`,
+    [
+      userId,
+      now,
+      report.calendarId,
+      report.eventId,
+      report.occurrenceId,
+      report.category,
+      report.note,
+      report.title,
+      report.content,
+      report.posterId,
+    ],
+  );
+}
+
+export async function countOpenReports(client, reporterId) {
+  const { rows } = await client.query(
+    `select count(*) from reports where reporter_id = $1 and status = 'open'`,
+    [reporterId],
+  );
+  return rows[0].count;
+}
+
+export async function listOpenReports(client, { afterKey, limit, caller }) {
+  const { rows } = await client.query(
+    `select r.id, r.category, r.note, r.title, r.content, r.created_at as "createdAt",
+       case when r.event_id is null then 'calendar' else 'event' end as "targetType",
+       coalesce(r.event_id, r.calendar_id) as "targetId",
+       c.id as "calendarId", c.name as "calendarName", u.display_name as "reporterName",
+       case when r.poster_id is not null then '/v1/admin/reports/' || r.id || '/poster' end
+         as "posterUrl",
+       (
+         select r.occurrence_id from event_viewers v
+         where v.event_id = r.event_id and v.user_id = $4
+       ) as "occurrenceId"
+     from reports r
+     join calendars c on c.id = r.calendar_id
+     left join users u on u.id = r.reporter_id and u.deleted_at is null
+     where r.status = 'open' and (r.created_at, r.id) > ($1, $2)
+     order by r.created_at, r.id limit $3`,
+    [...afterKey, limit, caller.userId],
+  );
+  return rows;
+}
+
+export async function findOpenReportPosterId(client, reportId) {
+  const { rows } = await client.query(
+    `select poster_id as "posterId" from reports where id = $1 and status = 'open'`,
+    [reportId],
+  );
+  return rows[0]?.posterId;
+}
+
+/** Returns whether the report was open. */
+export async function dismissOpenReport(client, reportId) {
+  const { rowCount } = await client.query(
+    `update reports set status = 'dismissed' where id = $1 and status = 'open'`,
+    [reportId],
+  );
+  return rowCount > 0;
+}
+
+export async function upholdOpenReports(client, targetId) {
+  await client.query(
+    `update reports set status = 'upheld'
+     where coalesce(event_id, calendar_id) = $1 and status = 'open'`,
+    [targetId],
+  );
+}

@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+import {
+  createCalendarFixture,
+  createEventFixture,
+  createUser,
+  EVENT_FIELDS,
+  fetchBody,
+  GUEST,
+  listOccurrences,
+  publishEvent,
+} from '../support/fixtures.js';
+import { createAdmin } from '../support/officeFixtures.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+const admin = await createAdmin(server);
+
+function reportEvent(user, occurrence, fields = { category: 'privacy' }) {
+  return server.request(user, 'POST', `/v1/occurrences/${occurrence.id}/reports`, fields);
+}
+
+async function listQueueItems(listName) {
+  return (await fetchBody(server, admin, 'GET', `/v1/admin/${listName}?limit=200`)).items;
+}
+
+async function listReports(targetId) {
+  return (await listQueueItems('reports')).filter((report) => report.targetId === targetId);
+}
+
+async function isQueued(listName, id) {
+  return (await listQueueItems(listName)).some((item) => item.id === id);
+}
+
+function sendTakedown(method, targetType, targetId) {
+  return server.request(admin, method, `/v1/admin/takedowns/${targetType}/${targetId}`);
+}
+
+function appointAdvisor(calendarId, email) {
+  return server.request(admin, 'POST', `/v1/admin/calendars/${calendarId}/advisors`, { email });
+}
+
+function markDeleted(user) {
+  return server.pool.query('update users set deleted_at = now() where id = $1', [user.id]);
+}
+
+function runGrantAdmin(email) {
+  const scriptPath = path.join(import.meta.dirname, '../../src/commands/grantAdmin.js');
+  const env = { ...process.env, DATABASE_URL: server.config.DATABASE_URL };
+  return promisify(execFile)(process.execPath, [scriptPath, email], { env });
+}
+
+test('a report keeps the text that was reported after the event is edited', async () => {
+  const { advisor, member, event, occurrence } = await createEventFixture(server, {
+    description: 'Sam is home alone until 6.',
+  });
+  await reportEvent(member, occurrence);
+
+  const changes = { ...EVENT_FIELDS, description: '', baseVersion: 1 };
+  await fetchBody(server, advisor, 'PUT', `/v1/events/${event.id}`, changes);
+
+  assert.equal((await listReports(event.id))[0].content, 'Sam is home alone until 6.');
+});
+
+test('reporting an event twice leaves one report, with the later category', async () => {
+  const { member, event, occurrence } = await createEventFixture(server);
+  await reportEvent(member, occurrence, { category: 'spam', note: 'Not ours.' });
+
+  await reportEvent(member, occurrence, { category: 'safety' });
+
+  const reports = (await listReports(event.id)).map(({ category, note }) => ({ category, note }));
+  assert.deepEqual(reports, [{ category: 'safety', note: 'Not ours.' }]);
+});
+
+test('the report of a members-only event gives the admin no link to it', async () => {
+  const { member, event, occurrence } = await createEventFixture(server, { visibility: 'members' });
+
+  await reportEvent(member, occurrence);
+
+  assert.equal((await listReports(event.id))[0].occurrenceId, null);
+});
+
+test('a 21st open report is refused', async () => {
+  const fixture = await createEventFixture(server);
+  for (let count = 0; count < 20; count += 1) {
+    await reportEvent(fixture.member, (await publishEvent(server, fixture)).occurrence);
+  }
+
+  const { body } = await reportEvent(fixture.member, fixture.occurrence);
+
+  assert.equal(body.code, 'REPORT_LIMIT_REACHED');
+});
+
+test('a dismissed report leaves the queue and its event stays visible', async () => {
+  const { member, event, occurrence } = await createEventFixture(server);
+  await reportEvent(member, occurrence);
+  const [report] = await listReports(event.id);
+
+  await fetchBody(server, admin, 'POST', `/v1/admin/reports/${report.id}/dismiss`);
+
+  assert.deepEqual(await listReports(event.id), []);
+  assert.equal((await server.request(GUEST, 'GET', `/v1/events/${event.id}`)).statusCode, 200);
+});
+
+test('a takedown hides an event even from its advisor', async () => {
+  const { advisor, event } = await createEventFixture(server);
+
+  await sendTakedown('PUT', 'event', event.id);
+
+  assert.deepEqual(await listOccurrences(server, advisor), []);
+});
+
+test('a takedown closes every report of its target', async () => {
+  const { calendarId, advisor, member } = await createCalendarFixture(server);
+  for (const user of [advisor, member]) {
+    const url = `/v1/calendars/${calendarId}/reports`;
+    await fetchBody(server, user, 'POST', url, { category: 'spam' });
+  }
+
+  await sendTakedown('PUT', 'calendar', calendarId);
+
+  assert.deepEqual(await listReports(calendarId), []);
+  assert.equal(await isQueued('takedowns', calendarId), true);
+});
+
+test('a takedown hides a calendar and its events', async () => {
+  const { calendarId, member } = await createEventFixture(server);
+
+  await sendTakedown('PUT', 'calendar', calendarId);
+
+  assert.equal(
+    (await server.request(member, 'GET', `/v1/calendars/${calendarId}`)).statusCode,
+    404,
+  );
+  assert.deepEqual(await listOccurrences(server, member), []);
+});
+
+for (const targetType of ['calendar', 'event']) {
+  test(`undoing the takedown of the ${targetType} returns its event to the feed`, async () => {
+    const { calendarId, member, event } = await createEventFixture(server);
+    const targetId = targetType === 'event' ? event.id : calendarId;
+    await sendTakedown('PUT', targetType, targetId);
+
+    await sendTakedown('DELETE', targetType, targetId);
+
+    assert.equal((await listOccurrences(server, member)).length, 1);
+    assert.equal(await isQueued('takedowns', targetId), false);
+  });
+}
+
+test('a takedown of an unknown id answers 404', async () => {
+  assert.equal((await sendTakedown('PUT', 'event', crypto.randomUUID())).statusCode, 404);
+});
+
+test('a calendar is queued once the account of its last advisor is deleted', async () => {
+  const { calendarId, advisor } = await createCalendarFixture(server);
+
+  await markDeleted(advisor);
+
+  assert.equal(await isQueued('calendars-without-advisor', calendarId), true);
+});
+
+test('appointing an advisor takes a calendar off the queue', async () => {
+  const { calendarId, advisor } = await createCalendarFixture(server);
+  await markDeleted(advisor);
+
+  await appointAdvisor(calendarId, (await createUser(server)).email);
+
+  assert.equal(await isQueued('calendars-without-advisor', calendarId), false);
+});
+
+test('an admin can appoint a second advisor', async () => {
+  const { calendarId } = await createCalendarFixture(server);
+  const adult = await createUser(server);
+
+  await appointAdvisor(calendarId, adult.email);
+
+  assert.equal((await fetchBody(server, adult, 'GET', '/v1/me')).memberships[0].isAdvisor, true);
+});
+
+test('an email without an account cannot be appointed', async () => {
+  const { calendarId } = await createCalendarFixture(server);
+
+  const { body } = await appointAdvisor(calendarId, 'unregistered@example.org');
+
+  assert.equal(body.code, 'UNKNOWN_ACCOUNT');
+});
+
+test('grant-admin makes the account with that email an admin', async () => {
+  const user = await createUser(server);
+
+  await runGrantAdmin(user.email.toUpperCase());
+
+  assert.equal((await fetchBody(server, user, 'GET', '/v1/me')).isAdmin, true);
+});
+
+test('grant-admin fails for an email without an account', async () => {
+  await assert.rejects(runGrantAdmin('unregistered@example.org'), {
+    code: 1,
+    stderr: /No account has the email unregistered@example\.org/,
+  });
+});
