@@ -17,6 +17,8 @@
   --on-accent: #191e38;
   --accent-container: #ffebc8;
   --on-accent-container: #855200;
+  --hero: #191e38;
+  --on-hero: #f7f4ee;
   --danger: #ae2418;
   --danger-container: #fde6e2;
 }
@@ -31,6 +33,7 @@
     --input-outline: #747b9c;
     --accent-container: #3a2e1c;
     --on-accent-container: #ffc873;
+    --hero: #2b3260;
     --danger: #ffa598;
     --danger-container: #42202a;
   }
@@ -105,6 +108,10 @@ input {
 
 .overline {
   margin-bottom: -8px;
+}
+
+.overline,
+.section-title {
   color: var(--on-accent-container);
   font-size: 12px;
   font-weight: 700;
@@ -152,4 +159,128 @@ input {
 .button.secondary {
   background: var(--surface);
   color: var(--text);
+}
+
+.hero {
+  padding: 22px 18px;
+  border-radius: 26px;
+  background: var(--hero);
+  color: var(--on-hero);
+}
+
+.hero .overline {
+  color: var(--accent);
+}
+
+.poster {
+  width: 100%;
+  max-height: 52vh;
+  margin-bottom: 8px;
+  border-radius: 26px;
+  background: var(--surface-muted);
+  object-fit: contain;
+}
+
+.description {
+  white-space: pre-line;
+}
+
+.caption {
+  color: var(--text-muted);
+  font-size: 14px;
+}
+
+.rows {
+  overflow: hidden;
+  border-radius: 22px;
+  background: var(--surface);
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 52px;
+  padding: 14px 16px;
+  outline-offset: -4px;
+  text-decoration: none;
+}
+
+.row + .row {
+  border-top: 1px solid var(--surface-muted);
+}
+
+.button:active,
+a.row:active {
+  opacity: 0.6;
+}
+
+.row-text {
+  display: grid;
+  flex: 1;
+}
+
+.pill {
+  flex: none;
+  padding: 8px 14px;
+  border-radius: 18px;
+  background: var(--surface-muted);
+  font-size: 13px;
+  font-weight: 600;
+}
+
+.notice {
+  padding: 14px 16px;
+  border-radius: 22px;
+  background: var(--accent-container);
+  color: var(--on-accent-container);
+  font-weight: 700;
+}
+
+.danger {
+  background: var(--danger-container);
+  color: var(--danger);
+}
+
+.date-tile {
+  display: grid;
+  flex: none;
+  place-content: center;
+  width: 52px;
+  min-height: 52px;
+  border-radius: 16px;
+  font-size: 12px;
+  font-weight: 700;
+  line-height: 1.1;
+  text-align: center;
+  text-transform: uppercase;
+}
+
+.date-tile strong {
+  font-size: 21px;
+}
+
+.date-tile.meeting {
+  background: #dde1fa;
+  color: #2f3a8f;
+}
+
+.date-tile.service {
+  background: #d5eee0;
+  color: #17603f;
+}
+
+.date-tile.social {
+  background: #fbdde4;
+  color: #962a4e;
+}
+
+.date-tile.fundraiser {
+  background: #ffe6b8;
+  color: #7a4a00;
+}
+
+.date-tile.other {
+  background: #d6ecf3;
+  color: #155a70;
 }

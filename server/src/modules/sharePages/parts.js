@@ -1,0 +1,51 @@
+import { html } from '../../lib/html.js';
+import { createAppUrl } from '../../lib/webPage.js';
+
+// The group keeps each match in the result of `split`. Closing punctuation belongs to the sentence.
+const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/;
+
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** The Open Graph tags from which messaging apps build a link preview. */
+export function renderPreviewTags({ title, description, path, posterUrl, publicUrl }) {
+  return html`
+    <meta name="description" content="${description}" />
+    <meta property="og:type" content="website" />
+    <meta property="og:site_name" content="Trestle" />
+    <meta property="og:title" content="${title}" />
+    <meta property="og:description" content="${description}" />
+    <meta property="og:url" content="${publicUrl}${path}" />
+    <meta property="og:image" content="${publicUrl}${posterUrl ?? '/assets/logo.png'}" />
+    <meta name="twitter:card" content="${posterUrl ? 'summary_large_image' : 'summary'}" />
+  `;
+}
+
+export function renderRowText(title, details) {
+  return html`<div class="row-text">
+    <strong>${title}</strong>
+    ${Boolean(details) && html`<span class="caption">${details}</span>`}
+  </div>`;
+}
+
+export function renderRow(title, details) {
+  return html`<div class="row">${renderRowText(title, details)}</div>`;
+}
+
+export function renderPlaceRow({ name, address }) {
+  if (!address) return renderRow(name);
+  const mapUrl = `https://www.google.com/maps/search/?${new URLSearchParams({ api: 1, query: address })}`;
+  return html`<a class="row" href="${mapUrl}">
+    ${renderRowText(name || address, name && address)}
+    <span class="pill">Map</span>
+  </a>`;
+}
+
+export function renderDescription(text) {
+  const renderLink = (url) => html`<a href="${url}" rel="nofollow ugc">${url}</a>`;
+  const parts = text.split(WEB_ADDRESS).map((part, index) => (index % 2 ? renderLink(part) : part));
+  return html`<p class="description">${parts}</p>`;
+}
+
+export function renderAppButton(path, className = 'button') {
+  return html`<a class="${className}" href="${createAppUrl(path)}">Open in Trestle</a>`;
+}
