@@ -1,6 +1,6 @@
 import { openAccountStorage } from './accountStorage';
 import { createApiClient } from './client';
-import { restoreQueryClient } from './queryClient';
+import { refetchOutdatedQueries, restoreQueryClient } from './queryClient';
 
 /**
  * Opens everything that belongs to one account on this device.
@@ -10,10 +10,9 @@ export async function openAccount(credentials, { storage, connection, onTokenRej
   const key = credentials?.userId ?? 'guest';
   const authHeaders = credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
   const accountStorage = await openAccountStorage(storage, key);
-  const { queryClient, stopPersisting } = await restoreQueryClient(accountStorage);
-  const stopRefetching = connection.subscribeToReconnect(() =>
-    queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
-  );
+  const { queryClient, saveCache, stopPersisting } = await restoreQueryClient(accountStorage);
+  let isClosed = false;
+  const stopRefetching = connection.subscribeToReconnect(() => refetchOutdatedQueries(queryClient));
 
   return {
     userId: credentials?.userId ?? null,
@@ -22,7 +21,12 @@ export async function openAccount(credentials, { storage, connection, onTokenRej
     api: createApiClient({ connection, authHeaders, onTokenRejected }),
     storage: accountStorage,
     queryClient,
+    saveCache,
+    get isClosed() {
+      return isClosed;
+    },
     close() {
+      isClosed = true;
       stopRefetching();
       stopPersisting();
       accountStorage.close();

@@ -7,12 +7,28 @@ const WRITE_TIMEOUT_MS = 60_000;
 const HEALTH_CHECK_INTERVAL_MS = 5000;
 const UNAVAILABLE_STATUSES = [502, 503, 504];
 
-export const selectIsOffline = (state) => !state.hasNetwork || !state.isServerReachable;
+export function selectIsOffline({ hasNetwork, isServerReachable, slowReadCount }) {
+  return !hasNetwork || !isServerReachable || slowReadCount > 0;
+}
 
 /** Sends every API request, and tracks from their outcomes whether the server can be reached. */
 export function createConnection(network) {
-  const store = createStore(() => ({ hasNetwork: true, isServerReachable: true }));
-  const markUnreachable = () => store.setState({ isServerReachable: false });
+  const store = createStore(() => ({
+    hasNetwork: true,
+    isServerReachable: true,
+    slowReadCount: 0,
+  }));
+  const slowReads = new Set();
+
+  function markSlow(request) {
+    slowReads.add(request);
+    store.setState({ slowReadCount: slowReads.size });
+  }
+
+  function recordOutcome(request, isServerReachable) {
+    slowReads.delete(request);
+    store.setState({ isServerReachable, slowReadCount: slowReads.size });
+  }
 
   async function sendRequest(request) {
     const isRead = request.method === 'GET';
@@ -21,14 +37,14 @@ export function createConnection(network) {
       () => controller.abort(),
       isRead ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
     );
-    const slowTimeout = isRead ? setTimeout(markUnreachable, SLOW_READ_MS) : undefined;
+    const slowTimeout = isRead ? setTimeout(() => markSlow(request), SLOW_READ_MS) : undefined;
 
     try {
       const response = await network.fetch(request, { signal: controller.signal });
-      store.setState({ isServerReachable: !UNAVAILABLE_STATUSES.includes(response.status) });
+      recordOutcome(request, !UNAVAILABLE_STATUSES.includes(response.status));
       return response;
     } catch (error) {
-      markUnreachable();
+      recordOutcome(request, false);
       throw new ApiError(0, { code: 'NETWORK_ERROR', message: error.message });
     } finally {
       clearTimeout(abortTimeout);

@@ -28,7 +28,12 @@ export function getErrorMessage(error, featureMessages = {}) {
   );
 }
 
-/** True if the same request may succeed later. */
-export function isTransientError({ status }) {
-  return status === 0 || status === 429 || status >= 500;
+/** True if the same request may succeed later. A proxy's error page has SERVICE_UNAVAILABLE. */
+export function isTransientError({ status, code }) {
+  return [0, 408, 429].includes(status) || status >= 500 || code === 'SERVICE_UNAVAILABLE';
+}
+
+/** True if the API says that the resource is gone, or that the caller may not have it. */
+export function isAccessError(error) {
+  return [403, 404].includes(error.status) && !isTransientError(error);
 }

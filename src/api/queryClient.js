@@ -1,9 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { isAccessError } from './errors';
 
 export const QUERY_CACHE_NAME = 'queryCache';
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -17,8 +19,24 @@ function shouldDehydrateQuery({ meta, state }) {
   return Boolean(meta?.isPersisted) && Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
 }
 
+/** Cached data must not outlive its deletion or the loss of access to it. */
+function dropRefusedData(error, query) {
+  if (isAccessError(error)) query.setState({ data: undefined, dataUpdatedAt: 0 });
+}
+
+/** Skips recent data even at `staleTime` 0, or two slow queries would refetch each other forever. */
+export function refetchOutdatedQueries(queryClient) {
+  const predicate = (query) => query.state.status === 'error' || query.isStaleByTime(STALE_TIME_MS);
+  return queryClient.refetchQueries(
+    { type: 'active', stale: true, predicate },
+    { cancelRefetch: false },
+  );
+}
+
 export async function restoreQueryClient(accountStorage) {
+  const persisterOptions = { storage: accountStorage, key: QUERY_CACHE_NAME };
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: dropRefusedData }),
     defaultOptions: {
       // The connection monitor refetches failed queries once the server answers again.
       queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS },
@@ -27,7 +45,7 @@ export async function restoreQueryClient(accountStorage) {
   });
   const options = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage: accountStorage, key: QUERY_CACHE_NAME }),
+    persister: createAsyncStoragePersister(persisterOptions),
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
@@ -37,5 +55,12 @@ export async function restoreQueryClient(accountStorage) {
   await persistQueryClientRestore(options).catch(() => {});
   await queryClient.invalidateQueries({ refetchType: 'none' });
 
-  return { queryClient, stopPersisting: persistQueryClientSubscribe(options) };
+  // A persister delays every write after its first by up to a second, so a new one writes at once.
+  const saveCache = () =>
+    persistQueryClientSave({
+      ...options,
+      persister: createAsyncStoragePersister(persisterOptions),
+    });
+
+  return { queryClient, saveCache, stopPersisting: persistQueryClientSubscribe(options) };
 }

@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useAccount } from '../../api/SessionProvider';
 import { deduplicateById } from '../../lib/collections';
 import { useNow } from '../../lib/useNow';
 import { useBookmarks } from '../occurrences/api';
-import { findCachedOccurrence, listQueryOccurrences } from '../occurrences/cache';
+import { indexCachedOccurrences, listQueryOccurrences } from '../occurrences/cache';
 import { sortOccurrences } from '../occurrences/dayRows';
 import { applyQueueEntries } from '../occurrences/mutationQueue/overlay';
 import { mutationQueue } from '../occurrences/mutationQueue/store';
@@ -15,13 +15,14 @@ const selectBookmarkEntries = ({ entries }) => entries.filter((entry) => entry.t
 /** The server's bookmarks with the queued ones added and removed, soonest first. */
 export function useBookmarkedOccurrences() {
   const query = useBookmarks();
-  const queryClient = useQueryClient();
+  const account = useAccount();
   const entries = mutationQueue.useStoreState(useShallow(selectBookmarkEntries));
   const now = useNow();
 
   const occurrences = useMemo(() => {
-    const queuedOccurrences = entries.flatMap(
-      ({ occurrenceId }) => findCachedOccurrence(queryClient, occurrenceId)?.occurrence ?? [],
+    const copiesById = indexCachedOccurrences(account);
+    const queuedOccurrences = entries.map(
+      ({ occurrence }) => copiesById.get(occurrence.id).occurrence,
     );
     const candidates = deduplicateById([...listQueryOccurrences(query.data), ...queuedOccurrences]);
     return sortOccurrences(
@@ -30,7 +31,7 @@ export function useBookmarkedOccurrences() {
           applyQueueEntries(occurrence, entries).isBookmarked && !hasEnded(occurrence, now),
       ),
     );
-  }, [query.data, queryClient, entries, now]);
+  }, [query.data, account, entries, now]);
 
   return { query, occurrences };
 }

@@ -7,6 +7,7 @@ import { useNow } from '../../lib/useNow';
 import { useOccurrencePages, useUpcomingOccurrences } from '../occurrences/api';
 import { listQueryOccurrences } from '../occurrences/cache';
 import { sortOccurrences } from '../occurrences/dayRows';
+import { useOccurrencesOrSaved } from '../occurrences/savedOccurrences';
 import { hasEnded } from '../occurrences/schedule';
 
 // With fewer rows the list may not scroll, and so never reports that its end was reached.
@@ -49,14 +50,13 @@ export function useFeed(filter) {
     },
   );
 
-  const occurrences = useMemo(
-    () =>
-      deduplicateById([
-        ...cachedMatches,
-        ...sortOccurrences(listQueryOccurrences(laterQuery.data)),
-      ]),
-    [cachedMatches, laterQuery.data],
-  );
+  const laterOccurrences = useOccurrencesOrSaved(laterQuery);
+  const occurrences = useMemo(() => {
+    const laterMatches = filterOccurrences(laterOccurrences, filter).filter(
+      ({ startDate }) => startDate > upcoming?.toDate,
+    );
+    return deduplicateById([...cachedMatches, ...sortOccurrences(laterMatches)]);
+  }, [cachedMatches, laterOccurrences, filter, upcoming]);
 
   function loadMore() {
     setHasReachedEnd(true);

@@ -13,8 +13,8 @@ import { OccurrenceListScreen } from '../eventDetail/components/OccurrenceListSc
 import { useFollowedCalendarIds } from '../follows/api';
 import { FindCalendarsButton } from '../follows/components/FindCalendarsButton';
 import { useMonthOccurrences } from '../occurrences/api';
-import { listQueryOccurrences } from '../occurrences/cache';
 import { createDayRows } from '../occurrences/dayRows';
+import { useOccurrencesOrSaved } from '../occurrences/savedOccurrences';
 import { MonthGrid } from './components/MonthGrid';
 import { MonthHeader } from './components/MonthHeader';
 import { groupOccurrencesByDate } from './monthGrid';
@@ -46,9 +46,10 @@ export function MonthScreen() {
   const query = useMonthOccurrences(monthStart);
   const calendarCount = useFollowedCalendarIds()?.length;
 
+  const loadedOccurrences = useOccurrencesOrSaved(query);
   const occurrencesByDate = useMemo(
-    () => groupOccurrencesByDate(listQueryOccurrences(query.data), monthStart),
-    [query.data, monthStart],
+    () => groupOccurrencesByDate(loadedOccurrences, monthStart),
+    [loadedOccurrences, monthStart],
   );
   const occurrences = occurrencesByDate.get(selectedDate);
   const note = occurrences.length > 0 ? formatCount(occurrences.length, 'event') : '';

@@ -1,14 +1,21 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchAllItems, readBody } from '../../api/client';
+import { isAccessError } from '../../api/errors';
 import { PERSISTED_QUERY } from '../../api/queryClient';
 import { OCCURRENCES_KEY } from '../../api/queryKeys';
-import { useAccount, useApi } from '../../api/SessionProvider';
+import { useAccount } from '../../api/SessionProvider';
 import { deduplicateById } from '../../lib/collections';
 import { addMonthsToDate, getMonthEnd, getMonthStart } from '../../lib/dates';
 import { getToday } from '../../lib/useNow';
 import { getGuestCalendarIds } from '../follows/api';
-import { BOOKMARKS_KEY, findCachedOccurrence } from './cache';
+import {
+  BOOKMARKS_KEY,
+  indexCachedOccurrences,
+  listQueryOccurrences,
+  removeCachedOccurrence,
+} from './cache';
 
+const UPCOMING_KEY = [...OCCURRENCES_KEY, 'upcoming'];
 const PREFETCHED_MONTH_COUNT = 3;
 const CALENDAR_PAGE_SIZE = 10;
 
@@ -20,7 +27,13 @@ function requestFollowedPage(account, query) {
   return account.api.GET('/v1/occurrences', { params: { query: { ...query, calendarIds } } });
 }
 
-async function fetchFollowedRange(account, range) {
+export function fetchOccurrence(api, occurrenceId) {
+  return readBody(
+    api.GET('/v1/occurrences/{occurrenceId}', { params: { path: { occurrenceId } } }),
+  );
+}
+
+export async function fetchFollowedRange(account, range) {
   const items = await fetchAllItems((page) => requestFollowedPage(account, { ...range, ...page }));
   // An event that moves between two page requests can arrive twice.
   return { ...range, items: deduplicateById(items) };
@@ -30,7 +43,7 @@ async function fetchFollowedRange(account, range) {
 export function createUpcomingQuery(account) {
   return {
     ...PERSISTED_QUERY,
-    queryKey: [...OCCURRENCES_KEY, 'upcoming'],
+    queryKey: UPCOMING_KEY,
     queryFn() {
       const fromDate = getMonthStart(getToday());
       const toDate = getMonthEnd(addMonthsToDate(fromDate, PREFETCHED_MONTH_COUNT));
@@ -72,8 +85,18 @@ export function useOccurrencePages(filter, { isEnabled }) {
   });
 }
 
+/** Returns a calendar's part of the cached upcoming range as one page, or undefined if it has none. */
+function readCachedCalendarPages(queryClient, calendarId) {
+  const today = getToday();
+  const items = listQueryOccurrences(queryClient.getQueryData(UPCOMING_KEY))
+    .filter((occurrence) => occurrence.calendarId === calendarId && occurrence.endDate >= today)
+    .slice(0, CALENDAR_PAGE_SIZE);
+  if (items.length === 0) return undefined;
+  return { pages: [{ items, nextCursor: null }], pageParams: [null] };
+}
+
 export function useCalendarOccurrences(calendarId) {
-  const api = useApi();
+  const { api, queryClient } = useAccount();
   return useInfiniteQuery({
     ...PERSISTED_QUERY,
     ...CURSOR_PAGING,
@@ -87,39 +110,48 @@ export function useCalendarOccurrences(calendarId) {
       };
       return readBody(api.GET('/v1/occurrences', { params: { query } }));
     },
+    initialData: () => readCachedCalendarPages(queryClient, calendarId),
+    initialDataUpdatedAt: 0,
   });
 }
 
-export function useBookmarks() {
-  const { api, isGuest } = useAccount();
-  return useQuery({
+export function createBookmarksQuery({ api, isGuest }) {
+  return {
     ...PERSISTED_QUERY,
     queryKey: BOOKMARKS_KEY,
     queryFn: async () => ({
       items: await fetchAllItems((query) => api.GET('/v1/me/bookmarks', { params: { query } })),
     }),
     enabled: !isGuest,
-  });
+  };
+}
+
+export function useBookmarks() {
+  return useQuery(createBookmarksQuery(useAccount()));
 }
 
 /** Returns `{ query, occurrence }`, starting from any cached list that holds the occurrence. */
 export function useOccurrence(occurrenceId) {
-  const { api, queryClient } = useAccount();
+  const account = useAccount();
+  const findCachedCopy = () => indexCachedOccurrences(account).get(occurrenceId);
+
   const query = useQuery({
     queryKey: [...OCCURRENCES_KEY, 'detail', occurrenceId],
     async queryFn() {
-      const params = { path: { occurrenceId } };
-      return { items: [await readBody(api.GET('/v1/occurrences/{occurrenceId}', { params }))] };
+      try {
+        return { items: [await fetchOccurrence(account.api, occurrenceId)] };
+      } catch (error) {
+        if (isAccessError(error)) removeCachedOccurrence(account.queryClient, occurrenceId);
+        throw error;
+      }
     },
     initialData() {
-      const cached = findCachedOccurrence(queryClient, occurrenceId);
-      return cached && { items: [cached.occurrence] };
+      const copy = findCachedCopy();
+      return copy && { items: [copy.occurrence] };
     },
-    initialDataUpdatedAt: () => findCachedOccurrence(queryClient, occurrenceId)?.updatedAt,
+    initialDataUpdatedAt: () => findCachedCopy()?.updatedAt,
     staleTime: 0,
   });
 
-  // A cached copy must not outlive the event's deletion or the loss of access.
-  const isRemoved = query.error?.status === 404;
-  return { query, occurrence: isRemoved ? undefined : query.data?.items[0] };
+  return { query, occurrence: query.data?.items[0] };
 }

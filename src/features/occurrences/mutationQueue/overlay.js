@@ -11,12 +11,13 @@ function applyRsvp(occurrence, { userId, answer, guestCount }) {
 
 function applyEntry(occurrence, entry) {
   if (entry.type === 'rsvp') return applyRsvp(occurrence, entry);
+  if (entry.type === 'reminder') return { ...occurrence, reminderOffsets: entry.reminderOffsets };
   return { ...occurrence, isBookmarked: entry.isBookmarked, isBookmarkPending: true };
 }
 
 /** Returns the occurrence as it will be once the server has accepted its queued `entries`. */
 export function applyQueueEntries(occurrence, entries) {
   return entries
-    .filter((entry) => entry.occurrenceId === occurrence.id)
+    .filter((entry) => entry.occurrence.id === occurrence.id)
     .reduce(applyEntry, occurrence);
 }

@@ -9,7 +9,7 @@ const isRefusal = (error) => error.status >= 400 && !isTransientError(error);
  * Sends the entries of `store` one at a time, in order. A transient failure retries with backoff, a
  * 401 pauses until the account is opened again, and any other refusal drops the entry.
  */
-export function startQueueReplay({ store, sendEntry, onAccepted, onRefused }) {
+export function startQueueReplay({ store, sendEntry, onAccepted, onRefused, onDrained }) {
   let isSending = false;
   let isStopped = false;
   let retryTimeout;
@@ -20,10 +20,11 @@ export function startQueueReplay({ store, sendEntry, onAccepted, onRefused }) {
     retryDelayMs = INITIAL_RETRY_DELAY_MS;
     // The store's subscription then sends the next entry.
     store.setState(({ entries }) => ({ entries: entries.slice(1) }));
+    if (store.getState().entries.length === 0) onDrained();
   }
 
   function handleFailure(entry, error) {
-    if (isStopped || error.status === 401) return;
+    if (isStopped || error.code === 'UNAUTHENTICATED') return;
 
     if (isRefusal(error)) {
       onRefused(entry, error);
@@ -35,9 +36,9 @@ export function startQueueReplay({ store, sendEntry, onAccepted, onRefused }) {
     }
   }
 
-  function handleSuccess(occurrence) {
+  async function handleSuccess(occurrence) {
     if (isStopped) return;
-    onAccepted(occurrence);
+    await onAccepted(occurrence);
     finishEntry();
   }
 

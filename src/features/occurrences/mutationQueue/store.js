@@ -5,9 +5,11 @@ import { useAccount } from '../../../api/SessionProvider';
 import { applyQueueEntries } from './overlay';
 
 /**
- * Writes that the server has not yet accepted, oldest first. An entry has `occurrenceId`, `title`,
- * and either `{ type: 'rsvp', userId, answer, guestCount }`, where a null answer clears the RSVP,
- * or `{ type: 'bookmark', isBookmarked }`.
+ * Writes that the server has not yet accepted, oldest first. An entry has a copy of its
+ * `occurrence`, which may be in no persisted query, and one of:
+ * - `{ type: 'rsvp', userId, answer, guestCount }`, where a null answer clears the RSVP
+ * - `{ type: 'bookmark', isBookmarked }`
+ * - `{ type: 'reminder', reminderOffsets }`, where null restores the default reminders
  */
 export const mutationQueue = defineAccountStore({
   name: 'mutationQueue',
@@ -17,7 +19,7 @@ export const mutationQueue = defineAccountStore({
 export function useEnqueueWrite() {
   const store = mutationQueue.getStore(useAccount());
   return function enqueueWrite(occurrence, write) {
-    const entry = { ...write, occurrenceId: occurrence.id, title: occurrence.title };
+    const entry = { ...write, occurrence };
     store.setState(({ entries }) => ({ entries: [...entries, entry] }));
   };
 }
@@ -29,7 +31,7 @@ export function useQueueLength() {
 /** Lays the queue over one occurrence. Writes to other occurrences cause no render. */
 export function useOccurrenceWithQueue(occurrence) {
   const ownEntries = mutationQueue.useStoreState(
-    useShallow(({ entries }) => entries.filter((entry) => entry.occurrenceId === occurrence.id)),
+    useShallow(({ entries }) => entries.filter((entry) => entry.occurrence.id === occurrence.id)),
   );
   return useMemo(() => applyQueueEntries(occurrence, ownEntries), [occurrence, ownEntries]);
 }

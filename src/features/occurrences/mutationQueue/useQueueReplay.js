@@ -13,7 +13,7 @@ const REFUSAL_MESSAGES = {
   OCCURRENCE_ENDED: 'The event has ended.',
 };
 
-function sendRsvp(api, { occurrenceId, userId, answer, guestCount }) {
+function sendRsvp(api, occurrenceId, { userId, answer, guestCount }) {
   const path = '/v1/occurrences/{occurrenceId}/rsvps/{userId}';
   const params = { path: { occurrenceId, userId } };
   return answer
@@ -21,15 +21,29 @@ function sendRsvp(api, { occurrenceId, userId, answer, guestCount }) {
     : api.DELETE(path, { params });
 }
 
-function sendBookmark(api, { occurrenceId, isBookmarked }) {
+function sendBookmark(api, occurrenceId, { isBookmarked }) {
   const sendRequest = isBookmarked ? api.PUT : api.DELETE;
   return sendRequest('/v1/me/bookmarks/{occurrenceId}', { params: { path: { occurrenceId } } });
+}
+
+function sendReminder(api, occurrenceId, { reminderOffsets }) {
+  const path = '/v1/me/reminders/{occurrenceId}';
+  const params = { path: { occurrenceId } };
+  return reminderOffsets
+    ? api.PUT(path, { params, body: { offsets: reminderOffsets } })
+    : api.DELETE(path, { params });
 }
 
 const ENTRY_TYPES = {
   rsvp: { noun: 'RSVP', sendRequest: sendRsvp },
   bookmark: { noun: 'bookmark', sendRequest: sendBookmark },
+  reminder: { noun: 'reminder', sendRequest: sendReminder },
 };
+
+function formatRefusal({ type, occurrence }, error) {
+  const reason = getErrorMessage(error, REFUSAL_MESSAGES);
+  return `Your ${ENTRY_TYPES[type].noun} for “${occurrence.title}” wasn’t saved. ${reason}`;
+}
 
 export function useQueueReplay() {
   const account = useAccount();
@@ -37,15 +51,25 @@ export function useQueueReplay() {
   const { reportFailure } = useFeedback();
 
   useEffect(() => {
+    const store = mutationQueue.getStore(account);
+    // A toast replaces the one before it, so each repeats the earlier refusals of the same replay.
+    const refusalMessages = new Set();
+
     const replay = startQueueReplay({
-      store: mutationQueue.getStore(account),
-      sendEntry: (entry) => readBody(ENTRY_TYPES[entry.type].sendRequest(account.api, entry)),
-      onAccepted: (occurrence) => storeOccurrence(account.queryClient, occurrence),
-      onRefused({ type, title }, error) {
-        const reason = getErrorMessage(error, REFUSAL_MESSAGES);
-        reportFailure(`Your ${ENTRY_TYPES[type].noun} for “${title}” wasn’t saved. ${reason}`);
+      store,
+      sendEntry: (entry) =>
+        readBody(ENTRY_TYPES[entry.type].sendRequest(account.api, entry.occurrence.id, entry)),
+      async onAccepted(occurrence) {
+        await storeOccurrence(account.queryClient, occurrence);
+        // The entry leaves the stored queue next, so the stored cache must hold its result by then.
+        await account.saveCache();
+      },
+      onRefused(entry, error) {
+        refusalMessages.add(formatRefusal(entry, error));
+        reportFailure([...refusalMessages].join('\n'));
         account.queryClient.invalidateQueries({ queryKey: OCCURRENCES_KEY });
       },
+      onDrained: () => refusalMessages.clear(),
     });
     const unsubscribe = connection.subscribeToReconnect(replay.retryNow);
 

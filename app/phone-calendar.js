@@ -1,0 +1,1 @@
+export { PhoneCalendarScreen as default } from '../src/features/phoneCalendar/PhoneCalendarScreen';
