@@ -1,0 +1,1 @@
+export { AppointAdvisorScreen as default } from '../../src/features/admin/AppointAdvisorScreen';

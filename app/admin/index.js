@@ -1,0 +1,1 @@
+export { AdminQueueScreen as default } from '../../src/features/admin/AdminQueueScreen';

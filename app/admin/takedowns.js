@@ -1,0 +1,1 @@
+export { TakedownsScreen as default } from '../../src/features/admin/TakedownsScreen';

@@ -1,0 +1,1 @@
+export { CalendarRequestsScreen as default } from '../../src/features/calendarRequests/CalendarRequestsScreen';

@@ -1,0 +1,1 @@
+export { NewCalendarRequestScreen as default } from '../../src/features/calendarRequests/NewCalendarRequestScreen';

@@ -1,0 +1,1 @@
+export { OfficesScreen as default } from '../../../../../src/features/offices/OfficesScreen';

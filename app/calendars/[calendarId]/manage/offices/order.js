@@ -1,0 +1,1 @@
+export { OfficeOrderScreen as default } from '../../../../../src/features/offices/OfficeOrderScreen';

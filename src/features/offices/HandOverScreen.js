@@ -1,0 +1,112 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Sheet } from '../../components/ui/Sheet';
+import { SubmitButton } from '../../components/ui/SubmitButton';
+import { Text } from '../../components/ui/Text';
+import { TopBar } from '../../components/ui/TopBar';
+import { useSubmission } from '../../components/ui/useSubmission';
+import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
+import { navigateBack } from '../../lib/navigation';
+import { formatCount } from '../../lib/text';
+import { OfflineChangesBar } from '../calendars/components/ManageHeader';
+import { useOfficeRoster, usePreviewHandOver } from './api';
+import { SlatePreview } from './components/SlatePreview';
+import { SlateRows } from './components/SlateRows';
+import { TermFields } from './components/TermFields';
+import { formatOfficeError } from './messages';
+import {
+  findOutgoingSlateEnd,
+  formatTerm,
+  formatTermDate,
+  getNextSlateTerm,
+  isValidTerm,
+} from './terms';
+
+function HandOverNote({ offices, termStart }) {
+  const slateEnd = findOutgoingSlateEnd(offices, termStart);
+  return (
+    <Text variant="caption" color="text-muted" className="text-center">
+      {slateEnd
+        ? `Current terms and their permissions end ${formatTermDate(slateEnd)}.`
+        : `New terms and their permissions start ${formatTermDate(termStart)}.`}
+    </Text>
+  );
+}
+
+function HandOverForm({ calendarId, roster }) {
+  const { offices } = roster;
+  const [term, setTerm] = useState(() => getNextSlateTerm(roster));
+  const [membersByOfficeId, setMembersByOfficeId] = useState({});
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const previewMutation = usePreviewHandOver(calendarId);
+  const preview = useSubmission(previewMutation, { formatError: formatOfficeError });
+
+  const assignments = offices
+    .filter((office) => membersByOfficeId[office.id])
+    .map((office) => ({ officeId: office.id, userId: membersByOfficeId[office.id].userId }));
+  const hasAssignments = assignments.length > 0;
+  const disableGuard = useUnsavedChangesGuard(hasAssignments);
+
+  async function openPreview() {
+    setIsPreviewOpen(await preview.submit({ ...term, assignments }));
+  }
+
+  function leaveScreen() {
+    setIsPreviewOpen(false);
+    disableGuard();
+    navigateBack();
+  }
+
+  const footer = (
+    <>
+      <HandOverNote offices={offices} termStart={term.termStart} />
+      <SubmitButton
+        label={`Install ${hasAssignments ? formatCount(assignments.length, 'officer') : 'officers'}`}
+        submission={preview}
+        isDisabled={!hasAssignments || !isValidTerm(term)}
+        onPress={openPreview}
+      />
+    </>
+  );
+  return (
+    <Screen topBar={<TopBar />} footer={footer}>
+      <ScreenHeader overline="Offices" title="Hand over" subtitle="to the next slate" />
+      <OfflineChangesBar />
+      <TermFields term={term} isNewTerm onChange={setTerm} />
+      <SlateRows
+        calendarId={calendarId}
+        offices={offices}
+        termStart={term.termStart}
+        membersByOfficeId={membersByOfficeId}
+        onChange={setMembersByOfficeId}
+      />
+      <Sheet
+        title="Check the new slate"
+        subtitle={formatTerm(term)}
+        isOpen={isPreviewOpen}
+        onClose={() => setIsPreviewOpen(false)}
+      >
+        {previewMutation.data && (
+          <SlatePreview
+            calendarId={calendarId}
+            slate={previewMutation.variables}
+            changes={previewMutation.data.items}
+            membersByOfficeId={membersByOfficeId}
+            onInstalled={leaveScreen}
+          />
+        )}
+      </Sheet>
+    </Screen>
+  );
+}
+
+export function HandOverScreen() {
+  const { calendarId } = useLocalSearchParams();
+  const query = useOfficeRoster(calendarId);
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+
+  return <HandOverForm calendarId={calendarId} roster={query.data} />;
+}

@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormTextField } from '../../../components/ui/FormTextField';
+import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { useSubmission } from '../../../components/ui/useSubmission';
+import { MAX_NAME_LENGTH } from '../../../lib/limits';
+import { createTextSchema } from '../../../lib/textSchema';
+import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
+import { formatOfficeError } from '../messages';
+
+const titleSchema = z.object({
+  title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Give the office a title.'),
+});
+
+/** Sends `{ title }` with `mutation`, to add an office or to rename one. */
+export function OfficeTitleForm({ title = '', mutation, successMessage, onSaved }) {
+  const submission = useSubmission(mutation, { formatError: formatOfficeError });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(titleSchema),
+    defaultValues: { title },
+  });
+  const submitForm = handleSubmit(async (fields) => {
+    if (await submission.submit(fields, successMessage)) onSaved();
+  });
+
+  return (
+    <>
+      <OfflineChangesBar />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        autoCapitalize="words"
+        returnKeyType="done"
+        characterLimit={MAX_NAME_LENGTH}
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton label="Save" submission={submission} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useConfirmation } from '../../../components/ui/ConfirmDialog';
+import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { useSubmission } from '../../../components/ui/useSubmission';
+import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
+import { useDeleteTerm, useEndTerm, useUpdateTerm } from '../api';
+import { formatOfficeError } from '../messages';
+import { isValidTerm } from '../terms';
+import { TermFields } from './TermFields';
+
+const REMOVAL_TEXTS = {
+  current: {
+    label: 'End term now',
+    title: 'End this term now?',
+    consequence: 'leaves the office and loses its permissions right away.',
+    confirmLabel: 'End term',
+    successMessage: 'Term ended',
+  },
+  future: {
+    label: 'Cancel this term',
+    title: 'Cancel this term?',
+    consequence: 'won’t take the office. Other terms keep their dates.',
+    confirmLabel: 'Cancel term',
+    successMessage: 'Term cancelled',
+  },
+  past: {
+    label: 'Delete from history',
+    title: 'Delete this term?',
+    consequence: 'will no longer be listed for this term. You can’t undo this.',
+    confirmLabel: 'Delete term',
+    successMessage: 'Term deleted',
+  },
+};
+
+function RemoveTermButton({ path, installation: { status, displayName }, onRemoved }) {
+  const { label, consequence, successMessage, ...dialogTexts } = REMOVAL_TEXTS[status];
+  const requestConfirmation = useConfirmation();
+  const endTerm = useEndTerm(path);
+  const deleteTerm = useDeleteTerm(path);
+  const submission = useSubmission(status === 'current' ? endTerm : deleteTerm, {
+    formatError: formatOfficeError,
+  });
+
+  async function removeTerm() {
+    const isConfirmed = await requestConfirmation({
+      ...dialogTexts,
+      message: `${displayName} ${consequence}`,
+      cancelLabel: 'Keep term',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await submission.submit(undefined, successMessage))) onRemoved();
+  }
+
+  return <SubmitButton label={label} tone="danger" submission={submission} onPress={removeTerm} />;
+}
+
+export function TermForm({ calendarId, installation, onDone }) {
+  const path = { calendarId, installationId: installation.id };
+  const { termStart, termEnd } = installation;
+  const [term, setTerm] = useState({ termStart, termEnd });
+  const submission = useSubmission(useUpdateTerm(path), { formatError: formatOfficeError });
+  const hasChanges = term.termStart !== termStart || term.termEnd !== termEnd;
+
+  async function saveTerm() {
+    const body = { ...term, baseTerm: { termStart, termEnd } };
+    if (await submission.submit(body, 'Term saved')) onDone();
+  }
+
+  return (
+    <>
+      <OfflineChangesBar />
+      <TermFields term={term} onChange={setTerm} />
+      <SubmitButton
+        label="Save dates"
+        submission={submission}
+        isDisabled={!hasChanges || !isValidTerm(term)}
+        onPress={saveTerm}
+      />
+      <RemoveTermButton path={path} installation={installation} onRemoved={onDone} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { groupBy } from '../../lib/collections';
+import { addDaysToDate, addMonthsToDate, formatDate, formatDateWithYear } from '../../lib/dates';
+
+const DEFAULT_TERM_MONTHS = 6;
+
+export const formatTermDate = (date) => formatDateWithYear(date, 'MMMM d');
+
+/** "Jan 1 – Jun 30, 2027", with both years when they differ. */
+export function formatTerm({ termStart, termEnd }) {
+  const isOneYear = termStart.slice(0, 4) === termEnd.slice(0, 4);
+  const startText = formatDate(termStart, isOneYear ? 'MMM d' : 'MMM d, yyyy');
+  return `${startText} – ${formatDate(termEnd, 'MMM d, yyyy')}`;
+}
+
+export const isValidTerm = ({ termStart, termEnd }) => termEnd >= termStart;
+
+export function createDefaultTerm(termStart) {
+  return { termStart, termEnd: addDaysToDate(addMonthsToDate(termStart, DEFAULT_TERM_MONTHS), -1) };
+}
+
+/** Returns the most frequent `termEnd`, or undefined without terms. */
+export function findCommonTermEnd(terms) {
+  const groups = [...groupBy(terms, ({ termEnd }) => termEnd)];
+  return groups.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}
+
+export function findInstallation(office, status) {
+  return office.installations.find((installation) => installation.status === status);
+}
+
+function findLastOpenInstallation(office) {
+  return office.installations.filter(({ status }) => status !== 'past').at(-1);
+}
+
+/** Returns the installation that a term starting on `termStart` follows or shortens. */
+export function findOutgoingInstallation(office, termStart) {
+  return office.installations
+    .filter((installation) => installation.termStart < termStart)
+    .filter(({ status, termEnd }) => status !== 'past' || termEnd >= termStart)
+    .at(-1);
+}
+
+/** Returns the last day of `outgoing` once a new term starts on `termStart`. */
+export function getOutgoingTermEnd(outgoing, termStart) {
+  return outgoing.termEnd < termStart ? outgoing.termEnd : addDaysToDate(termStart, -1);
+}
+
+export function isHolderContinuing(office, termStart) {
+  const outgoing = findOutgoingInstallation(office, termStart);
+  return office.isContinuing && outgoing !== undefined && outgoing.termEnd >= termStart;
+}
+
+/** Returns the last day of the slate that one starting on `termStart` replaces, if there is one. */
+export function findOutgoingSlateEnd(offices, termStart) {
+  return offices
+    .filter((office) => !office.isContinuing)
+    .flatMap((office) => findOutgoingInstallation(office, termStart) ?? [])
+    .map((outgoing) => getOutgoingTermEnd(outgoing, termStart))
+    .sort()
+    .at(-1);
+}
+
+/** The next slate starts when most of the present one ends, or today if there is none. */
+export function getNextSlateTerm({ offices, today }) {
+  const termEnd = findCommonTermEnd(
+    offices
+      .filter((office) => !office.isContinuing)
+      .flatMap((office) => findLastOpenInstallation(office) ?? []),
+  );
+  return createDefaultTerm(termEnd ? addDaysToDate(termEnd, 1) : today);
+}
+
+/** A successor starts after the holder. A vacancy is filled for the rest of the slate's term. */
+export function getNextOfficeTerm({ offices, today }, office) {
+  const lastInstallation = findLastOpenInstallation(office);
+  if (lastInstallation) return createDefaultTerm(addDaysToDate(lastInstallation.termEnd, 1));
+
+  const termEnd = findCommonTermEnd(
+    offices.flatMap((otherOffice) => findInstallation(otherOffice, 'current') ?? []),
+  );
+  return termEnd ? { termStart: today, termEnd } : createDefaultTerm(today);
+}
