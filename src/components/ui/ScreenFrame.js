@@ -7,10 +7,15 @@ const FOOTER_PADDING = 16;
 
 function Footer({ onLayout, children }) {
   const { bottom } = useScreenInsets();
+  // On a tablet the footer lines up with the cards above it.
+  const { hasRail } = useLayout();
   return (
-    <KeyboardStickyView offset={{ opened: bottom - FOOTER_PADDING }}>
+    <KeyboardStickyView
+      offset={{ opened: bottom - FOOTER_PADDING }}
+      style={{ paddingHorizontal: hasRail ? FOOTER_PADDING : 0 }}
+    >
       <View
-        className={`gap-3 rounded-t-hero bg-surface ${CONTENT_COLUMN_CLASS}`}
+        className={`w-full gap-3 self-center rounded-t-hero bg-surface px-4 ${hasRail ? 'max-w-[648px]' : 'max-w-[680px]'}`}
         style={{ ...FLOATING_SHADOW, paddingTop: FOOTER_PADDING, paddingBottom: bottom }}
         onLayout={onLayout}
       >

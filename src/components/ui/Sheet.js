@@ -127,6 +127,8 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
       topInset={top + 12}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
