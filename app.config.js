@@ -3,6 +3,20 @@ const { COLORS } = require('./src/theme/tokens');
 
 const APPLICATION_ID = 'org.trestle.app';
 const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
+const CAMERA_PERMISSION =
+  'Trestle uses the camera to scan invite codes and to photograph event posters.';
+
+// The paths match server/src/modules/appLinks/routes.js. Both platforms verify only https hosts.
+const APP_PATH_PREFIXES = ['/occurrences/', '/calendars/', '/invite/', '/sign-in/link'];
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+const LINK_HOSTS = API_URL?.startsWith('https:') ? [new URL(API_URL).hostname] : [];
+
+function listGoogleSignInPlugins() {
+  if (!GOOGLE_IOS_CLIENT_ID) return [];
+  const iosUrlScheme = GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
 
 module.exports = {
   name: 'Trestle',
@@ -12,9 +26,22 @@ module.exports = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
+  },
   android: {
     package: APPLICATION_ID,
+    // Without these, Android may delay a reminder. The second covers Android 12.
+    permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    intentFilters: LINK_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: APP_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -33,6 +60,15 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.light.accent }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Trestle keeps your chapters’ events up to date in a calendar of its own. It never changes your other calendars.',
+        remindersPermission: false,
+      },
+    ],
     [
       'expo-location',
       {
@@ -43,7 +79,29 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Trestle uses the photo you choose as an event poster.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    'expo-apple-authentication',
+    ...listGoogleSignInPlugins(),
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
-  extra: { hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) },
+  extra: {
+    hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),
+    googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId: GOOGLE_IOS_CLIENT_ID,
+  },
 };

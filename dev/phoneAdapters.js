@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { createNativeAdapters } from '../src/adapters';
+import { fakePlatformSignIn } from './fakePlatformSignIn';
 
 export function createDevAdapters({ apiPort }) {
   // The API runs on the machine that serves the bundle.
@@ -7,5 +8,6 @@ export function createDevAdapters({ apiPort }) {
 
   return {
     ...createNativeAdapters({ apiUrl: `http://${hostname}:${apiPort}` }),
+    platformSignIn: fakePlatformSignIn,
   };
 }

@@ -1,10 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
+import { createFakeNotifications } from '../fakeNotifications';
+import { createFakePhoneCalendar } from '../fakePhoneCalendar';
+import { fakePlatformSignIn } from '../fakePlatformSignIn';
 import { DateTimeInput } from './DateTimeInput';
 import { filePicker } from './filePicker';
+import { fileUploader } from './fileUploader';
 import { location } from './location';
 import { maps } from './maps';
 import { createNetwork } from './network';
+import { getPreviewPermissionStatus } from './permissionStatus';
+import { posterPicker } from './posterPicker';
+import { qrScanner } from './qrScanner';
 import { sharing } from './sharing';
 
 // The bottom sheet's text input calls this method, which react-native-web names differently.
@@ -27,7 +34,13 @@ export function createDevAdapters({ apiPort }) {
     maps,
     device: { name: 'Browser preview', createUuid: () => crypto.randomUUID() },
     filePicker,
+    fileUploader,
+    posterPicker,
+    qrScanner,
+    platformSignIn: fakePlatformSignIn,
     sharing,
+    notifications: createFakeNotifications(getPreviewPermissionStatus('notifications')),
+    phoneCalendar: createFakePhoneCalendar(getPreviewPermissionStatus('phoneCalendar')),
     DateTimeInput,
   };
 }

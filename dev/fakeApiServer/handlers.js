@@ -10,6 +10,7 @@ function createPage(items, { cursor = '0', limit }) {
 
 /** Handlers that read and remember `data`. They apply no business rule, not even the going count. */
 export function createDataHandlers(data) {
+  const reminderOffsetsById = new Map();
   const findById = (items, id) =>
     items.find((item) => item.id === id) ?? createErrorResponse(404, 'NOT_FOUND');
 
@@ -40,6 +41,22 @@ export function createDataHandlers(data) {
     return createPage(items, params);
   }
 
+  function addReminderOffsets(occurrence) {
+    return { ...occurrence, reminderOffsets: reminderOffsetsById.get(occurrence.id) ?? null };
+  }
+
+  function setReminder({ params: { occurrenceId }, body }) {
+    reminderOffsetsById.set(occurrenceId, body?.offsets);
+    return addReminderOffsets(findById(data.occurrences, occurrenceId));
+  }
+
+  function listSavedOccurrences({ params }) {
+    const items = data.occurrences
+      .map(addReminderOffsets)
+      .filter((item) => item.isBookmarked || item.rsvps.length > 0 || item.reminderOffsets);
+    return createPage(items, params);
+  }
+
   function listCalendars({ params }) {
     const summaries = data.calendars.map(
       ({ id, name, organization, city, state, region, geo, timeZone, visibility }) => {
@@ -59,6 +76,9 @@ export function createDataHandlers(data) {
     getOccurrence: ({ params }) => findById(data.occurrences, params.occurrenceId),
     saveRsvp: setRsvp,
     clearRsvp: setRsvp,
+    listSavedOccurrences,
+    saveReminder: setReminder,
+    clearReminder: setReminder,
     listBookmarks: ({ params }) =>
       createPage(
         data.occurrences.filter((occurrence) => occurrence.isBookmarked),

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
+import { createFakeNotifications } from '../fakeNotifications';
+import { createFakePhoneCalendar } from '../fakePhoneCalendar';
+import { fakePlatformSignIn } from '../fakePlatformSignIn';
+import { createFakeQrScanner } from './fakeQrScanner';
 
 export function createMemoryStorage() {
   const entries = new Map();
@@ -45,6 +49,17 @@ export function createFakeAdapters(api) {
     maps: { isAvailable: true, AreaMap: () => null, openAddress: createAsyncMock() },
     device: { name: 'Test phone', createUuid: randomUUID },
     filePicker: { pickFile: createAsyncMock(null) },
+    notifications: createFakeNotifications(),
+    phoneCalendar: createFakePhoneCalendar(),
+    posterPicker: {
+      requestCameraPermission: createAsyncMock('granted'),
+      takePhoto: createAsyncMock(null),
+      pickPhoto: createAsyncMock(null),
+      pickDocument: createAsyncMock(null),
+    },
+    fileUploader: { sendFile: jest.fn((request) => api.fetch(request)) },
+    qrScanner: createFakeQrScanner(),
+    platformSignIn: { ...fakePlatformSignIn },
     sharing: {
       shareText: createAsyncMock(),
       shareFile: createAsyncMock(),

@@ -18,7 +18,8 @@ try {
   process.exit(1);
 }
 
-const server = await startDevServer({ config, adapters: createDevAdapters(config) });
+const adapters = createDevAdapters(config, { printMessage: console.log });
+const server = await startDevServer({ config, adapters });
 registerShutdownHandler(server.stop);
 
 console.log(`Trestle API: ${config.PUBLIC_URL}\nTest logins:`);

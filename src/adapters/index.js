@@ -2,12 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimeInput } from './DateTimeInput';
 import { device } from './device';
 import { filePicker } from './filePicker';
+import { fileUploader } from './fileUploader';
 import { haptics } from './haptics';
 import { imageCache } from './imageCache';
 import { links } from './links';
 import { location } from './location';
 import { maps } from './maps';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { phoneCalendar } from './phoneCalendar';
+import { platformSignIn } from './platformSignIn';
+import { posterPicker } from './posterPicker';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -23,7 +29,13 @@ export function createNativeAdapters({ apiUrl }) {
     maps,
     device,
     filePicker,
+    fileUploader,
+    posterPicker,
+    qrScanner,
+    platformSignIn,
     sharing,
+    notifications: createNotifications(),
+    phoneCalendar,
     DateTimeInput,
   };
 }

@@ -4,7 +4,10 @@ import { insertFollow } from '../../src/modules/follows/repository.js';
 import { insertCalendarRecord } from '../records.js';
 import { CHAPTERS } from './chapters.js';
 import { seedBookmarks, seedEvents, seedRsvps } from './events.js';
+import { seedHours } from './hours.js';
+import { seedMemberships } from './memberships.js';
 import { seedRoster, seedTestLogins } from './people.js';
+import { seedSuggestions } from './suggestions.js';
 
 const DEMO_TIME_ZONE = 'America/Chicago';
 
@@ -51,5 +54,8 @@ export async function seedEmptyDatabase(pool, adapters) {
     const demo = { calendars, logins, adapters, today, now };
 
     await seedActivity(client, demo);
+    await seedMemberships(client, demo);
+    await seedSuggestions(client, demo);
+    await seedHours(client, demo);
   });
 }

@@ -1,9 +1,13 @@
+import { useResumePendingInvite } from '../invites/pendingInvite';
 import { useQueueReplay } from '../occurrences/mutationQueue/useQueueReplay';
+import { useAccountSync } from '../sync/useAccountSync';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
 
 /** Background work that runs for as long as an account is open. */
 export function AccountEffects() {
   useQueueReplay();
   useOfflinePrefetch();
+  useAccountSync();
+  useResumePendingInvite();
   return null;
 }
