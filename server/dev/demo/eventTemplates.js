@@ -13,7 +13,8 @@ export const EVENT_TEMPLATES = [
     title: 'Food Bank Sorting',
     type: 'service',
     dayOffset: 0,
-    times: ['13:00', '15:30'],
+    times: ['10:00', '12:30'],
+    movedTimes: ['13:00', '15:30'],
     venue: ['Community Food Bank', '1605 Lafayette St'],
     description: 'We sort and box donations for weekend meal packs. Wear closed-toe shoes.',
   },
@@ -135,3 +136,22 @@ export const EVENT_TEMPLATES = [
     description: 'Gloves and bags are provided. Counts toward service hours.',
   },
 ];
+
+const HOTEL = ['Lakeside Hotel', '5826 Shoreline Dr'];
+const GYM = ['Northside Gym', '1015 Division St'];
+const GRAND_HALL = ['Grand Hall', '200 Main St'];
+
+// Only the first chapter lists it. A session is [day index, start, end, title, venue].
+export const CONVENTION_TEMPLATE = {
+  title: 'State Convention',
+  type: 'other',
+  dayOffset: 13,
+  description: 'Chapters from across the state meet for a weekend. Bring a suit and gym clothes.',
+  sessions: [
+    [0, '19:00', '21:00', 'Opening Ceremony', HOTEL],
+    [1, '08:00', '09:00', 'Breakfast', HOTEL],
+    [1, '09:30', '12:00', 'Volleyball Finals', GYM],
+    [1, '18:00', '21:30', 'Awards Banquet', GRAND_HALL],
+    [2, '10:00', '11:30', 'Installation', GRAND_HALL],
+  ],
+};

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { addDays, addMilliseconds, HOUR_MS } from '../../src/lib/time.js';
-import { cancelOccurrence, createEvent } from '../../src/modules/events/service.js';
+import { cancelOccurrence, createEvent, updateEvent } from '../../src/modules/events/service.js';
 import { createPoster } from '../../src/modules/posters/service.js';
-import { EVENT_TEMPLATES } from './eventTemplates.js';
+import { CONVENTION_TEMPLATE, EVENT_TEMPLATES } from './eventTemplates.js';
 
 // Neighbouring chapters take different templates, so a feed of three calendars repeats none.
 const TEMPLATE_GROUP_COUNT = 3;
@@ -13,9 +13,9 @@ function getComingSaturday(today) {
   return addDays(today, 6 - new Date(today).getUTCDay() || 7);
 }
 
-function createVenue(calendar, template) {
-  if (!template.venue) return { name: calendar.hallName, address: calendar.address };
-  const [name, street] = template.venue;
+function createVenue(calendar, venue) {
+  if (!venue) return { name: calendar.hallName, address: calendar.address };
+  const [name, street] = venue;
   return { name, address: `${street}, ${calendar.city}, ${calendar.state}` };
 }
 
@@ -32,7 +32,14 @@ function createEventFields(calendar, template, startDate) {
     endDate: addDays(startDate, dayCount - 1),
     startTime: times?.[0],
     endTime: times?.[1],
-    venue: createVenue(calendar, template),
+    venue: template.sessions ? null : createVenue(calendar, template.venue),
+    agendaSessions: template.sessions?.map(([dayIndex, startTime, endTime, name, venue]) => ({
+      title: name,
+      startDate: addDays(startDate, dayIndex),
+      startTime,
+      endTime,
+      venue: createVenue(calendar, venue),
+    })),
   };
 }
 
@@ -47,7 +54,13 @@ function listTemplates({ index, meeting }) {
   };
   const isInGroup = (template, templateIndex) =>
     templateIndex % TEMPLATE_GROUP_COUNT === index % TEMPLATE_GROUP_COUNT;
-  return [meetingTemplate, ...EVENT_TEMPLATES.filter(isInGroup)];
+  const templates = [meetingTemplate, ...EVENT_TEMPLATES.filter(isInGroup)];
+  return index === 0 ? [...templates, CONVENTION_TEMPLATE] : templates;
+}
+
+async function moveEvent(client, caller, event, [startTime, endTime]) {
+  const edit = { eventId: event.id, baseVersion: event.version, fields: { startTime, endTime } };
+  await updateEvent(client, caller, edit);
 }
 
 async function cancelEvent(client, caller, event) {
@@ -68,6 +81,7 @@ export async function seedEvents(client, { calendar, posterStore, today, now }) 
       fields.posterUrl = await createPoster(client, posterStore, { calendarId, image, now });
     }
     const event = await createEvent(client, caller, { calendarId, fields });
+    if (template.movedTimes) await moveEvent(client, caller, event, template.movedTimes);
     if (template.isCancelled) await cancelEvent(client, caller, event);
   }
 }

@@ -33,7 +33,7 @@ function PosterViewer({ occurrence }) {
         <View
           accessible
           role="img"
-          aria-label={`Poster for ${occurrence.title}`}
+          aria-label={occurrence.posterDescription || `Poster for ${occurrence.title}`}
           collapsable={false}
           className="flex-1"
         >

@@ -6,6 +6,8 @@ const ANSWER_BADGES = {
   no: { label: 'Not going', icon: 'remove', tone: 'muted' },
 };
 
+export const MOVED_BADGE = { label: 'Moved', icon: 'swap-horizontal', tone: 'accentContainer' };
+
 function markAsPending({ label }) {
   return {
     label,
@@ -27,5 +29,9 @@ export function listBadges(occurrence, userId) {
     return [{ label: 'Cancelled', icon: 'close', tone: 'danger' }];
 
   const rsvp = findRsvp(occurrence, userId);
-  return rsvp ? [createRsvpBadge(rsvp)] : [];
+  return [
+    occurrence.rescheduledFrom && MOVED_BADGE,
+    rsvp && createRsvpBadge(rsvp),
+    occurrence.isBookmarked && occurrence.isBookmarkPending && markAsPending({ label: 'Saved' }),
+  ].filter(Boolean);
 }

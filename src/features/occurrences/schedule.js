@@ -59,6 +59,8 @@ export function formatTimeSummary(schedule) {
   if (!isMultiDay(schedule)) {
     return schedule.allDay ? 'All day' : appendZoneLabel(formatTimeRange(schedule), schedule);
   }
+  if (schedule.agendaSessions) return formatDateRange(schedule);
+
   const start =
     !schedule.allDay && appendZoneLabel(`from ${formatTime(schedule.startTime)}`, schedule);
   return joinDetails(formatDateRange(schedule), start);
@@ -95,4 +97,10 @@ export function formatFullSchedule(schedule) {
       ? 'All day'
       : appendZoneLabel(`Starts ${formatTime(startTime)}, ends ${formatTime(endTime)}`, schedule),
   };
+}
+
+/** The start that a moved occurrence had before: "Saturday, March 13 at 10:00 AM". */
+export function formatEarlierStart({ rescheduledFromDate, rescheduledFromTime }) {
+  const date = formatDateWithYear(rescheduledFromDate, 'EEEE, MMMM d');
+  return rescheduledFromTime ? `${date} at ${formatTime(rescheduledFromTime)}` : `${date}, all day`;
 }

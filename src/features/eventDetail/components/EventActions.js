@@ -1,21 +1,45 @@
-import { router } from 'expo-router';
+import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { DetailPaneContext } from '../../../components/ui/SplitView';
+import { navigateBack } from '../../../lib/navigation';
 import { useHasPermission } from '../../currentUser/api';
+import { OccurrenceActionsSheet } from '../../eventEditor/components/OccurrenceActionsSheet';
+import { AttendanceButton } from '../../hours/components/AttendanceButton';
+import { AddToCalendarButton } from '../../phoneCalendar/components/AddToCalendarButton';
+import { ReminderButton } from '../../reminders/components/ReminderButton';
+
+function ManageButton({ occurrence }) {
+  const isInDetailPane = useContext(DetailPaneContext);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        label="Manage"
+        accessibilityLabel="Manage event"
+        size="small"
+        tone="inverse"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <OccurrenceActionsSheet
+        occurrence={occurrence}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onDeleted={isInDetailPane ? undefined : navigateBack}
+      />
+    </>
+  );
+}
 
 export function EventActions({ occurrence }) {
   const canEditEvents = useHasPermission(occurrence.calendarId, 'editEvents');
-  if (!canEditEvents) return null;
-
   return (
     <View className="flex-row flex-wrap gap-x-1.5 gap-y-2">
-      <Button
-        label="Edit"
-        icon="create-outline"
-        size="small"
-        tone="surface"
-        onPress={() => router.push(`/events/${occurrence.eventId}/edit`)}
-      />
+      <ReminderButton occurrence={occurrence} />
+      <AddToCalendarButton occurrence={occurrence} />
+      {canEditEvents && <ManageButton occurrence={occurrence} />}
+      <AttendanceButton occurrence={occurrence} />
     </View>
   );
 }

@@ -1,24 +1,23 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
-import { Banner } from '../../../components/ui/Banner';
 import { RowGroup } from '../../../components/ui/Card';
 import { LinkedText } from '../../../components/ui/LinkedText';
 import { ListRow } from '../../../components/ui/ListRow';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../../components/ui/Screen';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Section } from '../../../components/ui/Section';
 import { SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { formatInstant } from '../../../lib/dates';
-import { joinDetails } from '../../../lib/text';
 import { useMembership } from '../../currentUser/api';
 import { useOccurrence } from '../../occurrences/api';
-import { EVENT_TYPES } from '../../occurrences/eventTypes';
+import { ReportButton } from '../../reports/components/ReportButton';
+import { SuggestChangeCard } from '../../suggestions/components/SuggestChangeCard';
+import { Agenda } from './Agenda';
 import { EventActions } from './EventActions';
+import { EventHeading } from './EventHeading';
 import { EventHero } from './EventHero';
 import { EventTopBar } from './EventTopBar';
 import { GoingSummaryRow } from './GoingSummaryRow';
@@ -41,37 +40,24 @@ const SKELETON = (
   </>
 );
 
-function EventHeading({ occurrence: { type, calendarName, title, visibility, status } }) {
+function ChapterCards({ occurrence }) {
+  const membership = useMembership(occurrence.calendarId);
+  const isMember = membership?.status === 'active';
   return (
     <>
-      <ScreenHeader
-        overline={joinDetails(type !== 'other' && EVENT_TYPES[type].label, calendarName)}
-        title={title}
-      />
-      {visibility === 'members' && (
-        <View className="items-start pl-1">
-          <Badge label="Members only" icon="lock-closed" />
-        </View>
-      )}
-      {status === 'cancelled' && (
-        <Banner tone="danger" icon="close-circle" title="This event was cancelled" />
+      <RowGroup>
+        {isMember && <GoingSummaryRow occurrence={occurrence} />}
+        <ListRow
+          icon="compass-outline"
+          title={occurrence.calendarName}
+          subtitle="See the calendar"
+          onPress={() => router.push(`/calendars/${occurrence.calendarId}`)}
+        />
+      </RowGroup>
+      {isMember && !membership.permissions.editEvents && (
+        <SuggestChangeCard occurrence={occurrence} />
       )}
     </>
-  );
-}
-
-function ChapterCard({ occurrence }) {
-  const isMember = useMembership(occurrence.calendarId)?.status === 'active';
-  return (
-    <RowGroup>
-      {isMember && <GoingSummaryRow occurrence={occurrence} />}
-      <ListRow
-        icon="compass-outline"
-        title={occurrence.calendarName}
-        subtitle="See the calendar"
-        onPress={() => router.push(`/calendars/${occurrence.calendarId}`)}
-      />
-    </RowGroup>
   );
 }
 
@@ -92,7 +78,11 @@ export function EventDetail({ occurrenceId }) {
       >
         <OfflineBar updatedAt={query.dataUpdatedAt} />
         <EventHeading occurrence={occurrence} />
-        <ScheduleCard occurrence={occurrence} />
+        {occurrence.agendaSessions ? (
+          <Agenda occurrence={occurrence} />
+        ) : (
+          <ScheduleCard occurrence={occurrence} />
+        )}
         <EventActions occurrence={occurrence} />
         {occurrence.description !== '' && (
           <Section title="About">
@@ -100,10 +90,11 @@ export function EventDetail({ occurrenceId }) {
           </Section>
         )}
         <VenueMap venue={occurrence.venue} />
-        <ChapterCard occurrence={occurrence} />
+        <ChapterCards occurrence={occurrence} />
         <Text variant="caption" color="text-muted" className="px-1">
           {SOURCE_LABELS[occurrence.source]} · Updated {formatInstant(occurrence.updatedAt)}
         </Text>
+        <ReportButton occurrenceId={occurrence.id} />
       </Screen>
     </View>
   );

@@ -27,7 +27,7 @@ function PosterHero({ occurrence, topInset }) {
 
   return (
     <Touchable
-      label="View poster"
+      label={['View poster', occurrence.posterDescription].filter(Boolean).join(', ')}
       className="items-center justify-end bg-surface-muted p-4"
       style={{ height: heroHeight }}
       onPress={() => router.push(`/occurrences/${id}/poster`)}

@@ -11,6 +11,7 @@ import { useFeedback } from '../../../components/ui/useFeedback';
 import { useColors } from '../../../theme/useColors';
 import { openSignIn } from '../../currentUser/components/SignInPrompt';
 import { useEnqueueWrite, useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
+import { ShareButton } from '../../sharing/ShareButton';
 
 function BookmarkButton({ occurrence }) {
   const { isGuest } = useAccount();
@@ -71,6 +72,7 @@ export function EventTopBar({ occurrence, isScrolled }) {
       <View pointerEvents="box-none" className={CONTENT_COLUMN_CLASS}>
         <View pointerEvents="box-none" className={isInDetailPane ? 'p-3' : 'pb-2.5'}>
           <TopBar>
+            <ShareButton path={`/occurrences/${occurrence.id}`} />
             <BookmarkButton occurrence={occurrence} />
           </TopBar>
         </View>

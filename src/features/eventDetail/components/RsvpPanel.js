@@ -21,7 +21,8 @@ function formatGoingCount({ goingCount, rsvps }) {
   return `${goingCount} going, including ${ownCount === 1 ? 'you' : `your ${ownCount}`}`;
 }
 
-function GoingCount({ occurrence, className }) {
+function GoingCount({ occurrence: storedOccurrence, className }) {
+  const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const isWaiting = useIsOffline() && occurrence.rsvps.some((rsvp) => rsvp.isPending);
   return (
     <Text variant="caption" color="text-muted" aria-live="polite" className={className}>
@@ -61,12 +62,11 @@ function ClosedNotice({ message }) {
   );
 }
 
-export function RsvpPanel({ occurrence: storedOccurrence }) {
-  const occurrence = useOccurrenceWithQueue(storedOccurrence);
+export function RsvpPanel({ occurrence }) {
   const { isGuest, userId } = useAccount();
   const { isCompact } = useLayout();
   const now = useNow();
-  const rsvp = findRsvp(occurrence, userId);
+  const rsvp = findRsvp(useOccurrenceWithQueue(occurrence), userId);
 
   if (occurrence.status === 'cancelled') return <ClosedNotice message="RSVPs are closed" />;
   if (hasEnded(occurrence, now)) return <ClosedNotice message="This event has ended" />;

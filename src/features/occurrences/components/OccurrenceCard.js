@@ -5,7 +5,9 @@ import { Badge } from '../../../components/ui/Badge';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { joinDetails } from '../../../lib/text';
 import { getToday } from '../../../lib/useNow';
+import { formatVenueSummary } from '../agenda';
 import { listBadges } from '../badges';
 import { useOccurrenceWithQueue } from '../mutationQueue/store';
 import { formatStartSummary, formatTimeSummary } from '../schedule';
@@ -22,8 +24,12 @@ export const OccurrenceCard = memo(function OccurrenceCard({
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const { title, status, isBookmarked } = occurrence;
   const badges = listBadges(occurrence, useAccount().userId);
-  const time = hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeSummary(occurrence);
-  const caption = hasVenue ? occurrence.venue?.name : occurrence.calendarName;
+  const venueSummary = formatVenueSummary(occurrence);
+  const time = joinDetails(
+    hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeSummary(occurrence),
+    occurrence.agendaSessions && !hasVenue && venueSummary,
+  );
+  const caption = hasVenue ? venueSummary : occurrence.calendarName;
   const labelParts = [
     title,
     time,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { useFeedback } from '../../../components/ui/useFeedback';
-import { useEnqueueWrite } from '../mutationQueue/store';
+import { useEnqueueWrite, useOccurrenceWithQueue } from '../mutationQueue/store';
 import { ANSWER_LABELS, findRsvp } from '../rsvps';
 
 /** Going, Maybe and No for `userId`. Pressing the selected answer clears it. */
@@ -14,7 +14,7 @@ export function RsvpButtons({
 }) {
   const enqueueWrite = useEnqueueWrite();
   const { reportSuccess } = useFeedback();
-  const rsvp = findRsvp(occurrence, userId);
+  const rsvp = findRsvp(useOccurrenceWithQueue(occurrence), userId);
 
   function selectAnswer(pressedAnswer) {
     const answer = pressedAnswer === rsvp?.answer ? null : pressedAnswer;

@@ -1,23 +1,22 @@
 import { useState } from 'react';
 import { useAdapters } from '../../../adapters/context';
 import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
 import { ListRow } from '../../../components/ui/ListRow';
+import { OpenSettingsButton } from '../../../components/ui/OpenSettingsButton';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { PICKER_ERROR_MESSAGE } from '../messages';
 
 function CameraDeniedBanner() {
-  const { links } = useAdapters();
   return (
     <Banner
       icon="camera-outline"
       title="Camera access is off"
       message="Allow it in Settings, or choose a photo or a file instead."
     >
-      <Button label="Open Settings" size="small" tone="surface" onPress={links.openSettings} />
+      <OpenSettingsButton />
     </Banner>
   );
 }

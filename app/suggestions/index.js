@@ -1,0 +1,1 @@
+export { OwnSuggestionsScreen as default } from '../../src/features/suggestions/OwnSuggestionsScreen';

@@ -1,0 +1,1 @@
+export { NewSuggestionScreen as default } from '../../src/features/suggestions/NewSuggestionScreen';

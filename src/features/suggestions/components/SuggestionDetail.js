@@ -1,0 +1,71 @@
+import { isAccessError } from '../../../api/errors';
+import { Avatar } from '../../../components/ui/Avatar';
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { OfflineBar } from '../../../components/ui/OfflineBar';
+import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../../components/ui/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
+import { TopBar } from '../../../components/ui/TopBar';
+import { formatCount, joinDetails } from '../../../lib/text';
+import { useNow } from '../../../lib/useNow';
+import { useHasPermission } from '../../currentUser/api';
+import { ChangeList } from '../../eventChanges/components/ChangeList';
+import { useSuggestion } from '../api';
+import { formatAge, formatScope } from '../labels';
+import { ApplicationPreview } from './ApplicationPreview';
+import { ReviewBar } from './ReviewBar';
+import { StatusBanner } from './StatusBanner';
+import { WithdrawButton } from './WithdrawButton';
+
+function AuthorCard({ suggestion: { authorName, createdAt, note } }) {
+  const age = formatAge(createdAt, useNow());
+  return (
+    <RowGroup>
+      <ListRow leading={<Avatar name={authorName} />} title={authorName} subtitle={age} />
+      {note !== '' && (
+        <Text selectable className="px-4 py-3.5">
+          {note}
+        </Text>
+      )}
+    </RowGroup>
+  );
+}
+
+export function SuggestionDetail({ suggestionId }) {
+  const query = useSuggestion(suggestionId);
+  const suggestion = query.error && isAccessError(query.error) ? undefined : query.data;
+  const isReviewer = useHasPermission(suggestion?.calendarId, 'reviewSuggestions');
+  if (!suggestion) return <QueryFallbackScreen query={query} />;
+
+  const isOpen = suggestion.status === 'open';
+  const actions = isReviewer ? (
+    <ReviewBar suggestion={suggestion} />
+  ) : (
+    <WithdrawButton suggestion={suggestion} />
+  );
+
+  return (
+    <Screen topBar={<TopBar />} footer={isOpen && actions} onRefresh={query.refetch}>
+      <ScreenHeader
+        overline={joinDetails('Suggestion', formatScope(suggestion))}
+        title={suggestion.eventTitle}
+      />
+      {isOpen && (
+        <OfflineBar
+          message={`You’re offline. ${isReviewer ? 'Review' : 'Withdraw'} this once you’re back online.`}
+        />
+      )}
+      <StatusBanner suggestion={suggestion} isReviewer={isReviewer} />
+      <AuthorCard suggestion={suggestion} />
+      <Section title={formatCount(suggestion.changes.length, 'change')}>
+        <ChangeList changes={suggestion.changes} />
+      </Section>
+      {isOpen && isReviewer && !suggestion.isStale && (
+        <ApplicationPreview suggestion={suggestion} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Badge } from '../../../components/ui/Badge';
+import { RowGroupItem } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { PagedListScreen } from '../../../components/ui/PagedListScreen';
+import { Text } from '../../../components/ui/Text';
+import { TopBar } from '../../../components/ui/TopBar';
+import { Touchable } from '../../../components/ui/Touchable';
+import { formatCount, joinDetails } from '../../../lib/text';
+import { useNow } from '../../../lib/useNow';
+import { formatAge, formatScope, getStatusBadge } from '../labels';
+
+function SuggestionRow({ suggestion, isOwnList }) {
+  const { eventTitle, authorName, calendarName, createdAt, changes } = suggestion;
+  const badge = getStatusBadge(suggestion, isOwnList);
+  const summary = joinDetails(formatScope(suggestion), formatCount(changes.length, 'change'));
+  const byline = joinDetails(isOwnList ? calendarName : authorName, formatAge(createdAt, useNow()));
+
+  return (
+    <Touchable
+      label={[eventTitle, summary, byline, badge?.label].filter(Boolean).join(', ')}
+      className="flex-row items-center gap-3 px-4 py-3.5"
+      onPress={() => router.push(`/suggestions/${suggestion.id}`)}
+    >
+      {!isOwnList && <Avatar name={authorName} />}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="headline" className="shrink">
+            {eventTitle}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+        <Text variant="caption">{summary}</Text>
+        <Text variant="caption" color="text-muted">
+          {byline}
+        </Text>
+      </View>
+      {!badge && <Icon name="chevron-forward" size={18} />}
+    </Touchable>
+  );
+}
+
+/** `list` is a `usePagedQuery` of suggestions. Other props go to the list screen. */
+export function SuggestionListScreen({ list: { query, items }, isOwnList = false, ...props }) {
+  const renderRow = ({ item, index }) => (
+    <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+      <SuggestionRow suggestion={item} isOwnList={isOwnList} />
+    </RowGroupItem>
+  );
+
+  return (
+    <PagedListScreen
+      query={query}
+      topBar={<TopBar />}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      {...props}
+    />
+  );
+}
