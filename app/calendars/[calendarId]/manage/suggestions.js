@@ -1,0 +1,1 @@
+export { ManageSuggestionsScreen as default } from '../../../../src/features/suggestions/ManageSuggestionsScreen';
