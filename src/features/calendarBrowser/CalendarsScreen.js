@@ -13,10 +13,12 @@ import { SectionTitle } from '../../components/ui/Section';
 import { SplitView, useDetailSelection } from '../../components/ui/SplitView';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
 import { useCalendars } from '../calendars/api';
 import { createCalendarRows, sortCalendars } from './calendarRows';
 import { CalendarPage } from './components/CalendarPage';
 import { CalendarRow } from './components/CalendarRow';
+import { HeaderAction } from './components/HeaderAction';
 import { LocationBanner } from './components/LocationBanner';
 import { OrganizationFilter } from './components/OrganizationFilter';
 import { OriginSheet } from './components/OriginSheet';
@@ -67,7 +69,10 @@ export function CalendarsScreen() {
         overline={getOverline(origin)}
         title="Calendars"
         actions={
-          <IconButton icon="location-outline" label="Change location" onPress={openOriginSheet} />
+          <>
+            <IconButton icon="location-outline" label="Change location" onPress={openOriginSheet} />
+            <HeaderAction label="Scan QR" icon="qr-code-outline" path="/scan" />
+          </>
         }
       />
       <OfflineBar updatedAt={calendarsQuery.dataUpdatedAt} />
@@ -119,6 +124,7 @@ export function CalendarsScreen() {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         emptyState={emptyState}
+        trailer={calendarsQuery.data && <AddCalendarCard />}
         onRefresh={refreshQueries}
       />
       <OriginSheet

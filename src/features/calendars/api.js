@@ -20,13 +20,14 @@ export function useCalendars() {
   });
 }
 
-export function useCalendar(calendarId) {
+export function useCalendar(calendarId, options) {
   const api = useApi();
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: [...CALENDARS_KEY, calendarId],
     queryFn: () =>
       readBody(api.GET('/v1/calendars/{calendarId}', { params: { path: { calendarId } } })),
+    ...options,
   });
 }
 

@@ -35,3 +35,7 @@ export function useMembership(calendarId) {
 export function useHasPermission(calendarId, permission) {
   return useMembership(calendarId)?.permissions[permission] ?? false;
 }
+
+export function useIsAdvisor(calendarId) {
+  return useMembership(calendarId)?.isAdvisor ?? false;
+}

@@ -5,7 +5,7 @@ export async function listActiveMembers(client, { calendarId, now, afterKey, lim
        u.is_dependent as "isDependent", u.birth_year as "birthYear", u.birth_month as "birthMonth",
        m.joined_at as "joinedAt", p.is_advisor as "isAdvisor",
        array(
-         select json_build_object('id', r.id, 'name', r.name)
+         select json_build_object('id', r.id, 'name', r.name, 'isDefault', r.is_default)
          from membership_roles mr
          join roles r on r.id = mr.role_id
          where mr.calendar_id = $1 and mr.user_id = u.id

@@ -18,7 +18,7 @@ export const memberSchema = contactSchema
   .extend({
     isAdult: z.boolean().nullable(),
     isAdvisor: z.boolean(),
-    roles: z.array(z.object({ id: idSchema, name: z.string() })),
+    roles: z.array(z.object({ id: idSchema, name: z.string(), isDefault: z.boolean() })),
     officeTitles: z.array(z.string()),
     joinedAt: instantSchema.nullable(),
   })

@@ -1,22 +1,19 @@
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
 import { HeroCard } from '../../../components/ui/Card';
 import { LinkedText } from '../../../components/ui/LinkedText';
 import { Text } from '../../../components/ui/Text';
 import { formatCount, joinDetails } from '../../../lib/text';
 import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
-import { ORGANIZATIONS } from '../../calendars/organizations';
-import { useMembership } from '../../currentUser/api';
+import { describeCalendar } from '../../calendars/organizations';
 import { useFollowedCalendarIds } from '../../follows/api';
 import { FollowButton } from '../../follows/components/FollowButton';
+import { MembershipBadge } from '../../joining/components/MembershipBadge';
 
-export function CalendarHero({ calendar, canViewDetails }) {
-  const isMember = useMembership(calendar.id)?.status === 'active';
+export function CalendarHero({ calendar, isMember, canViewDetails }) {
   const isFollowed = useFollowedCalendarIds()?.includes(calendar.id);
   const summary = joinDetails(
-    ORGANIZATIONS[calendar.organization].name,
-    `${calendar.city}, ${calendar.state}`,
-    canViewDetails && formatCount(calendar.memberCount, 'member'),
+    describeCalendar(calendar),
+    calendar.memberCount > 0 && formatCount(calendar.memberCount, 'member'),
   );
 
   return (
@@ -24,7 +21,7 @@ export function CalendarHero({ calendar, canViewDetails }) {
       <View className="flex-row flex-wrap items-center gap-2">
         <CalendarAvatar calendar={calendar} tone="accent" />
         <View className="grow" />
-        {isMember && <Badge label="Joined" icon="checkmark" tone="success" />}
+        {isMember && <MembershipBadge status="active" />}
         {(canViewDetails || isFollowed) && <FollowButton calendar={calendar} followedTone="hero" />}
       </View>
       <View>

@@ -1,20 +1,17 @@
-import { router } from 'expo-router';
 import { CALENDARS_KEY, OCCURRENCES_KEY, PROFILE_KEY } from '../../../api/queryKeys';
+import { useIsOffline } from '../../../api/SessionProvider';
 import { useRefreshQueries } from '../../../api/useRefreshQueries';
-import { Button } from '../../../components/ui/Button';
-import { RowGroup } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Screen } from '../../../components/ui/Screen';
-import { Section } from '../../../components/ui/Section';
 import { SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
 import { TopBar } from '../../../components/ui/TopBar';
-import { useCalendar } from '../../calendars/api';
-import { useHasPermission } from '../../currentUser/api';
-import { AddressRow } from '../../places/components/AddressRow';
-import { CalendarHero } from './CalendarHero';
-import { UpcomingEvents } from './UpcomingEvents';
+import { useCalendar, useCalendars } from '../../calendars/api';
+import { useMembership } from '../../currentUser/api';
+import { canManage } from '../../manage/sections';
+import { ShareButton } from '../../sharing/ShareButton';
+import { CalendarContent } from './CalendarContent';
+import { HeaderAction } from './HeaderAction';
 
 const SKELETON = (
   <>
@@ -23,72 +20,38 @@ const SKELETON = (
   </>
 );
 
-function CalendarDetails({ calendar }) {
-  const { meetingSchedule, address } = calendar;
+function CalendarTopBar({ calendarId }) {
+  const membership = useMembership(calendarId);
+  const path = `/calendars/${calendarId}`;
   return (
-    <>
-      {Boolean(meetingSchedule || address) && (
-        <RowGroup>
-          <AddressRow
-            icon={meetingSchedule ? 'repeat' : 'location-outline'}
-            title={meetingSchedule || 'Meeting place'}
-            address={address}
-          />
-        </RowGroup>
+    <TopBar>
+      {canManage(membership, 'events') && (
+        <HeaderAction label="New event" icon="add" path={`${path}/events/new`} />
       )}
-      <Section title="Upcoming">
-        <UpcomingEvents calendarId={calendar.id} />
-      </Section>
-    </>
-  );
-}
-
-function CalendarContent({ calendar }) {
-  const canViewDetails = calendar.memberCount !== null;
-  return (
-    <>
-      <CalendarHero calendar={calendar} canViewDetails={canViewDetails} />
-      {canViewDetails ? (
-        <CalendarDetails calendar={calendar} />
-      ) : (
-        <EmptyState
-          icon="lock-closed"
-          title="This calendar is private"
-          message="Only its members can see its events and meetings."
-        />
+      {canManage(membership) && (
+        <HeaderAction label="Manage" icon="settings-outline" path={`${path}/manage`} />
       )}
-    </>
+      <ShareButton path={path} />
+    </TopBar>
   );
 }
 
 export function CalendarPage({ calendarId }) {
   const query = useCalendar(calendarId);
-  const canEditEvents = useHasPermission(calendarId, 'editEvents');
+  const listQuery = useCalendars();
+  const isOffline = useIsOffline();
   const refreshQueries = useRefreshQueries(
     [...CALENDARS_KEY, calendarId],
     OCCURRENCES_KEY,
     PROFILE_KEY,
   );
-
-  const topBar = (
-    <TopBar>
-      {canEditEvents && (
-        <Button
-          label="New event"
-          icon="add"
-          size="small"
-          tone="surface"
-          onPress={() => router.push(`/calendars/${calendarId}/events/new`)}
-        />
-      )}
-    </TopBar>
-  );
+  const calendar = query.data ?? (isOffline && listQuery.data?.find(({ id }) => id === calendarId));
 
   return (
-    <Screen topBar={topBar} onRefresh={refreshQueries}>
-      <OfflineBar updatedAt={query.dataUpdatedAt} />
-      {query.data ? (
-        <CalendarContent calendar={query.data} />
+    <Screen topBar={<CalendarTopBar calendarId={calendarId} />} onRefresh={refreshQueries}>
+      <OfflineBar updatedAt={query.dataUpdatedAt || listQuery.dataUpdatedAt} />
+      {calendar ? (
+        <CalendarContent calendar={calendar} />
       ) : (
         <QueryFallback query={query} skeleton={SKELETON} />
       )}

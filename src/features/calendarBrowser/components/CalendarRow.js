@@ -18,7 +18,10 @@ export const CalendarRow = memo(function CalendarRow({
   onOpen,
 }) {
   const { isCompact } = useLayout();
-  const { shortName } = ORGANIZATIONS[calendar.organization];
+  const category = joinDetails(
+    ORGANIZATIONS[calendar.organization].shortName,
+    calendar.visibility === 'members' && 'Private',
+  );
   const location = joinDetails(
     `${calendar.city}, ${calendar.state}`,
     distanceMiles !== null && formatDistance(distanceMiles),
@@ -28,7 +31,7 @@ export const CalendarRow = memo(function CalendarRow({
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <View className={isCompact ? '' : 'flex-row items-center'}>
         <Touchable
-          label={`${calendar.name}, ${shortName}, ${location}`}
+          label={`${calendar.name}, ${category}, ${location}`}
           className="shrink grow flex-row items-center gap-3 py-3 pl-4 pr-2"
           onPress={() => onOpen(calendar.id)}
         >
@@ -36,7 +39,7 @@ export const CalendarRow = memo(function CalendarRow({
           <View className="flex-1">
             <Text variant="headline">{calendar.name}</Text>
             <Text variant="caption" color="text-muted">
-              {shortName}
+              {category}
             </Text>
             <Text variant="caption" color="text-muted">
               {location}
@@ -44,7 +47,7 @@ export const CalendarRow = memo(function CalendarRow({
           </View>
         </Touchable>
         <View className={isCompact ? 'items-start pb-3 pl-[72px]' : 'py-1 pr-4'}>
-          <CalendarRelation calendar={calendar} />
+          <CalendarRelation calendar={calendar} onOpen={onOpen} />
         </View>
       </View>
     </RowGroupItem>

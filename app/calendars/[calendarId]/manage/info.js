@@ -1,0 +1,1 @@
+export { CalendarInfoScreen as default } from '../../../../src/features/calendarInfo/CalendarInfoScreen';

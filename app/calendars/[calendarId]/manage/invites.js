@@ -1,0 +1,1 @@
+export { ManageInvitesScreen as default } from '../../../../src/features/invites/ManageInvitesScreen';

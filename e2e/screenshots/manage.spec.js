@@ -1,0 +1,110 @@
+import {
+  createCalendarFixture,
+  createMember,
+  fetchBody,
+} from '../../server/test/support/fixtures.js';
+import { captureScreen, signInDemoUser } from '../support/screenshots.js';
+import { expect, test } from '../support/test.js';
+
+async function openManage({ device, server }, login, path = '') {
+  const user = await signInDemoUser(server, login);
+  const { calendarId } = user.memberships.find(({ status }) => status === 'active');
+  await device.launchAppAs(user, `/calendars/${calendarId}/manage${path}`);
+  return { user, calendarId };
+}
+
+test('the hub, requests and invites', async ({ device, server }) => {
+  await openManage({ device, server }, 'advisor');
+  await expect(device.getControl('button', 'Share invite')).toBeVisible();
+  await captureScreen(device, 'manage');
+
+  await device.pressButton(/^Requests/);
+  await expect(device.getControl('button', 'Decline Tyler Novak')).toBeVisible();
+  await captureScreen(device, 'manage-requests');
+  await device.pressButton('Decline Tyler Novak');
+  await device.pressButton('Decline request');
+  await captureScreen(device, 'manage-requests-decline');
+  await device.pressButton('Close');
+  await device.pressButton('Back');
+
+  await device.pressButton(/all invites$/);
+  await captureScreen(device, 'manage-invites');
+  await device.pressButton('New invite');
+  await captureScreen(device, 'manage-invites-new');
+});
+
+test('members and roles', async ({ device, server }) => {
+  await openManage({ device, server }, 'advisor');
+  await device.pressButton(/^Members/);
+  await expect(device.getControl('button', /^Dale Whitaker/)).toBeVisible();
+  await captureScreen(device, 'manage-members');
+  await device.getControl('searchbox', 'Search members').fill('jonah');
+  await device.pressButton(/^Jonah Okafor/);
+  await expect(device.getControl('switch', /^Scribe/)).toBeVisible();
+  await captureScreen(device, 'manage-member');
+  await device.pressButton('Close');
+  await device.pressButton('Back');
+
+  await device.pressButton(/^Roles/);
+  await captureScreen(device, 'manage-roles');
+  await device.pressButton(/^Officer/);
+  await captureScreen(device, 'manage-role');
+});
+
+test('info with an address suggestion and a conflict', async ({ device, server }) => {
+  const { user, calendarId } = await openManage({ device, server }, 'advisor', '/info');
+  await expect(device.getControl('textbox', 'Name')).toBeVisible();
+  await captureScreen(device, 'manage-info');
+  await device.fillField('Address', '410 Alder St, cedar f');
+  await expect(device.getControl('button', /^Cedar Falls, IA/)).toBeVisible();
+  await captureScreen(device, 'manage-info-address');
+  await device.pressButton(/^Cedar Falls, IA/);
+
+  const url = `/v1/calendars/${calendarId}`;
+  const calendar = await fetchBody(server, user, 'GET', url);
+  const { version } = await fetchBody(server, user, 'PUT', url, {
+    baseVersion: calendar.version,
+    meetingSchedule: '1st and 3rd Mondays, 6:30 PM',
+    visibility: 'members',
+  });
+  await device.fillField('Meeting schedule', '2nd and 4th Tuesdays, 7:30 PM');
+  await device.pressButton('Save');
+  await expect(device.getControl('button', 'Combine and save')).toBeVisible();
+  await captureScreen(device, 'manage-info-conflict');
+  await fetchBody(server, user, 'PUT', url, { ...calendar, baseVersion: version });
+});
+
+test('an officer’s hub, and a section without permission', async ({ device, server }) => {
+  const { calendarId } = await openManage({ device, server }, 'officer');
+  await expect(device.getControl('button', /^Events, \d+ ahead/)).toBeVisible();
+  await captureScreen(device, 'manage-officer');
+
+  await device.launchApp(`/calendars/${calendarId}/manage/roles`);
+  await expect(device.getText('You don’t have access to this')).toBeVisible();
+  await captureScreen(device, 'manage-no-permission');
+});
+
+test('a chapter with 200 members and nothing to review', async ({ device, server }) => {
+  const { calendarId, advisor } = await createCalendarFixture(server, {
+    name: 'General Thaddeus Kościuszko Memorial Chapter of the Upper Valley',
+    city: 'Bangor',
+    state: 'ME',
+  });
+  for (let index = 1; index <= 198; index += 1) {
+    const displayName = `Alexander Montgomery-Featherstonehaugh ${index}`;
+    await createMember(server, calendarId, { displayName, preset: 'serviceLead' });
+  }
+  await device.launchAppAs(advisor, `/calendars/${calendarId}/manage`);
+  await expect(device.getText('All caught up')).toBeVisible();
+  await captureScreen(device, 'manage-empty');
+  await device.pressButton(/^Requests/);
+  await captureScreen(device, 'manage-requests-empty');
+  await device.pressButton('Back');
+  await device.pressButton('Members, 200 active');
+  await expect(device.getControl('button', /^Ada Advisor/)).toBeVisible();
+  await captureScreen(device, 'manage-members-200');
+
+  await device.disconnectApi();
+  await device.pressButton('Back');
+  await captureScreen(device, 'manage-offline');
+});

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { RowGroup } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Section } from '../../../components/ui/Section';
+import { useMembership } from '../../currentUser/api';
+import { JoinButton } from '../../joining/components/JoinButton';
+import { LeaveButton } from '../../joining/components/LeaveButton';
+import { RequestStatus } from '../../joining/components/RequestStatus';
+import { OfficersSection } from '../../offices/components/OfficersSection';
+import { AddressRow } from '../../places/components/AddressRow';
+import { ReportButton } from '../../reports/components/ReportButton';
+import { CalendarHero } from './CalendarHero';
+import { UpcomingEvents } from './UpcomingEvents';
+
+function CalendarDetails({ calendar, isMember }) {
+  const { meetingSchedule, address } = calendar;
+  const hasMeetingInfo = Boolean(meetingSchedule || address);
+  return (
+    <>
+      {(hasMeetingInfo || isMember) && (
+        <RowGroup>
+          {hasMeetingInfo && (
+            <AddressRow
+              icon={meetingSchedule ? 'repeat' : 'location-outline'}
+              title={meetingSchedule || 'Meeting place'}
+              address={address}
+            />
+          )}
+          {isMember && (
+            <ListRow
+              icon="people-outline"
+              title="Member list"
+              onPress={() => router.push(`/calendars/${calendar.id}/members`)}
+            />
+          )}
+        </RowGroup>
+      )}
+      <OfficersSection calendarId={calendar.id} />
+      <Section title="Upcoming">
+        <UpcomingEvents calendarId={calendar.id} />
+      </Section>
+    </>
+  );
+}
+
+/** `calendar` is a Calendar, or offline possibly only its summary from the cached list. */
+export function CalendarContent({ calendar }) {
+  const membership = useMembership(calendar.id);
+  const isMember = membership?.status === 'active';
+  const isPublic = calendar.visibility === 'public';
+  // A member's guardian receives the details without a membership of their own.
+  const canViewDetails = isPublic || isMember || Number.isInteger(calendar.memberCount);
+
+  return (
+    <>
+      <CalendarHero calendar={calendar} isMember={isMember} canViewDetails={canViewDetails} />
+      {!membership && (
+        <JoinButton
+          calendar={calendar}
+          icon="person-add-outline"
+          tone={isPublic ? 'surface' : 'accent'}
+        />
+      )}
+      {membership && !isMember && <RequestStatus membership={membership} />}
+      {canViewDetails ? (
+        <CalendarDetails calendar={calendar} isMember={isMember} />
+      ) : (
+        <EmptyState
+          icon="lock-closed"
+          title="This calendar is private"
+          message="Only its members can see its events and meetings."
+        />
+      )}
+      <View className="flex-row flex-wrap justify-center gap-2">
+        {isMember && <LeaveButton calendar={calendar} />}
+        <ReportButton calendarId={calendar.id} />
+      </View>
+    </>
+  );
+}

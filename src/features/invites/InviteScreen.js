@@ -1,0 +1,73 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useAccount } from '../../api/SessionProvider';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { TopBar } from '../../components/ui/TopBar';
+import { useMembership, useProfile } from '../currentUser/api';
+import { openSignIn } from '../currentUser/components/SignInPrompt';
+import { JoinSheet } from '../joining/components/JoinSheet';
+import { useInvitePreview } from './api';
+import { InviteSummary } from './components/InviteSummary';
+import { useStorePendingInvite } from './pendingInvite';
+
+function ValidInvite({ invite, isFocused }) {
+  const { calendar } = invite;
+  const { isGuest } = useAccount();
+  const hasProfile = Boolean(useProfile().data);
+  const isMember = useMembership(calendar.id)?.status === 'active';
+  const [isSheetDismissed, setIsSheetDismissed] = useState(false);
+  const openCalendar = () => router.replace(`/calendars/${calendar.id}`);
+
+  function getAction() {
+    if (isGuest) return { label: 'Sign in to join', onPress: openSignIn };
+    if (isMember) return { label: 'Open calendar', onPress: openCalendar };
+    return { label: 'Accept invite', onPress: () => setIsSheetDismissed(false) };
+  }
+
+  return (
+    <Screen topBar={<TopBar hasCloseIcon />} footer={<Button {...getAction()} />}>
+      <ScreenHeader overline="Invite" title={isMember ? 'You’re a member' : 'You’re invited'} />
+      <InviteSummary calendar={calendar} />
+      <JoinSheet
+        calendar={calendar}
+        invite={invite}
+        isOpen={isFocused && hasProfile && !isMember && !isSheetDismissed}
+        onClose={() => setIsSheetDismissed(true)}
+        onJoined={openCalendar}
+      />
+    </Screen>
+  );
+}
+
+function InvalidInvite() {
+  return (
+    <Screen topBar={<TopBar hasCloseIcon />}>
+      <EmptyState
+        icon="qr-code"
+        title="Invite not valid"
+        message="It may have expired or been turned off. Ask an advisor for a new one."
+      >
+        <Button label="Try another code" onPress={() => router.replace('/scan')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function InviteScreen() {
+  const { code } = useLocalSearchParams();
+  const query = useInvitePreview(code);
+  const isFocused = useIsFocused();
+  const isInvalid = query.error?.code === 'INVITE_NOT_VALID';
+  useStorePendingInvite(code, { isFocused, isInvalid });
+
+  if (isInvalid) return <InvalidInvite />;
+  return query.data ? (
+    <ValidInvite key={code} invite={query.data} isFocused={isFocused} />
+  ) : (
+    <QueryFallbackScreen query={query} />
+  );
+}

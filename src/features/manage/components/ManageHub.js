@@ -1,0 +1,107 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../../api/errors';
+import { CALENDARS_KEY, PROFILE_KEY } from '../../../api/queryKeys';
+import { useIsOffline } from '../../../api/SessionProvider';
+import { useRefreshQueries } from '../../../api/useRefreshQueries';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { RowGroup } from '../../../components/ui/Card';
+import { IconCircle } from '../../../components/ui/IconCircle';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Screen } from '../../../components/ui/Screen';
+import { TopBar } from '../../../components/ui/TopBar';
+import { formatCount } from '../../../lib/text';
+import { ManageHeader } from '../../calendars/components/ManageHeader';
+import { useMembership } from '../../currentUser/api';
+import { CurrentInviteCard } from '../../invites/components/CurrentInviteCard';
+import { useManageSummary } from '../api';
+import { canManage, listSections } from '../sections';
+import { SectionTile } from './SectionTile';
+
+const QUEUE_NAMES = ['requests', 'suggestions'];
+const TILE_NAMES = ['events', 'members', 'offices', 'roles', 'hours', 'info'];
+
+function describeQueues(queues) {
+  if (!queues.some(({ status }) => status)) return undefined;
+  const itemCount = queues.reduce((sum, { value = 0 }) => sum + value, 0);
+  return itemCount > 0 ? `${formatCount(itemCount, 'item')} to review` : 'All caught up';
+}
+
+function QueueRow({ section: { title, icon, value, status }, isSelected, onPress }) {
+  const tone = value > 0 ? 'accent' : 'muted';
+  return (
+    <ListRow
+      title={title}
+      subtitle={status}
+      aria-current={isSelected}
+      leading={<IconCircle icon={icon} tone={isSelected ? 'inverse' : tone} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function SummaryError({ query }) {
+  const isOffline = useIsOffline();
+  if (!query.isError || isOffline) return null;
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      tone="danger"
+      title="The counts didn’t load"
+      message={getErrorMessage(query.error)}
+    >
+      <Button
+        label="Retry"
+        size="medium"
+        tone="surface"
+        isLoading={query.isFetching}
+        onPress={() => query.refetch()}
+      />
+    </Banner>
+  );
+}
+
+export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
+  const membership = useMembership(calendarId);
+  const query = useManageSummary(calendarId);
+  const refreshQueries = useRefreshQueries([...CALENDARS_KEY, calendarId], PROFILE_KEY);
+  const { data: summary, refetch } = query;
+  const queues = listSections(QUEUE_NAMES, { membership, summary });
+  const tiles = listSections(TILE_NAMES, { membership, summary });
+
+  useFocusEffect(
+    useCallback(() => {
+      refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
+
+  const getSectionProps = (section) => ({
+    section,
+    isSelected: section.name === selectedName,
+    onPress: () => onOpen(section.name),
+  });
+
+  return (
+    <Screen topBar={<TopBar onBack={onBack} />} onRefresh={refreshQueries}>
+      <ManageHeader calendarId={calendarId} title="Manage" subtitle={describeQueues(queues)} />
+      <SummaryError query={query} />
+      {queues.length > 0 && (
+        <RowGroup>
+          {queues.map((section) => (
+            <QueueRow key={section.name} {...getSectionProps(section)} />
+          ))}
+        </RowGroup>
+      )}
+      <View className="flex-row flex-wrap gap-2.5">
+        {tiles.map((section) => (
+          <SectionTile key={section.name} {...getSectionProps(section)} />
+        ))}
+      </View>
+      {canManage(membership, 'invites') && (
+        <CurrentInviteCard calendarId={calendarId} onOpen={() => onOpen('invites')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useAccount } from '../../api/SessionProvider';
+import { Button } from '../../components/ui/Button';
+import { RowGroupItem } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListScreen } from '../../components/ui/ListScreen';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Screen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchField';
+import { TopBar } from '../../components/ui/TopBar';
+import { filterBySearch } from '../../lib/search';
+import { ManageHeader } from '../calendars/components/ManageHeader';
+import { useHasPermission, useIsAdvisor } from '../currentUser/api';
+import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { useMembers } from './api';
+import { BlockedUsersButton } from './components/BlockedUsersButton';
+import { MemberRow } from './components/MemberRow';
+import { MemberSheet } from './components/MemberSheet';
+
+function getSearchText({ displayName, email, officeTitles, roles }) {
+  return [displayName, email, ...officeTitles, ...roles.map((role) => role.name)].join(' ');
+}
+
+function MemberList({ calendarId }) {
+  const query = useMembers(calendarId);
+  const canManageMembers = useHasPermission(calendarId, 'manageMembers');
+  const isAdvisor = useIsAdvisor(calendarId);
+  const [search, setSearch] = useState('');
+  const [selectedUserId, setSelectedUserId] = useState(null);
+  const members = filterBySearch(query.data ?? [], search, getSearchText);
+
+  const header = (
+    <>
+      <ManageHeader
+        calendarId={calendarId}
+        title="Members"
+        subtitle={query.data && `${query.data.length} active`}
+      />
+      <SearchField
+        label="Search members"
+        placeholder="Name, office or role"
+        value={search}
+        onChangeText={setSearch}
+      />
+    </>
+  );
+
+  const emptyState = query.data ? (
+    <EmptyState icon="search" title="No members found" message="Try just a first or last name.">
+      <Button label="Show all members" onPress={() => setSearch('')} />
+    </EmptyState>
+  ) : (
+    <QueryFallback query={query} />
+  );
+
+  const renderRow = ({ item: member, index }) => (
+    <RowGroupItem isFirst={index === 0} isLast={index === members.length - 1}>
+      <MemberRow
+        member={member}
+        onPress={canManageMembers ? () => setSelectedUserId(member.userId) : undefined}
+      />
+    </RowGroupItem>
+  );
+
+  return (
+    <>
+      <ListScreen
+        topBar={<TopBar>{isAdvisor && <BlockedUsersButton calendarId={calendarId} />}</TopBar>}
+        header={header}
+        data={members}
+        renderItem={renderRow}
+        keyExtractor={(member) => member.userId}
+        emptyState={emptyState}
+        onRefresh={query.refetch}
+      />
+      <MemberSheet
+        calendarId={calendarId}
+        member={query.data?.find((member) => member.userId === selectedUserId)}
+        onClose={() => setSelectedUserId(null)}
+      />
+    </>
+  );
+}
+
+export function MembersScreen() {
+  const { calendarId } = useLocalSearchParams();
+  if (!useAccount().isGuest) return <MemberList calendarId={calendarId} />;
+  return (
+    <Screen topBar={<TopBar />}>
+      <SignInPrompt
+        icon="people"
+        title="Sign in to see members"
+        message="Only a chapter’s members can see who belongs to it."
+      />
+    </Screen>
+  );
+}

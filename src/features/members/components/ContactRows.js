@@ -1,0 +1,39 @@
+import { useAdapters } from '../../../adapters/context';
+import { RowGroup } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useFeedback } from '../../../components/ui/useFeedback';
+import { formatPhoneNumber } from '../../../lib/phone';
+
+function ContactRow({ icon, text, url }) {
+  const { links } = useAdapters();
+  const { reportFailure } = useFeedback();
+  const openUrl = () =>
+    links.openUrl(url).catch(() => reportFailure('No app on this device can open that.'));
+
+  return (
+    <Touchable
+      role="link"
+      label={text}
+      className="min-h-[48px] flex-row items-center gap-3 px-4 py-2"
+      onPress={openUrl}
+    >
+      <Icon name={icon} size={18} color="text-muted" />
+      <Text className="flex-1">{text}</Text>
+    </Touchable>
+  );
+}
+
+/** The email address and phone number of a member or requester, where the caller may see them. */
+export function ContactRows({ person: { email, phone } }) {
+  if (!email && !phone) return null;
+  return (
+    <RowGroup>
+      {email && <ContactRow icon="mail-outline" text={email} url={`mailto:${email}`} />}
+      {phone && (
+        <ContactRow icon="call-outline" text={formatPhoneNumber(phone)} url={`tel:${phone}`} />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,20 @@
+import { Avatar } from '../../../components/ui/Avatar';
+import { ListRow } from '../../../components/ui/ListRow';
+import { joinDetails } from '../../../lib/text';
+
+function getAvatarTone({ isAdvisor, officeTitles }) {
+  if (isAdvisor) return 'inverse';
+  return officeTitles.length > 0 ? 'accentContainer' : 'muted';
+}
+
+export function MemberRow({ member, onPress }) {
+  const roleNames = member.roles.filter((role) => !role.isDefault).map((role) => role.name);
+  return (
+    <ListRow
+      title={member.displayName}
+      subtitle={joinDetails(...new Set([...member.officeTitles, ...roleNames]))}
+      leading={<Avatar name={member.displayName} tone={getAvatarTone(member)} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { formatLengthError } from './limits';
+
+/** A form's trimmed text of at most `maxLength` characters. */
+export function createTextSchema(maxLength) {
+  return z.string().trim().max(maxLength, formatLengthError(maxLength));
+}
