@@ -71,6 +71,7 @@ export function createSession({ network, storage, secureStorage, imageCache }) {
     store.setState({ hasEntered: true, wasExpired: false });
   }
 
+  /** Sign-out and account deletion both end here, which empties every store of the account. */
   async function signOut() {
     const signedOutAccount = await switchAccount(null, { hasEntered: false });
     await Promise.all([

@@ -15,13 +15,13 @@ export const DISCARD_CONFIRMATION = {
  * Asks before the screen is removed while `hasUnsavedChanges`. Returns `disableGuard`, to call
  * before navigating away after a save.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges) {
+export function useUnsavedChangesGuard(hasUnsavedChanges, confirmation = DISCARD_CONFIRMATION) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isDisabledRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
+    if (isDisabledRef.current || (await requestConfirmation(confirmation))) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,70 +1,54 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/FieldError';
 import { FormPasswordField } from '../../components/ui/FormPasswordField';
 import { FormTextField } from '../../components/ui/FormTextField';
-import { Screen } from '../../components/ui/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { TopBar } from '../../components/ui/TopBar';
-import { useFeedback } from '../../components/ui/useFeedback';
-import { formatCount } from '../../lib/text';
-import { usePasswordSignIn } from './api';
+import { useSignInStart } from './api';
+import { FormScreen } from './components/FormScreen';
+import { EMAIL_FIELD, PASSWORD_FIELD } from './fields';
+import { getAuthErrorMessage } from './messages';
 import { useLeaveAuthFlow } from './useLeaveAuthFlow';
 
-const credentialsSchema = z.object({
-  email: z.string().trim().pipe(z.email('Enter an email address like name@example.org.')),
-  password: z.string().min(1, 'Enter your password.'),
-});
-
-function getSignInErrorMessage(error) {
-  if (error.code === 'SIGN_IN_LOCKED') {
-    const minuteCount = Math.ceil(error.details.retryAfterSeconds / 60);
-    return `Too many tries. Try again in ${formatCount(minuteCount, 'minute')}.`;
-  }
-  return getErrorMessage(error, { INVALID_CREDENTIALS: 'That email and password don’t match.' });
-}
+const credentialsSchema = z.object({ email: EMAIL_FIELD.schema, password: PASSWORD_FIELD.schema });
 
 export function PasswordSignInScreen() {
-  const signIn = usePasswordSignIn();
-  const leaveAuthFlow = useLeaveAuthFlow();
-  const { reportFailure } = useFeedback();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { email = '' } = useLocalSearchParams();
+  const signIn = useSignInStart('/v1/auth/password', { onComplete: useLeaveAuthFlow() });
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email, password: '' },
   });
 
-  const submitForm = handleSubmit((credentials) =>
-    signIn.mutate(credentials, { onSuccess: leaveAuthFlow, onError: () => reportFailure() }),
-  );
+  const submitForm = handleSubmit((credentials) => {
+    if (!signIn.isPending) signIn.mutate(credentials);
+  });
+
+  function openPasswordReset() {
+    router.push({ pathname: '/sign-in/reset', params: { email: getValues('email') } });
+  }
 
   return (
-    <Screen topBar={<TopBar />}>
-      <ScreenHeader overline="Sign in" title="Welcome back" />
+    <FormScreen overline="Sign in" title="Welcome back">
       <FormTextField
         control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
+        {...EMAIL_FIELD.inputProps}
         autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormPasswordField
         control={control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
+        {...PASSWORD_FIELD.inputProps}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <FieldError message={signIn.error && getSignInErrorMessage(signIn.error)} />
+      <FieldError message={getAuthErrorMessage(signIn.error)} />
       <Button label="Sign in" className="mt-2" isLoading={signIn.isPending} onPress={submitForm} />
-    </Screen>
+      <Button label="Forgot your password?" tone="plain" onPress={openPasswordReset} />
+    </FormScreen>
   );
 }

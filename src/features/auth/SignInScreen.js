@@ -1,20 +1,15 @@
-import { router } from 'expo-router';
-import { useSession, useSessionState } from '../../api/SessionProvider';
+import { useSessionState } from '../../api/SessionProvider';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
+import { LegalLinks } from './components/LegalLinks';
+import { MethodButtons } from './components/MethodButtons';
 import { SignInHero } from './components/SignInHero';
-import { useLeaveAuthFlow } from './useLeaveAuthFlow';
+import { useContinueAsGuest } from './useLeaveAuthFlow';
 
 export function SignInScreen() {
-  const session = useSession();
   const wasExpired = useSessionState((state) => state.wasExpired);
-  const leaveAuthFlow = useLeaveAuthFlow();
-
-  async function continueAsGuest() {
-    await session.continueAsGuest();
-    leaveAuthFlow();
-  }
+  const continueAsGuest = useContinueAsGuest();
 
   return (
     <Screen hero={<SignInHero />}>
@@ -25,12 +20,9 @@ export function SignInScreen() {
           message="Sign in again. Your drafts and unsent answers are still here."
         />
       )}
-      <Button
-        label="Continue with email"
-        icon="mail-outline"
-        onPress={() => router.push('/sign-in/password')}
-      />
+      <MethodButtons />
       <Button label="Continue as guest" tone="plain" onPress={continueAsGuest} />
+      <LegalLinks prefix="By continuing you agree to the" />
     </Screen>
   );
 }

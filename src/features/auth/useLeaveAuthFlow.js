@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import { useSession } from '../../api/SessionProvider';
 
 /** Returns the function that closes every sign-in screen and shows the screen beneath them. */
 export function useLeaveAuthFlow() {
@@ -6,5 +7,14 @@ export function useLeaveAuthFlow() {
   return function leaveAuthFlow() {
     if (rootNavigation.getState().index > 0) rootNavigation.pop();
     else router.replace('/');
+  };
+}
+
+export function useContinueAsGuest() {
+  const session = useSession();
+  const leaveAuthFlow = useLeaveAuthFlow();
+  return async function continueAsGuest() {
+    await session.continueAsGuest();
+    leaveAuthFlow();
   };
 }

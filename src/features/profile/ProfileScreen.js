@@ -1,35 +1,70 @@
+import { router } from 'expo-router';
 import { useAccount } from '../../api/SessionProvider';
-import { Avatar } from '../../components/ui/Avatar';
-import { RowGroup } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
+import { Button } from '../../components/ui/Button';
+import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useProfile } from '../currentUser/api';
+import { useFeedback } from '../../components/ui/useFeedback';
+import { useTabLeaveGuard } from '../../components/ui/useTabLeaveGuard';
+import { useProfile, useUpdateProfile } from '../currentUser/api';
 import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { AboutSection } from './components/AboutSection';
+import { AccountSection } from './components/AccountSection';
+import { CalendarsSection } from './components/CalendarsSection';
+import { NotificationsSection } from './components/NotificationsSection';
+import { SaveBar } from './components/SaveBar';
+import { SecurityBanners } from './components/SecurityBanners';
+import { SecuritySection } from './components/SecuritySection';
 import { SignOutButton } from './components/SignOutButton';
+import { useSettingsDraft } from './useSettingsDraft';
 
-function AccountSummary() {
-  const profileQuery = useProfile();
-  if (!profileQuery.data) return <QueryFallback query={profileQuery} />;
+function ProfileHeader() {
+  return <ScreenHeader overline="Account" title="Profile" />;
+}
 
-  const { displayName, email } = profileQuery.data;
+function ProfileSettings({ query }) {
+  const profile = query.data;
+  const draft = useSettingsDraft(profile);
+  const update = useUpdateProfile();
+  const { reportSuccess, reportFailure } = useFeedback();
+  useTabLeaveGuard(draft.hasChanges, draft.clearEdits);
+
+  function saveChanges() {
+    update.mutate(draft.changes, {
+      onSuccess(savedProfile) {
+        draft.clearSavedEdits(savedProfile);
+        reportSuccess('Settings saved');
+      },
+      onError: () => reportFailure(),
+    });
+  }
+
+  const saveBar = <SaveBar mutation={update} onSave={saveChanges} onDiscard={draft.clearEdits} />;
   return (
-    <RowGroup>
-      <ListRow
-        title={displayName}
-        subtitle={email}
-        leading={<Avatar name={displayName} tone="accent" />}
-      />
-    </RowGroup>
+    <Screen footer={draft.hasChanges ? saveBar : null} onRefresh={query.refetch}>
+      <ProfileHeader />
+      <OfflineBar updatedAt={query.dataUpdatedAt} />
+      <SecurityBanners profile={profile} />
+      <AccountSection profile={profile} />
+      <NotificationsSection values={draft.values} onChange={draft.editValues} />
+      <SecuritySection profile={profile} />
+      <CalendarsSection profile={profile} />
+      <AboutSection />
+      <SignOutButton />
+      <Button label="Delete account" tone="plain" onPress={() => router.push('/account/delete')} />
+    </Screen>
   );
 }
 
 export function ProfileScreen() {
   const { isGuest } = useAccount();
+  const query = useProfile();
+  if (query.data) return <ProfileSettings query={query} />;
+
   return (
     <Screen>
-      <ScreenHeader overline="Account" title="Profile" />
+      <ProfileHeader />
       {isGuest ? (
         <SignInPrompt
           icon="person"
@@ -38,10 +73,11 @@ export function ProfileScreen() {
         />
       ) : (
         <>
-          <AccountSummary />
+          <QueryFallback query={query} />
           <SignOutButton />
         </>
       )}
+      <AboutSection />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { useState } from 'react';
 import { AccountBoundary, useSessionState } from '../../api/SessionProvider';
 import { BottomOverlayContext } from '../../components/ui/screenInsets';
+import { SetTabGuardContext } from '../../components/ui/useTabLeaveGuard';
 import { useLayout } from '../../theme/useLayout';
 import { TAB_BAR_HEIGHT, TabBar, TABS } from './components/TabBar';
 
@@ -17,17 +19,20 @@ function TabScreenLayout({ children }) {
 export function TabsLayout() {
   const hasEntered = useSessionState((state) => state.hasEntered);
   const { hasRail } = useLayout();
+  const [guard, setGuard] = useState(null);
   if (!hasEntered) return <Redirect href="/sign-in" />;
 
   return (
-    <Tabs
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
-      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
-    >
-      {Object.keys(TABS).map((name) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <SetTabGuardContext value={setGuard}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} guard={guard} />}
+        screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+      >
+        {Object.keys(TABS).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </SetTabGuardContext>
   );
 }

@@ -71,11 +71,14 @@ function FloatingBar({ children }) {
   );
 }
 
-export function TabBar({ state, navigation }) {
+/** `guard` is set while the current tab has unsaved changes. */
+export function TabBar({ state, navigation, guard }) {
   const { hasRail } = useLayout();
   const Container = hasRail ? Rail : FloatingBar;
 
-  function selectTab(route) {
+  async function selectTab(route) {
+    const isLeaving = route !== state.routes[state.index];
+    if (guard && isLeaving && !(await guard.confirmLeave())) return;
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(route.name);
   }

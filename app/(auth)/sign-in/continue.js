@@ -1,0 +1,1 @@
+export { SignInStepScreen as default } from '../../../src/features/auth/SignInStepScreen';

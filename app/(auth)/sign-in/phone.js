@@ -1,0 +1,1 @@
+export { PhoneSignInScreen as default } from '../../../src/features/auth/PhoneSignInScreen';

@@ -1,0 +1,1 @@
+export { TwoStepResetScreen as default } from '../../../src/features/auth/EmailScreens';

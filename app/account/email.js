@@ -1,0 +1,1 @@
+export { EmailChangeScreen as default } from '../../src/features/profile/EmailChangeScreen';

@@ -1,0 +1,1 @@
+export { PasswordChangeScreen as default } from '../../src/features/profile/PasswordChangeScreen';

@@ -1,0 +1,1 @@
+export { PhoneChangeScreen as default } from '../../src/features/profile/PhoneChangeScreen';

@@ -1,0 +1,1 @@
+export { TwoStepScreen as default } from '../../src/features/profile/TwoStepScreen';

@@ -1,0 +1,81 @@
+import { createUser, fetchBody, GUEST, sendRequest } from './fixtures.js';
+
+export const PASSWORD = 'correct horse battery';
+export const SIGN_UP_FIELDS = {
+  displayName: 'Nora Lind',
+  birthMonth: 6,
+  birthYear: 2010,
+  hasAcceptedTerms: true,
+};
+
+let phoneCount = 0;
+
+export const createEmail = () => `${crypto.randomUUID()}@example.org`;
+
+/** Returns an unused number from the range that is reserved for fiction. */
+export function createPhone() {
+  phoneCount += 1;
+  return `+13195550${100 + phoneCount}`;
+}
+
+/** Returns the mail or texts that the fake senders got for `destination`, oldest first. */
+export function listMessages({ adapters }, destination) {
+  const messages = [...adapters.mailSender.messages, ...adapters.smsSender.messages];
+  return messages.filter(({ to }) => to === destination);
+}
+
+export function getLastCode(server, destination) {
+  return listMessages(server, destination)
+    .findLast(({ text }) => /^\d{6}\b/m.test(text))
+    .text.match(/^\d{6}/m)[0];
+}
+
+/** Returns the path and query of the link in the last message. */
+export function getLastLink(server, destination) {
+  const { text } = listMessages(server, destination).at(-1);
+  return text.match(/http\S+/)[0].slice(server.config.PUBLIC_URL.length);
+}
+
+export function getLastLinkToken(server, destination) {
+  return getLastLink(server, destination).split('?token=')[1];
+}
+
+/** Posts to `/v1/auth/<name>` as a guest. */
+export function postAuth(server, name, body) {
+  return sendRequest(server, GUEST, 'POST', `/v1/auth/${name}`, body);
+}
+
+/** Answers a code step with the last code sent to `destination`; returns the next result. */
+export function submitLastCode(server, { flowToken }, destination) {
+  const code = getLastCode(server, destination);
+  return fetchBody(server, GUEST, 'POST', '/v1/auth/code', { flowToken, code });
+}
+
+export async function verifyEmail(server, email, intent) {
+  const { body } = await postAuth(server, 'email', { email, intent });
+  return submitLastCode(server, body, email);
+}
+
+export async function verifyPhone(server, phone) {
+  const { body } = await postAuth(server, 'phone', { phone });
+  return submitLastCode(server, body, phone);
+}
+
+export async function submitPassword(server, { email }, password = PASSWORD) {
+  return (await postAuth(server, 'password', { email, password })).body;
+}
+
+export async function createPhoneUser(server, { phone = createPhone(), ...overrides } = {}) {
+  const user = await createUser(server, { password: PASSWORD, ...overrides });
+  await fetchBody(server, user, 'POST', '/v1/me/phone-change', { phone });
+  await fetchBody(server, user, 'POST', '/v1/me/contact-verification', {
+    code: getLastCode(server, phone),
+  });
+  return { ...user, phone };
+}
+
+/** Returns a user with PASSWORD, `phone` and `recoveryCodes`. */
+export async function createTwoStepUser(server, overrides) {
+  const user = await createPhoneUser(server, overrides);
+  return { ...user, ...(await fetchBody(server, user, 'PUT', '/v1/me/two-step')) };
+}

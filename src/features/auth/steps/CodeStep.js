@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { Button } from '../../../components/ui/Button';
+import { useResendCode, useSignInStep } from '../api';
+import { CodeForm, describeChallenge, ResendButton } from '../components/CodeForm';
+import { FormScreen } from '../components/FormScreen';
+
+function describeStep({ challenge, isSecondStep, isCodeSent }) {
+  if (!isCodeSent) return 'We couldn’t send a code just now. Use a recovery code, or ask again.';
+  const description = describeChallenge(challenge);
+  return isSecondStep ? `${description} A recovery code works here too.` : description;
+}
+
+export function CodeStep({ result, flow, onBack }) {
+  const verification = useSignInStep('/v1/auth/code', flow);
+  const resend = useResendCode(flow.flowToken);
+  const { challenge } = result;
+  const isSecondStep = result.step === 'secondStep';
+  const isCodeSent = result.isCodeSent || resend.isSuccess;
+
+  return (
+    <FormScreen
+      overline={isSecondStep ? 'Two-step sign-in' : 'Sign in'}
+      title="Enter your code"
+      description={describeStep({ challenge, isSecondStep, isCodeSent })}
+      onBack={onBack}
+    >
+      <CodeForm
+        allowsRecoveryCode={isSecondStep}
+        isSubmitting={verification.isPending}
+        onSubmit={verification.mutateAsync}
+      />
+      <ResendButton channel={challenge.channel} isCodeSent={isCodeSent} mutation={resend} />
+      {isSecondStep && challenge.channel === 'sms' && (
+        <Button
+          label="I lost my phone and my codes"
+          tone="plain"
+          size="medium"
+          onPress={() => router.replace('/sign-in/recover')}
+        />
+      )}
+    </FormScreen>
+  );
+}

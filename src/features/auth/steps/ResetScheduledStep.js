@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { useAccount } from '../../../api/SessionProvider';
+import { formatInstant } from '../../../lib/dates';
+import { NoticeScreen } from '../components/NoticeScreen';
+
+export function ResetScheduledStep({ result, flow }) {
+  const { isGuest } = useAccount();
+  return (
+    <NoticeScreen
+      icon="hourglass"
+      title={`Come back after ${formatInstant(new Date(result.twoStepResetAt))}`}
+      message="Two-step sign-in turns off then, and your email will be enough to get in. The wait gives you time to cancel a request that isn’t yours."
+      actionLabel="Got it"
+      onAction={isGuest ? () => router.dismissTo('/sign-in') : flow.onComplete}
+    />
+  );
+}

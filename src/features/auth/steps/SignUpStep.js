@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '../../../components/ui/Button';
+import { RowGroup } from '../../../components/ui/Card';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { FieldError } from '../../../components/ui/FieldError';
+import { FormPasswordField } from '../../../components/ui/FormPasswordField';
+import { FormTextField } from '../../../components/ui/FormTextField';
+import { useFeedback } from '../../../components/ui/useFeedback';
+import { useSignInStep } from '../api';
+import { BirthMonthField } from '../components/BirthMonthField';
+import { FormScreen } from '../components/FormScreen';
+import { LegalLinks } from '../components/LegalLinks';
+import { NoticeScreen } from '../components/NoticeScreen';
+import { NAME_FIELD, NEW_PASSWORD_FIELD } from '../fields';
+import { getAuthErrorMessage } from '../messages';
+import { useContinueAsGuest } from '../useLeaveAuthFlow';
+
+const isPastYear = (year) =>
+  Number.isInteger(year) && year >= 1900 && year < new Date().getFullYear();
+
+const signUpSchema = z.object({
+  displayName: NAME_FIELD.schema,
+  birthMonth: z.number('Choose a month.'),
+  birthYear: z
+    .string()
+    .transform(Number)
+    .refine(isPastYear, 'Enter the 4-digit year you were born.'),
+  password: z.preprocess((text) => text || undefined, NEW_PASSWORD_FIELD.schema.optional()),
+  hasAcceptedTerms: z.literal(true, 'Agree to the terms to create your account.'),
+});
+
+function TermsField({ control }) {
+  const { field, fieldState } = useController({ control, name: 'hasAcceptedTerms' });
+  return (
+    <>
+      <RowGroup>
+        <ChoiceRow
+          role="checkbox"
+          title="I agree to the terms"
+          isSelected={field.value}
+          onPress={() => field.onChange(!field.value)}
+        />
+      </RowGroup>
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
+
+function UnderMinimumAgeNotice() {
+  return (
+    <NoticeScreen
+      icon="people"
+      title="Ask a parent to add you"
+      message="A parent or guardian can add you under Family in their own account, and RSVP for you there. We didn’t save anything you entered."
+      actionLabel="Continue as guest"
+      onAction={useContinueAsGuest()}
+    />
+  );
+}
+
+export function SignUpStep({ result, flow }) {
+  const signUp = useSignInStep('/v1/auth/sign-up', flow);
+  const { reportFailure } = useFeedback();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: {
+      displayName: result.suggestedName ?? '',
+      birthMonth: null,
+      birthYear: '',
+      password: '',
+      hasAcceptedTerms: false,
+    },
+  });
+  const submitForm = handleSubmit(
+    (values) => signUp.mutate(values),
+    () => reportFailure(),
+  );
+
+  if (signUp.error?.code === 'UNDER_MINIMUM_AGE') return <UnderMinimumAgeNotice />;
+
+  return (
+    <FormScreen
+      overline="New account"
+      title="Tell us about you"
+      description="Your chapter sees your name. Your birthday stays private."
+    >
+      <FormTextField control={control} returnKeyType="done" {...NAME_FIELD.inputProps} />
+      <View className="flex-row gap-3">
+        <BirthMonthField control={control} className="flex-1" />
+        <FormTextField
+          control={control}
+          name="birthYear"
+          label="Birth year"
+          placeholder="YYYY"
+          className="flex-1"
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+          returnKeyType="done"
+        />
+      </View>
+      <FormPasswordField
+        control={control}
+        {...NEW_PASSWORD_FIELD.inputProps}
+        label="Password (optional)"
+        hint="You can always sign in with an emailed code instead."
+        returnKeyType="done"
+      />
+      <TermsField control={control} />
+      <FieldError message={getAuthErrorMessage(signUp.error)} />
+      <Button label="Create account" isLoading={signUp.isPending} onPress={submitForm} />
+      <LegalLinks prefix="Read the" />
+    </FormScreen>
+  );
+}

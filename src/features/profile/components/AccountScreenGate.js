@@ -1,0 +1,30 @@
+import { useAccount } from '../../../api/SessionProvider';
+import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { Screen } from '../../../components/ui/Screen';
+import { TopBar } from '../../../components/ui/TopBar';
+import { RecentSignInGate } from '../../auth/components/RecentSignInGate';
+import { useProfile } from '../../currentUser/api';
+import { SignInPrompt } from '../../currentUser/components/SignInPrompt';
+
+/** Renders `<Content profile />` once there is a profile and, if required, a recent sign-in. */
+export function AccountScreenGate({ Content, requiresRecentSignIn = false }) {
+  const { isGuest } = useAccount();
+  const query = useProfile();
+
+  if (isGuest) {
+    return (
+      <Screen topBar={<TopBar />}>
+        <SignInPrompt
+          icon="person"
+          title="Sign in first"
+          message="These settings belong to your account."
+        />
+      </Screen>
+    );
+  }
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+
+  const content = <Content profile={query.data} />;
+  if (!requiresRecentSignIn) return content;
+  return <RecentSignInGate profile={query.data}>{content}</RecentSignInGate>;
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { CodeForm, describeChallenge, ResendButton } from '../../auth/components/CodeForm';
+import { FormScreen } from '../../auth/components/FormScreen';
+import { SingleFieldForm, useSingleFieldForm } from '../../auth/components/SingleFieldForm';
+import { useConfirmContactChange, useStartContactChange } from '../api';
+import { useFinishScreen } from '../useFinishScreen';
+
+function ContactVerification({
+  path,
+  request: { fields, challenge },
+  successMessage,
+  ...screenProps
+}) {
+  const resend = useStartContactChange(path);
+  const confirmation = useConfirmContactChange();
+  const finishScreen = useFinishScreen(successMessage);
+  const confirmCode = (body) => confirmation.mutateAsync(body).then(finishScreen);
+
+  return (
+    <FormScreen title="Enter your code" description={describeChallenge(challenge)} {...screenProps}>
+      <CodeForm isSubmitting={confirmation.isPending} onSubmit={confirmCode} />
+      <ResendButton channel={challenge.channel} mutation={resend} variables={fields} />
+    </FormScreen>
+  );
+}
+
+/** Asks for a new address or number in `field`, posts it to `path`, then asks for its code. */
+export function ContactChange({ field, path, submitLabel, successMessage, children, ...heading }) {
+  const [request, setRequest] = useState(null);
+  const form = useSingleFieldForm(field);
+  const change = useStartContactChange(path);
+
+  async function requestCode(fields) {
+    setRequest({ fields, challenge: await change.mutateAsync(fields) });
+  }
+
+  if (request) {
+    return (
+      <ContactVerification
+        overline={heading.overline}
+        path={path}
+        request={request}
+        successMessage={successMessage}
+        onBack={() => setRequest(null)}
+      />
+    );
+  }
+  return (
+    <FormScreen {...heading}>
+      <SingleFieldForm form={form} submitLabel={submitLabel} onSubmit={requestCode} />
+      {children}
+    </FormScreen>
+  );
+}

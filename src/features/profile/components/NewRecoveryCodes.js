@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { useAdapters } from '../../../adapters/context';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import { useFeedback } from '../../../components/ui/useFeedback';
+import { useUnsavedChangesGuard } from '../../../components/ui/useUnsavedChangesGuard';
+import { navigateBack } from '../../../lib/navigation';
+import { FormScreen } from '../../auth/components/FormScreen';
+
+const CODE_STYLE = { letterSpacing: 0.6 };
+const LEAVE_CONFIRMATION = {
+  title: 'Have you saved your codes?',
+  message: 'We can’t show them again after you leave.',
+  confirmLabel: 'Yes, they’re saved',
+  cancelLabel: 'Not yet',
+};
+
+const formatRecoveryCode = (code) => `${code.slice(0, 5)}-${code.slice(5)}`;
+
+/** The one showing of a new set of recovery codes. */
+export function NewRecoveryCodes({ recoveryCodes }) {
+  const { sharing } = useAdapters();
+  const { reportSuccess } = useFeedback();
+  const disableGuard = useUnsavedChangesGuard(true, LEAVE_CONFIRMATION);
+  const codes = recoveryCodes.map(formatRecoveryCode);
+  const text = ['Trestle recovery codes', ...codes].join('\n');
+
+  async function copyCodes() {
+    await sharing.copyText(text);
+    reportSuccess('Codes copied');
+  }
+
+  function leaveScreen() {
+    disableGuard();
+    navigateBack();
+  }
+
+  return (
+    <FormScreen
+      overline="Two-step sign-in"
+      title="Save these codes"
+      description="Each one signs you in once if you don’t have your phone. This is the only time we can show them."
+      footer={<Button label="I’ve saved them" onPress={leaveScreen} />}
+    >
+      <Card className="flex-row flex-wrap">
+        {codes.map((code) => (
+          <View key={code} className="min-w-[45%] grow rounded-field bg-background py-3">
+            <Text selectable weight="bold" className="text-center" style={CODE_STYLE}>
+              {code}
+            </Text>
+          </View>
+        ))}
+      </Card>
+      <View className="flex-row gap-2">
+        <Button
+          label="Copy"
+          icon="copy-outline"
+          tone="surface"
+          className="flex-1"
+          onPress={copyCodes}
+        />
+        <Button
+          label="Share"
+          icon="share-outline"
+          tone="surface"
+          className="flex-1"
+          onPress={() => sharing.shareText(text)}
+        />
+      </View>
+    </FormScreen>
+  );
+}

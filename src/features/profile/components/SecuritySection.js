@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { Badge } from '../../../components/ui/Badge';
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Section } from '../../../components/ui/Section';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { formatPhoneNumber } from '../../../lib/phone';
+import { useSignInMethods } from '../../auth/api';
+
+const VERIFIED_BADGE = { label: 'Verified', icon: 'checkmark', tone: 'success' };
+const OPTED_OUT_BADGE = { label: 'Texts off', icon: 'close', tone: 'danger' };
+
+function PhoneRow({ profile: { phone, smsOptOut } }) {
+  const openPhoneScreen = () => router.push('/account/phone');
+  if (!phone) return <ListRow title="Phone number" value="Add" onPress={openPhoneScreen} />;
+
+  const title = formatPhoneNumber(phone);
+  const subtitle = smsOptOut ? 'Reply START to get texts again.' : null;
+  const badge = smsOptOut ? OPTED_OUT_BADGE : VERIFIED_BADGE;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      label={[title, badge.label, subtitle].filter(Boolean).join(', ')}
+      trailing={<Badge {...badge} />}
+      onPress={openPhoneScreen}
+    />
+  );
+}
+
+export function SecuritySection({ profile }) {
+  const hasTexts = useSignInMethods().data?.hasTexts ?? false;
+  return (
+    <Section title="Security">
+      <RowGroup>
+        {(hasTexts || profile.phoneVerified) && <PhoneRow profile={profile} />}
+        {(hasTexts || profile.twoStep) && (
+          <SwitchRow
+            title="Two-step sign-in"
+            isOn={profile.twoStep}
+            onChange={() => router.push('/account/two-step')}
+          />
+        )}
+        {(profile.twoStep || profile.needsTwoStepReview) && (
+          <ListRow
+            title="Recovery codes"
+            value={`${profile.recoveryCodeCount} left`}
+            onPress={() => router.push('/account/recovery-codes')}
+          />
+        )}
+        <ListRow
+          title="Password"
+          value={profile.hasPassword ? 'Change' : 'Add'}
+          onPress={() => router.push('/account/password')}
+        />
+        <ListRow title="Signed-in devices" onPress={() => router.push('/account/devices')} />
+      </RowGroup>
+    </Section>
+  );
+}
