@@ -1,13 +1,24 @@
-import { useEffect } from 'react';
+const INPUT_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 1,
+  width: '100%',
+  height: '100%',
+  opacity: 0,
+};
 
-/** Uses no camera. Scan with `dispatchEvent(new CustomEvent('qrscan', { detail: text }))`. */
+/** Uses no camera: click the viewfinder and paste the text of a QR code. */
 function ScannerView({ onScan }) {
-  useEffect(() => {
-    const handleScan = (event) => onScan(event.detail);
-    window.addEventListener('qrscan', handleScan);
-    return () => window.removeEventListener('qrscan', handleScan);
-  }, [onScan]);
-  return null;
+  return (
+    <input
+      aria-hidden
+      tabIndex={-1}
+      data-testid="scanner"
+      style={INPUT_STYLE}
+      value=""
+      onChange={(event) => onScan(event.target.value)}
+    />
+  );
 }
 
 async function getPermissionStatus() {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { suggestAddresses } from '../../src/modules/places/addressSuggestions.js';
 import { geocodeAddress, searchPlaces } from '../../src/modules/places/service.js';
 
 const formatPlace = (place) => place && `${place.city}, ${place.state}`;
@@ -40,5 +41,21 @@ for (const [address, expected] of [
 ]) {
   test(`geocodeAddress resolves "${address}" to ${expected}`, () => {
     assert.equal(formatPlace(geocodeAddress(address)), expected);
+  });
+}
+
+for (const [address, expected] of [
+  ['st louis', 'St. Louis, MO'],
+  ['Saint Louis, MO', 'St. Louis, MO'],
+  ['63101-1234', 'Saint Louis, MO 63101'],
+  ['410 Alder St, cedar f', '410 Alder St, Cedar Falls, IA'],
+  ['410 alder st cedar fa', '410 alder st, Cedar Falls, IA'],
+  ['12 Elm St 50613', '12 Elm St, Cedar Falls, IA 50613'],
+  ['Hall, 1 Main St, St. Louis MO 63101', 'Hall, 1 Main St, Saint Louis, MO 63101'],
+  ['410 Alder St', undefined],
+  ['410', undefined],
+]) {
+  test(`suggestAddresses completes "${address}" as ${expected}`, () => {
+    assert.equal(suggestAddresses(address)[0]?.address, expected);
   });
 }

@@ -14,6 +14,7 @@ import { SplitView, useDetailSelection } from '../../components/ui/SplitView';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
 import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
+import { CalendarRequestStatusRow } from '../calendarRequests/components/CalendarRequestStatusRow';
 import { useCalendars } from '../calendars/api';
 import { createCalendarRows, sortCalendars } from './calendarRows';
 import { CalendarPage } from './components/CalendarPage';
@@ -100,6 +101,7 @@ export function CalendarsScreen() {
       {!origin.point && !origin.isLoading && (
         <LocationBanner origin={origin} onEnterZipCode={openOriginSheet} />
       )}
+      <CalendarRequestStatusRow />
     </>
   );
 

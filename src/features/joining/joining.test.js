@@ -1,0 +1,105 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import {
+  buildCalendar,
+  buildMembership,
+  buildProfile,
+  CALENDAR_ID,
+} from '../../../dev/testing/builders';
+import { createTestApp, fillField, launchTestApp, pressButton } from '../../../dev/testing/testApp';
+
+const CALENDAR_PATH = `/calendars/${CALENDAR_ID}`;
+const CODE = 'K7M4QX9D';
+const SHEET_TITLE = 'Ask to join Cedar Falls Chapter?';
+
+function createInviteApp(options) {
+  const app = createTestApp(options);
+  const { version, description, address, meetingSchedule, memberCount, ...calendar } =
+    buildCalendar();
+  app.api.setHandler('previewInvite', ({ params }) =>
+    params.code === CODE
+      ? { code: CODE, kind: 'standard', calendar }
+      : createErrorResponse(404, 'INVITE_NOT_VALID'),
+  );
+  return app;
+}
+
+async function scanText(text) {
+  const scanner = await screen.findByTestId('scanner');
+  await act(async () => void fireEvent(scanner, 'scan', text));
+}
+
+test('the join sheet lists what is shared, and Send carries the note', async () => {
+  const profile = buildProfile({ phone: '+13195550142', phoneVerified: true });
+  const { api } = await launchTestApp(CALENDAR_PATH, { profile });
+  await pressButton(/^Request to join/);
+  expect(screen.getByText('maya@example.org')).toBeVisible();
+  expect(screen.getByText('(319) 555-0142')).toBeVisible();
+
+  await fillField('Note (optional)', ' New in town ');
+  await pressButton('Send');
+
+  expect(api.listCalls('joinCalendar')[0].body).toEqual({ note: 'New in town' });
+});
+
+test('a note of 301 characters is not sent', async () => {
+  const { api } = await launchTestApp(CALENDAR_PATH);
+  await pressButton(/^Request to join/);
+
+  await fillField('Note (optional)', 'a'.repeat(301));
+  await pressButton('Send');
+
+  expect(await screen.findByText('Keep this to 300 characters or fewer.')).toBeVisible();
+  expect(api.listCalls('joinCalendar')).toEqual([]);
+});
+
+test.each([
+  ['requested', 'Withdraw request', 'Withdraw'],
+  ['active', 'Leave chapter', 'Leave'],
+])('a membership that is %s ends with "%s"', async (status, label, confirmLabel) => {
+  const profile = buildProfile({ memberships: [buildMembership({ status })] });
+  const { api } = await launchTestApp(CALENDAR_PATH, { profile });
+
+  await pressButton(label);
+  await pressButton(confirmLabel);
+
+  expect(api.listCalls('leaveCalendar')[0].params.expectedStatus).toBe(status);
+});
+
+test('a scanned invite opens the join sheet, and Send carries its code', async () => {
+  const { api, launchApp } = createInviteApp();
+  await launchApp('/scan');
+
+  await scanText(`https://api.example.org/invite/${CODE}`);
+  await pressButton('Send');
+
+  expect(api.listCalls('joinCalendar')[0].body.inviteCode).toBe(CODE);
+});
+
+test('an unrelated QR code is not valid and is not sent to the server', async () => {
+  const { api, launchApp } = createInviteApp();
+  await launchApp('/scan');
+
+  await scanText('WIFI:S:Hall;P:secret;;');
+
+  expect(await screen.findByText('Invite not valid')).toBeVisible();
+  expect(api.listCalls('previewInvite')).toEqual([]);
+});
+
+test('with the camera denied, a typed code opens the invite', async () => {
+  const { adapters, launchApp } = createInviteApp();
+  adapters.qrScanner.getPermissionStatus.mockResolvedValue('blocked');
+  await launchApp('/scan');
+  await screen.findByRole('button', { name: 'Open Settings' });
+
+  await fillField('Invite code', 'k7m4 qx9d');
+  await pressButton('Continue');
+
+  expect(await screen.findByText(SHEET_TITLE)).toBeVisible();
+});
+
+test('the link of an expired invite shows "Invite not valid"', async () => {
+  await createInviteApp().launchApp('/invite/AAAAAAAA');
+
+  expect(await screen.findByText('Invite not valid')).toBeVisible();
+});

@@ -1,0 +1,260 @@
+import { screen } from '@testing-library/react-native';
+import { buildSample } from '../../../dev/fakeApiServer/openapi';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import {
+  buildAdvisorProfile,
+  buildCalendar,
+  buildMembership,
+  buildProfile,
+  CALENDAR_ID,
+  createId,
+} from '../../../dev/testing/builders';
+import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
+
+const OFFICER_PROFILE = buildProfile({
+  memberships: [buildMembership({ permissions: ['editEvents'] })],
+});
+const MEMBER = buildSample('Member', {
+  userId: createId(),
+  displayName: 'André Muñoz',
+  isAdult: false,
+});
+const ROLE = buildSample('Role', { id: createId(), name: 'Greeter', version: 1 });
+const LISTS = {
+  listMembers: [MEMBER, buildSample('Member', { displayName: 'Theo Bell' })],
+  listRoles: [ROLE, buildSample('Role', { name: 'Advisor', preset: 'advisor' })],
+  listJoinRequests: [buildSample('JoinRequest', { displayName: 'Tyler Novak' })],
+  listBlockedUsers: [buildSample('BlockedUser', { displayName: 'Pat Doyle' })],
+  listInvites: [
+    buildSample('Invite', { code: 'K7M4QX9D', url: 'https://example.org/invite/K7M4QX9D' }),
+  ],
+};
+
+async function launchManage(path, options) {
+  const app = createTestApp({ profile: buildAdvisorProfile(), ...options });
+  for (const [operationId, items] of Object.entries(LISTS)) {
+    app.api.setHandler(operationId, () => ({ items, nextCursor: null }));
+  }
+  app.api.setHandler('getManageSummary', () => ({
+    requestCount: 2,
+    suggestionCount: 1,
+    upcomingEventCount: 12,
+  }));
+  app.api.setHandler('updateCalendar', () => buildCalendar());
+  await app.launchApp(`/calendars/${CALENDAR_ID}/manage${path}`);
+  return app;
+}
+
+describe('the hub', () => {
+  test('adds up what is waiting', async () => {
+    await launchManage('');
+
+    expect(await screen.findByText('3 items to review')).toBeVisible();
+  });
+
+  test('lists only the sections that the permissions allow', async () => {
+    await launchManage('', { profile: OFFICER_PROFILE });
+
+    await screen.findByRole('button', { name: 'Events, 12 ahead' });
+
+    expect(
+      screen.queryByRole('button', { name: /^(Requests|Members|Roles|Info|Share invite)/ }),
+    ).toBeNull();
+  });
+
+  test('a link to a section without its permission shows no content', async () => {
+    const { api } = await launchManage('/roles', { profile: OFFICER_PROFILE });
+
+    expect(await screen.findByText('You don’t have access to this')).toBeVisible();
+    expect(api.listCalls('listRoles')).toEqual([]);
+  });
+
+  test('shares the invite link with its code', async () => {
+    const { adapters } = await launchManage('');
+
+    await pressButton('Share invite');
+
+    expect(adapters.sharing.shareText).toHaveBeenCalledWith(
+      'Join Cedar Falls Chapter on Trestle: https://example.org/invite/K7M4QX9D\nInvite code: K7M4 QX9D',
+    );
+  });
+});
+
+test('offline, Approve is disabled and the screen says why', async () => {
+  const { setOnline } = await launchManage('/requests');
+  await screen.findByText('Tyler Novak');
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Approve Tyler Novak' })).toBeDisabled();
+  expect(screen.getByText('Offline. Changes need a connection.')).toBeVisible();
+});
+
+describe('Invites', () => {
+  test('creates a meeting invite', async () => {
+    const { api } = await launchManage('/invites');
+    await pressButton('New invite');
+
+    await pressControl('radio', /^Meeting invite/);
+    await pressButton('Create invite');
+
+    expect(api.listCalls('createInvite')[0].body).toEqual({ kind: 'instant' });
+  });
+
+  test('revokes after a confirmation', async () => {
+    const { api } = await launchManage('/invites');
+
+    await pressButton('Revoke K7M4 QX9D');
+    await pressButton('Revoke invite');
+
+    expect(api.listCalls('revokeInvite')).toHaveLength(1);
+  });
+});
+
+describe('Members', () => {
+  test('search ignores accents', async () => {
+    await launchManage('/members');
+    await screen.findByText('Theo Bell');
+
+    await fillField('Search members', 'munoz');
+
+    expect(screen.getByText('André Muñoz')).toBeVisible();
+    expect(screen.queryByText('Theo Bell')).toBeNull();
+  });
+
+  test('a switch assigns a role, but not the advisor role to a youth', async () => {
+    const { api } = await launchManage('/members');
+    await pressButton('André Muñoz');
+
+    await pressControl('switch', /^Greeter/);
+
+    expect(api.listCalls('assignRole')[0].params).toMatchObject({
+      userId: MEMBER.userId,
+      roleId: ROLE.id,
+    });
+    expect(screen.getByRole('switch', { name: 'Advisor, Adults only' })).toBeDisabled();
+  });
+
+  test('removes and blocks after a confirmation', async () => {
+    const { api } = await launchManage('/members');
+    await pressButton('André Muñoz');
+
+    await pressButton('Remove and block');
+    await pressButton('Block');
+
+    expect(api.listCalls('removeMember')[0].body).toEqual({ isBlocked: true });
+  });
+
+  test('unblocks a blocked user', async () => {
+    const { api } = await launchManage('/members');
+    await pressButton('1 blocked');
+
+    await pressButton('Unblock Pat Doyle');
+
+    expect(api.listCalls('unblockUser')).toHaveLength(1);
+  });
+});
+
+describe('Roles', () => {
+  test('a new role takes its preset’s permissions and then its switches', async () => {
+    const { api } = await launchManage('/roles');
+    await pressButton('Add a role');
+    await fillField('Role name', 'Historian');
+
+    await pressControl('radio', 'Scribe');
+    await pressControl('switch', /^Record hours/);
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Add a role' });
+    expect(api.listCalls('createRole')[0].body).toEqual({
+      name: 'Historian',
+      preset: 'scribe',
+      permissions: buildSample('Permissions', { editEvents: true }),
+    });
+  });
+
+  test('leaving with unsaved changes asks first', async () => {
+    await launchManage('/roles');
+    await pressButton(/^Greeter/);
+    await pressControl('switch', /^Edit events/);
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('switch', { name: /^Edit events/ })).toBeChecked();
+  });
+
+  test('a concurrent change is shown and kept', async () => {
+    const { api } = await launchManage(`/roles/${ROLE.id}`);
+    const storedRole = { ...ROLE, name: 'Usher', version: 2 };
+    api.setHandler('updateRole', ({ body }) =>
+      body.baseVersion === 2
+        ? storedRole
+        : createErrorResponse(409, 'VERSION_CONFLICT', storedRole),
+    );
+    await pressControl('switch', /^Edit events/);
+    await pressButton('Save');
+    await screen.findByText('Usher');
+
+    await pressButton('Combine and save');
+
+    expect(api.listCalls('updateRole')[1].body).toMatchObject({
+      name: 'Usher',
+      permissions: { editEvents: true },
+      baseVersion: 2,
+    });
+  });
+});
+
+describe('Info', () => {
+  test('an address suggestion sets the address and the time zone', async () => {
+    const { api } = await launchManage('/info');
+    const place = buildSample('Place', { timeZone: 'America/Denver' });
+    const items = [
+      { address: '1 Main St, El Paso, TX', street: '1 Main St', locality: 'El Paso, TX', place },
+    ];
+    api.setHandler('suggestAddresses', () => ({ items, nextCursor: null }));
+
+    await fillField('Address', '1 Main St, el pa');
+    await pressButton(/^El Paso, TX/);
+    await pressButton('Save');
+
+    expect(api.listCalls('updateCalendar')[0].body).toMatchObject({
+      address: '1 Main St, El Paso, TX',
+      timeZone: 'America/Denver',
+      baseVersion: 1,
+    });
+  });
+
+  test('a field that both advisors changed needs a choice', async () => {
+    const { api } = await launchManage('/info');
+    const storedCalendar = buildCalendar({ meetingSchedule: 'Mondays', version: 2 });
+    api.setHandler('updateCalendar', ({ body }) =>
+      body.baseVersion === 2
+        ? storedCalendar
+        : createErrorResponse(409, 'VERSION_CONFLICT', storedCalendar),
+    );
+    await fillField('Meeting schedule', 'Fridays');
+    await pressButton('Save');
+    expect(await screen.findByRole('button', { name: 'Combine and save' })).toBeDisabled();
+
+    await pressControl('radio', /^Fridays, Yours/);
+    await pressButton('Combine and save');
+
+    expect(api.listCalls('updateCalendar')[1].body).toMatchObject({
+      meetingSchedule: 'Fridays',
+      baseVersion: 2,
+    });
+  });
+
+  test('an unknown place is reported beside the address, which stays as typed', async () => {
+    const { api } = await launchManage('/info');
+    api.setHandler('updateCalendar', () => createErrorResponse(400, 'UNKNOWN_PLACE'));
+
+    await fillField('Address', 'Behind the school');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^End the address with/)).toBeVisible();
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Behind the school');
+  });
+});
