@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { FLOATING_SHADOW } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
 
 const FOOTER_PADDING = 16;
