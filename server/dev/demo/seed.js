@@ -6,6 +6,8 @@ import { CHAPTERS } from './chapters.js';
 import { seedBookmarks, seedEvents, seedRsvps } from './events.js';
 import { seedHours } from './hours.js';
 import { seedMemberships } from './memberships.js';
+import { seedAdminQueue } from './moderation.js';
+import { seedOfficeHistory } from './offices.js';
 import { seedRoster, seedTestLogins } from './people.js';
 import { seedSuggestions } from './suggestions.js';
 
@@ -54,6 +56,8 @@ export async function seedEmptyDatabase(pool, adapters) {
     const demo = { calendars, logins, adapters, today, now };
 
     await seedActivity(client, demo);
+    await seedOfficeHistory(client, demo);
+    await seedAdminQueue(client, demo);
     await seedMemberships(client, demo);
     await seedSuggestions(client, demo);
     await seedHours(client, demo);
