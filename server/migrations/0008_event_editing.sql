@@ -6,7 +6,10 @@ alter table events
   add column agenda_sessions jsonb check (jsonb_array_length(agenda_sessions) between 1 and 100),
   -- Dates that rrule produces and that an editor deleted.
   add column excluded_dates date[] not null default '{}',
+  -- Shared by the events into which "this and following" edits divided one series.
+  add column series_id uuid,
   add check (rrule is null or agenda_sessions is null);
+create index on events (series_id) where series_id is not null;
 
 alter table occurrences
   -- The API fields, other than the schedule, in which this date differs from its event.

@@ -4,12 +4,9 @@ import { useAdapters } from '../../adapters/context';
 import { useApi } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
 import { useFeedback } from '../../components/ui/useFeedback';
-import { formatDateWithYear } from '../../lib/dates';
-import { formatCount, formatList } from '../../lib/text';
 import { fetchMergePreview, fetchUpdatePreview, sendDraft } from './api';
+import { createDropConfirmation } from './dropConfirmation';
 import { selectIsDirty } from './editorStore';
-
-const MAX_LISTED_DATE_COUNT = 4;
 
 const DELETED_EVENT_CONFIRMATION = {
   title: 'This event was deleted',
@@ -17,24 +14,6 @@ const DELETED_EVENT_CONFIRMATION = {
   confirmLabel: 'Publish as new event',
   cancelLabel: 'Not now',
 };
-
-function createDropConfirmation(droppedDates) {
-  const dates = droppedDates
-    .slice(0, MAX_LISTED_DATE_COUNT)
-    .map(({ startDate, participantCount }) => {
-      const people = formatCount(participantCount, 'person', 'people');
-      return `${formatDateWithYear(startDate, 'MMM d')} (${people})`;
-    });
-  if (droppedDates.length > dates.length) dates.push(`${droppedDates.length - dates.length} more`);
-
-  return {
-    title: `This cancels ${formatCount(droppedDates.length, 'date')}`,
-    message: `The new schedule leaves out dates that people answered or saved: ${formatList(dates)}. They’ll show as cancelled, and the answers are kept.`,
-    confirmLabel: 'Publish anyway',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  };
-}
 
 // The conflict may be with this draft's own earlier request, which only its key can reveal.
 function ignoreVersionConflict(error) {

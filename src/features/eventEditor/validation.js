@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../../api/errors';
+import { formatDateWithYear } from '../../lib/dates';
 import {
   formatLengthError,
   MAX_ADDRESS_LENGTH,
@@ -17,11 +18,21 @@ const SCHEDULE_ERROR_MESSAGES = {
   ...RULE_ERROR_MESSAGES,
   END_BEFORE_START: 'The event can’t end before it starts.',
   EVENT_TOO_LONG: 'An event can last up to 366 days.',
-  START_TAKEN: 'This event already has a date that starts then. Pick another day or time.',
   START_OVERLAPS_EARLIER_DATES:
     'This would overlap the earlier dates. Pick a later start, or edit all dates.',
   ITINERARY_CANNOT_REPEAT: 'An event with sessions can’t repeat. Turn off the repeat.',
 };
+
+const COLLISION_ADVICE = {
+  START_TAKEN: 'Pick another day or time, or move the other date first.',
+  SERIES_PARTS_OVERLAP: 'That date belongs to a part of the series that is edited separately.',
+};
+
+function describeScheduleError({ code, details }) {
+  if (!COLLISION_ADVICE[code]) return SCHEDULE_ERROR_MESSAGES[code];
+  const date = formatDateWithYear(details.date, 'MMMM d');
+  return `The event would happen twice on ${date}. ${COLLISION_ADVICE[code]}`;
+}
 
 function checkLength(text, maxLength) {
   return text.trim().length > maxLength ? formatLengthError(maxLength) : undefined;
@@ -67,6 +78,6 @@ export function validateFields(fields) {
 /** Assigns a refused request to its field, or else to the whole form. */
 export function convertRequestError(error, formMessages) {
   if (error.code === 'UNKNOWN_POSTER') return { posterUrl: MISSING_POSTER_MESSAGE };
-  const schedule = SCHEDULE_ERROR_MESSAGES[error.code];
+  const schedule = describeScheduleError(error);
   return schedule ? { schedule } : { form: getErrorMessage(error, formMessages) };
 }

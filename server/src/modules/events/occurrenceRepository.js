@@ -53,6 +53,17 @@ export async function lockEventOccurrences(client, eventId) {
   return rows;
 }
 
+/** Lists the rows of the other events that were split from the same series as `event`. */
+export async function listSiblingOccurrences(client, event) {
+  const { rows } = await client.query(
+    `select ${SELECTED_COLUMNS} from occurrences o
+     join events e on e.id = o.event_id
+     where e.series_id = $1 and e.id <> $2`,
+    [event.seriesId, event.id],
+  );
+  return rows;
+}
+
 export async function insertOccurrences(client, rows) {
   await client.query(
     `insert into occurrences (id, ${COLUMNS})

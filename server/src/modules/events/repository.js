@@ -9,10 +9,10 @@ const EVENT_COLUMNS = `
   e.visibility, ${createPosterUrlSql('e.poster_id')} as "posterUrl",
   e.poster_description as "posterDescription", e.agenda_sessions as "agendaSessions", e.source,
   e.updated_at as "updatedAt", e.expanded_until as "expandedUntil",
-  e.excluded_dates::text[] as "excludedDates"`;
+  e.excluded_dates::text[] as "excludedDates", e.series_id as "seriesId"`;
 
 const WRITABLE_COLUMNS = `calendar_id, version, title, type, all_day, start_date, start_time,
-  end_date, end_time, time_zone, rrule, expanded_until, excluded_dates, venue, description,
+  end_date, end_time, time_zone, rrule, expanded_until, excluded_dates, series_id, venue, description,
   visibility, poster_id, poster_description, agenda_sessions, source, updated_by, updated_at`;
 
 function createEventRow({ userId, now }, event) {
@@ -31,6 +31,7 @@ function createEventRow({ userId, now }, event) {
     rrule: event.rrule,
     expanded_until: event.expandedUntil,
     excluded_dates: event.excludedDates,
+    series_id: event.seriesId,
     venue: event.venue,
     description: event.description,
     visibility: event.visibility,

@@ -10,6 +10,7 @@ import {
   deleteOccurrences,
   findOccurrenceRow,
   insertOccurrences,
+  listSiblingOccurrences,
   lockEventOccurrences,
   updateOccurrences,
 } from './occurrenceRepository.js';
@@ -40,13 +41,21 @@ async function prepareUpdate(client, caller, edit) {
   }
 
   const rows = await lockEventOccurrences(client, id);
-  return { target, plan: planUpdate({ target, rows, fields, timeChange, now: caller.now }) };
+  const siblingRows = await listSiblingOccurrences(client, target.event);
+  const plan = planUpdate({ target, rows, siblingRows, fields, timeChange, now: caller.now });
+  const context = { oldEvent: target.event, event: plan.event, timeChange };
+  const changes = [
+    ...plan.updates.flatMap((update) => describeUpdate({ ...update, ...context })),
+    ...plan.deletions.map((row) => describeDeletion(target.event, row)),
+  ];
+  return { target, plan, changes };
 }
 
 /** Validates `edit` as updateEvent does, and returns what an editor must decide before saving. */
 export async function previewEventUpdate(client, caller, edit) {
-  const { plan } = await prepareUpdate(client, caller, edit);
+  const { plan, changes } = await prepareUpdate(client, caller, edit);
   return {
+    changes,
     isAlreadyRescheduled: plan.updates.some(
       ({ before, after }) => before.rescheduledFrom !== null && !hasSameTimes(before, after),
     ),
@@ -64,12 +73,11 @@ export async function previewEventUpdate(client, caller, edit) {
  * Scope "following" ends the series and continues it as a new event, which is the one returned.
  */
 export async function updateEvent(client, caller, edit) {
-  const { target, plan } = await prepareUpdate(client, caller, edit);
+  const { target, plan, changes } = await prepareUpdate(client, caller, edit);
   const { event, updates, inserts, deletions } = plan;
-  const oldEvent = target.event;
 
   if (target.scope === 'following') {
-    const earlierEvent = { ...oldEvent, rrule: target.earlier.rrule };
+    const earlierEvent = { ...target.event, rrule: target.earlier.rrule, seriesId: event.seriesId };
     await updateEventRow(client, caller, incrementVersion(earlierEvent));
     await insertEvents(client, caller, [incrementVersion(event)]);
   } else {
@@ -80,12 +88,7 @@ export async function updateEvent(client, caller, edit) {
   await deleteOccurrences(client, deletions);
   await updateOccurrences(client, updatedRows);
   await insertOccurrences(client, inserts);
-
-  const { timeChange } = edit;
-  await recordChanges(client, caller, [
-    ...updates.flatMap((update) => describeUpdate({ ...update, oldEvent, event, timeChange })),
-    ...deletions.map((row) => describeDeletion(oldEvent, row)),
-  ]);
+  await recordChanges(client, caller, changes);
   return getEventSnapshot(client, caller, target.scope === 'this' ? edit : { eventId: event.id });
 }
 

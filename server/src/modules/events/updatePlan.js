@@ -18,16 +18,8 @@ import { resolveEditedFields } from './targets.js';
  * @property {object[]} deletions
  */
 
-function planDateUpdate({ event, row }, rows, edited) {
+function planDateUpdate({ event, row }, edited) {
   const after = overrideRow(event, row, edited);
-  const isTaken = (other) => other.id !== row.id && other.startsAt === after.startsAt;
-  if (after.startsAt !== row.startsAt && rows.some(isTaken)) {
-    throw new BadRequestError(
-      'START_TAKEN',
-      `Event ${event.id} already has an occurrence that starts at ${after.startsAt}`,
-      { field: 'startDate' },
-    );
-  }
   return { event, updates: [{ before: row, after }], inserts: [], deletions: [] };
 }
 
@@ -79,7 +71,7 @@ function planSplit({ snapshot, row, earlier }, rows, event, now) {
   }
   return planEventUpdate({
     oldEvent: snapshot,
-    event: { ...event, id: crypto.randomUUID() },
+    event: { ...event, id: crypto.randomUUID(), seriesId: event.seriesId ?? event.id },
     rows: listFollowingRows({ row, earlier }, rows),
     now,
   });
@@ -94,7 +86,7 @@ export function listFollowingRows({ row, earlier }, rows) {
 }
 
 function planScope(target, rows, edited, now) {
-  if (target.scope === 'this') return planDateUpdate(target, rows, edited);
+  if (target.scope === 'this') return planDateUpdate(target, edited);
 
   const event = { ...edited, expandedUntil: getHorizonDate(now) };
   return target.scope === 'following'
@@ -102,13 +94,38 @@ function planScope(target, rows, edited, now) {
     : planEventUpdate({ oldEvent: target.event, event, rows, now });
 }
 
+/** Throws `errorCode` if `plan` gives a row the value of `property` that another row has. */
+function requireDistinctValues({ updates, inserts, deletions }, storedRows, property, errorCode) {
+  const writes = [...updates, ...inserts.map((after) => ({ after }))];
+  const rowsById = new Map(storedRows.map((row) => [row.id, row]));
+  for (const { after } of writes) rowsById.set(after.id, after);
+  for (const { id } of deletions) rowsById.delete(id);
+  const activeRows = [...rowsById.values()].filter((row) => !row.isDropped);
+
+  for (const { before, after } of writes) {
+    const value = after[property];
+    const isNewValue = !after.isDropped && (before?.isDropped || before?.[property] !== value);
+    if (isNewValue && activeRows.some((row) => row !== after && row[property] === value)) {
+      throw new BadRequestError(errorCode, `The series would repeat ${property} ${value}`, {
+        field: 'startDate',
+        date: after.startDate,
+      });
+    }
+  }
+}
+
 /**
  * Computes what saving `fields` on `target` does to `rows`, the event's stored occurrences.
+ * `siblingRows` belong to the other parts of a split series.
  * @returns {UpdatePlan}
  */
-export function planUpdate({ target, rows, fields, timeChange, now }) {
+export function planUpdate({ target, rows, siblingRows, fields, timeChange, now }) {
   const edited = resolveEditedFields(target.snapshot, fields, target.scope);
   const plan = planScope(target, rows, edited, now);
+
+  const seriesRows = [...rows, ...siblingRows];
+  requireDistinctValues(plan, seriesRows, 'recurrenceDate', 'SERIES_PARTS_OVERLAP');
+  requireDistinctValues(plan, seriesRows, 'startsAt', 'START_TAKEN');
   const updates = plan.updates.map(({ before, after }) => ({
     before,
     after: markRescheduled(before, after, timeChange),

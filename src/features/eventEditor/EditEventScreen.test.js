@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import { buildAdvisorProfile, buildEvent, buildOccurrence } from '../../../dev/testing/builders';
+import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
+import { extractFields } from './eventFields';
+
+const event = buildEvent({ version: 4, rrule: 'FREQ=WEEKLY;BYDAY=SA' });
+
+async function launchAsAdvisor(url, occurrences) {
+  const app = createTestApp({ profile: buildAdvisorProfile(), occurrences });
+  app.api.setHandler('getEvent', () => event);
+  await app.launchApp(url);
+  return app;
+}
+
+async function renameEvent() {
+  const app = await launchAsAdvisor(`/events/${event.id}/edit`);
+  await fillField('Title', 'Waffle Breakfast');
+  return app;
+}
+
+async function openActions(overrides) {
+  const occurrence = buildOccurrence({ eventId: event.id, version: 4, ...overrides });
+  const app = await launchAsAdvisor(`/occurrences/${occurrence.id}`, [occurrence]);
+  await pressButton('Manage event');
+  return { ...app, occurrence };
+}
+
+async function waitForUpdateBody(api) {
+  await screen.findByText('Event published');
+  return api.listCalls('updateEvent').at(-1).body;
+}
+
+test('an edit is sent with the version that it started from', async () => {
+  const { api } = await renameEvent();
+
+  await pressButton('Publish');
+
+  expect(await waitForUpdateBody(api)).toMatchObject({ baseVersion: 4, title: 'Waffle Breakfast' });
+});
+
+test('Discard returns to the published version', async () => {
+  await renameEvent();
+
+  await pressButton('Discard');
+  await pressButton('Discard changes');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pancake Breakfast');
+});
+
+test('dropped dates are named before anything is saved', async () => {
+  const { api } = await renameEvent();
+  api.setHandler('previewEventUpdate', () => ({
+    isAlreadyRescheduled: false,
+    droppedDates: [{ startDate: '2027-03-20', participantCount: 3 }],
+  }));
+
+  await pressButton('Publish');
+  await screen.findByText(/Mar 20 \(3 people\)/);
+  await pressButton('Keep editing');
+
+  expect(api.listCalls('updateEvent')).toEqual([]);
+});
+
+test('a conflict must be resolved before the merge is published', async () => {
+  const { api } = await renameEvent();
+  api.setHandler('updateEvent', () => createErrorResponse(409, 'VERSION_CONFLICT'));
+  api.setHandler('previewEventMerge', () => ({
+    event: { ...event, version: 5 },
+    editorName: 'Dana Whitfield',
+    fields: extractFields(event),
+    storedChanges: [],
+    draftChanges: [],
+    conflicts: [{ field: 'title', from: 'Brunch', to: 'Waffle Breakfast' }],
+  }));
+  const findPublishButton = () => screen.findByRole('button', { name: 'Publish merged event' });
+
+  await pressButton('Publish');
+  expect(await findPublishButton()).toBeDisabled();
+
+  await pressControl('radio', 'Theirs, Brunch');
+  expect(await findPublishButton()).toBeEnabled();
+});
+
+test('the draft of a deleted event can be published as a new one', async () => {
+  const { api } = await renameEvent();
+  api.setHandler('previewEventUpdate', () => createErrorResponse(404, 'NOT_FOUND'));
+
+  await pressButton('Publish');
+  await pressButton('Publish as new event');
+  await screen.findByText('Event published');
+
+  expect(api.listCalls('createEvent')[0].body.title).toBe('Waffle Breakfast');
+});
+
+test('editing this and following sends the scope and the occurrence', async () => {
+  const { api, occurrence } = await openActions({ rrule: event.rrule });
+  await pressButton('Edit');
+  await pressButton(/^This and following/);
+  await fillField('Title', 'Waffle Breakfast');
+
+  await pressButton('Publish');
+
+  expect(await waitForUpdateBody(api)).toMatchObject({
+    scope: 'following',
+    occurrenceId: occurrence.id,
+  });
+});
+
+test('a duplicate inherits Members only', async () => {
+  await openActions({ visibility: 'members' });
+
+  await pressButton('Duplicate');
+
+  expect(await screen.findByRole('switch', { name: /^Members only/ })).toBeChecked();
+});
+
+test('a cancelled event can be restored', async () => {
+  const { api } = await openActions({ status: 'cancelled' });
+
+  await pressButton('Restore this event');
+  await screen.findByText('Restored');
+
+  expect(api.listCalls('restoreOccurrence')[0].body).toEqual({ baseVersion: 4 });
+});
+
+test('one date is deleted after a confirmation', async () => {
+  const { api } = await openActions({ rrule: event.rrule });
+
+  await pressButton('Delete');
+  await pressButton(/^This date/);
+  await pressButton('Delete this date');
+  await screen.findByText('Deleted');
+
+  expect(api.listCalls('deleteOccurrence')[0].params).toMatchObject({ scope: 'this' });
+});

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import { buildAdvisorProfile, buildEvent, CALENDAR_ID } from '../../../dev/testing/builders';
+import {
+  fillField,
+  launchTestApp,
+  pickDateTime,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/testApp';
+
+const NEW_EVENT_URL = `/calendars/${CALENDAR_ID}/events/new`;
+
+const launchNewEvent = () => launchTestApp(NEW_EVENT_URL, { profile: buildAdvisorProfile() });
+
+/** Presses Publish and returns the body of the createEvent request. */
+async function publishEvent(api) {
+  await pressButton('Publish');
+  await screen.findByText('Event published');
+  return api.listCalls('createEvent')[0].body;
+}
+
+test('the 2nd and 4th Tuesday is published as its rule', async () => {
+  const { api } = await launchNewEvent();
+  await fillField('Title', 'Stated Meeting');
+  await pickDateTime(/Start date/, '2027-03-09');
+  await pressButton('Does not repeat');
+  await pressControl('radio', 'Monthly');
+  await pressControl('checkbox', '4th');
+  await pressButton('Done');
+
+  expect(await publishEvent(api)).toMatchObject({
+    startDate: '2027-03-09',
+    startTime: '19:00',
+    rrule: 'FREQ=MONTHLY;BYDAY=2TU,4TU',
+  });
+});
+
+test('moving the start keeps the length', async () => {
+  await launchNewEvent();
+
+  await pickDateTime(/Start time/, '23:00');
+
+  expect(screen.getByRole('button', { name: 'Wed, Mar 3, End date' })).toBeVisible();
+  expect(screen.getByRole('button', { name: '12:30 AM, End time' })).toBeVisible();
+});
+
+test('a missing title is reported beside its field', async () => {
+  await launchNewEvent();
+
+  await pressButton('Publish');
+
+  expect(screen.getByText('Give the event a title.')).toBeVisible();
+});
+
+test('a refused schedule keeps what was typed', async () => {
+  const { api } = await launchNewEvent();
+  api.setHandler('createEvent', () => createErrorResponse(400, 'END_BEFORE_START'));
+  await fillField('Title', 'Car Wash');
+
+  await pressButton('Publish');
+  await screen.findByText('The event can’t end before it starts.');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Car Wash');
+});
+
+test('a draft and its undo history survive a relaunch', async () => {
+  const { launchApp } = await launchNewEvent();
+  await fillField('Title', 'Car Wash');
+  await pressControl('switch', /^Members only/);
+  await screen.findByText('Draft saved');
+
+  await launchApp(NEW_EVENT_URL);
+  await pressButton('Continue draft');
+  await screen.findByDisplayValue('Car Wash');
+  await pressButton('Undo');
+
+  expect(screen.getByRole('switch', { name: /^Members only/ })).not.toBeChecked();
+});
+
+test('an earlier venue fills the name and the address', async () => {
+  const venue = { name: 'Masonic Center', address: '410 Alder St' };
+  const { api } = await launchNewEvent();
+  api.setHandler('listVenues', () => ({ items: [venue], nextCursor: null }));
+  await fillField('Title', 'Car Wash');
+
+  await pressButton('Add a venue');
+  await fillField('Venue', 'maso');
+  await pressButton('Masonic Center, 410 Alder St');
+  await pressButton('Done');
+
+  expect(await publishEvent(api)).toMatchObject({ venue });
+});
+
+test('a second session starts when the first ends', async () => {
+  const { api } = await launchNewEvent();
+  await fillField('Title', 'Conclave');
+
+  for (const title of ['Check-in', 'Opening']) {
+    await pressButton(/^Add a session/);
+    await fillField('Session title', title);
+    await pressButton('Done');
+  }
+
+  expect((await publishEvent(api)).agendaSessions).toMatchObject([
+    { title: 'Check-in', startTime: '19:00', endTime: '20:00' },
+    { title: 'Opening', startTime: '20:00', endTime: '21:00' },
+  ]);
+});
+
+test('a draft that was already published is sent again as an update', async () => {
+  const { api } = await launchNewEvent();
+  api.setHandler('createEvent', () => createErrorResponse(409, 'ALREADY_PUBLISHED', buildEvent()));
+  await fillField('Title', 'Car Wash');
+
+  await publishEvent(api);
+
+  expect(api.listCalls('updateEvent')[0].body).toMatchObject({ baseVersion: 1, title: 'Car Wash' });
+});
+
+test('Publish is disabled while offline', async () => {
+  const { setOnline } = await launchNewEvent();
+  await fillField('Title', 'Car Wash');
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('a user without editEvents gets no form', async () => {
+  await launchTestApp(NEW_EVENT_URL);
+
+  expect(await screen.findByText('Editing isn’t available')).toBeVisible();
+});
