@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { guessEventType } from '../../paste/parser/vocabulary.js';
+import { resolveSchedule } from '../../recurrence/schedule.js';
+
+function createOverride({ recurrenceDate, isCancelled, fields, schedule }) {
+  if (isCancelled) return { recurrenceDate, isCancelled };
+  return { recurrenceDate, fields: { ...fields, ...schedule, title: fields.title ?? undefined } };
+}
+
+function createOccurrence({ fields, schedule, isCancelled }) {
+  return {
+    title: fields.title,
+    ...resolveSchedule(schedule),
+    status: isCancelled ? 'cancelled' : 'scheduled',
+  };
+}
+
+export function createDraft(event) {
+  const { uid, fields, schedule, rrule, excludedDates, overrides, instances } = event;
+  const entries = [event, ...overrides];
+  return {
+    ...fields,
+    ...schedule,
+    sourceKey: createHash('sha256').update(uid).digest('base64url'),
+    sourceText: [fields.title, fields.venue?.name, fields.venue?.address]
+      .filter(Boolean)
+      .join(', '),
+    type: guessEventType(fields.title ?? '') ?? 'other',
+    // Visibility belongs to the whole series, so one private date makes all of it private.
+    visibility: entries.some(({ isPrivate }) => isPrivate) ? 'members' : 'public',
+    warnings: entries.some(({ isTruncated }) => isTruncated) ? ['TEXT_TRUNCATED'] : [],
+    rrule,
+    excludedDates,
+    overrides: overrides.map(createOverride),
+    occurrences: instances
+      .map(createOccurrence)
+      .sort((first, second) => first.startsAt.localeCompare(second.startsAt)),
+  };
+}

@@ -1,0 +1,110 @@
+import { parse } from 'csv-parse/sync';
+import { findLabel } from './labels.js';
+
+const DELIMITERS = ['\t', ';', '|', ','];
+const CSV_OPTIONS = { relax_quotes: true, relax_column_count: true, ltrim: true };
+const OPTIONAL_ROW_LABELS = ['time', 'end', 'venue', 'address', 'type', 'note'];
+
+// People type a space after a comma or semicolon, and spreadsheets do not.
+const HEADERLESS_ROW_PATTERNS = new Map([
+  ['\t', /[^\s•*.)-] *\t\s*\S/],
+  [';', /;\S/],
+  [',', /,[^\s\d]|\D,\d|^"[^"]*",/],
+]);
+
+function parseRows(text, delimiter) {
+  const options = { ...CSV_OPTIONS, delimiter, ltrim: delimiter !== '\t' };
+  try {
+    return parse(text, options);
+  } catch {
+    // A quote that never closes is part of the cell's text.
+    return parse(text, { ...options, quote: false });
+  }
+}
+
+const cleanCell = (cell) => cell.replace(/\s+/g, ' ').trim();
+const joinCells = (cells) => cells.map(cleanCell).filter(Boolean).join(' | ');
+
+function readColumnLabels(text, delimiter) {
+  const labels = text.split(delimiter).map(findLabel);
+  if (!labels.includes('title') && labels.includes('note'))
+    labels[labels.indexOf('note')] = 'title';
+  if (!labels.includes('date') && labels.includes('time')) labels[labels.indexOf('time')] = 'date';
+  // Only the first title column counts: a later "Name" is a person.
+  return labels.map((label, index) =>
+    label === 'title' && index > labels.indexOf('title') ? 'contact' : label,
+  );
+}
+
+function findHeader(text) {
+  if (/\d\d/.test(text)) return undefined;
+  return DELIMITERS.map((delimiter) => ({
+    delimiter,
+    labels: readColumnLabels(text, delimiter),
+  })).find(({ labels }) => labels.includes('date') && labels.includes('title'));
+}
+
+function convertAlignedColumns(text) {
+  const cells = text.trim().split(/(?<![.!?:, ]) {2,}/);
+  return cells.length > 2 && !/[\t|]|[,;]\S| [,;]/.test(text) ? cells.join('\t') : text;
+}
+
+function createPlainLine(text) {
+  const [delimiter] = [...HEADERLESS_ROW_PATTERNS].find(([, pattern]) => pattern.test(text)) ?? [];
+  const lineText = delimiter ? joinCells(parseRows(text, delimiter).flat()) : text.trim();
+  return { text: lineText, sourceText: lineText };
+}
+
+function createRowLines(cells, labels) {
+  const sourceText = joinCells(cells);
+  const createLine = (label) => ({
+    label,
+    text: cleanCell(cells.filter((_, index) => labels[index] === label).join(' ')),
+    sourceText,
+  });
+  const requiredLines = ['title', 'date'].map(createLine);
+  const optionalLines = OPTIONAL_ROW_LABELS.map(createLine).filter(({ text }) => text);
+
+  const [title, date] = requiredLines;
+  const filledCellCount = cells.filter((cell) => /[\p{L}\d]/u.test(cell)).length;
+  const isSummaryRow = /^(?:sub|grand )?totals?\b/i.test(sourceText) && !/\d\D+\d/.test(date.text);
+  if (isSummaryRow || findLabel(date.text) === 'date') return [];
+  // A row with one cell is a heading, a footnote or text below the table.
+  if (filledCellCount < 2 || !(title.text || date.text)) return [{ text: sourceText, sourceText }];
+  return [...requiredLines, ...optionalLines];
+}
+
+/** A table ends at the next header, or at text that follows a blank line and is not a row. */
+function findTableEnd(texts, startIndex, { delimiter, labels }) {
+  const minCellCount = delimiter === ',' ? labels.length : 2;
+  let index = startIndex;
+  while (index < texts.length && !findHeader(texts[index])) {
+    const isRow = !texts[index].trim() || texts[index].split(delimiter).length >= minCellCount;
+    if (!isRow && !texts[index - 1].trim()) break;
+    index += 1;
+  }
+  return index;
+}
+
+/** Splits `text` into Lines. Each row below a header becomes a paragraph of labelled Lines. */
+export function splitLinesAndRows(text) {
+  const texts = text.split('\n').map(convertAlignedColumns);
+  const paragraphs = [[]];
+
+  for (let index = 0; index < texts.length; index += 1) {
+    const header = findHeader(texts[index]);
+    if (header) {
+      const endIndex = findTableEnd(texts, index + 1, header);
+      const rows = parseRows(texts.slice(index + 1, endIndex).join('\n'), header.delimiter);
+      paragraphs.push(...rows.map((cells) => createRowLines(cells, header.labels)), []);
+      index = endIndex - 1;
+    } else if (/[\p{L}\d]/u.test(texts[index])) {
+      paragraphs.at(-1).push(createPlainLine(texts[index]));
+    } else {
+      paragraphs.push([]);
+    }
+  }
+  return paragraphs.flatMap((lines, paragraphIndex) =>
+    lines.map((line) => ({ ...line, paragraphIndex })),
+  );
+}
