@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { decodeJwt } from 'jose';
 import { createTokenSigner } from '../../src/modules/authSessions/tokenSigner.js';
-import { createUser } from '../support/fixtures.js';
+import { PASSWORD, postAuth } from '../support/accounts.js';
+import { createUser, fetchBody } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -44,4 +45,46 @@ test('use restarts the idle timeout', async () => {
   server.clock.setTime('2027-12-01T00:00:00Z');
 
   assert.equal(await getProfileStatus(user), 200);
+});
+
+async function createUserWithTablet() {
+  const user = await createUser(server, { password: PASSWORD });
+  const credentials = { email: user.email, password: PASSWORD, deviceName: 'iPad Air' };
+  const { token } = (await postAuth(server, 'password', credentials)).body;
+  return { user, tablet: { token, url: `/v1/me/auth-sessions/${decodeJwt(token).sid}` } };
+}
+
+test('the device list names the other devices', async () => {
+  const { user } = await createUserWithTablet();
+
+  const { items } = await fetchBody(server, user, 'GET', '/v1/me/auth-sessions');
+
+  assert.deepEqual(
+    items.filter((item) => !item.isCurrent).map((item) => item.deviceName),
+    ['iPad Air'],
+  );
+});
+
+test('a user signs out one of their devices', async () => {
+  const { user, tablet } = await createUserWithTablet();
+
+  await fetchBody(server, user, 'DELETE', tablet.url);
+
+  assert.equal(await getProfileStatus(tablet), 401);
+});
+
+test('a user signs out all their other devices', async () => {
+  const { user, tablet } = await createUserWithTablet();
+
+  await fetchBody(server, user, 'DELETE', '/v1/me/auth-sessions');
+
+  assert.deepEqual([await getProfileStatus(user), await getProfileStatus(tablet)], [200, 401]);
+});
+
+test('another user’s device responds 404 and stays signed in', async () => {
+  const { tablet } = await createUserWithTablet();
+
+  const response = await server.request(await createUser(server), 'DELETE', tablet.url);
+
+  assert.deepEqual([response.statusCode, await getProfileStatus(tablet)], [404, 200]);
 });

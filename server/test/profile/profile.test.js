@@ -35,3 +35,34 @@ test('an unassigned homeZipCode responds 400', async () => {
 
   assert.deepEqual([response.statusCode, response.body.code], [400, 'UNKNOWN_ZIP_CODE']);
 });
+
+test('a change of some settings keeps the others', async () => {
+  const user = await createUser(server);
+  await server.request(user, 'PATCH', '/v1/me', { digest: 'weekly', defaultReminders: [1440, 60] });
+
+  const { body } = await server.request(user, 'PATCH', '/v1/me', { notifyNew: false });
+
+  assert.deepEqual(
+    [body.digest, body.defaultReminders, body.notifyNew, body.notifyChanges],
+    ['weekly', [1440, 60], false, true],
+  );
+});
+
+test('a blank displayName responds 400', async () => {
+  const user = await createUser(server);
+
+  const response = await server.request(user, 'PATCH', '/v1/me', { displayName: '  ' });
+
+  assert.equal(response.statusCode, 400);
+});
+
+for (const [age, isAdult] of [
+  [17, false],
+  [18, true],
+]) {
+  test(`isAdult is ${isAdult} at ${age}`, async () => {
+    const { body } = await server.request(await createUser(server, { age }), 'GET', '/v1/me');
+
+    assert.equal(body.isAdult, isAdult);
+  });
+}

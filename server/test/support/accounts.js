@@ -1,3 +1,5 @@
+import { genSalt, hash } from 'bcryptjs';
+import { replaceRecoveryCodeHashes, updateTwoStep } from '../../src/modules/twoStep/repository.js';
 import { createUser, fetchBody, GUEST, sendRequest } from './fixtures.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -7,6 +9,10 @@ export const SIGN_UP_FIELDS = {
   birthYear: 2010,
   hasAcceptedTerms: true,
 };
+
+const RECOVERY_CODES = ['K7M2QX9DPA', 'W4HT8ZRC3N'];
+// The lowest cost. A real set of codes takes a second to hash.
+const BCRYPT_COST = 4;
 
 let phoneCount = 0;
 
@@ -45,6 +51,15 @@ export function postAuth(server, name, body) {
   return sendRequest(server, GUEST, 'POST', `/v1/auth/${name}`, body);
 }
 
+export function postForm({ app }, url, fields, headers) {
+  return app.inject({
+    method: 'POST',
+    url,
+    headers: { 'content-type': 'application/x-www-form-urlencoded', ...headers },
+    body: new URLSearchParams(fields).toString(),
+  });
+}
+
 /** Answers a code step with the last code sent to `destination`; returns the next result. */
 export function submitLastCode(server, { flowToken }, destination) {
   const code = getLastCode(server, destination);
@@ -77,5 +92,9 @@ export async function createPhoneUser(server, { phone = createPhone(), ...overri
 /** Returns a user with PASSWORD, `phone` and `recoveryCodes`. */
 export async function createTwoStepUser(server, overrides) {
   const user = await createPhoneUser(server, overrides);
-  return { ...user, ...(await fetchBody(server, user, 'PUT', '/v1/me/two-step')) };
+  const salt = await genSalt(BCRYPT_COST);
+  const codeHashes = await Promise.all(RECOVERY_CODES.map((code) => hash(code, salt)));
+  await updateTwoStep(server.pool, user.id, true);
+  await replaceRecoveryCodeHashes(server.pool, user.id, codeHashes);
+  return { ...user, recoveryCodes: RECOVERY_CODES };
 }
