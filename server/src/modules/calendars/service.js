@@ -71,7 +71,9 @@ export async function updateCalendar(client, caller, { calendarId, baseVersion, 
   }
 
   const hasNewAddress = fields.address !== undefined && fields.address !== calendar.address;
-  const { city, state, lat, lng } = hasNewAddress ? getAddressCity(fields.address) : calendar;
+  const { city, state, lat, lng } = hasNewAddress
+    ? getAddressCity(fields.address)
+    : { ...calendar, ...calendar.geo };
   await updateCalendarInfo(client, calendarId, { ...calendar, ...fields, city, state, lat, lng });
   return getCalendar(client, caller, calendarId);
 }
