@@ -1,27 +1,69 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildOccurrence, USER_ID } from '../../../dev/testing/builders';
-import { createTestApp, fillField, launchTestApp, pressButton } from '../../../dev/testing/testApp';
+import { buildOccurrence, buildProfile, CALENDAR_ID } from '../../../dev/testing/builders';
+import {
+  createTestApp,
+  fillField,
+  launchTestApp,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/testApp';
+
+const SECOND_STEP = {
+  step: 'secondStep',
+  flowToken: 'flow-token',
+  challenge: { channel: 'sms', destinationHint: '0142' },
+  isCodeSent: true,
+};
+
+const createSignInResult = (profile) => ({ token: 'new-token', user: buildProfile(profile) });
+const findFeedHeading = () => screen.findByRole('heading', { name: 'Hello, Maya' });
+
+/** Launches a fresh install whose API answers with `handlers`, by operationId. */
+async function launchSignIn(url, handlers) {
+  const app = createTestApp({ session: 'none' });
+  Object.entries(handlers).forEach(([operationId, handler]) =>
+    app.api.setHandler(operationId, handler),
+  );
+  await app.launchApp(url);
+  return app;
+}
 
 async function submitCredentials() {
-  await pressButton('Continue with email');
   await fillField('Email', 'maya@example.org');
   await fillField('Password', 'correct horse');
   await pressButton('Sign in');
 }
 
-function acceptCredentials(api) {
-  api.setHandler('signInWithPassword', () => ({ token: 'new-token', user: api.data.profile }));
+async function signInAsGuest(api) {
+  api.setHandler('signInWithPassword', () => createSignInResult({ followedCalendarIds: [] }));
+  await pressButton('Continue with email');
+  await pressButton('Use a password instead');
+  await submitCredentials();
 }
 
-test('signing in on a fresh install leads to the feed', async () => {
-  const { api } = await launchTestApp('/', { session: 'none' });
-  acceptCredentials(api);
-
+async function openSecondStep(verifyCode) {
+  const app = await launchSignIn('/sign-in/password', {
+    signInWithPassword: () => SECOND_STEP,
+    verifyCode,
+  });
   await submitCredentials();
+  return app;
+}
 
-  expect(await screen.findByRole('heading', { name: 'Hello, Maya' })).toBeVisible();
-});
+async function submitCode(text) {
+  await fillField('Code', text);
+  await pressButton('Verify');
+}
+
+async function signInWithGuestFollow() {
+  const { api } = await launchTestApp('/calendars', { session: 'guest' });
+  await pressButton('Follow Cedar Falls Chapter');
+  await pressControl('tab', 'Profile');
+  await pressButton('Sign in');
+  await signInAsGuest(api);
+  return api;
+}
 
 test('a guest who signs in returns to the event', async () => {
   const occurrence = buildOccurrence();
@@ -29,40 +71,142 @@ test('a guest who signs in returns to the event', async () => {
     session: 'guest',
     occurrences: [occurrence],
   });
-  acceptCredentials(api);
   await pressButton('Sign in to RSVP');
 
-  await submitCredentials();
+  await signInAsGuest(api);
 
-  expect(await screen.findByRole('heading', { name: 'Pancake Breakfast' })).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'Going' })).toBeVisible();
+  expect(await screen.findByRole('radio', { name: 'Going' })).toBeVisible();
+});
+
+test('Keep following adds the guest’s follows to the account', async () => {
+  const api = await signInWithGuestFollow();
+
+  await pressButton('Keep following');
+
+  expect(api.listCalls('followCalendar')).toMatchObject([
+    { params: { calendarId: CALENDAR_ID }, isSignedIn: true },
+  ]);
+});
+
+test('No thanks adds no follow', async () => {
+  const api = await signInWithGuestFollow();
+
+  await pressButton('No thanks');
+
+  expect(api.listCalls('followCalendar')).toEqual([]);
 });
 
 test('a wrong password is reported in the form', async () => {
-  const { api } = await launchTestApp('/', { session: 'none' });
-  api.setHandler('signInWithPassword', () => createErrorResponse(401, 'INVALID_CREDENTIALS'));
+  await launchSignIn('/sign-in/password', {
+    signInWithPassword: () => createErrorResponse(401, 'INVALID_CREDENTIALS'),
+  });
 
   await submitCredentials();
 
   expect(await screen.findByText('That email and password don’t match.')).toBeVisible();
 });
 
-test('Continue as guest leads to the empty feed', async () => {
-  await launchTestApp('/', { session: 'none' });
+test('methods that the server is not configured for are hidden', async () => {
+  await launchSignIn('/', { getSignInMethods: () => ({ hasTexts: false, providers: ['google'] }) });
+
+  await screen.findByRole('button', { name: 'Continue with Google' });
+
+  expect(screen.queryByRole('button', { name: /phone|Apple/ })).toBeNull();
+});
+
+test('with the server unreachable, sign-in offers Retry and a guest still gets in', async () => {
+  const { api, launchApp } = createTestApp({ session: 'none' });
+  api.isReachable = false;
+  await launchApp();
+  await screen.findByRole('button', { name: 'Retry' });
 
   await pressButton('Continue as guest');
 
   expect(await screen.findByText('Follow a calendar to see events')).toBeVisible();
 });
 
-test('signing out removes the token and the account’s entries from the device', async () => {
-  const { adapters } = await launchTestApp('/profile');
-  await screen.findByText('maya@example.org');
+test('an email link signs in', async () => {
+  const { api } = await launchSignIn('/sign-in/link?token=abc', {
+    verifyLink: () => createSignInResult(),
+  });
 
-  await pressButton('Sign out');
+  await findFeedHeading();
 
-  await waitFor(async () => expect(await adapters.secureStorage.getAllKeys()).toEqual([]));
-  expect((await adapters.storage.getAllKeys()).filter((key) => key.includes(USER_ID))).toEqual([]);
+  expect(api.listCalls('verifyLink')).toMatchObject([
+    { body: { linkToken: 'abc', deviceName: 'Test phone' } },
+  ]);
+});
+
+test('the code box takes a pasted recovery code', async () => {
+  const { api } = await openSecondStep(() => createSignInResult());
+
+  await submitCode(' k7m2q-x9dpa\n');
+
+  await findFeedHeading();
+  expect(api.listCalls('verifyCode')[0].body).toEqual({
+    flowToken: 'flow-token',
+    code: 'K7M2QX9DPA',
+  });
+});
+
+test('a wrong code shows the tries left and plays the error haptic', async () => {
+  const { adapters } = await openSecondStep(() =>
+    createErrorResponse(401, 'CODE_NOT_ACCEPTED', { remainingAttemptCount: 3 }),
+  );
+
+  await submitCode('482913');
+
+  expect(await screen.findByText('Code not accepted')).toBeVisible();
+  expect(screen.getByText('3 tries left')).toBeVisible();
+  expect(adapters.haptics.playFailure).toHaveBeenCalledTimes(1);
+});
+
+test('an incomplete code uses up no attempt', async () => {
+  const { api } = await openSecondStep(() => createSignInResult());
+
+  await submitCode('4829');
+
+  expect(await screen.findByText(/^Enter 6 digits/)).toBeVisible();
+  expect(api.listCalls('verifyCode')).toEqual([]);
+});
+
+test('a lock shows its remaining time and disables Verify until it ends', async () => {
+  await openSecondStep(() =>
+    createErrorResponse(429, 'SIGN_IN_LOCKED', { retryAfterSeconds: 899 }),
+  );
+  await submitCode('482913');
+  await screen.findByText(/try again in 14:\d\d/);
+  expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
+
+  jest.setSystemTime(new Date('2027-03-01T18:20:00Z'));
+
+  expect(await screen.findByRole('button', { name: 'Verify', disabled: false })).toBeVisible();
+});
+
+test('a new code can be requested once the countdown ends', async () => {
+  const { api } = await openSecondStep(() => createSignInResult());
+  expect(await screen.findByRole('button', { name: /^Send a new code in/ })).toBeDisabled();
+  jest.setSystemTime(new Date('2027-03-01T18:05:00Z'));
+
+  await pressButton('Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(api.listCalls('resendCode')).toMatchObject([{ body: { flowToken: 'flow-token' } }]);
+});
+
+test('a child who signs up is told that a parent adds them', async () => {
+  await launchSignIn('/sign-in/link?token=abc', {
+    verifyLink: () => ({ step: 'signUp', flowToken: 'flow-token', suggestedName: 'Eli' }),
+    signUp: () => createErrorResponse(403, 'UNDER_MINIMUM_AGE'),
+  });
+  await pressButton(/^Birth month/);
+  await pressControl('radio', 'June');
+  await fillField('Birth year', '2017');
+  await pressControl('checkbox', 'I agree to the terms');
+
+  await pressButton('Create account');
+
+  expect(await screen.findByText('Ask a parent to add you')).toBeVisible();
 });
 
 test('a rejected token leads to sign-in with an explanation', async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatLengthError, MAX_NAME_LENGTH } from '../../lib/limits';
+import { createTextSchema } from '../../lib/textSchema';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -30,11 +31,7 @@ export const PHONE_FIELD = {
 };
 
 export const NAME_FIELD = {
-  schema: z
-    .string()
-    .trim()
-    .min(1, 'Enter your name.')
-    .max(MAX_NAME_LENGTH, formatLengthError(MAX_NAME_LENGTH)),
+  schema: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter your name.'),
   inputProps: {
     name: 'displayName',
     label: 'First and last name',

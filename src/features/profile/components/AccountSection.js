@@ -13,10 +13,18 @@ export function AccountSection({ profile }) {
         onPress={() => router.push('/account/details')}
       />
       <ListRow icon="heart-outline" title="Service hours" onPress={() => router.push('/hours')} />
+      {profile.memberships.some(({ status }) => status === 'active') && (
+        <ListRow
+          icon="git-compare-outline"
+          title="Your suggestions"
+          onPress={() => router.push('/suggestions')}
+        />
+      )}
       {profile.isAdmin && (
         <ListRow
           icon="shield-checkmark-outline"
           title="Admin queue"
+          subtitle="Calendar requests and reports"
           onPress={() => router.push('/admin')}
         />
       )}
