@@ -2,6 +2,7 @@ const copyText = (text) => navigator.clipboard.writeText(text);
 
 export const sharing = {
   shareText: copyText,
+  readCopiedText: () => navigator.clipboard.readText(),
   copyText,
   async shareFile({ name, mimeType, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));

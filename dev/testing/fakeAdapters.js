@@ -64,6 +64,7 @@ export function createFakeAdapters(api) {
       shareText: createAsyncMock(),
       shareFile: createAsyncMock(),
       copyText: createAsyncMock(),
+      readCopiedText: createAsyncMock(''),
     },
     DateTimeInput,
   };

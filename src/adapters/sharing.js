@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 export const sharing = {
   shareText: (message) => Share.share({ message }),
   copyText: (text) => setStringAsync(text),
+  readCopiedText: () => getStringAsync(),
 
   /** `bytes` is a Uint8Array. */
   async shareFile({ name, mimeType, bytes }) {
