@@ -284,3 +284,22 @@ a.row:active {
   background: #d6ecf3;
   color: #155a70;
 }
+
+.date-tile.cover {
+  height: 170px;
+  width: 100%;
+  margin-bottom: 8px;
+  border-radius: 26px;
+  background-image: radial-gradient(
+    circle at 100% 100%,
+    #0002 0 80px,
+    #00000016 0 150px,
+    #0000000b 0 220px,
+    transparent 0
+  );
+  font-size: 21px;
+}
+
+.cover strong {
+  font-size: 64px;
+}

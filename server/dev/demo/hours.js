@@ -24,7 +24,7 @@ async function seedAttendance(client, caller, { calendar, today }) {
   for (const [occurrenceIndex, { id, status }] of items.entries()) {
     if (status === 'cancelled') continue;
     const attendeeIds = calendar.memberIds.filter(
-      (_, index) => (index + occurrenceIndex) % 5 !== 1,
+      (_, index) => (index + occurrenceIndex) % 5 !== 3,
     );
     for (const userId of attendeeIds) {
       await recordAttendance(client, caller, { occurrenceId: id, userId });

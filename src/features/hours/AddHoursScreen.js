@@ -67,7 +67,7 @@ function AddHoursForm({ calendarId, members, initialUserIds }) {
   const footer = (
     <>
       <OfflineBar message="Offline. Connect to add hours." />
-      <FieldError message={formState.errors.root?.message} />
+      <FieldError message={(formState.errors.userIds ?? formState.errors.root)?.message} />
       <Button
         label="Save hours"
         isLoading={createEntries.isPending}

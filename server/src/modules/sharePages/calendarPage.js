@@ -2,13 +2,14 @@ import { html } from '../../lib/html.js';
 import {
   joinDetails,
   renderAppButton,
+  renderDateTile,
   renderDescription,
   renderPlaceRow,
   renderPreviewTags,
   renderRow,
   renderRowText,
 } from './parts.js';
-import { formatDate, formatTimes } from './schedule.js';
+import { formatDate, formatDates, formatTimes, isMultiDay } from './schedule.js';
 
 const ORGANIZATION_NAMES = {
   demolay: 'DeMolay',
@@ -17,14 +18,12 @@ const ORGANIZATION_NAMES = {
 };
 
 function renderOccurrenceRow(occurrence) {
-  const { id, title, type, startDate, status } = occurrence;
-  const details = joinDetails(formatDate(startDate, { weekday: 'short' }), formatTimes(occurrence));
+  const { id, title, startDate, status } = occurrence;
+  const details = isMultiDay(occurrence)
+    ? formatDates(occurrence)
+    : joinDetails(formatDate(startDate, { weekday: 'short' }), formatTimes(occurrence));
   return html`<a class="row" href="/occurrences/${id}">
-    <time class="date-tile ${type}" datetime="${startDate}">
-      ${formatDate(startDate, { month: 'short' })}
-      <strong>${formatDate(startDate, { day: 'numeric' })}</strong>
-    </time>
-    ${renderRowText(title, details)}
+    ${renderDateTile(occurrence)} ${renderRowText(title, details)}
     ${status === 'cancelled' && html`<span class="pill danger">Cancelled</span>`}
   </a>`;
 }

@@ -2,6 +2,7 @@ import { html } from '../../lib/html.js';
 import {
   joinDetails,
   renderAppButton,
+  renderDateTile,
   renderDescription,
   renderPlaceRow,
   renderPreviewTags,
@@ -33,11 +34,8 @@ function renderAgenda({ agendaSessions, timeZone }) {
   const renderSession = (session) =>
     renderRow(
       session.title,
-      joinDetails(
-        formatTimes({ ...session, timeZone }),
-        session.venue?.name,
-        session.venue?.address,
-      ),
+      formatTimes({ ...session, timeZone }),
+      joinDetails(session.venue?.name, session.venue?.address),
     );
   const renderDay = (date) => html`
     <h2 class="section-title">
@@ -64,7 +62,7 @@ export function createOccurrencePage(occurrence, publicUrl) {
     publicUrl,
   });
   const content = html`
-    ${posterUrl && renderPoster(occurrence)}
+    ${posterUrl ? renderPoster(occurrence) : renderDateTile(occurrence, 'cover')}
     <p class="overline">${calendarName}</p>
     <h1>${title}</h1>
     ${renderNotice(occurrence)}

@@ -1,5 +1,6 @@
 import { html } from '../../lib/html.js';
 import { createAppUrl } from '../../lib/webPage.js';
+import { formatDate } from './schedule.js';
 
 // The group keeps each match in the result of `split`. Closing punctuation belongs to the sentence.
 const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/;
@@ -20,15 +21,23 @@ export function renderPreviewTags({ title, description, path, posterUrl, publicU
   `;
 }
 
-export function renderRowText(title, details) {
+/** The start date on the tint of the event's type. */
+export function renderDateTile({ type, startDate }, className) {
+  return html`<time class="date-tile ${type} ${className}" datetime="${startDate}">
+    ${formatDate(startDate, { month: 'short' })}
+    <strong>${formatDate(startDate, { day: 'numeric' })}</strong>
+  </time>`;
+}
+
+export function renderRowText(title, ...captions) {
   return html`<div class="row-text">
     <strong>${title}</strong>
-    ${Boolean(details) && html`<span class="caption">${details}</span>`}
+    ${captions.filter(Boolean).map((caption) => html`<span class="caption">${caption}</span>`)}
   </div>`;
 }
 
-export function renderRow(title, details) {
-  return html`<div class="row">${renderRowText(title, details)}</div>`;
+export function renderRow(title, ...captions) {
+  return html`<div class="row">${renderRowText(title, ...captions)}</div>`;
 }
 
 export function renderPlaceRow({ name, address }) {

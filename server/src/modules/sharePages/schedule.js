@@ -13,7 +13,7 @@ export function formatDate(date, options = FULL_DATE) {
 }
 
 /** An event that only runs past midnight counts as one day. */
-function isMultiDay({ allDay, startDate, endDate, startsAt, endsAt }) {
+export function isMultiDay({ allDay, startDate, endDate, startsAt, endsAt }) {
   return allDay ? endDate > startDate : Date.parse(endsAt) - Date.parse(startsAt) >= DAY_MS;
 }
 
@@ -28,6 +28,7 @@ export function formatTimes({ allDay, startDate, endDate, startsAt, endsAt, time
   if (allDay) return 'All day';
   const timeFormat = createFormat(TIME, timeZone);
   const [start, end] = [new Date(startsAt), new Date(endsAt)];
-  if (startDate === endDate) return timeFormat.formatRange(start, end);
+  // The narrow spaces that Intl inserts almost vanish in Manrope.
+  if (startDate === endDate) return timeFormat.formatRange(start, end).replace(/\s/g, ' ');
   return `Starts ${timeFormat.format(start)}, ends ${timeFormat.format(end)}`;
 }

@@ -3,24 +3,27 @@ import { useController } from 'react-hook-form';
 import { Avatar } from '../../../components/ui/Avatar';
 import { RowGroup } from '../../../components/ui/Card';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
-import { FieldError } from '../../../components/ui/FieldError';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
 import { toggleItem } from '../../../lib/collections';
 import { filterBySearch } from '../../../lib/search';
+import { formatList } from '../../../lib/text';
 
 export function MembersField({ control, members }) {
   const [search, setSearch] = useState('');
-  const {
-    field: { value: userIds, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'userIds' });
+  const { value: userIds, onChange } = useController({ control, name: 'userIds' }).field;
+  const selectedNames = members
+    .filter(({ userId }) => userIds.includes(userId))
+    .map(({ displayName }) => displayName);
   const matches = filterBySearch(members, search, (member) => member.displayName);
 
   return (
     <Section title={userIds.length > 0 ? `Who took part · ${userIds.length}` : 'Who took part'}>
-      <FieldError message={error?.message} />
+      <Text color="text-muted" numberOfLines={1} className="-mt-2 px-1">
+        {formatList(selectedNames) || 'No one picked yet'}
+      </Text>
       <SearchField
         label="Search members"
         placeholder="Search members"

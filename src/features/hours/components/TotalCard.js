@@ -6,10 +6,12 @@ import { useColors } from '../../../theme/useColors';
 import { formatHours } from '../entries';
 
 export function TotalCard({ overline, hours, children }) {
-  const { accent } = useColors();
+  const colors = useColors();
   return (
     <HeroCard>
-      <QuarterCircles color={accent} corner="top" />
+      <View className="absolute right-0 top-0 h-36 w-36">
+        <QuarterCircles color={colors['on-hero-muted']} corner="top" />
+      </View>
       <View accessible className="gap-1">
         <Text variant="overline" color="accent">
           {overline}
