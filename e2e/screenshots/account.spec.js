@@ -97,10 +97,13 @@ test('profile', async ({ device, server }) => {
     email,
     phone: '+13195550142',
   });
-  const signIn = (deviceName) =>
-    postAuth(server, 'password', { email, password: PASSWORD, deviceName });
-  await signIn('iPad Air');
-  const { token } = (await signIn('Pixel 9')).body;
+  const credentials = { email, password: PASSWORD, deviceName: 'Pixel 9' };
+  await postAuth(server, 'platform', {
+    provider: 'apple',
+    idToken: `verified:${email}`,
+    deviceName: 'iPad Air',
+  });
+  const { token } = (await postAuth(server, 'password', credentials)).body;
   await device.launchAppAs({ ...user, token }, '/profile');
 
   await device.getControl('switch', 'Two-step sign-in').click();
@@ -123,6 +126,7 @@ test('profile', async ({ device, server }) => {
   await captureSubscreen(device, /^\(319\)/, 'Change your number', 'account-phone');
   await captureSubscreen(device, /^Recovery codes/, 'Get new codes', 'account-recovery-codes');
   await captureSubscreen(device, /^Password/, 'Change password', 'account-password');
+  await captureSubscreen(device, /^Connected accounts/, 'Disconnect', 'account-connected');
   await captureSubscreen(device, 'Signed-in devices', 'iPad Air', 'account-devices');
   await captureSubscreen(device, 'Delete account', 'Delete my account', 'account-delete');
   await device.getControl('button', 'Delete account').evaluate((button) => button.scrollIntoView());

@@ -134,3 +134,15 @@ test('a phone cannot be removed while two-step is on', async () => {
 
   assert.equal(response.body.code, 'PHONE_REQUIRED');
 });
+
+test('a platform identity outlasts an email change until it is disconnected', async () => {
+  const user = await createUser(server);
+  const identity = { provider: 'google', idToken: `verified:${user.email}` };
+  await postAuth(server, 'platform', identity);
+  await changeEmail(user, createEmail());
+  assert.deepEqual((await postAuth(server, 'platform', identity)).body.user.providers, ['google']);
+
+  await fetchBody(server, user, 'DELETE', '/v1/me/platform-identities/google');
+
+  assert.equal((await postAuth(server, 'platform', identity)).body.step, 'signUp');
+});

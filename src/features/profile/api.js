@@ -69,6 +69,12 @@ export function useRemovePhone() {
   return useAccountMutation((api) => api.DELETE('/v1/me/phone'));
 }
 
+export function useDisconnectProvider() {
+  return useAccountMutation((api, provider) =>
+    api.DELETE('/v1/me/platform-identities/{provider}', { params: { path: { provider } } }),
+  );
+}
+
 export function useEnableTwoStep() {
   return useAccountMutation((api) => readBody(api.PUT('/v1/me/two-step')));
 }

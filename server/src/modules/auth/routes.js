@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { createTextSchema, emailSchema, noContentSchema } from '../../lib/schemas.js';
 import { codeSchema, phoneSchema } from '../challenges/schemas.js';
+import { providerSchema } from '../credentials/schemas.js';
 import { SEND_RATE_LIMIT, SIGN_IN_RATE_LIMIT } from './rateLimits.js';
 import {
   deviceNameSchema,
   newPasswordSchema,
   passwordSchema,
-  providerSchema,
   secretTokenSchema,
   signInMethodsSchema,
   signInResultSchema,

@@ -60,3 +60,10 @@ export async function insertIdentity(client, userId, { provider, subject }) {
     [provider, subject, userId],
   );
 }
+
+export async function deleteIdentities(client, userId, provider) {
+  await client.query('delete from platform_identities where user_id = $1 and provider = $2', [
+    userId,
+    provider,
+  ]);
+}

@@ -5,6 +5,8 @@ import { SEND_RATE_LIMIT } from '../auth/rateLimits.js';
 import { newPasswordSchema } from '../auth/schemas.js';
 import { parseTextableNumber } from '../challenges/phoneNumbers.js';
 import { challengeSchema, codeSchema, phoneSchema } from '../challenges/schemas.js';
+import { deleteIdentities } from './repository.js';
+import { providerSchema } from './schemas.js';
 import {
   changePassword,
   confirmContactChange,
@@ -61,6 +63,19 @@ export default async function registerCredentialRoutes(app) {
     },
     async handler({ caller, body }, reply) {
       await confirmContactChange(app, caller, body.code);
+      reply.code(204);
+    },
+  });
+
+  app.delete('/v1/me/platform-identities/:provider', {
+    config: { requiresRecentSignIn: true },
+    schema: {
+      operationId: 'disconnectProvider',
+      params: z.object({ provider: providerSchema }),
+      response: { 204: noContentSchema },
+    },
+    async handler({ caller, params }, reply) {
+      await deleteIdentities(app.pool, caller.userId, params.provider);
       reply.code(204);
     },
   });

@@ -19,6 +19,9 @@ export async function findUser(client, userId) {
              exists (select from sms_opt_outs o where o.phone = users.phone) as "smsOptOut",
              (select count(*) from recovery_codes where user_id = $1) as "recoveryCodeCount",
              array(
+               select distinct provider from platform_identities where user_id = $1 order by provider
+             ) as providers,
+             array(
                select calendar_id from follows where user_id = $1 order by calendar_id
              ) as "followedCalendarIds",
              array(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
+import { providerSchema } from '../credentials/schemas.js';
 import { membershipSchema } from '../memberships/schemas.js';
 import { placeSchema } from '../places/schemas.js';
 import { reminderOffsetsSchema } from '../reminders/schemas.js';
@@ -20,6 +21,7 @@ export const profileSchema = z
     phoneVerified: z.boolean(),
     smsOptOut: z.boolean(),
     hasPassword: z.boolean(),
+    providers: z.array(providerSchema),
     twoStep: z.boolean(),
     needsTwoStepReview: z.boolean(),
     twoStepResetAt: instantSchema.nullable(),

@@ -5,7 +5,9 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { formatPhoneNumber } from '../../../lib/phone';
+import { formatList } from '../../../lib/text';
 import { useSignInMethods } from '../../auth/api';
+import { PROVIDER_NAMES } from '../providers';
 
 const VERIFIED_BADGE = { label: 'Verified', icon: 'checkmark', tone: 'success' };
 const OPTED_OUT_BADGE = { label: 'Texts off', icon: 'close', tone: 'danger' };
@@ -53,6 +55,13 @@ export function SecuritySection({ profile }) {
           value={profile.hasPassword ? 'Change' : 'Add'}
           onPress={() => router.push('/account/password')}
         />
+        {profile.providers.length > 0 && (
+          <ListRow
+            title="Connected accounts"
+            value={formatList(profile.providers.map((provider) => PROVIDER_NAMES[provider]))}
+            onPress={() => router.push('/account/connected')}
+          />
+        )}
         <ListRow title="Signed-in devices" onPress={() => router.push('/account/devices')} />
       </RowGroup>
     </Section>

@@ -1,0 +1,1 @@
+export { ConnectedAccountsScreen as default } from '../../src/features/profile/ConnectedAccountsScreen';
