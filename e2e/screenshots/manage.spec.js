@@ -104,6 +104,15 @@ test('a chapter with 200 members and nothing to review', async ({ device, server
   await expect(device.getControl('button', /^Ada Advisor/)).toBeVisible();
   await captureScreen(device, 'manage-members-200');
 
+  await device.getControl('searchbox', 'Search members').fill('max');
+  await device.pressButton('Max Member');
+  await device.pressButton('Remove and block');
+  await captureScreen(device, 'manage-member-remove');
+  await device.pressButton('Block');
+  await device.pressButton('1 blocked');
+  await captureScreen(device, 'manage-blocked');
+  await device.pressButton('Close');
+
   await device.disconnectApi();
   await device.pressButton('Back');
   await captureScreen(device, 'manage-offline');

@@ -48,6 +48,7 @@ test('a stale save responds 409 with the stored calendar', async () => {
 for (const [fields, code] of [
   [{ address: 'Behind the school' }, 'UNKNOWN_PLACE'],
   [{ timeZone: 'America/Nowhere' }, 'VALIDATION_FAILED'],
+  [{ timeZone: 'america/denver' }, 'UNKNOWN_TIME_ZONE'],
   [{ name: ' ' }, 'VALIDATION_FAILED'],
 ]) {
   test(`${JSON.stringify(fields)} responds 400 ${code}`, async () => {

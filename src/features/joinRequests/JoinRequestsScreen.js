@@ -20,7 +20,7 @@ export function JoinRequestsScreen() {
     <EmptyState
       icon="person-add"
       title="Nobody is waiting"
-      message="When someone asks to join, you’ll see them here."
+      message="People who ask to join show up here."
     >
       <Button
         label="Invite people"
@@ -61,6 +61,7 @@ export function JoinRequestsScreen() {
       />
       {declineSheet.item && (
         <DeclineRequestSheet
+          key={declineSheet.item.userId}
           calendarId={calendarId}
           request={declineSheet.item}
           isOpen={declineSheet.isOpen}

@@ -210,9 +210,7 @@ describe('Info', () => {
   test('an address suggestion sets the address and the time zone', async () => {
     const { api } = await launchManage('/info');
     const place = buildSample('Place', { timeZone: 'America/Denver' });
-    const items = [
-      { address: '1 Main St, El Paso, TX', street: '1 Main St', locality: 'El Paso, TX', place },
-    ];
+    const items = [{ address: '1 Main St, El Paso, TX', locality: 'El Paso, TX', place }];
     api.setHandler('suggestAddresses', () => ({ items, nextCursor: null }));
 
     await fillField('Address', '1 Main St, el pa');

@@ -56,7 +56,7 @@ export const SECTIONS = {
     icon: 'heart-outline',
     permission: 'recordHours',
     summaryField: 'termHourTotal',
-    formatStatus: (total) => `${total} this term`,
+    formatStatus: (total) => `${Math.round(total)} this term`,
   },
   info: {
     title: 'Info',

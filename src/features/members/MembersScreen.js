@@ -9,6 +9,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { TopBar } from '../../components/ui/TopBar';
+import { useItemSheet } from '../../components/ui/useItemSheet';
 import { filterBySearch } from '../../lib/search';
 import { ManageHeader } from '../calendars/components/ManageHeader';
 import { useHasPermission, useIsAdvisor } from '../currentUser/api';
@@ -27,7 +28,9 @@ function MemberList({ calendarId }) {
   const canManageMembers = useHasPermission(calendarId, 'manageMembers');
   const isAdvisor = useIsAdvisor(calendarId);
   const [search, setSearch] = useState('');
-  const [selectedUserId, setSelectedUserId] = useState(null);
+  const memberSheet = useItemSheet();
+  const selectedMember =
+    query.data?.find(({ userId }) => userId === memberSheet.item?.userId) ?? memberSheet.item;
   const members = filterBySearch(query.data ?? [], search, getSearchText);
 
   const header = (
@@ -58,7 +61,7 @@ function MemberList({ calendarId }) {
     <RowGroupItem isFirst={index === 0} isLast={index === members.length - 1}>
       <MemberRow
         member={member}
-        onPress={canManageMembers ? () => setSelectedUserId(member.userId) : undefined}
+        onPress={canManageMembers ? () => memberSheet.open(member) : undefined}
       />
     </RowGroupItem>
   );
@@ -74,11 +77,14 @@ function MemberList({ calendarId }) {
         emptyState={emptyState}
         onRefresh={query.refetch}
       />
-      <MemberSheet
-        calendarId={calendarId}
-        member={query.data?.find((member) => member.userId === selectedUserId)}
-        onClose={() => setSelectedUserId(null)}
-      />
+      {selectedMember && (
+        <MemberSheet
+          calendarId={calendarId}
+          member={selectedMember}
+          isOpen={memberSheet.isOpen}
+          onClose={memberSheet.close}
+        />
+      )}
     </>
   );
 }

@@ -63,15 +63,15 @@ export async function updateCalendar(client, caller, { calendarId, baseVersion, 
       calendar,
     );
   }
-  if (fields.timeZone && !(await isDatabaseTimeZone(client, fields.timeZone))) {
+  const isChanged = (name) => name in fields && fields[name] !== calendar[name];
+  if (isChanged('timeZone') && !(await isDatabaseTimeZone(client, fields.timeZone))) {
     throw new BadRequestError(
       'UNKNOWN_TIME_ZONE',
       `timeZone "${fields.timeZone}" is not supported`,
     );
   }
 
-  const hasNewAddress = fields.address !== undefined && fields.address !== calendar.address;
-  const { city, state, lat, lng } = hasNewAddress
+  const { city, state, lat, lng } = isChanged('address')
     ? getAddressCity(fields.address)
     : { ...calendar, ...calendar.geo };
   await updateCalendarInfo(client, calendarId, { ...calendar, ...fields, city, state, lat, lng });

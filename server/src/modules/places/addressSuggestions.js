@@ -29,7 +29,7 @@ function listAddressSplits(address) {
 
 function createSuggestion(street, place) {
   const locality = `${place.city}, ${place.state} ${place.zipCode ?? ''}`.trim();
-  return { street, locality, address: street ? `${street}, ${locality}` : locality, place };
+  return { locality, address: street ? `${street}, ${locality}` : locality, place };
 }
 
 /** Removes the ZIP code of `place` from `address`, with the city and state before it. */

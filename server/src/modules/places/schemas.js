@@ -12,5 +12,5 @@ export const placeSchema = z
   .meta({ id: 'Place' });
 
 export const addressSuggestionSchema = z
-  .object({ address: z.string(), street: z.string(), locality: z.string(), place: placeSchema })
+  .object({ address: z.string(), locality: z.string(), place: placeSchema })
   .meta({ id: 'AddressSuggestion' });

@@ -70,7 +70,7 @@ export function CalendarContent({ calendar }) {
         <EmptyState
           icon="lock-closed"
           title="This calendar is private"
-          message="Only its members can see its events and meetings."
+          message="Only members can see its events."
         />
       )}
       <View className="flex-row flex-wrap justify-center gap-2">

@@ -14,7 +14,7 @@ export function InviteSummary({ calendar }) {
   return (
     <>
       <HeroCard>
-        <QuarterCircles color={colors.accent} corner="top" />
+        <QuarterCircles color={colors['on-hero-muted']} corner="top" />
         <CalendarAvatar calendar={calendar} tone="accent" />
         <View className="pt-6">
           <Text variant="display" color="on-hero">

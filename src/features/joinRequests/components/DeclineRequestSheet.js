@@ -17,14 +17,10 @@ const declineSchema = z.object({
   reason: createTextSchema(MAX_NOTE_LENGTH).min(1, 'Give them a reason.'),
 });
 
-function DeclineRequestForm({ calendarId, request, onDeclined }) {
+function DeclineRequestForm({ calendarId, request, form: { control, handleSubmit }, onDeclined }) {
   const submission = useCalendarSubmission(useDeclineJoinRequest(calendarId, request.userId));
   const isAdvisor = useIsAdvisor(calendarId);
   const [isBlocked, setIsBlocked] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(declineSchema),
-    defaultValues: { reason: '' },
-  });
 
   const submitForm = handleSubmit(async ({ reason }) => {
     if (await submission.submit({ reason, isBlocked }, 'Request declined')) onDeclined();
@@ -58,7 +54,9 @@ function DeclineRequestForm({ calendarId, request, onDeclined }) {
   );
 }
 
+/** A typed reason survives closing the sheet. */
 export function DeclineRequestSheet({ calendarId, request, isOpen, onClose }) {
+  const form = useForm({ resolver: zodResolver(declineSchema), defaultValues: { reason: '' } });
   return (
     <Sheet
       title={`Decline ${request.displayName}?`}
@@ -67,7 +65,7 @@ export function DeclineRequestSheet({ calendarId, request, isOpen, onClose }) {
       onClose={onClose}
     >
       <DeclineRequestForm
-        key={request.userId}
+        form={form}
         calendarId={calendarId}
         request={request}
         onDeclined={onClose}

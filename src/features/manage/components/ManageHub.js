@@ -35,7 +35,7 @@ function QueueRow({ section: { title, icon, value, status }, isSelected, onPress
     <ListRow
       title={title}
       subtitle={status}
-      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
       leading={<IconCircle icon={icon} tone={isSelected ? 'inverse' : tone} />}
       onPress={onPress}
     />

@@ -10,8 +10,8 @@ export function SectionTile({ section: { title, icon, status }, isSelected, onPr
   return (
     <Touchable
       label={status ? `${title}, ${status}` : title}
-      aria-current={isSelected}
-      className={`flex-row items-center gap-3 rounded-card bg-surface py-3.5 pl-3.5 pr-2 ${widthClass}`}
+      accessibilityState={{ selected: isSelected }}
+      className={`flex-row items-center gap-3 rounded-card bg-surface py-3.5 pl-4 pr-2 ${widthClass}`}
       onPress={onPress}
     >
       <IconCircle icon={icon} tone={isSelected ? 'inverse' : 'muted'} />

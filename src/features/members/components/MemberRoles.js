@@ -5,6 +5,7 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Section } from '../../../components/ui/Section';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { Text } from '../../../components/ui/Text';
 import { useCalendarSubmission } from '../../calendars/feedback';
 import { useRoles } from '../../roles/api';
 import { describePermissions } from '../../roles/permissions';
@@ -42,6 +43,7 @@ export function MemberRoles({ calendarId, member }) {
   }
 
   async function changeRole(role, isAssigned) {
+    if (submission.isPending) return;
     if (role.preset === 'advisor') {
       const confirmation = createAdvisorConfirmation(member, { isAssigned, isSelf });
       if (!(await requestConfirmation(confirmation))) return;
@@ -67,6 +69,11 @@ export function MemberRoles({ calendarId, member }) {
           );
         })}
       </RowGroup>
+      {member.officeTitles.length > 0 && (
+        <Text variant="caption" color="text-muted" className="px-1">
+          Their office’s role also applies until the term ends.
+        </Text>
+      )}
     </Section>
   );
 }

@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
+import { useAccount } from '../../../api/SessionProvider';
 import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
 import { joinDetails } from '../../../lib/text';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
-import { useAccount } from '../../../api/SessionProvider';
 import { useIsAdvisor } from '../../currentUser/api';
 import { useRemoveMember } from '../api';
 import { ContactRows } from './ContactRows';
@@ -44,6 +45,13 @@ function MemberDetails({ calendarId, member, onRemoved }) {
       {isAdvisor && <MemberRoles calendarId={calendarId} member={member} />}
       {canRemove && <RemoveMemberButton {...removalProps} isBlocked={false} />}
       {canRemove && isAdvisor && <RemoveMemberButton {...removalProps} isBlocked />}
+      {!canRemove && (
+        <Text variant="caption" color="text-muted" className="px-1">
+          {isSelf
+            ? 'You can leave from the chapter’s page.'
+            : 'Only an advisor can remove an advisor.'}
+        </Text>
+      )}
     </>
   );
 }
@@ -52,16 +60,15 @@ function describeMember({ officeTitles, joinedAt }) {
   return joinDetails(...officeTitles, joinedAt && `Joined ${format(joinedAt, 'MMMM yyyy')}`);
 }
 
-/** Open while `member` is given. */
-export function MemberSheet({ calendarId, member, onClose }) {
+export function MemberSheet({ calendarId, member, isOpen, onClose }) {
   return (
     <Sheet
-      title={member?.displayName}
-      subtitle={member && describeMember(member)}
-      isOpen={Boolean(member)}
+      title={member.displayName}
+      subtitle={describeMember(member)}
+      isOpen={isOpen}
       onClose={onClose}
     >
-      {member && <MemberDetails calendarId={calendarId} member={member} onRemoved={onClose} />}
+      <MemberDetails calendarId={calendarId} member={member} onRemoved={onClose} />
     </Sheet>
   );
 }

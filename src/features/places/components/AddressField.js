@@ -1,16 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { RowGroup } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
-import { ListRow } from '../../../components/ui/ListRow';
+import { Button } from '../../../components/ui/Button';
+import { ChipScroller } from '../../../components/ui/Chip';
 import { TextField } from '../../../components/ui/TextField';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { MAX_ADDRESS_LENGTH } from '../../../lib/limits';
 import { formatCount } from '../../../lib/text';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { useAddressSuggestions } from '../api';
-
-const MAX_SUGGESTION_COUNT = 4;
 
 export const UNKNOWN_PLACE_MESSAGE = 'End the address with a US city and state, or a ZIP code.';
 
@@ -19,12 +16,13 @@ export const UNKNOWN_PLACE_MESSAGE = 'End the address with a US city and state, 
  * suggestion calls `onChangeText(address)` and then `onSelectPlace(place)`. Other props go to
  * TextField.
  */
-export function AddressField({ value, onChangeText, onSelectPlace, ...props }) {
+export function AddressField({ value, hint, onChangeText, onSelectPlace, ...props }) {
   const [typedText, setTypedText] = useState('');
   const query = useAddressSuggestions(useDebouncedValue(typedText));
   const isTyping = value !== '' && value === typedText;
-  const suggestions = isTyping ? (query.data ?? []).slice(0, MAX_SUGGESTION_COUNT) : [];
-  useAnnouncement(suggestions.length > 0 && formatCount(suggestions.length, 'suggestion'));
+  const suggestions = isTyping ? (query.data ?? []) : [];
+  const hasSuggestions = suggestions.length > 0;
+  useAnnouncement(hasSuggestions && formatCount(suggestions.length, 'suggestion'));
 
   function handleChangeText(text) {
     setTypedText(text);
@@ -47,23 +45,25 @@ export function AddressField({ value, onChangeText, onSelectPlace, ...props }) {
         autoCorrect={false}
         returnKeyType="done"
         characterLimit={MAX_ADDRESS_LENGTH}
+        hint={hasSuggestions ? undefined : hint}
         value={value}
         onChangeText={handleChangeText}
         {...props}
       />
-      {suggestions.length > 0 && (
-        <RowGroup>
+      {/* One line fits in the margin that a screen keeps between a field and the keyboard. */}
+      {hasSuggestions && (
+        <ChipScroller role="group" label="Matching places">
           {suggestions.map((suggestion) => (
-            <ListRow
+            <Button
               key={suggestion.address}
-              title={suggestion.locality}
-              subtitle={suggestion.street}
-              leading={<Icon name="location-outline" color="text-muted" />}
-              trailing={null}
+              label={suggestion.locality}
+              icon="location-outline"
+              size="small"
+              tone="accentContainer"
               onPress={() => selectSuggestion(suggestion)}
             />
           ))}
-        </RowGroup>
+        </ChipScroller>
       )}
     </View>
   );
