@@ -40,7 +40,7 @@ test('with two-step on, a recovery code signs in once', async ({ device, server 
   await signOut(device);
 
   await signInWithRecoveryCode(device, user, recoveryCode);
-  await expect(device.getText('Hello, Robin')).toBeVisible();
+  await expect(device.getText('Welcome, Robin')).toBeVisible();
 
   await signOut(device);
   await signInWithRecoveryCode(device, user, recoveryCode);
@@ -84,7 +84,7 @@ test('the link in a password reset email leads to a new password', async ({ devi
   await device.fillField('New password', 'a brand new password');
   await device.pressButton('Save and sign in');
 
-  await expect(device.getText('Hello, Robin')).toBeVisible();
+  await expect(device.getText('Welcome, Robin')).toBeVisible();
   expect((await submitPassword(server, user, 'a brand new password')).user.id).toBe(user.id);
 });
 
@@ -95,7 +95,7 @@ test('the link in a sign-in email signs in', async ({ device, server }) => {
 
   await device.launchApp(getLastLink(server, user.email));
 
-  await expect(device.getText('Hello, Robin')).toBeVisible();
+  await expect(device.getText('Welcome, Robin')).toBeVisible();
 });
 
 test('Apple creates an account, and Google opens the one with its email', async ({
@@ -107,11 +107,11 @@ test('Apple creates an account, and Google opens the one with its email', async 
 
   await device.pressButton('Continue with Apple');
   await submitSignUp(device);
-  await expect(device.getText('Hello, Avery')).toBeVisible();
+  await expect(device.getText('Welcome, Avery')).toBeVisible();
 
   await signOut(device);
   await device.pressButton('Continue with Google');
-  await expect(device.getText('Hello, Robin')).toBeVisible();
+  await expect(device.getText('Welcome, Robin')).toBeVisible();
 });
 
 test('deleting the account an hour after sign-in asks for a code first', async ({

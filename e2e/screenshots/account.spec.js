@@ -122,7 +122,10 @@ test('profile', async ({ device, server }) => {
   await device.pressButton('Keep editing');
   await device.pressButton('Undo');
 
-  await captureSubscreen(device, /^Maya Brandt/, 'Your details', 'account-details');
+  await device.pressButton(/^Maya Brandt/);
+  await captureWhenVisible(device, 'Your details', 'account-details');
+  await captureSubscreen(device, /^Change email/, 'Change your email', 'account-email');
+  await device.pressButton('Back');
   await captureSubscreen(device, /^\(319\)/, 'Change your number', 'account-phone');
   await captureSubscreen(device, /^Recovery codes/, 'Get new codes', 'account-recovery-codes');
   await captureSubscreen(device, /^Password/, 'Change password', 'account-password');
@@ -152,6 +155,7 @@ test('security notices', async ({ device, server }) => {
   await captureWhenVisible(device, 'Confirm it’s you', 'account-confirm');
   await device.fillField('Password', PASSWORD);
   await device.pressButton('Confirm');
+  await enterLastCode(device, server, user.email);
   await captureWhenVisible(device, 'Leave it off', 'account-two-step-review');
 });
 

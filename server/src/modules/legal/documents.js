@@ -43,6 +43,7 @@ export const PRIVACY_POLICY = {
     'Who sees it': [
       'Members of a chapter you join see your name, your office and your RSVPs. Its advisors also see your email and phone number, from the time you ask to join.',
       'If you hold an office on a public calendar, anyone can see your first name and last initial. If you answer a public event, that chapter’s members see your name, and everyone else sees only how many are going.',
+      'People whom your chapter lets record hours see your attendance and service hours. Trestle’s administrators see the calendar requests and reports you send, with your name and email.',
       'The services that deliver our emails and texts receive your address or number and the message.',
     ],
     Texts: [

@@ -16,7 +16,6 @@ const CODE_STYLE = {
   minHeight: 70,
   fontFamily: FONT_FAMILIES.bold,
   fontSize: 26,
-  letterSpacing: 4,
   textAlign: 'center',
 };
 const ONE_TIME_FORMAT = {
@@ -74,7 +73,7 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
         label="Code"
         value={text}
         hasError={Boolean(failure) || isLocked}
-        style={CODE_STYLE}
+        style={{ ...CODE_STYLE, letterSpacing: text.length > 6 ? 1 : 8 }}
         maxFontSizeMultiplier={1.3}
         inputMode={format.inputMode}
         autoFocus
@@ -115,30 +114,33 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
 export function ResendButton({ channel, isCodeSent = true, mutation, variables }) {
   const [waitSeconds, startWait] = useCountdown(isCodeSent ? RESEND_DELAY_SECONDS : 0);
   const { reportSuccess } = useFeedback();
-  const isWaiting = waitSeconds > 0;
 
   function confirmSend() {
     startWait(RESEND_DELAY_SECONDS);
     reportSuccess('New code sent');
   }
 
+  if (waitSeconds > 0) {
+    return (
+      <Text variant="headline" weight="bold" color="text-muted" className="py-4 text-center">
+        Send a new code in {formatCountdown(waitSeconds)}
+      </Text>
+    );
+  }
   return (
     <>
       <Button
-        label={isWaiting ? `Send a new code in ${formatCountdown(waitSeconds)}` : 'Send a new code'}
+        label="Send a new code"
         tone="plain"
-        isDisabled={isWaiting}
         isLoading={mutation.isPending}
         onPress={() => mutation.mutate(variables, { onSuccess: confirmSend })}
       />
       <FieldError message={getAuthErrorMessage(mutation.error)} />
-      {!isWaiting && (
-        <Text variant="caption" color="text-muted" className="px-4 text-center">
-          {channel === 'sms'
-            ? 'No text? If you ever replied STOP to us, reply START first.'
-            : 'No email? Check your spam folder.'}
-        </Text>
-      )}
+      <Text variant="caption" color="text-muted" className="px-4 text-center">
+        {channel === 'sms'
+          ? 'No text? If you ever replied STOP to us, reply START first.'
+          : 'No email? Check your spam folder.'}
+      </Text>
     </>
   );
 }

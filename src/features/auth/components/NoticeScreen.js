@@ -7,7 +7,7 @@ export function NoticeScreen({ actionLabel, onAction, ...notice }) {
   return (
     <Screen topBar={<TopBar />}>
       <EmptyState {...notice}>
-        <Button label={actionLabel} onPress={() => onAction()} />
+        <Button label={actionLabel} className="min-w-[180px]" onPress={() => onAction()} />
       </EmptyState>
     </Screen>
   );

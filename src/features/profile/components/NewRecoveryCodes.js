@@ -8,7 +8,6 @@ import { useUnsavedChangesGuard } from '../../../components/ui/useUnsavedChanges
 import { navigateBack } from '../../../lib/navigation';
 import { FormScreen } from '../../auth/components/FormScreen';
 
-const CODE_STYLE = { letterSpacing: 0.6 };
 const LEAVE_CONFIRMATION = {
   title: 'Have you saved your codes?',
   message: 'We can’t show them again after you leave.',
@@ -43,14 +42,18 @@ export function NewRecoveryCodes({ recoveryCodes }) {
       description="Each one signs you in once if you don’t have your phone. This is the only time we can show them."
       footer={<Button label="I’ve saved them" onPress={leaveScreen} />}
     >
-      <Card className="flex-row flex-wrap">
-        {codes.map((code) => (
-          <View key={code} className="min-w-[45%] grow rounded-field bg-background py-3">
-            <Text selectable weight="bold" className="text-center" style={CODE_STYLE}>
-              {code}
-            </Text>
-          </View>
-        ))}
+      <Card>
+        <View className="-m-1 flex-row flex-wrap">
+          {codes.map((code) => (
+            <View key={code} className="w-1/2 p-1">
+              <View className="grow rounded-field bg-background py-3">
+                <Text selectable weight="bold" className="text-center">
+                  {code}
+                </Text>
+              </View>
+            </View>
+          ))}
+        </View>
       </Card>
       <View className="flex-row gap-2">
         <Button
