@@ -22,7 +22,7 @@ export function AppointAdvisorScreen() {
   const sheet = useItemSheet();
   const [search, setSearch] = useState('');
   const calendars = [...filterBySearch(query.data ?? [], search, getSearchText)].sort((a, b) =>
-    a.name < b.name ? -1 : 1,
+    a.name.localeCompare(b.name),
   );
 
   const renderCalendar = ({ item: calendar, index }) => (

@@ -27,7 +27,7 @@ function TakedownRow({ takedown }) {
     const isConfirmed = await requestConfirmation({
       title: `Restore ${title}?`,
       message: 'Everyone who could see it before will see it again.',
-      confirmLabel: 'Restore',
+      confirmLabel: `Restore ${targetType}`,
     });
     if (isConfirmed) submission.submit(undefined, `${title} restored`);
   }

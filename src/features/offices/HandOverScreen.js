@@ -18,12 +18,21 @@ import { SlateRows } from './components/SlateRows';
 import { TermFields } from './components/TermFields';
 import { formatOfficeError } from './messages';
 import {
+  findInstallation,
   findOutgoingSlateEnd,
   formatTerm,
   formatTermDate,
   getNextSlateTerm,
   isValidTerm,
 } from './terms';
+
+function HandOverHeader({ offices }) {
+  return offices.some((office) => findInstallation(office, 'current')) ? (
+    <ScreenHeader overline="Offices" title="Hand over" subtitle="to the next slate" />
+  ) : (
+    <ScreenHeader overline="Offices" title="Install" subtitle="a slate of officers" />
+  );
+}
 
 function HandOverNote({ offices, termStart }) {
   const slateEnd = findOutgoingSlateEnd(offices, termStart);
@@ -73,7 +82,7 @@ function HandOverForm({ calendarId, roster }) {
   );
   return (
     <Screen topBar={<TopBar />} footer={footer}>
-      <ScreenHeader overline="Offices" title="Hand over" subtitle="to the next slate" />
+      <HandOverHeader offices={offices} />
       <OfflineChangesBar />
       <TermFields term={term} isNewTerm onChange={setTerm} />
       <SlateRows

@@ -29,11 +29,12 @@ import {
 function OutgoingRow({ outgoing, termStart }) {
   const termEnd = getOutgoingTermEnd(outgoing, termStart);
   const isShortened = termEnd < outgoing.termEnd;
+  const comparison = isShortened ? `instead of ${formatTermDate(outgoing.termEnd)}` : 'as planned';
   return (
     <ListRow
       leading={<IconCircle icon="exit-outline" tone={isShortened ? 'danger' : 'muted'} />}
-      title={`${outgoing.displayName} serves through ${formatTermDate(termEnd)}`}
-      subtitle={isShortened ? `Cut short from ${formatTermDate(outgoing.termEnd)}` : 'As planned'}
+      title={`${outgoing.displayName}’s term ends${isShortened ? ' early' : ''}`}
+      subtitle={`On ${formatTermDate(termEnd)}, ${comparison}.`}
     />
   );
 }

@@ -88,7 +88,7 @@ export function OfficeSettings({ calendarId, office }) {
       </Sheet>
       <Sheet
         title="Link to a role"
-        subtitle="The holder has its permissions during the term only."
+        subtitle="Its permissions last as long as the term."
         isOpen={openSheetName === 'role'}
         onClose={closeSheet}
       >

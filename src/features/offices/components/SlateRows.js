@@ -6,6 +6,8 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useItemSheet } from '../../../components/ui/useItemSheet';
 import { formatList, joinDetails } from '../../../lib/text';
+import { RADII } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
 import { findOutgoingInstallation, isHolderContinuing } from '../terms';
 import { describeCurrentOffices, MemberPicker } from './MemberPicker';
 
@@ -17,12 +19,13 @@ function getChoiceProps({ office, termStart, member }) {
 }
 
 function SlateRow({ office, termStart, member, onPress }) {
+  const { isCompact } = useLayout();
   const choiceProps = getChoiceProps({ office, termStart, member });
   return (
     <View className="gap-1 px-4 py-3.5">
       <Text variant="headline">{office.title}</Text>
       <View className="flex-row items-center gap-2">
-        <Text variant="caption" color="text-muted" className="w-[42%]">
+        <Text variant="caption" color="text-muted" className={isCompact ? 'w-1/3' : 'w-[42%]'}>
           {findOutgoingInstallation(office, termStart)?.displayName ?? 'Vacant'}
         </Text>
         <Icon name="arrow-forward" size={16} />
@@ -31,6 +34,7 @@ function SlateRow({ office, termStart, member, onPress }) {
             {...choiceProps}
             size="small"
             className="max-w-full"
+            style={{ borderRadius: RADII.card }}
             accessibilityLabel={`${choiceProps.label}, next ${office.title}`}
             onPress={onPress}
           />
