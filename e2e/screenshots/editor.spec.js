@@ -1,19 +1,131 @@
+import { createEditor } from '../../server/test/support/eventEdits.js';
+import { createEventFixture, createMember } from '../../server/test/support/fixtures.js';
 import { captureScreen, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
-test('the event editor', async ({ device, server }) => {
-  const advisor = await signInDemoUser(server, 'advisor');
-  await device.launchAppAs(advisor, `/calendars/${advisor.memberships[0].calendarId}/events/new`);
-  await device.pressButton('Publish');
-  await expect(device.getText('Give the event a title.')).toBeVisible();
-  await captureScreen(device, 'editor-error');
+const MEETING_FIELDS = {
+  title: 'Stated Meeting',
+  type: 'meeting',
+  startDate: '2027-03-09',
+  startTime: '19:00',
+  endDate: '2027-03-09',
+  endTime: '20:30',
+  rrule: 'FREQ=MONTHLY;BYDAY=2TU,4TU',
+  venue: { name: 'Masonic Center', address: '410 Alder St, Cedar Falls, IA' },
+  description: 'Business and committee reports.',
+};
 
-  await device.fillField('Title', 'Stated Meeting');
-  await device.pressButton('Does not repeat');
-  await device.getControl('radio', 'Monthly').click();
-  await captureScreen(device, 'editor-repeat');
+/** The meeting has a calendar of its own, so that its edits leave the demo events as they are. */
+async function createMeeting(server) {
+  const fixture = await createEventFixture(server, MEETING_FIELDS, { name: 'Black Hawk Chapter' });
+  return { ...fixture, editor: createEditor(server, fixture) };
+}
+
+async function captureWhenVisible(device, text, name) {
+  await expect(device.getText(text)).toBeVisible();
+  await captureScreen(device, name);
+}
+
+test('a new event', async ({ device, server }) => {
+  const advisor = await signInDemoUser(server, 'advisor');
+  const path = `/calendars/${advisor.memberships[0].calendarId}/events/new`;
+  await device.launchAppAs(advisor, path);
+  await device.pressButton('Publish');
+  await captureWhenVisible(device, 'Give the event a title.', 'editor-error');
+
+  await device.fillField('Title', 'Spring Conclave');
+  await device.pressButton('Add a venue');
+  await captureWhenVisible(device, 'Used before', 'editor-venue');
+  await device.pressButton(/^Masonic/);
   await device.pressButton('Done');
-  await captureScreen(device, 'editor');
+
+  for (const [title, date] of [
+    ['Check-in', '2027-04-09'],
+    ['Opening Ceremony', '2027-04-09'],
+    ['Awards Banquet', '2027-04-10'],
+  ]) {
+    await device.pressButton(/^Add a session/);
+    await device.fillField('Session title', title);
+    await device
+      .getControl('dialog', 'New session')
+      .getByLabel(/Start date$/)
+      .fill(date);
+    await device.pressButton('Done');
+  }
+  await device.pressButton(/^Awards Banquet/);
+  await captureWhenVisible(device, 'Edit session', 'editor-session');
+  await device.pressButton('Done');
+  await captureScreen(device, 'editor-itinerary');
+  await device.getControl('switch', /^Members only/).click();
+  await captureWhenVisible(device, 'Draft saved', 'editor-details');
   await device.pressButton('Discard');
   await captureScreen(device, 'editor-discard');
+
+  await device.launchApp(path);
+  await captureWhenVisible(device, 'You have an unfinished draft', 'editor-unfinished-draft');
+});
+
+test('a series edit', async ({ device, server }) => {
+  const { advisor, occurrences, editor } = await createMeeting(server);
+  await editor.answerGoing(occurrences[1]);
+  await device.launchAppAs(advisor, `/occurrences/${occurrences[1].id}`);
+  await device.pressButton('Manage event');
+  await captureWhenVisible(device, 'Duplicate', 'editor-actions');
+  await device.pressButton('Edit');
+  await captureWhenVisible(device, 'This and following', 'editor-scope');
+
+  await device.pressButton(/^All dates/);
+  await device.page.getByLabel(/End time$/).fill('21:00');
+  await captureWhenVisible(device, 'Draft saved', 'editor');
+
+  await device.pressButton(/^Repeats 2nd and 4th Tuesday/);
+  await device.getControl('checkbox', '4th').click();
+  await captureScreen(device, 'editor-repeat');
+  await device.pressButton('Done');
+  await device.pressButton('Publish');
+  await captureWhenVisible(device, 'This cancels 1 date', 'editor-dropped-dates');
+  await device.pressButton('Keep editing');
+
+  await device.pressButton(/^Time zone/);
+  await captureWhenVisible(device, 'Pacific Time', 'editor-time-zone');
+});
+
+test('a second move of one date', async ({ device, server }) => {
+  const { advisor, event, occurrence, editor } = await createMeeting(server);
+  await editor.saveEdit(occurrence, 'this', { startTime: '18:00' });
+  await device.launchAppAs(
+    advisor,
+    `/events/${event.id}/edit?scope=this&occurrenceId=${occurrence.id}`,
+  );
+  await device.page.getByLabel(/Start time$/).fill('18:30');
+  await device.pressButton('Publish');
+  await captureWhenVisible(device, 'Move again', 'editor-time-change');
+
+  await device.disconnectApi();
+  await device.pressButton(/^Move again/);
+  await captureWhenVisible(device, /^You’re offline/, 'editor-offline');
+});
+
+test('the merge view', async ({ device, server }) => {
+  const { calendarId, event, occurrence, editor } = await createMeeting(server);
+  const officer = await createMember(server, calendarId, { preset: 'officer' });
+  await device.launchAppAs(officer, `/events/${event.id}/edit`);
+  await device.fillField('Title', 'Stated Meeting and Pizza');
+  await device.page.getByLabel(/Start time$/).fill('18:00');
+  await editor.saveEdit(occurrence, 'all', {
+    startTime: '18:30',
+    endTime: '20:00',
+    venue: { name: 'Public Library, Room B' },
+  });
+
+  await device.pressButton('Publish');
+  await captureWhenVisible(device, '1 choice to make', 'editor-merge');
+  await device.getControl('radio', /^Theirs/).click();
+  await captureScreen(device, 'editor-merge-resolved');
+});
+
+test('the editor without permission', async ({ device, server }) => {
+  const member = await signInDemoUser(server, 'member');
+  await device.launchAppAs(member, `/calendars/${member.memberships[0].calendarId}/events/new`);
+  await captureWhenVisible(device, 'Editing isn’t available', 'editor-no-permission');
 });

@@ -105,6 +105,19 @@ for (const [name, fields, expectedTypes] of [
   });
 }
 
+test('moving a middle session to another time and venue records both changes', async () => {
+  const sessions = ['08:00', '09:00', '10:00'].map((startTime) => ({ ...EVENT_FIELDS, startTime }));
+  const { editor, occurrence } = await createEditorFixture({ agendaSessions: sessions });
+  const [first, middle, last] = occurrence.agendaSessions;
+  const agendaSessions = [first, { ...middle, startTime: '09:30', venue: { name: 'Park' } }, last];
+
+  const changes = await captureChanges(() =>
+    editor.saveEdit(occurrence, 'all', { agendaSessions }),
+  );
+
+  assert.deepEqual(listTypes(changes), ['rescheduled', 'venueChanged']);
+});
+
 test('cancelling twice and restoring records each status change once', async () => {
   const { editor, occurrence } = await createEditorFixture();
 

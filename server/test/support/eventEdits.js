@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { fetchBody, getOccurrence, listOccurrences } from './fixtures.js';
+import { fetchBody, getOccurrence, listOccurrences, sendRequest } from './fixtures.js';
 
 /** March 2, 9, 16 and 23, from 10:00 to 11:00. */
 export const TUESDAY_SERIES = {
@@ -14,7 +14,7 @@ export const createDateFields = (date) => ({ startDate: date, endDate: date });
 /** Sends the fixture's original event with `changes`, and returns the response. */
 export function putEvent(server, { advisor, event }, changes) {
   const body = { ...event, baseVersion: event.version, ...changes };
-  return server.request(advisor, 'PUT', `/v1/events/${event.id}`, body);
+  return sendRequest(server, advisor, 'PUT', `/v1/events/${event.id}`, body);
 }
 
 /** Returns the fixture's actions. Each takes an occurrence and acts on its current version. */
@@ -26,7 +26,7 @@ export function createEditor(server, { calendarId, advisor, member }) {
     const query = new URLSearchParams({ scope, occurrenceId: id });
     const snapshot = await fetchBody(server, advisor, 'GET', `${url}?${query}`);
     const body = { ...snapshot, baseVersion: snapshot.version, scope, occurrenceId: id };
-    return server.request(advisor, method, url + suffix, { ...body, ...changes });
+    return sendRequest(server, advisor, method, url + suffix, { ...body, ...changes });
   }
 
   async function saveEdit(...edit) {
@@ -39,7 +39,7 @@ export function createEditor(server, { calendarId, advisor, member }) {
   async function sendStatusChange(occurrence, action) {
     const { id, version } = await reloadOccurrence(occurrence);
     const url = `/v1/occurrences/${id}/${action}`;
-    return server.request(advisor, 'POST', url, { baseVersion: version });
+    return sendRequest(server, advisor, 'POST', url, { baseVersion: version });
   }
 
   async function deleteDates(occurrence, scope) {

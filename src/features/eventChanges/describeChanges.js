@@ -11,17 +11,16 @@ function formatDates({ startDate, endDate }) {
 
 function formatTimes(schedule) {
   if (schedule.allDay) return 'All day';
-  if (schedule.startDate === schedule.endDate) return formatTimeRange(schedule);
-  return `${formatTime(schedule.startTime)} – ${formatTime(schedule.endTime)}`;
+  const range =
+    schedule.startDate === schedule.endDate
+      ? formatTimeRange(schedule)
+      : `${formatTime(schedule.startTime)} – ${formatTime(schedule.endTime)}`;
+  // A narrow column must not wrap between a time and its AM or PM.
+  return range.replace(/ (?=[AP]M)/g, '\u00a0');
 }
 
-/** The date and the zone are listed only where they differ from `other`. */
-function listScheduleLines(schedule, other) {
-  return [
-    formatDates(schedule) !== formatDates(other) && formatDates(schedule),
-    formatTimes(schedule),
-    schedule.timeZone !== other.timeZone && getTimeZoneName(schedule.timeZone),
-  ];
+function listScheduleLines(schedule) {
+  return [formatDates(schedule), formatTimes(schedule), getTimeZoneName(schedule.timeZone)];
 }
 
 const listVenueLines = (venue) => [venue?.name, venue?.address];
@@ -55,6 +54,12 @@ const FIELD_FORMATS = {
   posterDescription: { label: 'Poster description' },
 };
 
+/** Keeps the `lines` that differ from `otherLines`, or all of them if none does. */
+function filterChangedLines(lines, otherLines) {
+  const changedLines = lines.filter((line, index) => line !== otherLines[index]);
+  return changedLines.length > 0 ? changedLines : lines;
+}
+
 /** Words the API's field changes as `{ key, label, before, after }`, in the same order. */
 export function describeChanges(changes) {
   return changes.map(({ field, from, to }) => {
@@ -63,8 +68,12 @@ export function describeChanges(changes) {
       listLines = (text) => [text],
       emptyText = 'None',
     } = FIELD_FORMATS[field] ?? SESSION_FORMAT;
-    const formatValue = (value, other) =>
-      value ? listLines(value, other).filter(Boolean).join('\n') : emptyText;
+
+    function formatValue(value, other) {
+      if (!value) return emptyText;
+      const lines = filterChangedLines(listLines(value), other ? listLines(other) : []);
+      return lines.filter(Boolean).join('\n') || 'None';
+    }
 
     return { key: field, label, before: formatValue(from, to), after: formatValue(to, from) };
   });

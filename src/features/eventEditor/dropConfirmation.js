@@ -1,5 +1,5 @@
 import { formatDateWithYear } from '../../lib/dates';
-import { formatCount, formatList } from '../../lib/text';
+import { formatCount } from '../../lib/text';
 
 const MAX_LISTED_DATE_COUNT = 4;
 
@@ -9,13 +9,14 @@ export function createDropConfirmation(droppedDates) {
     .slice(0, MAX_LISTED_DATE_COUNT)
     .map(({ startDate, participantCount }) => {
       const people = formatCount(participantCount, 'person', 'people');
-      return `${formatDateWithYear(startDate, 'MMM d')} (${people})`;
+      return `${formatDateWithYear(startDate, 'EEE, MMM d')} (${people})`;
     });
-  if (droppedDates.length > dates.length) dates.push(`${droppedDates.length - dates.length} more`);
+  if (droppedDates.length > dates.length)
+    dates.push(`and ${droppedDates.length - dates.length} more`);
 
   return {
     title: `This cancels ${formatCount(droppedDates.length, 'date')}`,
-    message: `The new schedule leaves out dates that people answered or saved: ${formatList(dates)}. They’ll show as cancelled, and the answers are kept.`,
+    message: `Dates that people answered or saved will show as cancelled, and their RSVPs are kept.\n\n${dates.join('\n')}`,
     confirmLabel: 'Publish anyway',
     cancelLabel: 'Keep editing',
     isDestructive: true,

@@ -20,17 +20,26 @@ function createChange(type, row, values) {
   return { id: crypto.randomUUID(), type, calendarId, eventId, occurrenceId, ...values };
 }
 
-function isVenueChange({ field, from, to }) {
-  if (!isSessionField(field)) return field === 'venue';
-  return from !== null && to !== null && !isDeepStrictEqual(from.venue, to.venue);
+/** True if a session that exists on both sides of `changes` differs in one of `properties`. */
+function hasSessionChange(changes, properties) {
+  return changes
+    .filter(({ field, from, to }) => isSessionField(field) && from && to)
+    .some(({ from, to }) => properties.some((name) => !isDeepStrictEqual(from[name], to[name])));
 }
 
 function listChangeTypes(oldValue, newValue, isCorrection) {
   if (newValue.status === 'cancelled') return oldValue.status === 'cancelled' ? [] : ['cancelled'];
+  const changes = diffEvents(oldValue, newValue);
+  const hasNewTimes =
+    !hasSameTimes(oldValue, newValue) ||
+    hasSessionChange(changes, ['startDate', 'startTime', 'endDate', 'endTime']);
+  const hasNewVenue =
+    changes.some(({ field }) => field === 'venue') || hasSessionChange(changes, ['venue']);
+
   return [
     oldValue.status === 'cancelled' && 'restored',
-    !hasSameTimes(oldValue, newValue) && (isCorrection ? 'corrected' : 'rescheduled'),
-    diffEvents(oldValue, newValue).some(isVenueChange) && 'venueChanged',
+    hasNewTimes && (isCorrection ? 'corrected' : 'rescheduled'),
+    hasNewVenue && 'venueChanged',
   ].filter(Boolean);
 }
 

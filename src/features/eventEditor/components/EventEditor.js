@@ -115,7 +115,7 @@ export function EventEditor({
       title={isNew ? newEventTitle : 'Edit event'}
       subtitle={scopeLabel}
       status={<DraftStatus savedFields={savedFields} />}
-      offlineMessage="You’re offline. Your draft is safe here until you can publish."
+      offlineMessage="You’re offline. Publish once you’re back online."
       notice={notice}
       footer={
         <PublishBar

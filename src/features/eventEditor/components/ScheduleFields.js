@@ -18,10 +18,10 @@ function selectSchedule({
   return { allDay, startDate, startTime, endDate, endTime, timeZone, rrule };
 }
 
-function TimeZoneRow({ timeZone, onChange }) {
+export function TimeZoneRow({ timeZone, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const baseTimeZone = useEditorState(({ baseFields }) => baseFields.timeZone);
-  const timeZones = new Set([...Object.keys(US_TIME_ZONE_NAMES), baseTimeZone]);
+  const [initialTimeZone] = useState(timeZone);
+  const timeZones = new Set([...Object.keys(US_TIME_ZONE_NAMES), initialTimeZone, timeZone]);
 
   return (
     <>

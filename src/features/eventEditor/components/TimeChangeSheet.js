@@ -16,7 +16,7 @@ export function TimeChangeSheet({ onSelect, ...sheetProps }) {
         <ListRow
           icon="calendar-outline"
           title="Move again"
-          subtitle="Plans changed. It’s announced as a new move."
+          subtitle="Plans changed. People are notified."
           onPress={() => onSelect('move')}
         />
       </RowGroup>

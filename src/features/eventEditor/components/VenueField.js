@@ -20,7 +20,12 @@ function VenueForm({ calendarId, initialVenue, onChange, onDone }) {
 
   return (
     <>
-      <VenueInputs calendarId={calendarId} venue={venue} onChange={changeVenue} />
+      <VenueInputs
+        isInitiallyExpanded
+        calendarId={calendarId}
+        venue={venue}
+        onChange={changeVenue}
+      />
       <ButtonRow>
         {hasVenue(venue) && (
           <Button

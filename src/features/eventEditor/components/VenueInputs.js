@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -42,7 +43,8 @@ function VenueSuggestions({ calendarId, venue, onSelect }) {
 }
 
 /** Calls `onChange(venue, inputKey)`, where `inputKey` names the control that made the change. */
-export function VenueInputs({ calendarId, venue, onChange }) {
+export function VenueInputs({ calendarId, venue, isInitiallyExpanded = false, onChange }) {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const errors = validateVenue(venue);
   return (
     <>
@@ -54,6 +56,7 @@ export function VenueInputs({ calendarId, venue, onChange }) {
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
         returnKeyType="done"
+        onFocus={() => setIsExpanded(true)}
         onChangeText={(name) => onChange({ ...venue, name }, 'venueName')}
       />
       <AddressField
@@ -61,11 +64,13 @@ export function VenueInputs({ calendarId, venue, onChange }) {
         error={errors.address}
         onChangeText={(address) => onChange({ ...venue, address }, 'venueAddress')}
       />
-      <VenueSuggestions
-        calendarId={calendarId}
-        venue={venue}
-        onSelect={(suggestion) => onChange(suggestion, 'venueSuggestion')}
-      />
+      {isExpanded && (
+        <VenueSuggestions
+          calendarId={calendarId}
+          venue={venue}
+          onSelect={(suggestion) => onChange(suggestion, 'venueSuggestion')}
+        />
+      )}
     </>
   );
 }
