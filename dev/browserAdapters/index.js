@@ -24,7 +24,7 @@ export function createDevAdapters({ apiPort }) {
     network: createNetwork(apiPort),
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
-    imageCache: { clear: ignoreCall },
+    imageCache: { prefetch: async () => true, clear: ignoreCall },
     haptics: { playSuccess: ignoreCall, playFailure: ignoreCall, playSelection: ignoreCall },
     links: {
       openUrl: async (url) => window.open(url, '_blank', 'noopener'),

@@ -38,7 +38,7 @@ export function createFakeAdapters(api) {
     },
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
-    imageCache: { clear: createAsyncMock() },
+    imageCache: { prefetch: createAsyncMock(true), clear: createAsyncMock() },
     haptics: { playSuccess: jest.fn(), playFailure: jest.fn(), playSelection: jest.fn() },
     links: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
     location: {
