@@ -1,10 +1,14 @@
 import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { guessEventType } from '../../paste/parser/vocabulary.js';
 import { resolveSchedule } from '../../recurrence/schedule.js';
 
-function createOverride({ recurrenceDate, isCancelled, fields, schedule }) {
-  if (isCancelled) return { recurrenceDate, isCancelled };
-  return { recurrenceDate, fields: { ...fields, ...schedule, title: fields.title ?? undefined } };
+/** Omits the texts that equal the series' own, so that an edit in the review reaches this date. */
+function createOverride({ recurrenceDate, isCancelled, fields, schedule }, seriesFields) {
+  const changes = Object.entries(fields).filter(
+    ([name, value]) => !isDeepStrictEqual(value, seriesFields[name]),
+  );
+  return { recurrenceDate, isCancelled, fields: { ...Object.fromEntries(changes), ...schedule } };
 }
 
 function createOccurrence({ fields, schedule, isCancelled }) {
@@ -31,7 +35,7 @@ export function createDraft(event) {
     warnings: entries.some(({ isTruncated }) => isTruncated) ? ['TEXT_TRUNCATED'] : [],
     rrule,
     excludedDates,
-    overrides: overrides.map(createOverride),
+    overrides: overrides.map((override) => createOverride(override, fields)),
     occurrences: instances
       .map(createOccurrence)
       .sort((first, second) => first.startsAt.localeCompare(second.startsAt)),

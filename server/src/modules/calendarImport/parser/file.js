@@ -20,19 +20,28 @@ function decodeText(bytes) {
   }
 }
 
-function parseComponent(block) {
-  const end = block.match(COMPONENT_END_PATTERN);
-  try {
-    return end && ICAL.Component.fromString(block.slice(0, end.index + end[0].length));
-  } catch {
-    return null;
-  }
+/** Parses one block alone, so that a malformed entry does not take the others with it. */
+export function parseBlock({ text }) {
+  const end = text.match(COMPONENT_END_PATTERN);
+  return ICAL.Component.fromString(end ? text.slice(0, end.index + end[0].length) : text);
 }
 
-/**
- * Returns the file's `timeZoneName` and its `blocks`: `{ component, summary }`. Each is parsed
- * alone, and `component` is null for a malformed one, so that it does not take the others with it.
- */
+/** Reads what grouping and range selection need, which is much faster than parsing the block. */
+function createBlock(text) {
+  const ownText = text.replace(/^BEGIN:VALARM$[^]*^END:VALARM$/im, '');
+  const findValue = (pattern) => ownText.match(pattern)?.[1].replace(/\\(?=[,;])/g, '');
+  return {
+    text,
+    name: findValue(/^BEGIN:(\w+)/i).toUpperCase(),
+    uid: findValue(/^UID[^:\n]*:(.+)/im),
+    tzid: findValue(/^TZID:(.+)/im),
+    summary: findValue(/^SUMMARY[^:\n]*:(.*)/im) ?? '',
+    startDate: findValue(/^DTSTART.*:(\d{8})/im)?.replace(/(\d{4})(\d\d)/, '$1-$2-'),
+    isRecurring: /^(?:RRULE|RDATE)\b/im.test(ownText),
+  };
+}
+
+/** Returns the file's `timeZoneName`, and a block for each of its components. */
 export function readCalendarFile(bytes) {
   const text = decodeText(bytes).replace(/\0|(?<![ \t])[ \t]+$/gm, '');
   if (!/^\s*BEGIN:VCALENDAR/i.test(text)) {
@@ -44,12 +53,6 @@ export function readCalendarFile(bytes) {
 
   return {
     timeZoneName: text.match(/^X-WR-TIMEZONE[^:\n]*:(.*)/im)?.[1],
-    blocks: text
-      .split(COMPONENT_START_PATTERN)
-      .slice(1)
-      .map((block) => ({
-        component: parseComponent(block),
-        summary: block.match(/^SUMMARY[^:\n]*:(.*)/im)?.[1].replace(/\\(?=[,;])/g, '') ?? '',
-      })),
+    blocks: text.split(COMPONENT_START_PATTERN).slice(1).map(createBlock),
   };
 }

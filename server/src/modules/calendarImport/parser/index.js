@@ -1,50 +1,37 @@
 import { BadRequestError } from '../../../lib/errors.js';
+import { addDays } from '../../../lib/time.js';
 import { MAX_BATCH_EVENT_COUNT, MAX_IMPORT_OCCURRENCE_COUNT } from '../../eventBatches/limits.js';
 import { truncateSourceText } from '../../eventBatches/sourceText.js';
+import { MAX_OCCURRENCE_DAY_COUNT } from '../../recurrence/schedule.js';
 import { createDraft } from './drafts.js';
 import { readEntry } from './entries.js';
 import { createFileError } from './errors.js';
-import { readCalendarFile } from './file.js';
+import { parseBlock, readCalendarFile } from './file.js';
 import { createSingleEvent, expandMaster, overlapsRange } from './series.js';
 import { createZoneResolver, findNamedZone } from './timeZones.js';
 
-const isZoneDefinition = ({ component }) => component?.name === 'vtimezone';
-const createSkippedEntry = (title, reason) => ({
-  sourceText: truncateSourceText(title ?? ''),
-  reason,
-});
+// A zone offset moves a date by at most this much.
+const RANGE_MARGIN_DAY_COUNT = 2;
 
-/** Returns the items of `readItems`, or lists `title` in `skippedEntries` with why it failed. */
-function readOrSkip(title, skippedEntries, readItems) {
-  try {
-    return readItems();
-  } catch (error) {
-    // ical.js, Temporal and zod each throw their own error for a malformed value.
-    skippedEntries.push(
-      createSkippedEntry(title, error instanceof BadRequestError ? error.code : 'UNREADABLE'),
-    );
-    return [];
-  }
-}
+const isZoneDefinition = ({ name }) => name === 'VTIMEZONE';
 
-function readEntries(blocks, context, skippedEntries) {
-  return blocks.flatMap(({ component, summary }) => {
-    if (component?.name === 'vevent')
-      return readOrSkip(summary, skippedEntries, () => [readEntry(component, context)]);
-    skippedEntries.push(createSkippedEntry(summary, component ? 'NOT_AN_EVENT' : 'UNREADABLE'));
-    return [];
-  });
-}
-
-/** Groups entries by UID, each group in SEQUENCE order so that the latest revision comes last. */
-function groupEntries(entries) {
-  const groups = new Map(entries.map(({ uid }) => [uid, []]));
-  for (const entry of entries.toSorted((first, second) => first.sequence - second.sequence)) {
-    groups.get(entry.uid).push(entry);
-  }
+function groupBlocksByUid(blocks) {
+  const getKey = (block) => block.uid ?? block;
+  const groups = new Map(blocks.map((block) => [getKey(block), []]));
+  for (const block of blocks) groups.get(getKey(block)).push(block);
   return [...groups.values()];
 }
 
+/** Most of an export is past one-off events, which need no parsing. */
+function removeDistantGroups(groups, { fromDate, toDate }) {
+  const earliestDate = addDays(fromDate, -MAX_OCCURRENCE_DAY_COUNT - RANGE_MARGIN_DAY_COUNT);
+  const latestDate = addDays(toDate, RANGE_MARGIN_DAY_COUNT);
+  const isDistant = ({ isRecurring, startDate }) =>
+    !isRecurring && (startDate < earliestDate || startDate > latestDate);
+  return groups.filter((blocks) => !blocks.every(isDistant));
+}
+
+/** `entries` share a UID and are in SEQUENCE order, so the latest revision comes last. */
 function expandGroup(entries, context) {
   const overrides = entries.filter(({ recurrenceId }) => recurrenceId);
   const masters = entries.filter(({ recurrenceId }) => !recurrenceId);
@@ -73,19 +60,40 @@ function requireLimit(code, count, limit, unit) {
     throw createFileError(code, `file has more than ${limit} ${unit} in the date range`, { limit });
 }
 
-function listEvents(groups, context, skippedEntries) {
+/** Returns the `events` of the blocks of one UID, or the `skipReason` for having none. */
+function readGroup(blocks, context) {
+  if (blocks[0].name !== 'VEVENT') return { events: [], skipReason: 'NOT_AN_EVENT' };
+  try {
+    const entries = blocks.map((block) => readEntry(parseBlock(block), context));
+    const events = expandGroup(
+      entries.sort((first, second) => first.sequence - second.sequence),
+      context,
+    );
+    return {
+      events: events.filter(({ isCancelled }) => !isCancelled),
+      skipReason: events.some(({ isCancelled }) => isCancelled) ? 'CANCELLED' : undefined,
+    };
+  } catch (error) {
+    // ical.js, Temporal and zod each throw their own error for a malformed value.
+    return { events: [], skipReason: error instanceof BadRequestError ? error.code : 'UNREADABLE' };
+  }
+}
+
+function readGroups(groups, context) {
   const eventsByUid = new Map();
+  const skippedEntries = [];
   let occurrenceCount = 0;
-  for (const entries of groups) {
-    for (const event of readOrSkip(entries[0].fields.title, skippedEntries, () =>
-      expandGroup(entries, context),
-    )) {
-      if (event.isCancelled) {
-        skippedEntries.push(createSkippedEntry(event.fields.title, 'CANCELLED'));
-      } else {
-        eventsByUid.set(event.uid, event);
-        occurrenceCount += event.instances.length;
-      }
+
+  for (const blocks of groups) {
+    const { events, skipReason } = readGroup(blocks, context);
+    if (skipReason)
+      skippedEntries.push({
+        sourceText: truncateSourceText(blocks[0].summary),
+        reason: skipReason,
+      });
+    for (const event of events) {
+      eventsByUid.set(event.uid, event);
+      occurrenceCount += event.instances.length;
     }
     requireLimit('TOO_MANY_EVENTS', eventsByUid.size, MAX_BATCH_EVENT_COUNT, 'events');
     requireLimit(
@@ -95,7 +103,7 @@ function listEvents(groups, context, skippedEntries) {
       'occurrences',
     );
   }
-  return [...eventsByUid.values()];
+  return { events: [...eventsByUid.values()], skippedEntries };
 }
 
 /**
@@ -109,19 +117,15 @@ export function parseCalendarFile({ bytes, range, timeZone, calendarTimeZone }) 
     localZone: calendarTimeZone,
     floatingZone: timeZone ?? findNamedZone(timeZoneName) ?? calendarTimeZone,
     resolveZone: createZoneResolver({
-      definitions: blocks.filter(isZoneDefinition).map(({ component }) => component),
+      definitionBlocks: blocks.filter(isZoneDefinition),
       rangeYear: Number(range.fromDate.slice(0, 4)),
       preferredZone: calendarTimeZone,
     }),
   };
 
-  const skippedEntries = [];
-  const entries = readEntries(
-    blocks.filter((block) => !isZoneDefinition(block)),
-    context,
-    skippedEntries,
-  );
-  const drafts = listEvents(groupEntries(entries), context, skippedEntries).map(createDraft);
+  const groups = groupBlocksByUid(blocks.filter((block) => !isZoneDefinition(block)));
+  const { events, skippedEntries } = readGroups(removeDistantGroups(groups, range), context);
+  const drafts = events.map(createDraft);
   drafts.sort((first, second) =>
     first.occurrences[0].startsAt.localeCompare(second.occurrences[0].startsAt),
   );

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { Temporal } from 'temporal-polyfill';
 import { addDays, isTimeZone } from '../../../lib/time.js';
 import { EntryError } from './errors.js';
-import { readText } from './textFields.js';
+import { parseBlock } from './file.js';
 
 const SAMPLE_INTERVAL_DAY_COUNT = 3;
 const SAMPLE_COUNT = 122;
@@ -62,19 +62,18 @@ function findEquivalentZone(definition, year, preferredZone) {
  * Returns `resolveZone(tzid, year)`. A custom zone is matched in `rangeYear`, and failing that in the
  * value's own `year`, for a file written before its zone changed its rules.
  */
-export function createZoneResolver({ definitions, rangeYear, preferredZone }) {
-  const definitionsById = new Map(
-    definitions.map((definition) => [readText(definition, 'tzid'), definition]),
-  );
+export function createZoneResolver({ definitionBlocks, rangeYear, preferredZone }) {
+  const blocksByTzid = new Map(definitionBlocks.map((block) => [block.tzid, block]));
   const cache = new Map();
 
   function findZone(tzid, year) {
     const key = `${year}/${tzid}`;
     if (!cache.has(key)) {
-      const definition = definitionsById.get(tzid);
+      const block = blocksByTzid.get(tzid);
       cache.set(
         key,
-        findNamedZone(tzid) ?? (definition && findEquivalentZone(definition, year, preferredZone)),
+        findNamedZone(tzid) ??
+          (block && findEquivalentZone(parseBlock(block), year, preferredZone)),
       );
     }
     return cache.get(key);

@@ -15,6 +15,7 @@ const MAX_PAST_DAY_COUNT = 183;
 
 const WEEKDAY_PATTERN = createPattern`\b${WEEKDAY}\b`;
 const DAY_NAME_PATTERN = createGlobalPattern`\b(?:${WEEKDAY}|${DAY_PART}|this|next|coming|the|and|through|day|to[dnm]\w+|tmrw?)\b\.?|[(|)]`;
+const YEAR_PATTERN = /\d{4}|'\d\d|\/\d+\/\d\d/;
 const NUMERIC_PATTERN = /(?<![\d/.-])(\d\d?)([/.-])(\d\d?)/;
 
 const getDateWeekday = (date) => WEEKDAY_CODES[new Date(date).getUTCDay()];
@@ -98,6 +99,20 @@ function resolveMention(mention, context) {
   return { date, hasWeekdayMismatch: Boolean(date && weekday && getDateWeekday(date) !== weekday) };
 }
 
+/** In "Dec 30 - Jan 2, 2029", the start is within the year before the end. */
+function resolveStartMention({ start, end }, context) {
+  const endDate =
+    !start.isRelative && YEAR_PATTERN.test(end?.text) && resolveMention(end, context).date;
+  if (!endDate) return resolveMention(start, context);
+
+  const earliestDate = addDays(addMonths(endDate, -12), 1);
+  return resolveMention(start, {
+    ...context,
+    referenceDate: earliestDate,
+    previousDate: earliestDate,
+  });
+}
+
 function resolveEndMention(mention, startDate, context) {
   const end = resolveMention(mention, {
     ...context,
@@ -119,11 +134,11 @@ export function hasDayFirstDates(mentions) {
  * @param {{ referenceDate: string, previousDate?: string, isDayFirst: boolean }} context
  */
 export function resolveDateRange(range, context) {
-  const start = resolveMention(range.start, context);
+  const start = resolveStartMention(range, context);
   const end = start.date && range.end ? resolveEndMention(range.end, start.date, context) : {};
   const warnings = [
     (start.hasWeekdayMismatch || end.hasWeekdayMismatch) && 'WEEKDAY_MISMATCH',
-    context.isDayFirst && NUMERIC_PATTERN.test(range.start.text) && 'DAY_FIRST_DATE',
+    start.date && context.isDayFirst && NUMERIC_PATTERN.test(range.start.text) && 'DAY_FIRST_DATE',
   ];
   return { startDate: start.date, endDate: end.date ?? null, warnings: warnings.filter(Boolean) };
 }

@@ -38,11 +38,12 @@ const FURTHER_DAYS = createSource`(?: ?(?:${RANGE_WORD}|${LIST_WORD}) ?(?:${WEEK
   (?! ?(?:-|to) ?(?:\d\d?(?![\d:]| ?[ap]m?\b.*\b[ap]m)|\d\d?:|noon)(?<! - \d\d?:?)| ${MONTH}\b| (?:annual|noon|degree|grade|in the)\b))*`;
 const EXPLICIT_PATTERN = createGlobalPattern`(?<leadingDay>(?<![\w/:.-])${DAY} ?- ?(?=${DAY} ${MONTH}\b))?
   (?<date>${EXPLICIT_DATE})(?<furtherDays>${FURTHER_DAYS})(?<year>${YEAR})?`;
+const MONTH_PATTERN = createGlobalPattern`\b${MONTH}\b(?! (?:day|for|madness))`;
 const RELATIVE_PATTERN = createGlobalPattern`${RELATIVE_DATE}`;
 const FURTHER_DAY_PATTERN = createGlobalPattern`(?:${WEEKDAY},? )?(?:the )?(\d+)${ORDINAL_SUFFIX}?`;
 const HOLIDAY_NAME_PATTERN = /^(?:the )?(?:4th|fourth) of july$|^9\/11$/i;
 
-const PENDING = createSource`\b(?:tb[adc]|to be (?:determined|announced|confirmed|decided))\b`;
+const PENDING = createSource`\b(?:tb[adc]|to be (?:determined|announced|confirmed|decided))\b|(?<=^| )\?{2,}`;
 const PENDING_PATTERN = createGlobalPattern`(?:\b(?:sometime |date )?(?:in |early |mid-? ?|late )?${MONTH}\b[ ,(-]*)?
   (?:\b(?:exact )?(?:dates?|time|location|venue|place)(?: and \w+|/\w+)?(?: is| are)?(?: still)?:? )?${PENDING}
   |\b(?:sometime in|early|mid|late)[ -]${MONTH}\b|\b(?:no date yet|date to (?:come|follow)|date pending)\b`;
@@ -78,8 +79,13 @@ function extractExplicitDates(text) {
 
 function extractRelativeDates(text) {
   const mentions = [];
+  const monthName = text.match(MONTH_PATTERN)?.find((name) => /^[A-Z][a-z]/.test(name));
   const markedText = text.replace(RELATIVE_PATTERN, (match) => {
-    mentions.push({ text: match, isRelative: true });
+    // In "We end October with a dance on the 30th", the sentence names the month.
+    const isInMonth = monthName && /\d/.test(match);
+    mentions.push(
+      isInMonth ? { text: `${match} of ${monthName}` } : { text: match, isRelative: true },
+    );
     return DATE_MARK;
   });
   return { text: markedText, mentions };

@@ -1,24 +1,25 @@
 import { BadRequestError } from '../../../lib/errors.js';
 import { MAX_PASTED_DRAFT_COUNT } from '../../eventBatches/limits.js';
-import { truncateSourceText } from '../../eventBatches/sourceText.js';
 import { hasDayFirstDates } from './dateResolver.js';
-import { unmaskNoise } from './noise.js';
 import { createPattern } from './patterns.js';
 import { listSchedules } from './schedules.js';
-import { guessEventType, isEventName, isHeading, isVenueName } from './vocabulary.js';
+import { buildTextFields, getSourceText } from './textFields.js';
+import { isEventName } from './vocabulary.js';
 
 const CANCELLATION_PATTERN = createPattern`\bno (?:\w+ )?(?:meetings?|practice|school|rehearsal|class|youth group|events?|activities)\b(?! in\b)
   |(?<!\b(?:if|unless|may be) [\w ]{0,20})\b(?:cancell?ed|called off)\b|\b(?:is|be|office|building|lodge|hall) closed\b`;
 const DEADLINE_PATTERN = /\b(?:due|deadline|last day to|rsvps?|early bird)\b/i;
+const DOCUMENT_DATE_PATTERN =
+  /^(?:last |date )?(?:exported|generated|created|printed|updated|revised|downloaded)(?: by .*)?$|^(?:export|report) date$/i;
 const PAST_TENSE_PATTERN =
   /\b(?:thanks? (?:you )?(?:to|for)|was|were|had|came|raised|founded|born|went)\b/i;
-const CONTACT_PATTERN = /\d{3}[-. ]\d{4}|\S@\S/;
 
-/** Rejects a deadline, and a date that a sentence mentions in passing. */
+/** Rejects a deadline, the date of the document, and a date that a sentence mentions in passing. */
 function isEvent({ anchor, titleFragment, fragments }) {
   const title = titleFragment?.title ?? '';
   const hasTime = fragments.some(({ times }) => times.length > 0);
-  if (DEADLINE_PATTERN.test(title || anchor.text)) return false;
+  if (DEADLINE_PATTERN.test(title || anchor.text) || DOCUMENT_DATE_PATTERN.test(title))
+    return false;
   if (anchor.label || hasTime) return true;
   if (anchor.dateRanges[0]?.start.isRelative && !isEventName(title)) return false;
   return (
@@ -27,77 +28,11 @@ function isEvent({ anchor, titleFragment, fragments }) {
   );
 }
 
-/** In a block, a short line that is neither the title nor a sentence names the venue. */
-function findVenueFragment({ anchor, titleFragment, fragments, defaults }) {
-  const candidates = fragments.filter(
-    (fragment) =>
-      fragment !== titleFragment &&
-      fragment.title &&
-      !fragment.isProse &&
-      !isHeading(fragment.title),
-  );
-  const isName = ({ title, text, times, address }) =>
-    address ||
-    (/^(?:(?:[\p{Lu}\d&]\S*|of|the|and) ?)+$/u.test(title) &&
-      !/[.!]$|:(?!\d)/.test(text) &&
-      !(isEventName(title) && (times.length > 0 || guessEventType(title) === 'meeting')));
-  return (
-    fragments.find(({ label }) => label === 'venue') ??
-    [anchor, ...fragments].find(
-      ({ venue, isProse, title }) =>
-        venue &&
-        (!isProse || anchor.isProse) &&
-        (title === titleFragment?.title || !isVenueName(title ?? '')),
-    ) ??
-    candidates.find(({ title }) => isVenueName(title)) ??
-    (titleFragment === anchor ? undefined : candidates.find(isName)) ??
-    [...fragments, ...defaults].find(({ venue }) => venue)
-  );
-}
-
-function getVenueName(venueFragment, titleFragment) {
-  if (!venueFragment) return '';
-  const { title = '', venue } = venueFragment;
-  return venueFragment !== titleFragment && isVenueName(title) ? title : (venue ?? title);
-}
-
-function buildDescription({ anchor, titleFragment, fragments }, venueFragment) {
-  const isUsed = (fragment) =>
-    fragment.label ||
-    fragment.address ||
-    [anchor, titleFragment, venueFragment].includes(fragment) ||
-    (fragment.times.length > 0 && !fragment.title);
-  return fragments
-    .flatMap((fragment) => (isUsed(fragment) ? fragment.notes : [fragment.sourceText]))
-    .map(unmaskNoise)
-    .filter((note) => !CONTACT_PATTERN.test(note))
-    .join('\n');
-}
-
-function buildTextFields(entry) {
-  const { titleFragment, fragments } = entry;
-  const venueFragment = findVenueFragment(entry);
-  const title = unmaskNoise(titleFragment?.title ?? '');
-  const name = unmaskNoise(getVenueName(venueFragment, titleFragment));
-  const address = unmaskNoise(fragments.find((fragment) => fragment.address)?.address ?? '');
-  const typeName = fragments.find((fragment) => fragment.typeName)?.typeName ?? '';
-  return {
-    title: title || null,
-    type: guessEventType(typeName) ?? guessEventType(title) ?? 'other',
-    venue: name || address ? { name, address } : null,
-    description: buildDescription(entry, venueFragment),
-    sourceText: getSourceText(entry),
-  };
-}
-
-function getSourceText({ fragments }) {
-  return truncateSourceText([...new Set(fragments.map(({ sourceText }) => sourceText))].join('\n'));
-}
-
-/** True if `draft` repeats `other` with no more detail, as a subject line repeats the body. */
+/** True if `draft` repeats `other` with no more detail, as a subject line repeats an email. */
 function isRestatement(draft, other) {
   const [title, otherTitle] = [draft, other].map((fields) => fields.title?.toLowerCase() ?? '');
   return (
+    (draft.isProse || other.isProse) &&
     draft.startDate === other.startDate &&
     (otherTitle.includes(title) || (Boolean(otherTitle) && title.includes(otherTitle))) &&
     [null, other.startTime].includes(draft.startTime) &&
@@ -105,16 +40,16 @@ function isRestatement(draft, other) {
   );
 }
 
+/** Of two drafts that restate each other, the first stays. */
 function removeRestatements(drafts) {
-  return drafts.filter(
-    (draft, index) =>
-      !drafts.some((other, otherIndex) => {
-        if (otherIndex === index || !isRestatement(draft, other)) return false;
-        return isRestatement(other, draft)
-          ? otherIndex < index && draft.title === other.title
-          : true;
-      }),
-  );
+  const isRedundant = (draft, index) =>
+    drafts.some(
+      (other, otherIndex) =>
+        isRestatement(draft, other) && (otherIndex < index || !isRestatement(other, draft)),
+    );
+  return drafts
+    .filter((draft, index) => !isRedundant(draft, index))
+    .map(({ isProse, ...draft }) => draft);
 }
 
 function requireDraftLimit(entries) {
@@ -150,7 +85,11 @@ export function buildDrafts(entries, { referenceDate, timeZone }) {
     if (!schedules[0].rrule)
       context.previousDate = schedules.at(-1).startDate ?? context.previousDate;
     const textFields = buildTextFields(entry);
-    return schedules.map((schedule) => ({ ...textFields, ...schedule }));
+    return schedules.map((schedule) => ({
+      ...textFields,
+      ...schedule,
+      isProse: entry.anchor.isProse,
+    }));
   });
 
   return {

@@ -1,5 +1,6 @@
+import { extractAddress } from './addresses.js';
 import { extractDates, extractPendingValues, pairDateRanges } from './dates.js';
-import { extractAddress, findNames } from './names.js';
+import { findNames } from './names.js';
 import { maskNoise } from './noise.js';
 import { BREAK_MARK, createPattern, DATE_MARK } from './patterns.js';
 import { extractRepeat } from './repeats.js';

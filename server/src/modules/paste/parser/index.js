@@ -6,7 +6,7 @@ import { cleanLines, joinWrappedLines, normalizeText } from './lines.js';
 import { applyMonthHeadings } from './monthHeadings.js';
 import { splitSentences } from './sentences.js';
 import { applyGeneralRules, isGeneralRule, shareBlockFields } from './sharedFields.js';
-import { rewriteShortDates, rewriteSpelledTimes } from './spellings.js';
+import { rewriteSerialDates, rewriteShortDates, rewriteSpelledTimes } from './spellings.js';
 import { splitLinesAndRows } from './tables.js';
 
 /**
@@ -23,6 +23,7 @@ const LINE_STAGES = [
   joinWrappedLines,
   readLabels,
   applyMonthHeadings,
+  rewriteSerialDates,
   rewriteShortDates,
   rewriteSpelledTimes,
   splitSentences,

@@ -19,7 +19,7 @@ const LABEL_PATTERNS = {
 
 const LABELLED_LINE_PATTERN = /^([a-z][a-z &/()]{1,20}?) ?(?:[:?|] ?| - |$)(.*)$/i;
 const INLINE_LABEL_PATTERN =
-  /(?<!start|end|event|rain|due|and|&)[ ,;|]+(?=(?:what|when|where|date|time|location|place|cost):)/i;
+  /(?<!start|end|event|rain|due|and|&)[ ,;|]{1,4}(?=(?:what|when|where|date|time|location|place|cost):)/i;
 
 /** Returns the Line label that a flyer label or column header stands for. */
 export function findLabel(name) {

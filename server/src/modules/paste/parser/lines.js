@@ -6,7 +6,7 @@ const MAX_WRAPPED_LINE_LENGTH = 100;
 
 const BULLET_PATTERN =
   /^(?:[-*+•·▪▫◦●○■□‣►▶➤→✓✔☐]\uFE0F? ?|\[[ x]?\] |o {2}|\(?\d{1,3}[.)] |[a-z]\) )+/i;
-const EMOJI_PATTERN = /(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{RI}|\uFE0F)+/gu;
+const EMOJI_PATTERN = /(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{RI}|\uFE0F|\u200D)+/gu;
 const MAIL_HEADER_PATTERN = /^(?:from|sent|to|cc|bcc|reply-to):/i;
 const SUBJECT_PATTERN = /^subject:(?: ?(?:re|fwd?):)*/i;
 const OPEN_DATE_PATTERN = createPattern`(?:,|\bon|\bis|\bby) ${MONTH}$`;
@@ -21,7 +21,7 @@ export function normalizeText(text) {
     .toWellFormed()
     .normalize('NFKC')
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/(?![\n\t])[\p{Cc}\p{Cf}\p{Co}]|\d\uFE0F?\u20E3/gu, '')
+    .replace(/(?![\n\t\u200D])[\p{Cc}\p{Cf}\p{Co}]|\d\uFE0F?\u20E3/gu, '')
     .replace(/[‘’]/g, "'")
     .replace(/ ?[—―] ?/g, ' - ')
     .replace(/[\p{Pd}−]/gu, '-');

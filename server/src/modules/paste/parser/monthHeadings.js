@@ -4,7 +4,7 @@ const HEADING_PATTERN = createPattern`^\W*(?:(?:[\w' ]+ )?(?:events|calendar|sch
   (?<month>${MONTH})\b\.?,?(?: (?<year>20\d\d|'\d\d))?(?: (?:events|calendar|schedule|activities|dates))?\W*$`;
 const DAY_LINE_PATTERN = createPattern`^(?<weekday>${WEEKDAY}\b\.?(?:[-/]${WEEKDAY}\b)?[ ,|]*)?(?:the )?
   (?<days>${DAY}(?: ?(?:${RANGE_WORD}|${LIST_WORD}) ?(?:${WEEKDAY} )?${DAY}(?! ?- ?\d))*)
-  (?![-.]\d|(?: of)?[ -]${MONTH}\b(?! (?:day|for|madness)))`;
+  (?![-.]\d|(?: of)?[ -]${MONTH}\b(?! (?:day|for|madness)|\.? ${DAY}))`;
 
 const INLINE_HEADING_PATTERN = createPattern`^(${MONTH}\.?(?: 20\d\d)?): (?=(?:${WEEKDAY}\.? )?${DAY})(.*)$`;
 

@@ -5,28 +5,19 @@ import { isEventName, isHeading, isProse, isVenueName } from './vocabulary.js';
 // Longer text between two separators is not searched for names.
 const MAX_SEGMENT_LENGTH = 400;
 
-const ADDRESS_PATTERN =
-  /(?<![\w/:.$-])(?<!\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.? (?:\d+\w*,? (?=20))?)(?:\d{1,5}(?! (?:\S+ ){1,3}Drive)|\d{3,5}) (?![AP]\.?M)(?:(?:[A-Z][\w.']*|\d+(?:st|nd|rd|th)) ){1,3}(?:St|Street|Ave|Avenue|Rd|Road|Blvd|Boulevard|Dr|Drive|Ln|Lane|Way|Ct|Pkwy|Parkway|Hwy|Highway|Pl|Circle)\b\.?(?: [NS]?[EW]?\b)?(?:,? (?:[A-Z][a-z.]+,? ){1,3}[A-Z]{2}\b(?: \d{5})?|, [A-Z][a-z]+(?: [A-Z][a-z]+)?(?=\)|\.?$))?/;
 const SEPARATOR_PATTERN = createPattern`[${MARKS}|,;()[\]]| -+ |^-|-$|- | -|--|:(?: |$)`;
 const NOTE_PATTERN = createPattern`(?:^| )(?:\$|(?:bring(?! (?:a|your) \w+ (?:night|day))|wear|rsvp|cost|tickets|ages?|grades?|contact
   |questions|details|dress code|everyone welcome|all welcome|open to|rain or shine|lol|pls)\b)
   |^(?:call|text|free$|all day$|see|more|doors|lunch provided|chair)|\b(?:provided|required|encouraged|optional|only|attire|needed|to follow)$`;
-const FILLER_PATTERN = createPattern`^(?:(?:hi|hey|hello|dear|good (?:morning|evening|afternoon))\b.*|(?:\w+ )?(?:reminders?|update|news)
+const FILLER_PATTERN = createPattern`^(?:(?:hi|hey|hello|dear|good (?:morning|evening|afternoon))\b.*|(?:\w+ )?(?:reminders?|update|news)(?: from .*)?
   |save the date|mark your calendars?|heads up|(?:up )?next(?: up| week| month)?|coming up|(?:this|that|the (?:following|next|same)) (?:week(?:end)?|day|month|night)|important|attention
   |p\.?s|note|new|new date|date change|parents|families|brothers|sisters|girls|ladies|team|folks|week \S+|\W*\d*\W*)$`;
 const EDGE_WORD_PATTERN = createGlobalPattern`^(?:[ .!?"“”'&/-]|(?:and|then|also|plus|on|from|for|sharp|to|through|thru)\b(?!-))+
   |(?:[ .!?"“”&/@-]|\b(?<!-)(?:on|from|at|and|for|this|starting|beginning|through|thru|until|of))+$`;
-const VENUE_LEAD_PATTERN = /(?:^| )(at|@|outside|behind|in|on|via)(?: (?:the|our|my))?$/i;
+const VENUE_LEAD_PATTERN =
+  /(?:^| )(at|@|outside|behind|(?:location|venue) is|in|on|via)(?: (?:the|our|my))?$/i;
 const NON_VENUE_PATTERN =
   /^(?:(?:door|dusk|dawn|sunset|time|moment|night|\d+)$|least\b|same\b|\$)/i;
-
-/** Removes a street address, whose numbers would otherwise read as a day or time. */
-export function extractAddress(text) {
-  return {
-    text: text.replace(ADDRESS_PATTERN, BREAK_MARK),
-    address: text.match(ADDRESS_PATTERN)?.[0].trim(),
-  };
-}
 
 const trimSegment = (text) =>
   text.slice(0, MAX_SEGMENT_LENGTH).replace(/ +/g, ' ').replace(EDGE_WORD_PATTERN, '');
@@ -54,7 +45,7 @@ function scoreVenuePhrase({ text, lead, isCapitalized }) {
 
   const startsSegment = lead.replace(VENUE_LEAD_PATTERN, '') === '';
   const bonus = Number(isVenueName(text)) + Number(startsSegment) * 2;
-  if (['at', '@', 'outside', 'behind'].includes(preposition)) {
+  if (!['in', 'on', 'via'].includes(preposition)) {
     return isEventName(text) && isProse(lead) && !isEventName(lead) ? 0 : 3 + bonus;
   }
   if (/^(?:zoom|teams|google meet|discord)$/i.test(text)) return 3;

@@ -24,14 +24,14 @@ const NUMBER_PATTERNS = [
 // The last capture group of each is masked whole.
 const PHRASE_PATTERNS = [
   createGlobalPattern`(\bhttps?://\S+|\bwww\.\S+|(?<![\w.+-])[\w.+-]+@[a-z][\w-]*\.[a-z.]+)`,
-  createGlobalPattern`\b(?:taco|palm|easter|good|black|scout|youth|bowl|ash|fat|giving|maundy) 
-    ((?:sun|tues|wednes|thurs|fri)day)\b`,
+  createGlobalPattern`\b(?:taco|palm|easter|good|black|scout|youth|bowl|ash|fat|giving|maundy)
+    [ ]((?:sun|tues|wednes|thurs|fri)day)\b`,
   createGlobalPattern`\b(?:(?<!(?:stop|come|swing|drop|followed) )by|before|no later than|due(?: date| back| in)?|deadline[a-z ]{0,30}?
     |rsvps?|rain ?date|updated|revised|posted|printed|as of|since|last|instead of|originally|not|was|expires?
     |(?:registration|sign-? ?ups?|orders?|sales) (?:close|end|open)s?|(?:moved|changed|rescheduled|postponed) from)
-    (?: is| was| on| of| for| will be| by)?[:,]? (${DEADLINE})`,
-  createGlobalPattern`(?:\$\S+|\b(?:tickets?|on sale|available|you have|accepted|early bird)\b[^.,;]{0,20}?) 
-    (?:until|through|thru|after) (${DEADLINE})`,
+    (?: is| was| on| of| for| will be| by)?:? (${DEADLINE})`,
+  createGlobalPattern`(?:\$\S+|\b(?:tickets?|on sale|available|you have|accepted|early bird)\b[^.,;]{0,20}?)
+    [ ](?:until|through|thru|after) (${DEADLINE})`,
 ];
 
 const maskCharacter = (character) => String.fromCharCode(character.charCodeAt(0) + MASK_OFFSET);

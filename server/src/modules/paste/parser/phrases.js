@@ -15,8 +15,8 @@ function classifyWord(word, index, words) {
   );
 
   if (/^(?:of|&)$/.test(lowerCaseWord)) return 'o';
-  if (/^(?:and|or)$/.test(word)) return 'a';
-  if (/^(?:to|for|a|the|with)$/.test(word)) return 'c';
+  if (/^(?:and|or|a)$/.test(word)) return 'a';
+  if (/^(?:to|for|the|with)$/.test(word)) return 'c';
   if (isVerb && !guessEventType(word)) return 's';
   if (MONTH_PATTERN.test(word) && !/^(?:\p{Lu}|for$)/u.test(words[index + 1] ?? '')) return 's';
   if (!STOP_WORDS.has(lowerCaseWord)) return isCapitalized ? 'N' : 'w';

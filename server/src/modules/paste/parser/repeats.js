@@ -18,7 +18,7 @@ import {
 const POSITIONS = { fir: 1, sec: 2, thi: 3, fou: 4, fif: 5, las: -1 };
 const ORDINAL = createSource`1st|2nd|3rd|[45]th|first|second|third|fourth|fifth|last`;
 const SEPARATOR = createSource` ?(?:${LIST_WORD}|/) ?`;
-const WEEKDAYS = createSource`${WEEKDAY}(?:'?s)?\b\.?(?:${SEPARATOR}${WEEKDAY}s?\b)*(?: ${DAY_PART}s?\b)?`;
+const WEEKDAYS = createSource`${WEEKDAY}(?:'?s)?\b\.?(?:${SEPARATOR}${WEEKDAY}s?\b){0,6}(?: ${DAY_PART}s?\b)?`;
 const EACH_MONTH = createSource`,? (?:(?:of |in )?(?:each|every|the) month|monthly)\b`;
 const EVERY = createSource`(?:every|each)(?: other| (?:two|2) weeks,?(?: on)?| week,?(?: on)?)?|(?:bi-?)?weekly,?(?: on)?|alternat(?:e|ing)`;
 
@@ -68,8 +68,8 @@ const REPEAT_FORMS = [
 
 const BARE_MONTH = createSource`\b${MONTH}\b(?!\.? ?${DAY})`;
 const COUNT_PATTERN = /\bfor ([1-9]\d?) (weeks|sessions)\b/i;
-const SKIPPED_MONTHS_PATTERN = createPattern`\b(?:except|excluding|dark|no meetings?)(?: in| for)? 
-  ${BARE_MONTH}(?:(?:${SEPARATOR}| or )${BARE_MONTH})*`;
+const SKIPPED_MONTHS_PATTERN = createPattern`\b(?:except|excluding|dark|no meetings?)(?: in| for)?
+  [ ]${BARE_MONTH}(?:(?:${SEPARATOR}| or )${BARE_MONTH})*`;
 const SEASON_PATTERN = createPattern`(?:from )?${BARE_MONTH}\.? ?${RANGE_WORD} ?${BARE_MONTH}`;
 const LAST_MONTH_PATTERN = createPattern`\b(in|during|through|thru|until) (?:the end of )?(${BARE_MONTH})`;
 const ALL_MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);

@@ -4,8 +4,8 @@ import { BREAK_MARK, createGlobalPattern, createPattern, MONTH, WEEKDAY } from '
 import { extractTimes } from './times.js';
 
 const SENTENCE_END_PATTERN = createPattern`(?<=[!?]) (?![-(@|])
-  |(?<=\.)(?<!\b(?:${MONTH}|${WEEKDAY}|mrs?|ms|dr|st|mt|ft|jr|sr|no|rm|ave|rd|blvd|hwy|bro|rev|vs|mtg|approx|[a-z])\.) 
-  |(?<=day\.) |(?<=[ap]\.m\.) (?=(?:the|we|our|it|please|then|there|this|all|bring|you|if|i)\b)`;
+  |(?<=\.)(?<!\b(?:${MONTH}|${WEEKDAY}|mrs?|ms|dr|st|mt|ft|jr|sr|no|rm|ave|rd|blvd|hwy|bro|rev|vs|mtg|approx|[a-z])\.)
+  [ ]|(?<=day\.) |(?<=[ap]\.m\.) (?=(?:the|we|our|it|please|then|there|this|all|bring|you|if|i)\b)`;
 const GREETING_PATTERN = /^(?:happy (?:birthday|anniversary)|congrat|birthdays\b)/i;
 const DATE_PATTERN = createGlobalPattern`${ANY_DATE}`;
 const CONNECTING_WORD_PATTERN =

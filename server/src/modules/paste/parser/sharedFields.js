@@ -1,3 +1,6 @@
+// Keeps the work linear in the length of the text.
+const MAX_SHARED_FRAGMENT_COUNT = 12;
+
 const GENERAL_RULE_PATTERN =
   /\b(?:all (?:of )?(?:our )?|^(?=\w+ (?:are|start|begin)))(?<subject>meeting|practice|rehearsal|game|event|activitie)s\b|unless (?:otherwise|noted)/i;
 const ANY_EVENT_PATTERN = /^(?:event|activitie)$/i;
@@ -25,10 +28,11 @@ export function shareBlockFields(entries) {
       (fragment) => fragment === titleFragment || hasNoSchedule(fragment),
     );
     const tail = block.at(-1).fragments.filter(hasNoSchedule);
+    const sharedFragments = [...head, ...tail].slice(0, MAX_SHARED_FRAGMENT_COUNT);
     return block.map(({ anchor, fragments }) => ({
       anchor,
       titleFragment,
-      fragments: [...new Set([titleFragment, ...fragments, ...head, ...tail])],
+      fragments: [...new Set([titleFragment, ...fragments, ...sharedFragments])],
     }));
   });
 }
@@ -42,7 +46,7 @@ export function isGeneralRule(fragment) {
 /** Sets `defaults` of an Entry to the general rules that cover it. */
 export function applyGeneralRules(entry, ruleFragments) {
   const title = entry.titleFragment?.title?.toLowerCase() ?? '';
-  const defaults = ruleFragments.filter(({ text }) => {
+  const defaults = ruleFragments.slice(0, MAX_SHARED_FRAGMENT_COUNT).filter(({ text }) => {
     const { subject = 'event' } = text.match(GENERAL_RULE_PATTERN).groups;
     return ANY_EVENT_PATTERN.test(subject) || title.includes(subject.toLowerCase());
   });

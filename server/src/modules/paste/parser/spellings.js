@@ -1,5 +1,7 @@
+import { addDays } from '../../../lib/time.js';
 import { createGlobalPattern, createPattern, createSource, DAY, WEEKDAY } from './patterns.js';
 
+const SPREADSHEET_EPOCH = '1899-12-30';
 const HOUR_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const HOUR_WORD = createSource`${HOUR_WORDS.join('|')}`;
 const CLOCK_SUFFIX = createSource` (?:o'?clock|[ap]\.?m\b|in the (?:morning|afternoon|evening))`;
@@ -19,6 +21,15 @@ export function rewriteSpelledTimes(lines) {
     line.label === 'title'
       ? line
       : { ...line, text: line.text.replace(SPELLED_TIME_PATTERN, rewriteTime) },
+  );
+}
+
+/** Writes the serial number of an unformatted spreadsheet date as a date. */
+export function rewriteSerialDates(lines) {
+  return lines.map((line) =>
+    line.label === 'date' && /^[45]\d{4}$/.test(line.text)
+      ? { ...line, text: addDays(SPREADSHEET_EPOCH, Number(line.text)) }
+      : line,
   );
 }
 

@@ -1,8 +1,11 @@
 import { parse } from 'csv-parse/sync';
 import { findLabel } from './labels.js';
+import { isEventName } from './vocabulary.js';
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const CSV_OPTIONS = { relax_quotes: true, relax_column_count: true, ltrim: true };
+// A typed table leaves "March 9, 2027" unquoted.
+const YEAR_COMMA_PATTERN = /(?<=[a-z.] \d\d?(?:st|nd|rd|th)?),(?= 20\d\d\b)/gi;
 const OPTIONAL_ROW_LABELS = ['time', 'end', 'venue', 'address', 'type', 'note'];
 
 // People type a space after a comma or semicolon, and spreadsheets do not.
@@ -26,9 +29,12 @@ const cleanCell = (cell) => cell.replace(/\s+/g, ' ').trim();
 const joinCells = (cells) => cells.map(cleanCell).filter(Boolean).join(' | ');
 
 function readColumnLabels(text, delimiter) {
-  const labels = text.split(delimiter).map(findLabel);
-  if (!labels.includes('title') && labels.includes('note'))
-    labels[labels.indexOf('note')] = 'title';
+  const headers = text.split(delimiter);
+  const labels = headers.map(findLabel);
+  const descriptionIndex = headers.findIndex((header) =>
+    /^\W*(?:description|details?)\W*$/i.test(header),
+  );
+  if (!labels.includes('title') && descriptionIndex >= 0) labels[descriptionIndex] = 'title';
   if (!labels.includes('date') && labels.includes('time')) labels[labels.indexOf('time')] = 'date';
   // Only the first title column counts: a later "Name" is a person.
   return labels.map((label, index) =>
@@ -69,8 +75,11 @@ function createRowLines(cells, labels) {
   const filledCellCount = cells.filter((cell) => /[\p{L}\d]/u.test(cell)).length;
   const isSummaryRow = /^(?:sub|grand )?totals?\b/i.test(sourceText) && !/\d\D+\d/.test(date.text);
   if (isSummaryRow || findLabel(date.text) === 'date') return [];
-  // A row with one cell is a heading, a footnote or text below the table.
-  if (filledCellCount < 2 || !(title.text || date.text)) return [{ text: sourceText, sourceText }];
+  const isHeadingRow =
+    filledCellCount < 2 && !(cells.length >= labels.length && isEventName(title.text));
+  const isFootnote = cells.length < labels.length && !/\d|day|tb[ad]/i.test(date.text);
+  if (isHeadingRow || isFootnote || !(title.text || date.text))
+    return [{ text: sourceText, sourceText }];
   return [...requiredLines, ...optionalLines];
 }
 
@@ -95,7 +104,8 @@ export function splitLinesAndRows(text) {
     const header = findHeader(texts[index]);
     if (header) {
       const endIndex = findTableEnd(texts, index + 1, header);
-      const rows = parseRows(texts.slice(index + 1, endIndex).join('\n'), header.delimiter);
+      const tableText = texts.slice(index + 1, endIndex).join('\n');
+      const rows = parseRows(tableText.replace(YEAR_COMMA_PATTERN, ''), header.delimiter);
       paragraphs.push(...rows.map((cells) => createRowLines(cells, header.labels)), []);
       index = endIndex - 1;
     } else if (/[\p{L}\d]/u.test(texts[index])) {

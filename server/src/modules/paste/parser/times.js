@@ -51,7 +51,8 @@ export function extractTimes(text) {
     const textAfter = text.slice(offset + match.length, offset + match.length + CUE_LENGTH);
     if (!isTime(groups, textBefore, textAfter)) return match;
     mentions.push(groups);
-    return TIME_MARK;
+    // "until" also joins the dates in "8pm 3/26 until 8am 3/27".
+    return /til/i.test(groups.lead ?? '') ? `until ${TIME_MARK}` : TIME_MARK;
   });
 
   const gaps = markedText.split(TIME_MARK);

@@ -31,7 +31,7 @@ const VENUE_PATTERN = createPattern`\b(?:hall|lodge|temple|cent(?:er|re)|park|ch
   |(?<!escape )room|gym(?:nasium)?|fields?|stadium|arena|rink|lanes|alley|beach|lake|pond|farms?|ranch
   |cabin|pier|inn|hotel|(?<!open |haunted )\w*house|home|place|plaza|square|mall|lot|station|cemetery
   |pavilion|auditorium|ballroom|cafeteria|cafe|diner|restaurant|grill|pizzeria|theat(?:er|re)|cinemas?
-  |museum|zoo|pool|\w*grounds?|shelter|hospital|gardens?|club|barn|orchard|trail(?:head)?|store|market
+  |museum|zoo|pool|\w*grounds?|shelter|hospital|gardens?|(?<!(?:parents'?|mothers'?|booster|book) )club|barn|orchard|trail(?:head)?|store|market
   |elementary|high|college|university|campus|office|basement|kitchen|sanctuary|courtyard|commons?
   |building|annex|armory|resort|marina|landing|course|complex|bank|pantry|manor|legion|vfw|ymca|post
   |(?:lake|creek|river|pines?) camp|shrine|rite|street|st|avenue|ave|road|rd|downtown|zoom|online|google meet|teams)
@@ -61,7 +61,8 @@ export const STOP_WORDS = new Set(
   at @ in on for to from by with about into up out off over after before during until around as
   and or but so if because since then also plus just still now again finally lastly first next last
   not no yes too very really usual instead back sharp later soon officially hey hi ok okay oh lol btw
-  fyi guys one beforehand afterward afterwards outside behind annual big ahead everybody's`.split(
+  fyi guys volunteers helpers drivers chaperones people
+  month year term season things rehearses one beforehand afterward afterwards outside behind annual big ahead everybody's`.split(
     /\s+/,
   ),
 );

@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { runParser } from '../../src/modules/eventBatches/parserPool.js';
+import { buildCalendarFile, SERIES_LINES } from '../support/calendarFiles.js';
+import {
+  createCalendarFixture,
+  createEventFixture,
+  EVENT_FIELDS,
+  listOccurrences,
+} from '../support/fixtures.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+const DRAFTS = [
+  { ...EVENT_FIELDS, sourceKey: 'first' },
+  { ...EVENT_FIELDS, sourceKey: 'second', title: 'Cleanup', startTime: '09:00' },
+];
+
+function postAsAdvisor({ calendarId, advisor }, path, body) {
+  return server.request(advisor, 'POST', `/v1/calendars/${calendarId}/${path}`, body);
+}
+
+const postText = (fixture, text) => postAsAdvisor(fixture, 'paste-previews', { text });
+const postBatch = (fixture, drafts, source = 'paste') =>
+  postAsAdvisor(fixture, 'event-batches', { source, drafts });
+const listCreated = ({ calendarId, advisor }) =>
+  listOccurrences(server, advisor, { calendarIds: calendarId });
+
+function postFile(fixture, text = buildCalendarFile(SERIES_LINES), query = '') {
+  const body = new FormData();
+  body.append('file', new Blob([text]), 'calendar.ics');
+  return postAsAdvisor(fixture, `import-previews?${query}`, body);
+}
+
+test('previews create nothing', async () => {
+  const fixture = await createCalendarFixture(server);
+
+  const responses = [await postText(fixture, 'Dance, April 24, 7pm'), await postFile(fixture)];
+
+  assert.deepEqual(
+    responses.map(({ body }) => body.drafts.length),
+    [1, 1],
+  );
+  assert.deepEqual(await listCreated(fixture), []);
+});
+
+test('each route requires editEvents', async () => {
+  const { calendarId, member } = await createCalendarFixture(server);
+  const fixture = { calendarId, advisor: member };
+
+  const responses = [
+    await postText(fixture, 'Dance'),
+    await postFile(fixture),
+    await postBatch(fixture, DRAFTS),
+  ];
+
+  assert.deepEqual(
+    responses.map(({ statusCode }) => statusCode),
+    [403, 403, 403],
+  );
+});
+
+test('"tomorrow" counts from today in the zone of the calendar', async () => {
+  const fixture = await createCalendarFixture(server);
+  server.clock.setTime('2027-03-02T03:00:00Z');
+
+  const { body } = await postText(fixture, 'Bowling tomorrow 7pm');
+
+  assert.equal(body.drafts[0].startDate, '2027-03-02');
+});
+
+test('a draft that resembles an event on its date is flagged', async () => {
+  const fixture = await createEventFixture(server);
+
+  const { body } = await postText(
+    fixture,
+    'pancake breakfast 3/13 9am\nBowling 3/13 7pm\nPancake Breakfast 3/20 8am',
+  );
+
+  assert.deepEqual(
+    body.drafts.map(({ warnings, duplicateTitle }) => [warnings, duplicateTitle]),
+    [
+      [['LIKELY_DUPLICATE'], 'Pancake Breakfast'],
+      [[], null],
+      [[], null],
+    ],
+  );
+});
+
+test('200 drafts are accepted and 201 are refused', async () => {
+  const fixture = await createCalendarFixture(server);
+  const lines = Array.from({ length: 201 }, (_, index) => `Meeting #${index}, April 24, 7pm`);
+
+  const accepted = await postText(fixture, lines.slice(1).join('\n'));
+  const refused = await postText(fixture, lines.join('\n'));
+
+  assert.equal(accepted.body.drafts.length, 200);
+  assert.deepEqual(
+    [refused.statusCode, refused.body.details],
+    [400, { field: 'text', limit: 200 }],
+  );
+});
+
+test('text past 50,000 characters is refused', async () => {
+  const { body } = await postText(await createCalendarFixture(server), 'x'.repeat(50_001));
+
+  assert.match(body.message, /text: .*50000/);
+});
+
+test('a file past 5 MB is refused', async () => {
+  const { statusCode } = await postFile(
+    await createCalendarFixture(server),
+    'x'.repeat(5 * 1024 * 1024 + 1),
+  );
+
+  assert.equal(statusCode, 413);
+});
+
+test('a range that ends before it starts is refused', async () => {
+  const { body } = await postFile(
+    await createCalendarFixture(server),
+    undefined,
+    'toDate=2027-02-01',
+  );
+
+  assert.equal(body.code, 'INVALID_DATE_RANGE');
+});
+
+test('a parser that never returns is stopped at the timeout', async () => {
+  const workerUrl = new URL('../support/endlessWorker.js', import.meta.url);
+
+  await assert.rejects(runParser(workerUrl, {}, 200), { code: 'INPUT_TOO_COMPLEX' });
+});
+
+test('a batch sent twice at once creates each event once', async () => {
+  const fixture = await createCalendarFixture(server);
+
+  await Promise.all([postBatch(fixture, DRAFTS), postBatch(fixture, DRAFTS)]);
+
+  assert.deepEqual(
+    (await listCreated(fixture)).map(({ title, source }) => [title, source]),
+    [
+      ['Pancake Breakfast', 'paste'],
+      ['Cleanup', 'paste'],
+    ],
+  );
+});
+
+test('a retry with one more draft creates only that draft', async () => {
+  const fixture = await createCalendarFixture(server);
+  await postBatch(fixture, DRAFTS.slice(0, 1));
+
+  const { body } = await postBatch(fixture, DRAFTS);
+
+  assert.deepEqual(body, { createdCount: 1, existingCount: 1 });
+});
+
+test('an invalid draft is named, and no draft of its batch is created', async () => {
+  const fixture = await createCalendarFixture(server);
+
+  const { body } = await postBatch(fixture, [DRAFTS[0], { ...DRAFTS[1], endTime: '07:00' }]);
+
+  assert.deepEqual([body.code, body.details.sourceKey], ['END_BEFORE_START', 'second']);
+  assert.deepEqual(await listCreated(fixture), []);
+});
+
+test('a second import of a file is flagged and adds nothing', async () => {
+  const fixture = await createCalendarFixture(server);
+  await postBatch(fixture, (await postFile(fixture)).body.drafts, 'import');
+
+  const { drafts } = (await postFile(fixture)).body;
+  await postBatch(fixture, drafts, 'import');
+
+  assert.deepEqual(drafts[0].warnings, ['ALREADY_IMPORTED']);
+  assert.equal((await listCreated(fixture)).length, 4);
+});
+
+test('another calendar can import the same file', async () => {
+  await postBatch(await createCalendarFixture(server), DRAFTS, 'import');
+
+  const { body } = await postBatch(await createCalendarFixture(server), DRAFTS, 'import');
+
+  assert.equal(body.createdCount, 2);
+});
