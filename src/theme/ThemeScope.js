@@ -1,7 +1,8 @@
 import { vars } from 'nativewind';
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { useColors } from './useColors';
+import { useColorScheme, View } from 'react-native';
+import { COLORS } from './tokens';
+import { ColorsContext } from './useColors';
 
 function createVariables(colors) {
   return vars(
@@ -9,13 +10,15 @@ function createVariables(colors) {
   );
 }
 
-/** Defines the CSS variables behind the colour classes. The app and each Modal have one. */
+/** Provides the theme's colours, as CSS variables and to `useColors`. Each Modal has its own. */
 export function ThemeScope({ children }) {
-  const colors = useColors();
+  const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
   const variables = useMemo(() => createVariables(colors), [colors]);
   return (
-    <View className="flex-1" style={variables}>
-      {children}
-    </View>
+    <ColorsContext value={colors}>
+      <View className="flex-1" style={variables}>
+        {children}
+      </View>
+    </ColorsContext>
   );
 }

@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { COLORS } from './tokens';
 
+export const ColorsContext = createContext(COLORS.light);
+
 export function useColors() {
-  return useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+  return useContext(ColorsContext);
 }
