@@ -1,0 +1,109 @@
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { useAdapters } from '../../adapters/context';
+import { Button } from '../../components/ui/Button';
+import { useConfirmation } from '../../components/ui/ConfirmDialog';
+import { TextField } from '../../components/ui/TextField';
+import { useFeedback } from '../../components/ui/useFeedback';
+import { formatLengthError } from '../../lib/limits';
+import { EditorGate } from '../eventEditor/components/EditorGate';
+import { fetchPastePreview } from './api';
+import { SourceScreen } from './components/SourceScreen';
+import { MAX_PASTED_TEXT_LENGTH } from './messages';
+import { usePastedText, useReviewActions } from './reviewStore';
+import { useFindEvents } from './useFindEvents';
+
+const TEXT_AREA_STYLE = { minHeight: 240, maxHeight: 300 };
+const PLACEHOLDER = [
+  'Car Wash, Apr 10, 9am-1pm at Fareway',
+  'Stated Meeting, 2nd & 4th Mondays, 7pm',
+  'Campout Jul 30 - Aug 1',
+].join('\n');
+const SEARCH_OPTIONS = {
+  fetchPreview: fetchPastePreview,
+  emptyMessage: 'We didn’t find any events. Each needs a date, like “Car Wash, Apr 10, 9am”.',
+};
+const CLEAR_CONFIRMATION = {
+  title: 'Clear this text?',
+  message: 'It will be removed from the box.',
+  confirmLabel: 'Clear text',
+  isDestructive: true,
+};
+
+function TextActions({ text, onChange }) {
+  const { sharing } = useAdapters();
+  const { reportFailure } = useFeedback();
+  const requestConfirmation = useConfirmation();
+
+  async function appendCopiedText() {
+    const copiedText = await sharing.readCopiedText().catch(() => '');
+    if (copiedText) onChange(text ? `${text}\n\n${copiedText}` : copiedText);
+    else reportFailure('There’s nothing to paste. Copy your schedule first.');
+  }
+
+  async function clearText() {
+    if (await requestConfirmation(CLEAR_CONFIRMATION)) onChange('');
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label={text ? 'Paste more' : 'Paste'}
+        icon="clipboard-outline"
+        size="medium"
+        tone="surface"
+        onPress={appendCopiedText}
+      />
+      {Boolean(text) && (
+        <Button label="Clear" icon="close" size="medium" tone="surface" onPress={clearText} />
+      )}
+    </View>
+  );
+}
+
+function PasteForm({ calendar }) {
+  const batch = { calendarId: calendar.id, source: 'paste' };
+  const text = usePastedText(batch);
+  const { setText } = useReviewActions(batch);
+  const search = useFindEvents(batch, SEARCH_OPTIONS);
+  const isTooLong = text.length > MAX_PASTED_TEXT_LENGTH;
+
+  function changeText(value) {
+    search.clearError();
+    setText(value);
+  }
+
+  return (
+    <SourceScreen
+      calendar={calendar}
+      batch={batch}
+      subtitle="A term in a minute"
+      search={search}
+      canSubmit={text.trim() !== '' && !isTooLong}
+      onSubmit={() => search.findEvents(text)}
+    >
+      <TextField
+        multiline
+        label="Your schedule"
+        value={text}
+        placeholder={PLACEHOLDER}
+        hint="From an email, a spreadsheet, a flyer or a group text. You review every event before it’s created."
+        error={isTooLong ? formatLengthError(MAX_PASTED_TEXT_LENGTH) : undefined}
+        autoComplete="off"
+        autoCorrect={false}
+        style={TEXT_AREA_STYLE}
+        onChangeText={changeText}
+      />
+      <TextActions text={text} onChange={changeText} />
+    </SourceScreen>
+  );
+}
+
+export function PasteScreen() {
+  const { calendarId } = useLocalSearchParams();
+  return (
+    <EditorGate calendarId={calendarId}>
+      {(calendar) => <PasteForm calendar={calendar} />}
+    </EditorGate>
+  );
+}

@@ -1,0 +1,94 @@
+import { formatDate, formatDateWithYear, formatTime } from '../../lib/dates';
+import { formatCount, joinDetails } from '../../lib/text';
+import { getTimeZoneName } from '../../lib/timeZones';
+import { EVENT_TYPES } from '../occurrences/eventTypes';
+import { formatTimeRange } from '../occurrences/schedule';
+import { describeRule } from '../recurrence/describeRule';
+import { completeSchedule } from './drafts';
+
+export const SOURCE_NAMES = { paste: 'Smart paste', import: 'Import' };
+
+const WARNINGS = {
+  LIKELY_DUPLICATE: {
+    label: 'May be a duplicate',
+    formatMessage: ({ duplicateTitle }) =>
+      `“${duplicateTitle}” is already on the calendar that day.`,
+  },
+  WEEKDAY_MISMATCH: {
+    label: 'Check the date',
+    formatMessage: ({ startDate }) =>
+      `The weekday and the date don’t agree. ${formatDate(startDate, "MMMM d 'is a' EEEE")}.`,
+  },
+  DAY_FIRST_DATE: {
+    label: 'Day before month',
+    formatMessage: ({ startDate }) =>
+      `The dates put the day first, so we read ${formatDate(startDate, 'MMMM d')}.`,
+  },
+  IN_PAST: { label: 'In the past', formatMessage: () => 'This date has already passed.' },
+  MERIDIEM_GUESSED: {
+    label: 'AM or PM?',
+    formatMessage: ({ startTime }) =>
+      `The text doesn’t say AM or PM. We guessed ${formatTime(startTime)}.`,
+  },
+  TEXT_TRUNCATED: {
+    label: 'Shortened',
+    formatMessage: () => 'The title, venue or description was too long, so its end is cut off.',
+  },
+};
+
+export const SKIP_REASONS = {
+  ALREADY_IMPORTED: 'Already imported',
+  CANCELLED: 'Marked as cancelled or not happening',
+  NOT_AN_EVENT: 'A task or note, not an event',
+  UNREADABLE: 'Its date or details couldn’t be read',
+  UNKNOWN_TIME_ZONE: 'Its time zone isn’t one we know',
+  INVALID_RULE: 'It repeats in a way that Trestle can’t follow',
+  END_BEFORE_START: 'It ends before it starts',
+  EVENT_TOO_LONG: 'It lasts more than 366 days',
+};
+
+export function listWarningMessages({ warnings, parsedDraft }) {
+  return warnings.map((code) => WARNINGS[code]?.formatMessage(parsedDraft)).filter(Boolean);
+}
+
+export function describeRequirement({ fields }) {
+  if (!fields.startDate) return 'a date';
+  return fields.title.trim() ? 'a fix' : 'a title';
+}
+
+export function listWarningBadges({ warnings }) {
+  return warnings.map((code) =>
+    code === 'TIME_NOT_FOUND'
+      ? { label: 'No time found', tone: 'danger', icon: 'alert-circle' }
+      : { label: WARNINGS[code].label, tone: 'accentContainer', icon: 'warning' },
+  );
+}
+
+/** "1 needs a date", "2 to check" or "Ready to create". */
+export function describeReviewStatus(drafts) {
+  const requirements = drafts.filter((draft) => !draft.isComplete).map(describeRequirement);
+  if (requirements.length > 0) {
+    const requirement = new Set(requirements).size === 1 ? requirements[0] : 'a fix';
+    return `${formatCount(requirements.length, 'needs', 'need')} ${requirement}`;
+  }
+  const warningCount = drafts.filter(({ warnings }) => warnings.length > 0).length;
+  return warningCount > 0 ? `${warningCount} to check` : 'Ready to create';
+}
+
+function formatDates(fields) {
+  const { startDate, endDate } = fields;
+  if (!startDate) return null;
+  const isMultiDay = endDate > completeSchedule({ ...fields, endDate: null }).endDate;
+  return isMultiDay
+    ? `${formatDate(startDate, 'MMM d')} – ${formatDateWithYear(endDate, 'MMM d')}`
+    : formatDateWithYear(startDate, 'EEE, MMM d');
+}
+
+/** "Sat, Apr 10 · 9:00 AM – 1:00 PM · Fundraiser", with the repeat on a second line. */
+export function summarizeDraft({ fields }, calendarTimeZone) {
+  const { allDay, startTime, endTime, rrule, type, timeZone } = fields;
+  const zoneName = !allDay && timeZone !== calendarTimeZone && getTimeZoneName(timeZone);
+  const times = allDay ? 'All day' : formatTimeRange({ startTime, endTime: endTime ?? startTime });
+  const summary = joinDetails(formatDates(fields), times, zoneName, EVENT_TYPES[type].label);
+  return rrule ? `${summary}\n${describeRule(rrule)}` : summary;
+}

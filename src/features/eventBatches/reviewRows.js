@@ -1,0 +1,25 @@
+/** Sets `isFirst` and `isLast`. Closed rows share a card, and an open one has its own. */
+function markCardEdges(rows) {
+  const isJoined = (row, neighbour) =>
+    Boolean(neighbour) && !row.isExpanded && !neighbour.isExpanded;
+  return rows.map((row, index) => ({
+    ...row,
+    isFirst: !isJoined(row, rows[index - 1]),
+    isLast: !isJoined(row, rows[index + 1]),
+  }));
+}
+
+export function listReviewRows({ drafts, skippedEntries, expandedKey }) {
+  const draftRows = drafts.map((draft) => ({
+    type: 'draft',
+    key: draft.sourceKey,
+    draft,
+    isExpanded: draft.sourceKey === expandedKey,
+  }));
+  const skippedRows = skippedEntries.map((entry, index) => ({
+    type: 'skipped',
+    key: `skipped-${index}`,
+    entry,
+  }));
+  return [...markCardEdges(draftRows), ...markCardEdges(skippedRows)];
+}

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { defineAccountStore } from '../../api/accountStore';
+import { useAccount } from '../../api/SessionProvider';
+
+// A preview can be megabytes long, so what changes with each keystroke is stored apart from it.
+const textStore = defineAccountStore({ name: 'pastedTexts', initialState: {} });
+const previewStore = defineAccountStore({ name: 'batchPreviews', initialState: {} });
+const editStore = defineAccountStore({ name: 'batchEdits', initialState: {} });
+
+/** `batch` is `{ calendarId, source }`. A calendar has one review for each source. */
+const getBatchKey = ({ calendarId, source }) => `${calendarId}/${source}`;
+
+function useBatchValue(store, batch) {
+  return store.useStoreState((state) => state[getBatchKey(batch)]);
+}
+
+export const usePastedText = (batch) => useBatchValue(textStore, batch) ?? '';
+export const useStoredPreview = (batch) => useBatchValue(previewStore, batch);
+
+/** The user's changes by `sourceKey`, or undefined before the first one. */
+export const useDraftEdits = (batch) => useBatchValue(editStore, batch);
+
+function createActions(account, key) {
+  const getValue = (store) => store.getStore(account).getState()[key];
+  const setValue = (store, value) => store.getStore(account).setState({ [key]: value });
+
+  function replacePreview(preview) {
+    setValue(editStore, undefined);
+    setValue(previewStore, preview);
+  }
+
+  return {
+    replacePreview,
+    discardReview: () => replacePreview(undefined),
+    setText: (text) => setValue(textStore, text),
+
+    editDrafts(sourceKeys, changes) {
+      const edits = { ...getValue(editStore) };
+      for (const sourceKey of sourceKeys) edits[sourceKey] = { ...edits[sourceKey], ...changes };
+      setValue(editStore, edits);
+    },
+
+    removeDrafts(sourceKeys) {
+      const preview = getValue(previewStore);
+      const removedKeys = new Set(sourceKeys);
+      const drafts = preview?.drafts.filter(({ sourceKey }) => !removedKeys.has(sourceKey));
+      if (drafts) setValue(previewStore, { ...preview, drafts, isPartlyCreated: true });
+    },
+  };
+}
+
+export function useReviewActions(batch) {
+  const account = useAccount();
+  const key = getBatchKey(batch);
+  return useMemo(() => createActions(account, key), [account, key]);
+}
