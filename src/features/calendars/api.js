@@ -2,11 +2,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchAllItems, readBody } from '../../api/client';
 import { isTransientError } from '../../api/errors';
 import { PERSISTED_QUERY } from '../../api/queryClient';
-import { CALENDARS_KEY, OCCURRENCES_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import {
+  CALENDAR_LIST_KEY,
+  CALENDARS_KEY,
+  OCCURRENCES_KEY,
+  PROFILE_KEY,
+} from '../../api/queryKeys';
 import { useApi } from '../../api/SessionProvider';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 
-const CALENDAR_LIST_KEY = [...CALENDARS_KEY, 'list'];
 const LIST_STALE_TIME_MS = 60 * 60 * 1000;
 
 /** The whole list, so that search and distance run on the device. */

@@ -21,7 +21,7 @@ export function VersionedFormFooter({ form, fields }) {
       />
       <Sheet
         title="Someone else saved first"
-        subtitle="Here is what they changed while you were editing."
+        subtitle="Here is what they changed."
         isOpen={form.conflict !== null}
         onClose={form.dismissConflict}
       >

@@ -45,10 +45,10 @@ export function Viewfinder({ isBusy, onScan }) {
       accessible
       role="img"
       aria-label="Camera. Point it at the invite’s QR code."
-      className="h-[320px] items-center justify-center overflow-hidden rounded-hero bg-hero"
+      className="h-[260px] items-center justify-center overflow-hidden rounded-hero bg-hero"
     >
       {status === 'granted' && <ScannerView onScan={onScan} />}
-      <Svg width={210} height={210} viewBox="0 0 100 100">
+      <Svg width={190} height={190} viewBox="0 0 100 100">
         <Path
           d={CORNER_MARKS}
           fill="none"

@@ -20,7 +20,7 @@ function RemoveMemberButton({ calendarId, member, isBlocked, onRemoved }) {
       label={isBlocked ? 'Remove and block' : 'Remove from chapter'}
       tone={isBlocked ? 'plain' : 'danger'}
       confirmation={{
-        title: `Remove ${member.displayName}?`,
+        title: `${isBlocked ? 'Remove and block' : 'Remove'} ${member.displayName}?`,
         message: `Their roles, offices and RSVPs to members-only events end now. ${outlook}`,
         confirmLabel: isBlocked ? 'Block' : 'Remove',
       }}
