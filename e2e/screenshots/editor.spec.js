@@ -55,6 +55,7 @@ test('a new event', async ({ device, server }) => {
   await device.pressButton(/^Awards Banquet/);
   await captureWhenVisible(device, 'Edit session', 'editor-session');
   await device.pressButton('Done');
+  await device.getText('When').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(device, 'editor-itinerary');
   await device.getControl('switch', /^Members only/).click();
   await captureWhenVisible(device, 'Draft saved', 'editor-details');
@@ -69,6 +70,7 @@ test('a series edit', async ({ device, server }) => {
   const { advisor, occurrences, editor } = await createMeeting(server);
   await editor.answerGoing(occurrences[1]);
   await device.launchAppAs(advisor, `/occurrences/${occurrences[1].id}`);
+  await captureWhenVisible(device, 'Manage', 'editor-entry');
   await device.pressButton('Manage event');
   await captureWhenVisible(device, 'Duplicate', 'editor-actions');
   await device.pressButton('Edit');
@@ -98,6 +100,7 @@ test('a second move of one date', async ({ device, server }) => {
     `/events/${event.id}/edit?scope=this&occurrenceId=${occurrence.id}`,
   );
   await device.page.getByLabel(/Start time$/).fill('18:30');
+  await captureScreen(device, 'editor-one-date');
   await device.pressButton('Publish');
   await captureWhenVisible(device, 'Move again', 'editor-time-change');
 

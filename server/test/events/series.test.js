@@ -236,6 +236,26 @@ test('the past dates of a former series survive edits of its one remaining date'
   assert.deepEqual(await editor.listValues('startDate'), ['2027-03-02', '2027-04-20']);
 });
 
+test('deleting a past date of a former series keeps its remaining date', async () => {
+  const { editor, dates } = await createSeries();
+  server.clock.setTime('2027-03-05T00:00:00Z');
+  await editor.saveEdit(dates[0], 'all', { rrule: null, ...createDateFields('2027-03-09') });
+
+  await editor.deleteDates(dates[0], 'this');
+
+  assert.deepEqual(await editor.listValues('startDate'), ['2027-03-09']);
+});
+
+test('deleting "following" from the first date of a moved series keeps its past dates', async () => {
+  const { editor, dates } = await createSeries({ rrule: 'FREQ=WEEKLY' });
+  server.clock.setTime('2027-03-05T00:00:00Z');
+  await editor.saveEdit(dates[0], 'all', createDateFields('2027-03-09'));
+
+  await editor.deleteDates(dates[1], 'following');
+
+  assert.deepEqual(await editor.listValues('startDate'), ['2027-03-02']);
+});
+
 for (const [name, scope, changes, code] of [
   ['the visibility of one date', 'this', { visibility: 'members' }, 'FIELD_NOT_PER_DATE'],
   ['one date onto the start of another', 'this', createDateFields('2027-03-23'), 'START_TAKEN'],

@@ -12,12 +12,10 @@ const ERROR_MESSAGES = {
   OCCURRENCE_DROPPED: 'The event no longer repeats on this date. Edit its repeat to bring it back.',
 };
 
-function describeScope({ title, startDate, rrule }, scope) {
+function describeScope({ title, startDate }, scope) {
   const date = formatDateWithYear(startDate, 'MMMM d');
   if (scope === 'following') return `${title} on ${date} and every later date`;
-  return rrule && scope === 'all'
-    ? `Every date of ${title}, past ones too,`
-    : `${title} on ${date}`;
+  return scope === 'all' ? `Every date of ${title}, past ones too,` : `${title} on ${date}`;
 }
 
 /** An editor's actions on `occurrence`. The destructive ones confirm first. */
@@ -53,8 +51,9 @@ export function useOccurrenceActions(occurrence, onDeleted) {
     }
   }
 
-  async function deleteScope(scope) {
-    const noun = { this: 'this date', following: 'these dates', all: 'this event' }[scope];
+  async function deleteScope(scope = 'this') {
+    const seriesNouns = { this: 'this date', following: 'these dates', all: 'all dates' };
+    const noun = occurrence.rrule ? seriesNouns[scope] : 'this event';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${noun}?`,
       message: `${describeScope(occurrence, scope)} will be removed for everyone, along with the RSVPs. This can’t be undone.`,
@@ -67,7 +66,7 @@ export function useOccurrenceActions(occurrence, onDeleted) {
   }
 
   return {
-    editScope: (scope) => router.push(createEditHref({ eventId, scope, occurrenceId })),
+    editScope: (scope = 'all') => router.push(createEditHref({ eventId, scope, occurrenceId })),
     duplicateEvent: () => router.push(createNewEventHref(calendarId, { copyOf: occurrenceId })),
     cancelDate,
     restoreDate: () => reportOutcome(sendStatusChange(api, occurrence, 'restore'), 'Restored'),

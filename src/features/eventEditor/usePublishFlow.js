@@ -8,6 +8,8 @@ import { fetchMergePreview, fetchUpdatePreview, sendDraft } from './api';
 import { createDropConfirmation } from './dropConfirmation';
 import { selectIsDirty } from './editorStore';
 
+const WHOLE_EVENT_SCOPE = { scope: 'all', occurrenceId: undefined };
+
 const DELETED_EVENT_CONFIRMATION = {
   title: 'This event was deleted',
   message: 'Someone deleted it while you were editing. You can publish your draft as a new event.',
@@ -49,8 +51,9 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
 
   /** An earlier request succeeded but its response was lost, and the draft has changed since. */
   function publishLaterChanges({ details: publishedEvent }) {
-    const { fields, rebaseDraft } = store.getState();
+    const { fields, scope, rebaseDraft } = store.getState();
     rebaseDraft(publishedEvent, fields);
+    if (scope === 'following') store.setState(WHOLE_EVENT_SCOPE);
     store.setState({ idempotencyKey: device.createUuid() });
     return publishDraft();
   }
@@ -61,7 +64,7 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
     if (!(await requestConfirmation(DELETED_EVENT_CONFIRMATION))) return;
 
     if (scope === 'this') changeFields({ rrule: null });
-    store.setState({ baseEvent: null, scope: 'all', occurrenceId: undefined });
+    store.setState({ baseEvent: null, ...WHOLE_EVENT_SCOPE });
     await publishDraft();
   }
 

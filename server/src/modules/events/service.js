@@ -14,7 +14,7 @@ import {
   lockEventOccurrences,
   updateOccurrences,
 } from './occurrenceRepository.js';
-import { hasSameTimes, isRowCancelled } from './occurrenceRows.js';
+import { extractResolvedSchedule, hasSameTimes, isRowCancelled } from './occurrenceRows.js';
 import {
   deleteEventRow,
   findEditorName,
@@ -117,17 +117,24 @@ export function restoreOccurrence(client, caller, edit) {
   return setCancellation(client, caller, edit, false);
 }
 
-/** Returns the rows that `target` covers, and the fields that keep the series from making them. */
-function planDeletion(target, rows) {
-  const { scope, event, row, earlier } = target;
+/** Returns the rows that `edit` covers, and the fields that keep the series from making them. */
+function planDeletion(edit, target, rows) {
+  // Not target.scope, which ignores the past dates that remain from a previous rule.
+  const { scope = 'all', occurrenceId } = edit;
   if (scope === 'all') return { deletions: rows };
-  if (scope === 'following') {
-    return { deletions: listFollowingRows(target, rows), fields: { rrule: earlier.rrule } };
+
+  const row = rows.find(({ id }) => id === occurrenceId);
+  if (scope === 'this') {
+    const excludedDates = [...target.event.excludedDates, row.recurrenceDate];
+    return { deletions: [row], fields: { excludedDates } };
   }
-  return {
-    deletions: rows.filter(({ id }) => id === row.id),
-    fields: { excludedDates: [...event.excludedDates, row.recurrenceDate] },
-  };
+  if (target.earlier) {
+    return { deletions: listFollowingRows(target, rows), fields: { rrule: target.earlier.rrule } };
+  }
+  // The rule has no earlier date, so only rows of a previous rule can remain.
+  const index = rows.indexOf(row);
+  const lastSchedule = index > 0 && extractResolvedSchedule(rows[index - 1]);
+  return { deletions: rows.slice(index), fields: { ...lastSchedule, rrule: null } };
 }
 
 /** Deletes `{ eventId?, scope?, occurrenceId?, baseVersion }`. An event goes with its last date. */
@@ -135,7 +142,7 @@ export async function deleteEvent(client, caller, edit) {
   const target = await lockEditTarget(client, caller, edit);
   const { event } = target;
   const rows = await lockEventOccurrences(client, event.id);
-  const { deletions, fields } = planDeletion(target, rows);
+  const { deletions, fields } = planDeletion(edit, target, rows);
 
   if (deletions.length === rows.length) {
     await deleteEventRow(client, event.id);

@@ -28,7 +28,7 @@ function ActionMenu({ occurrence, actions, onClose }) {
 
   function runScopedAction(action, title) {
     if (isSeries) setScopePrompt({ action, title });
-    else runAction(action, 'all');
+    else runAction(action);
   }
 
   if (scopePrompt && isSeries) {
