@@ -15,7 +15,7 @@ create table suggestions (
   occurrence_id uuid references occurrences on delete set null,
   occurrence_date date check (occurrence_id is null or occurrence_date is not null),
   base_version integer not null,
-  -- { field: { from, to } }
+  -- [{ field, from, to }]
   changes jsonb not null,
   poster_id uuid references posters on delete set null,
   note text not null check (char_length(note) <= 300),

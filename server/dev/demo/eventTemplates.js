@@ -6,6 +6,7 @@ export const EVENT_TEMPLATES = [
     dayOffset: 0,
     times: ['08:00', '11:00'],
     poster: 'pancake-breakfast',
+    posterDescription: 'A stack of pancakes with syrup. Pancake Breakfast, all you can eat, $8.',
     description:
       'All you can eat for $8. Proceeds send our members to State Convention. Cooks arrive at 7.\n\nPick a shift at https://example.org/pancakes',
   },
@@ -110,6 +111,7 @@ export const EVENT_TEMPLATES = [
     times: ['09:00', '13:00'],
     venue: ['Hardware store lot', '730 Center St'],
     poster: 'car-wash',
+    posterDescription: 'A red car covered in suds. Car Wash, $10 cars, $15 trucks.',
     description: '$10 a car, $15 a truck. Wear clothes that can get wet.',
   },
   {

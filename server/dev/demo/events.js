@@ -79,6 +79,7 @@ export async function seedEvents(client, { calendar, posterStore, today, now }) 
     if (template.poster && calendar.index < POSTER_CALENDAR_COUNT) {
       const image = await readFile(new URL(`posters/${template.poster}.png`, import.meta.url));
       fields.posterUrl = await createPoster(client, posterStore, { calendarId, image, now });
+      fields.posterDescription = template.posterDescription;
     }
     const event = await createEvent(client, caller, { calendarId, fields });
     if (template.movedTimes) await moveEvent(client, caller, event, template.movedTimes);

@@ -91,6 +91,21 @@ test('a PDF becomes an image of its first page', async () => {
   assert.deepEqual((await image.stats()).dominant, { r: 248, g: 8, b: 8 });
 });
 
+for (const [name, createBytes] of [
+  ['a CMYK JPEG', () => createImage(30, 40).toColourspace('cmyk').jpeg().toBuffer()],
+  ['a 16-bit greyscale PNG', () => createImage(30, 40).toColourspace('grey16').png().toBuffer()],
+  ['an image 1 px high', () => createImage(9000, 1).png().toBuffer()],
+  ['a PDF with a byte order mark', () => Buffer.concat([Buffer.from('\ufeff'), createPdf()])],
+]) {
+  test(`${name} is accepted`, async () => {
+    const { advisor, calendarId } = await createCalendarFixture(server);
+
+    const { statusCode } = await uploadPoster(server, advisor, calendarId, await createBytes());
+
+    assert.equal(statusCode, 201);
+  });
+}
+
 const SVG = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
 const createHugePng = () => createImage(8000, 7000).png({ compressionLevel: 1 }).toBuffer();
 
@@ -119,6 +134,22 @@ test('a JSON body is refused with INVALID_UPLOAD', async () => {
   const { body } = await server.request(advisor, 'POST', `/v1/calendars/${calendarId}/posters`, {});
 
   assert.equal(body.code, 'INVALID_UPLOAD');
+});
+
+test('a Content-Length over the limit is refused before the body is parsed', async () => {
+  const { advisor, calendarId } = await createCalendarFixture(server);
+
+  const { statusCode } = await server.app.inject({
+    method: 'POST',
+    url: `/v1/calendars/${calendarId}/posters`,
+    headers: {
+      authorization: `Bearer ${advisor.token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+    },
+    body: Buffer.alloc(11_000_000),
+  });
+
+  assert.equal(statusCode, 413);
 });
 
 test('a non-member cannot upload', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildMembership,
@@ -20,6 +21,23 @@ const VENUE = {
   lat: 42.5,
   lng: -92.4,
 };
+
+const POSTER = {
+  posterUrl: `/v1/posters/${createId()}`,
+  posterDescription: '',
+  posterAspectRatio: 0.75,
+  posterThumbhash: '1QcSHQRnh493V4dIh4eXh1h4kJUI',
+};
+
+/** A session on the test clock's date, where it is noon. */
+function buildSession(title, startTime, endTime) {
+  const { id, startDate, endDate, startsAt, endsAt } = buildOccurrence({
+    startDate: '2027-03-01',
+    startTime,
+    endTime,
+  });
+  return { id, title, startDate, startTime, startsAt, endDate, endTime, endsAt, venue: VENUE };
+}
 
 function launchDetail(overrides, options) {
   const occurrence = buildOccurrence(overrides);
@@ -87,15 +105,67 @@ test('the detail shows the source and the time of the last update', async () => 
 });
 
 test('the poster opens in the viewer', async () => {
-  await launchDetail({
-    posterUrl: `/v1/posters/${createId()}`,
-    posterAspectRatio: 0.75,
-    posterThumbhash: '1QcSHQRnh493V4dIh4eXh1h4kJUI',
-  });
+  await launchDetail(POSTER);
 
   await pressButton(/^View poster/);
 
   expect(await screen.findByRole('img', { name: 'Poster for Pancake Breakfast' })).toBeVisible();
+});
+
+test('the poster is named by its description', async () => {
+  await launchDetail({ ...POSTER, posterDescription: 'A stack of pancakes' });
+
+  await pressButton('View poster, A stack of pancakes');
+
+  expect(await screen.findByRole('img', { name: 'A stack of pancakes' })).toBeVisible();
+});
+
+test('a posterUrl on another origin is not requested', async () => {
+  await launchDetail({ ...POSTER, posterUrl: 'https://example.net/poster.jpg' });
+
+  await screen.findByRole('button', { name: 'View poster' });
+
+  const uris = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source?.uri);
+  expect(uris.filter(Boolean)).toEqual([]);
+});
+
+test('"Now" moves to the next session while the agenda is open', async () => {
+  await launchDetail({
+    agendaSessions: [
+      buildSession('Lunch', '11:30', '13:00'),
+      buildSession('Volleyball', '13:00', '15:00'),
+    ],
+  });
+  await screen.findByRole('link', { name: /Lunch.*Now$/ });
+
+  jest.setSystemTime(new Date('2027-03-01T13:00'));
+
+  expect(await screen.findByRole('link', { name: /Volleyball.*Now$/ })).toBeVisible();
+  expect(screen.getByRole('link', { name: /Lunch.*Ended$/ })).toBeVisible();
+});
+
+test('pressing a session opens its venue in the maps app', async () => {
+  const { adapters } = await launchDetail({
+    agendaSessions: [buildSession('Banquet', '18:00', '21:00')],
+  });
+
+  await pressControl('link', /Banquet/);
+
+  expect(adapters.maps.openAddress).toHaveBeenCalledWith('410 Alder St, Cedar Falls, IA');
+});
+
+test('the card of a moved occurrence is marked, and its detail shows the earlier time', async () => {
+  const occurrence = buildOccurrence({
+    isBookmarked: true,
+    rescheduledFrom: '2027-03-06T16:00:00.000Z',
+    rescheduledFromDate: '2027-03-06',
+    rescheduledFromTime: '10:00',
+  });
+  await launchTestApp('/bookmarks', { occurrences: [occurrence] });
+
+  await pressButton(/^Pancake Breakfast.*Moved/);
+
+  expect(await screen.findByText('It was Saturday, March 6 at 10:00 AM.')).toBeVisible();
 });
 
 test('a member can open the list of who is going', async () => {

@@ -1,8 +1,11 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatDateWithYear } from '../../lib/dates';
+import { formatCount, joinDetails } from '../../lib/text';
+import { describeChanges } from '../eventChanges/describeChanges';
 import { convertRequestError, findFirstError } from '../eventEditor/validation';
 
 const MINUTE_MS = 60_000;
+const MAX_NAMED_CHANGE_COUNT = 2;
 
 const STATUS_BADGES = {
   open: { label: 'Waiting', icon: 'time-outline', tone: 'muted' },
@@ -29,6 +32,8 @@ export function formatReviewError(error) {
   return findFirstError(convertRequestError(error, REVIEW_ERROR_MESSAGES));
 }
 
+const isSessionChange = ({ field }) => field.startsWith('agendaSessions.');
+
 export const isDateDeleted = ({ occurrenceDate, occurrenceId }) =>
   occurrenceDate !== null && occurrenceId === null;
 
@@ -36,8 +41,19 @@ export const isDateDeleted = ({ occurrenceDate, occurrenceId }) =>
 export function formatScope({ occurrenceDate, isSeries, changes = [] }) {
   if (occurrenceDate) return `${formatDateWithYear(occurrenceDate, 'MMMM d')} only`;
   if (isSeries) return 'All dates';
-  const isSessionChange = ({ field }) => field.startsWith('agendaSessions.');
   return changes.length > 0 && changes.every(isSessionChange) ? 'Agenda' : '';
+}
+
+/** "March 23 only · Time, Venue". Session changes, or more than two, are counted instead. */
+export function formatSummary(suggestion) {
+  const { changes } = suggestion;
+  const changeSummary =
+    changes.length > MAX_NAMED_CHANGE_COUNT || changes.some(isSessionChange)
+      ? formatCount(changes.length, 'change')
+      : describeChanges(changes)
+          .map(({ label }) => label)
+          .join(', ');
+  return joinDetails(formatScope(suggestion), changeSummary);
 }
 
 /** "2 hours ago". */

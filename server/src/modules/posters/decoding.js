@@ -7,11 +7,9 @@ const PDF_RENDER_TIMEOUT_MS = 30_000;
 const PDF_WORKER_IDLE_TIMEOUT_MS = 10_000;
 
 // sharp also decodes SVG, GIF, TIFF and WebP, so the format is checked before it sees the bytes.
-const FORMAT_SIGNATURES = {
-  jpeg: Buffer.from('ffd8ff', 'hex'),
-  png: Buffer.from('89504e470d0a1a0a', 'hex'),
-  pdf: Buffer.from('%PDF-'),
-};
+const FORMAT_SIGNATURES = { jpeg: /^\xff\xd8\xff/, png: /^\x89PNG\r\n/, pdf: /%PDF-/ };
+// PDF readers accept other bytes, such as a byte order mark, before the signature.
+const HEADER_BYTE_COUNT = 1024;
 
 const pdfWorkerPool = new Piscina({
   filename: new URL('pdfWorker.js', import.meta.url).href,
@@ -26,8 +24,9 @@ function createFileError(code, message) {
 
 /** Returns "jpeg", "png" or "pdf" from the content; the file name and media type are not trusted. */
 export function detectFormat(bytes) {
+  const header = bytes.toString('latin1', 0, HEADER_BYTE_COUNT);
   const format = Object.keys(FORMAT_SIGNATURES).find((name) =>
-    FORMAT_SIGNATURES[name].equals(bytes.subarray(0, FORMAT_SIGNATURES[name].length)),
+    FORMAT_SIGNATURES[name].test(header),
   );
   if (!format) throw createFileError('UNSUPPORTED_POSTER_FORMAT', 'file is not a JPEG, PNG or PDF');
   return format;

@@ -13,7 +13,7 @@ import { DayHeader } from '../../occurrences/components/DayHeader';
 import { formatTimeRange, getZoneLabel } from '../../occurrences/schedule';
 import { useOpenAddress } from '../../places/useOpenAddress';
 
-const TIME_COLUMN_WIDTH = 72;
+const TIME_COLUMN_WIDTH = 76;
 const STATUS_LABELS = { current: 'Now', ended: 'Ended' };
 
 function SessionText({ isEnded, children }) {

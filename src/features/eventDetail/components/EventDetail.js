@@ -78,11 +78,8 @@ export function EventDetail({ occurrenceId }) {
       >
         <OfflineBar updatedAt={query.dataUpdatedAt} />
         <EventHeading occurrence={occurrence} />
-        {occurrence.agendaSessions ? (
-          <Agenda occurrence={occurrence} />
-        ) : (
-          <ScheduleCard occurrence={occurrence} />
-        )}
+        <ScheduleCard occurrence={occurrence} />
+        {occurrence.agendaSessions && <Agenda occurrence={occurrence} />}
         <EventActions occurrence={occurrence} />
         {occurrence.description !== '' && (
           <Section title="About">

@@ -4,17 +4,21 @@ import { formatFullSchedule } from '../../occurrences/schedule';
 import { AddressRow } from '../../places/components/AddressRow';
 import { describeRule } from '../../recurrence/describeRule';
 
+/** An itinerary's times are in its agenda, so only its main venue shows here. */
 export function ScheduleCard({ occurrence }) {
-  const { venue, rrule } = occurrence;
+  const { venue, rrule, agendaSessions } = occurrence;
+  if (agendaSessions && !venue) return null;
   const { dates, times } = formatFullSchedule(occurrence);
 
   return (
     <RowGroup>
-      <ListRow
-        icon="time-outline"
-        title={dates}
-        subtitle={rrule ? `${times}\n${describeRule(rrule)}` : times}
-      />
+      {!agendaSessions && (
+        <ListRow
+          icon="time-outline"
+          title={dates}
+          subtitle={rrule ? `${times}\n${describeRule(rrule)}` : times}
+        />
+      )}
       {venue && (
         <AddressRow
           title={venue.name || venue.address}

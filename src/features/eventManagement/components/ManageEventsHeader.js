@@ -41,12 +41,7 @@ export function ManageEventsHeader({ calendarId, tab, onTabChange }) {
           icon="sparkles-outline"
           {...buttonProps}
         />
-        <AddEventsButton
-          method="import"
-          label="Import a file"
-          icon="download-outline"
-          {...buttonProps}
-        />
+        <AddEventsButton method="import" label="Import" icon="download-outline" {...buttonProps} />
       </View>
       <ChipGroup label="Show">
         {Object.entries(tabLabels).map(([name, label]) => (

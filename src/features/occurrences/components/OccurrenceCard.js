@@ -62,9 +62,11 @@ export const OccurrenceCard = memo(function OccurrenceCard({
           <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink grow">
             {caption}
           </Text>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
+          <View className="max-w-full flex-row flex-wrap gap-1.5">
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
         </View>
       </View>
     </Touchable>

@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../../adapters/context';
 import { useAccount } from '../../../api/SessionProvider';
+import { getPosterUri } from '../posterUri';
 
 /** Fills its parent. `size` is "full" or "thumbnail"; other props go to expo-image. */
 export function PosterImage({ posterUrl, thumbhash, size = 'full', alt = '', ...props }) {
   const { apiUrl } = useAdapters().network;
   const { authHeaders } = useAccount();
-  // The request carries the token, so only a path on the API's own origin is loaded.
-  const uri = posterUrl.startsWith('/') ? `${apiUrl}${posterUrl}?size=${size}` : null;
+  const uri = getPosterUri({ apiUrl, posterUrl, size });
   const source = useMemo(() => uri && { uri, headers: authHeaders }, [uri, authHeaders]);
 
   return (

@@ -5,12 +5,13 @@ import { isDateDeleted } from '../labels';
 const WAITING_BANNER = {
   icon: 'time-outline',
   title: 'Waiting for review',
-  message: 'An advisor or officer will apply it, or tell you why not.',
+  message: 'An advisor or officer will take a look.',
 };
 const STALE_BANNER = {
   icon: 'alert-circle',
-  title: 'The event has changed since',
-  message: 'Compare this with the latest version before applying it, or decline it.',
+  title: 'This suggestion is out of date',
+  message:
+    'The event changed after it was sent. Compare it with the latest version, or decline it.',
 };
 const DELETED_DATE_BANNER = {
   icon: 'alert-circle',

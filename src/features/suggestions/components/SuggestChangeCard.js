@@ -5,19 +5,15 @@ import { Badge } from '../../../components/ui/Badge';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
-import { formatCount, joinDetails } from '../../../lib/text';
 import { ScopeList } from '../../eventEditor/components/ScopeSheet';
 import { useOwnSuggestions } from '../api';
-import { formatScope, getStatusBadge } from '../labels';
+import { formatSummary, getStatusBadge } from '../labels';
 
 const LISTED_SUGGESTION_COUNT = 3;
 
 function OwnSuggestionRow({ suggestion }) {
   const badge = getStatusBadge(suggestion, true);
-  const subtitle = joinDetails(
-    formatScope(suggestion),
-    formatCount(suggestion.changes.length, 'change'),
-  );
+  const subtitle = formatSummary(suggestion);
   return (
     <ListRow
       label={`Your suggestion, ${subtitle}, ${badge.label}`}

@@ -1,4 +1,5 @@
 import { isAccessError } from '../../../api/errors';
+import { useAccount } from '../../../api/SessionProvider';
 import { Avatar } from '../../../components/ui/Avatar';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -35,16 +36,18 @@ function AuthorCard({ suggestion: { authorName, createdAt, note } }) {
 }
 
 export function SuggestionDetail({ suggestionId }) {
+  const { userId } = useAccount();
   const query = useSuggestion(suggestionId);
   const suggestion = query.error && isAccessError(query.error) ? undefined : query.data;
   const isReviewer = useHasPermission(suggestion?.calendarId, 'reviewSuggestions');
   if (!suggestion) return <QueryFallbackScreen query={query} />;
 
   const isOpen = suggestion.status === 'open';
-  const actions = isReviewer ? (
-    <ReviewBar suggestion={suggestion} />
-  ) : (
-    <WithdrawButton suggestion={suggestion} />
+  const actions = (
+    <>
+      {isReviewer && <ReviewBar suggestion={suggestion} />}
+      {suggestion.authorId === userId && <WithdrawButton suggestion={suggestion} />}
+    </>
   );
 
   return (

@@ -8,14 +8,14 @@ import { PagedListScreen } from '../../../components/ui/PagedListScreen';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { Touchable } from '../../../components/ui/Touchable';
-import { formatCount, joinDetails } from '../../../lib/text';
+import { joinDetails } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
-import { formatAge, formatScope, getStatusBadge } from '../labels';
+import { formatAge, formatSummary, getStatusBadge } from '../labels';
 
 function SuggestionRow({ suggestion, isOwnList }) {
-  const { eventTitle, authorName, calendarName, createdAt, changes } = suggestion;
+  const { eventTitle, authorName, calendarName, createdAt } = suggestion;
   const badge = getStatusBadge(suggestion, isOwnList);
-  const summary = joinDetails(formatScope(suggestion), formatCount(changes.length, 'change'));
+  const summary = formatSummary(suggestion);
   const byline = joinDetails(isOwnList ? calendarName : authorName, formatAge(createdAt, useNow()));
 
   return (
