@@ -30,6 +30,7 @@ for (const route of [
   'POST /v1/me/email-change',
   'POST /v1/me/phone-change',
   'DELETE /v1/me/phone',
+  'DELETE /v1/me/platform-identities/apple',
   'PUT /v1/me/password',
   'PUT /v1/me/two-step',
   'DELETE /v1/me/two-step',

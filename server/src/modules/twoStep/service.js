@@ -5,7 +5,7 @@ import { addMilliseconds, HOUR_MS } from '../../lib/time.js';
 import { enqueueAccountNotice } from '../accountNotices/service.js';
 import { deleteUserFlows } from '../auth/flowRepository.js';
 import { requireSmsSender } from '../challenges/service.js';
-import { lockCredentials } from '../credentials/repository.js';
+import { findCredentials, lockCredentials } from '../credentials/repository.js';
 import { isOptedOut } from '../smsReplies/repository.js';
 import { createRecoveryCodeSet } from './recoveryCodes.js';
 import {
@@ -17,17 +17,28 @@ import {
 
 const RESET_DELAY_MS = 72 * HOUR_MS;
 
+async function requireTextablePhone(client, { phone }) {
+  if (!phone) throw new ConflictError('PHONE_REQUIRED', 'Two-step requires a verified phone');
+  if (await isOptedOut(client, phone)) {
+    throw new ConflictError('SMS_OPTED_OUT', 'Two-step requires smsOptOut to be false');
+  }
+}
+
+function requireSecondStep({ twoStep, needsTwoStepReview }) {
+  if (!twoStep && !needsTwoStepReview) {
+    throw new ConflictError('TWO_STEP_REQUIRED', 'Recovery codes require twoStep to be true');
+  }
+}
+
 /** Turns two-step on, or replaces the codes if it is on. Returns the new recovery codes. */
 export async function enableTwoStep({ pool, adapters }, userId) {
   requireSmsSender(adapters);
+  // Hashing is slow, so a request is checked before it and again under the lock.
+  await requireTextablePhone(pool, await findCredentials(pool, 'id', userId));
   const { codes, codeHashes } = await createRecoveryCodeSet();
 
   await runTransaction(pool, async (client) => {
-    const { phone } = await lockCredentials(client, userId);
-    if (!phone) throw new ConflictError('PHONE_REQUIRED', 'Two-step requires a verified phone');
-    if (await isOptedOut(client, phone)) {
-      throw new ConflictError('SMS_OPTED_OUT', 'Two-step requires smsOptOut to be false');
-    }
+    await requireTextablePhone(client, await lockCredentials(client, userId));
     await updateTwoStep(client, userId, true);
     await replaceRecoveryCodeHashes(client, userId, codeHashes);
     await deleteUserFlows(client, userId);
@@ -47,13 +58,11 @@ export async function disableTwoStep(client, userId) {
 }
 
 export async function regenerateRecoveryCodes(pool, userId) {
+  requireSecondStep(await findCredentials(pool, 'id', userId));
   const { codes, codeHashes } = await createRecoveryCodeSet();
 
   await runTransaction(pool, async (client) => {
-    const user = await lockCredentials(client, userId);
-    if (!user.twoStep && !user.needsTwoStepReview) {
-      throw new ConflictError('TWO_STEP_REQUIRED', 'Recovery codes require twoStep to be true');
-    }
+    requireSecondStep(await lockCredentials(client, userId));
     await replaceRecoveryCodeHashes(client, userId, codeHashes);
   });
   return codes;
