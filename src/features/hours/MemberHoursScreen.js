@@ -4,9 +4,10 @@ import { Button } from '../../components/ui/Button';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useItemSheet } from '../../components/ui/useItemSheet';
 import { useCalendarEntries, useCalendarHourTotals } from './api';
 import { EntryListScreen } from './components/EntryListScreen';
-import { EntrySheet, useEntrySheet } from './components/EntrySheet';
+import { EntrySheet } from './components/EntrySheet';
 import { formatHours } from './entries';
 import { formatRange } from './ranges';
 
@@ -16,7 +17,7 @@ const UNLISTED_MEMBER = { displayName: 'Former member', hours: 0, isActive: fals
 export function MemberHoursScreen() {
   const { calendarId, userId, fromDate, toDate } = useLocalSearchParams();
   const isOffline = useIsOffline();
-  const { openEntry, sheetProps } = useEntrySheet();
+  const entrySheet = useItemSheet();
   const totalsQuery = useCalendarHourTotals(calendarId, { fromDate, toDate });
   const entriesQuery = useCalendarEntries(calendarId, { userId, fromDate, toDate });
   const totals = totalsQuery.data;
@@ -49,9 +50,9 @@ export function MemberHoursScreen() {
         header={header}
         footer={footer}
         emptyMessage="Nothing is recorded for these dates."
-        onSelectEntry={openEntry}
+        onSelectEntry={entrySheet.open}
       />
-      <EntrySheet {...sheetProps} />
+      <EntrySheet sheet={entrySheet} />
     </>
   );
 }

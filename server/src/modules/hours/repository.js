@@ -60,17 +60,6 @@ export async function deleteEntry(client, entryId) {
   await client.query('delete from hour_entries where id = $1', [entryId]);
 }
 
-/** Returns those of `userIds` who are active members of the calendar. */
-export async function filterActiveMemberIds(client, { calendarId, userIds }) {
-  const { rows } = await client.query(
-    `select u.id from memberships m
-     join users u on u.id = m.user_id and u.deleted_at is null
-     where m.calendar_id = $1 and m.user_id = any ($2) and m.status = 'active'`,
-    [calendarId, userIds],
-  );
-  return rows.map((row) => row.id);
-}
-
 export async function isGuardianOf(client, { guardianId, dependentId }) {
   const { rowCount } = await client.query(
     'select from guardianships where guardian_id = $1 and dependent_id = $2',

@@ -2,12 +2,12 @@ import { BadRequestError, ConflictError, NotFoundError } from '../../lib/errors.
 import { createPage, decodeCursor } from '../../lib/pagination.js';
 import { getLocalDate } from '../../lib/time.js';
 import { findCalendar } from '../calendars/repository.js';
+import { lockActiveMemberIds } from '../offices/installationRepository.js';
 import { findCalendarAccess } from '../permissions/repository.js';
 import { requirePermission } from '../permissions/service.js';
 import { CSV_REPORTS, writeCsv } from './csv.js';
 import {
   deleteEntry,
-  filterActiveMemberIds,
   findCurrentTerm,
   findEntry,
   insertManualEntries,
@@ -20,7 +20,7 @@ import {
 import { entryCursorSchema, HOURS_STEP } from './schemas.js';
 
 export async function requireActiveMembers(client, { calendarId, userIds }) {
-  const activeIds = await filterActiveMemberIds(client, { calendarId, userIds });
+  const activeIds = await lockActiveMemberIds(client, { calendarId, userIds });
   const inactiveId = userIds.find((userId) => !activeIds.includes(userId));
   if (inactiveId) {
     throw new ConflictError(

@@ -87,16 +87,8 @@ function EntryForm({ entry, onClose }) {
   );
 }
 
-/** Returns `openEntry(entry)` and the props of an EntrySheet, which keeps its entry as it closes. */
-export function useEntrySheet() {
-  const [state, setState] = useState({ isOpen: false });
-  return {
-    openEntry: (entry) => setState({ entry, isOpen: true }),
-    sheetProps: { ...state, onClose: () => setState((current) => ({ ...current, isOpen: false })) },
-  };
-}
-
-export function EntrySheet({ entry, isOpen, onClose }) {
+/** `sheet` is the result of `useItemSheet`, with an entry as its item. */
+export function EntrySheet({ sheet: { item: entry, isOpen, close: onClose } }) {
   return (
     <Sheet title={entry?.displayName} subtitle={entry?.title} isOpen={isOpen} onClose={onClose}>
       {entry && <EntryForm key={`${entry.id}/${entry.version}`} entry={entry} onClose={onClose} />}

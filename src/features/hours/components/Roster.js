@@ -11,13 +11,14 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
+import { useItemSheet } from '../../../components/ui/useItemSheet';
 import { formatDateWithYear } from '../../../lib/dates';
 import { filterBySearch } from '../../../lib/search';
 import { joinDetails } from '../../../lib/text';
 import { useAttendanceMarks } from '../attendanceApi';
 import { HOURS_STEP, MAX_ENTRY_HOURS } from '../entries';
 import { applyPendingMarks, createRosterRows } from '../roster';
-import { createRemovalConfirmation, EntrySheet, useEntrySheet } from './EntrySheet';
+import { createRemovalConfirmation, EntrySheet } from './EntrySheet';
 import { RosterRow } from './RosterRow';
 
 function HoursPerMarkCard({ hours, onChange }) {
@@ -47,7 +48,7 @@ export function Roster({ occurrence, attendance, onRefresh }) {
   const [adjustedHours, setAdjustedHours] = useState();
   const { haptics } = useAdapters();
   const requestConfirmation = useConfirmation();
-  const { openEntry, sheetProps } = useEntrySheet();
+  const entrySheet = useItemSheet();
   const { toggleMark, pendingMarks } = useAttendanceMarks(occurrence);
 
   const members = applyPendingMarks(attendance.roster, pendingMarks);
@@ -94,7 +95,7 @@ export function Roster({ occurrence, attendance, onRefresh }) {
             row={item}
             isServiceEvent={isServiceEvent}
             onToggle={toggleMember}
-            onSelectEntry={openEntry}
+            onSelectEntry={entrySheet.open}
           />
         )}
         keyExtractor={(row) => row.member.userId}
@@ -107,7 +108,7 @@ export function Roster({ occurrence, attendance, onRefresh }) {
         }
         onRefresh={onRefresh}
       />
-      <EntrySheet {...sheetProps} />
+      <EntrySheet sheet={entrySheet} />
     </>
   );
 }
