@@ -29,6 +29,13 @@ test('a moved event', async ({ device, server }) => {
   await captureScreen(device, 'event-moved');
 });
 
+test('the card of an itinerary', async ({ device, server }) => {
+  await device.launchAppAs(await signInDemoUser(server, 'member'), '/month');
+  await device.pressButton(/^19 March/);
+  await expect(device.getText('Mar 19 – 21 · 3 venues')).toBeVisible();
+  await captureScreen(device, 'month-itinerary');
+});
+
 test('managing events, and adding a poster to a draft', async ({ device, server }) => {
   const advisor = await signInDemoUser(server, 'advisor');
   await device.launchAppAs(

@@ -8,6 +8,7 @@ import { OccurrenceActionsSheet } from '../../eventEditor/components/OccurrenceA
 import { AttendanceButton } from '../../hours/components/AttendanceButton';
 import { AddToCalendarButton } from '../../phoneCalendar/components/AddToCalendarButton';
 import { ReminderButton } from '../../reminders/components/ReminderButton';
+import { useShareLink } from '../../sharing/ShareButton';
 
 function ManageButton({ occurrence }) {
   const isInDetailPane = useContext(DetailPaneContext);
@@ -16,8 +17,8 @@ function ManageButton({ occurrence }) {
   return (
     <>
       <Button
-        label="Manage"
-        accessibilityLabel="Manage event"
+        label="Manage event"
+        icon="create-outline"
         size="small"
         tone="inverse"
         onPress={() => setIsSheetOpen(true)}
@@ -34,10 +35,12 @@ function ManageButton({ occurrence }) {
 
 export function EventActions({ occurrence }) {
   const canEditEvents = useHasPermission(occurrence.calendarId, 'editEvents');
+  const shareLink = useShareLink(`/occurrences/${occurrence.id}`);
   return (
     <View className="flex-row flex-wrap gap-x-1.5 gap-y-2">
       <ReminderButton occurrence={occurrence} />
       <AddToCalendarButton occurrence={occurrence} />
+      <Button label="Share" icon="share-outline" size="small" tone="surface" onPress={shareLink} />
       {canEditEvents && <ManageButton occurrence={occurrence} />}
       <AttendanceButton occurrence={occurrence} />
     </View>

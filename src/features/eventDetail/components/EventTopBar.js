@@ -11,7 +11,6 @@ import { useFeedback } from '../../../components/ui/useFeedback';
 import { useColors } from '../../../theme/useColors';
 import { openSignIn } from '../../currentUser/components/SignInPrompt';
 import { useEnqueueWrite, useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
-import { ShareButton } from '../../sharing/ShareButton';
 
 function BookmarkButton({ occurrence }) {
   const { isGuest } = useAccount();
@@ -72,7 +71,6 @@ export function EventTopBar({ occurrence, isScrolled }) {
       <View pointerEvents="box-none" className={CONTENT_COLUMN_CLASS}>
         <View pointerEvents="box-none" className={isInDetailPane ? 'p-3' : 'pb-2.5'}>
           <TopBar>
-            <ShareButton path={`/occurrences/${occurrence.id}`} />
             <BookmarkButton occurrence={occurrence} />
           </TopBar>
         </View>
