@@ -25,7 +25,8 @@ test('offline, with queued writes', async ({ device, server }) => {
 test('reminders', async ({ device, server }) => {
   await device.launchAppAs(await signInDemoUser(server, 'member'));
   await device.pressButton(/^Pancake Breakfast/);
-  await device.pressButton(/^(Remind me|\d reminder)/);
+  await captureScreen(device, 'reminder-button');
+  await device.pressButton(/^\d reminder/);
   await captureScreen(device, 'reminder-picker');
 
   await device.pressButton('Custom');
@@ -67,7 +68,8 @@ test('denied permissions', async ({ device, server }) => {
   });
   await device.launchAppAs(await signInDemoUser(server, 'member'));
   await device.pressButton(/^Pancake Breakfast/);
-  await device.pressButton(/^Remind/);
+  await captureScreen(device, 'reminder-button-denied');
+  await device.pressButton('Reminders off');
   await captureScreen(device, 'reminder-denied');
   await device.pressButton('Close');
   await device.pressButton('Add to calendar');

@@ -2,3 +2,4 @@
 export const PROFILE_KEY = ['profile'];
 export const CALENDARS_KEY = ['calendars'];
 export const OCCURRENCES_KEY = ['occurrences'];
+export const CALENDAR_LIST_KEY = [...CALENDARS_KEY, 'list'];

@@ -3,6 +3,7 @@ import { useProfile } from '../currentUser/api';
 import { useBookmarks, useUpcomingOccurrences } from '../occurrences/api';
 import { useSavedOccurrences } from '../occurrences/savedOccurrences';
 import { useSubscriptions } from '../phoneCalendar/api';
+import { usePosterPrefetch } from '../sync/usePosterPrefetch';
 
 /** Keeps the queries that must open offline active, whichever screen is showing. */
 export function useOfflinePrefetch() {
@@ -12,4 +13,5 @@ export function useOfflinePrefetch() {
   useSavedOccurrences();
   useCalendars();
   useSubscriptions();
+  usePosterPrefetch();
 }

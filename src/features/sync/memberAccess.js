@@ -1,9 +1,7 @@
 import { matchQuery } from '@tanstack/react-query';
 import { defineAccountStore } from '../../api/accountStore';
-import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import { CALENDAR_LIST_KEY, PROFILE_KEY } from '../../api/queryKeys';
 import { listSyncedQueries } from './syncedQueries';
-
-const CALENDAR_LIST_KEY = [...CALENDARS_KEY, 'list'];
 
 /** The calendars whose members-only data the cache may hold. */
 const memberAccess = defineAccountStore({
@@ -23,7 +21,8 @@ async function purgeCache(account, { imageCache }) {
     predicate: (query) =>
       !retainedKeys.some((queryKey) => matchQuery({ queryKey, exact: true }, query)),
   });
-  await Promise.all([queryClient.refetchQueries(), imageCache.clear()]);
+  await imageCache.clear();
+  await queryClient.refetchQueries({ type: 'active' });
   await account.saveCache();
 }
 

@@ -78,6 +78,29 @@ describe('after a cold start with no network', () => {
   });
 });
 
+test('the poster of an event that was never opened is downloaded with the token', async () => {
+  const { adapters } = await launchSyncedApp('/month', [{ ...breakfast, posterUrl: '/poster' }]);
+
+  await waitFor(() =>
+    expect(adapters.imageCache.prefetch).toHaveBeenCalledWith(
+      'https://api.example.org/poster?size=full',
+      {
+        Authorization: 'Bearer test-token',
+      },
+    ),
+  );
+});
+
+test('an event that answers 404 leaves the cache and loses its reminder', async () => {
+  const app = await launchSyncedApp('/');
+  app.api.setHandler('getOccurrence', () => createErrorResponse(404, 'NOT_FOUND'));
+
+  await pressButton(/^Pancake Breakfast/);
+
+  expect(await screen.findByText('This isn’t available')).toBeVisible();
+  await waitFor(async () => expect(await readDeviceText(app.adapters)).not.toContain('Pancake'));
+});
+
 describe('queued writes', () => {
   test('a bookmark survives a kill while offline, shows as pending and is then sent', async () => {
     const app = await launchSyncedApp(`/occurrences/${formal.id}`);

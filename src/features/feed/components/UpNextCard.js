@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAccount } from '../../../api/SessionProvider';
+import { useAccount, useIsOffline } from '../../../api/SessionProvider';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { HeroCard } from '../../../components/ui/Card';
@@ -9,27 +9,41 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { joinDetails } from '../../../lib/text';
 import { useNow, useToday } from '../../../lib/useNow';
 import { openSignIn } from '../../currentUser/components/SignInPrompt';
+import { formatVenueSummary } from '../../occurrences/agenda';
+import { MOVED_BADGE } from '../../occurrences/badges';
 import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
 import { RsvpButtons } from '../../occurrences/components/RsvpButtons';
 import { useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
 import { formatStartSummary } from '../../occurrences/schedule';
+
+function RsvpStatus({ occurrence: { goingCount, rsvps } }) {
+  const isWaiting = useIsOffline() && rsvps.some((rsvp) => rsvp.isPending);
+  if (!isWaiting && goingCount === 0) return null;
+
+  return (
+    <Text variant="caption" color="on-hero-muted">
+      {isWaiting ? 'Waiting to send' : `${goingCount} going`}
+    </Text>
+  );
+}
 
 export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const { isGuest, userId } = useAccount();
   const status = Date.parse(occurrence.startsAt) <= useNow() ? 'Happening now' : 'Up next';
   const time = formatStartSummary(occurrence, useToday());
-  const caption = joinDetails(occurrence.calendarName, occurrence.venue?.name);
+  const caption = joinDetails(occurrence.calendarName, formatVenueSummary(occurrence));
 
   return (
     <HeroCard>
       <Touchable
-        label={`${occurrence.title}, ${time}, ${caption}, ${status}`}
+        label={`${occurrence.title}, ${time}, ${caption}, ${status}${occurrence.rescheduledFrom ? `, ${MOVED_BADGE.label}` : ''}`}
         className="gap-3"
         onPress={() => onOpen(occurrence.id)}
       >
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge label={status} tone="accent" />
+          {occurrence.rescheduledFrom && <Badge {...MOVED_BADGE} />}
           <Text variant="caption" color="on-hero-muted" className="shrink grow">
             {time}
           </Text>
@@ -51,13 +65,14 @@ export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
         {isGuest ? (
           <Button label="Sign in to RSVP" size="small" onPress={openSignIn} />
         ) : (
-          <RsvpButtons occurrence={occurrence} userId={userId} size="small" unselectedTone="hero" />
+          <RsvpButtons
+            occurrence={storedOccurrence}
+            userId={userId}
+            size="small"
+            unselectedTone="hero"
+          />
         )}
-        {occurrence.goingCount > 0 && (
-          <Text variant="caption" color="on-hero-muted">
-            {occurrence.goingCount} going
-          </Text>
-        )}
+        <RsvpStatus occurrence={occurrence} />
       </View>
     </HeroCard>
   );

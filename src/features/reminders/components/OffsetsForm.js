@@ -60,6 +60,7 @@ export function OffsetsForm({
               key={offset}
               role="checkbox"
               label={formatOffset(offset, allDay)}
+              icon={offsets.includes(offset) ? 'checkmark' : undefined}
               isSelected={offsets.includes(offset)}
               isDisabled={(isFull || hasPassed(offset)) && !offsets.includes(offset)}
               onPress={() => setOffsets(toggleItem(offsets, offset))}

@@ -42,7 +42,7 @@ export function ReminderButton({ occurrence: storedOccurrence }) {
   const offsets = getEffectiveOffsets(occurrence, useProfile().data?.defaultReminders ?? []);
   const { isDenied } = useNotificationPermission();
   const enqueueWrite = useEnqueueWrite();
-  const { reportSuccess, reportFailure } = useFeedback();
+  const { reportSuccess } = useFeedback();
   const now = useNow();
   const { title, allDay, status, reminderOffsets } = occurrence;
   const hasPassed = (offset) => getFireTime(occurrence, offset) <= now;
