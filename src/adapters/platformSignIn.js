@@ -39,7 +39,7 @@ function AppleButton({ onPress }) {
   return (
     <AppleAuthentication.AppleAuthenticationButton
       buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
-      buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE}
+      buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE_OUTLINE}
       cornerRadius={BUTTON_HEIGHT / 2}
       style={{ height: BUTTON_HEIGHT }}
       onPress={onPress}

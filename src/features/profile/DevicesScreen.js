@@ -34,7 +34,7 @@ function DeviceRow({ authSession, ...buttonProps }) {
     <ListRow
       icon="phone-portrait-outline"
       title={name}
-      subtitle={`Last used ${lastUsedDate}`}
+      subtitle={authSession.isCurrent ? 'Active now' : `Last used ${lastUsedDate}`}
       trailing={trailing}
     />
   );
