@@ -40,7 +40,7 @@ test('a file is imported with its exceptions, and a second import finds nothing 
 }) => {
   const { calendarId, advisor } = await createCalendarFixture(server);
   async function previewFile() {
-    await device.pressButton('Import a file');
+    await device.pressButton(/^Import/);
     await chooseCalendarFile(device, buildCalendarFile(SERIES_LINES));
     await device.pressButton('Find events');
   }

@@ -67,6 +67,7 @@ test('smart paste', async ({ device, server }) => {
   await device.fillField('Your schedule', FLAGGED_TEXT);
   await captureResult(device, '6 events found', 'paste-review-flags');
   await device.pressButton(/^Bowling/);
+  await device.page.getByLabel(/^Starts/).scrollIntoViewIfNeeded();
   await captureScreen(device, 'paste-review-fields');
 
   await device.pressButton(/^Bowling/);

@@ -9,12 +9,12 @@ function markCardEdges(rows) {
   }));
 }
 
-export function listReviewRows({ drafts, skippedEntries, expandedKey }) {
+export function listReviewRows({ drafts, skippedEntries, expandedKeys }) {
   const draftRows = drafts.map((draft) => ({
     type: 'draft',
     key: draft.sourceKey,
     draft,
-    isExpanded: draft.sourceKey === expandedKey,
+    isExpanded: expandedKeys.includes(draft.sourceKey),
   }));
   const skippedRows = skippedEntries.map((entry, index) => ({
     type: 'skipped',

@@ -83,13 +83,12 @@ export function DraftForm(props) {
     !draft.errors.startDate || Boolean(draft.errors.title),
   );
   const { sourceText } = draft.parsedDraft;
+  const warningText = listWarningMessages(draft).join('\n');
 
   return (
     <View className="gap-3 p-4">
       {Boolean(sourceText) && <SourceQuote text={sourceText} />}
-      {listWarningMessages(draft).map((message) => (
-        <Banner key={message} icon="warning" message={message} />
-      ))}
+      {Boolean(warningText) && <Banner icon="warning" message={warningText} />}
       {hasAllFields && <TitleFields {...props} />}
       <StartFields {...props} />
       {hasAllFields && <EndFields {...props} />}

@@ -37,6 +37,19 @@ const renderScrollView = (props) => (
   <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} {...props} />
 );
 
+/** Several drafts can be open: closing one above would move the pressed row off the screen. */
+function useExpandedKeys(drafts) {
+  const firstDraft = drafts.find(({ isComplete }) => !isComplete || drafts.length === 1);
+  const [expandedKeys, setExpandedKeys] = useState(firstDraft ? [firstDraft.sourceKey] : []);
+
+  function setExpanded(sourceKey, isExpanded = true) {
+    setExpandedKeys((keys) =>
+      isExpanded ? [...keys, sourceKey] : keys.filter((key) => key !== sourceKey),
+    );
+  }
+  return [expandedKeys, setExpanded];
+}
+
 function ReviewHeader({ source, drafts, isPartlyCreated }) {
   const title =
     drafts.length > 0
@@ -78,11 +91,9 @@ function CreateBar({ creation }) {
 export function DraftReview({ calendar, batch, preview }) {
   const { drafts, skippedEntries } = useReview(batch, preview);
   const { editDrafts, discardReview } = useReviewActions(batch);
-  const [expandedKey, setExpandedKey] = useState(
-    () => drafts.find(({ isComplete }) => !isComplete || drafts.length === 1)?.sourceKey,
-  );
+  const [expandedKeys, setExpanded] = useExpandedKeys(drafts);
   const [filterKeys, setFilterKeys] = useState(null);
-  const creation = useCreateDrafts(batch, drafts, { onDraftRefused: setExpandedKey });
+  const creation = useCreateDrafts(batch, drafts, { onDraftRefused: setExpanded });
   const visibleDrafts = filterKeys
     ? drafts.filter(({ sourceKey }) => filterKeys.has(sourceKey))
     : drafts;
@@ -94,7 +105,7 @@ export function DraftReview({ calendar, batch, preview }) {
       <DraftRow
         row={row}
         calendarTimeZone={calendar.timeZone}
-        onExpand={setExpandedKey}
+        onExpand={setExpanded}
         onEdit={editDrafts}
       />
     ) : (
@@ -131,7 +142,7 @@ export function DraftReview({ calendar, batch, preview }) {
         </>
       }
       footer={drafts.length > 0 && <CreateBar creation={creation} />}
-      data={listReviewRows({ drafts: visibleDrafts, skippedEntries, expandedKey })}
+      data={listReviewRows({ drafts: visibleDrafts, skippedEntries, expandedKeys })}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}

@@ -85,7 +85,7 @@ export function DraftRow({
             summary={summarizeDraft(draft, calendarTimeZone)}
             draft={draft}
             isExpanded={isExpanded}
-            onPress={() => onExpand(isExpanded ? null : sourceKey)}
+            onPress={() => onExpand(sourceKey, !isExpanded)}
           />
         </View>
         {isExpanded && <Divider />}

@@ -4,8 +4,8 @@ import { createFileError } from './errors.js';
 // Accepts a date without VALUE=DATE, as older Apple exports write it.
 ICAL.design.strict = false;
 
-const COMPONENT_START_PATTERN = /^(?=BEGIN:V(?:EVENT|TODO|JOURNAL|TIMEZONE)$)/im;
-const COMPONENT_END_PATTERN = /^END:V(?:EVENT|TODO|JOURNAL|TIMEZONE)$/im;
+const COMPONENT_START_PATTERN = /^(?=begin:v(?:event|todo|journal|timezone)$)/im;
+const COMPONENT_END_PATTERN = /^end:v(?:event|todo|journal|timezone)$/im;
 
 function decodeText(bytes) {
   // RFC 5545 folds lines by octets, so a fold can fall inside a character.

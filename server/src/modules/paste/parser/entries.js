@@ -14,40 +14,33 @@ const hasOwnTitle = ({ title, isTitleWeak }) =>
 const isTimedItem = (fragment) =>
   hasOwnTitle(fragment) && !fragment.isProse && Boolean(fragment.times[0]?.start);
 
+/** True if a fragment with a date or repeat only adds to the event of `anchor`. */
+function continuesEvent(fragment, anchor) {
+  const isRelative = Boolean(fragment.dateRanges[0]?.start.isRelative);
+  if (!hasOwnTitle(fragment)) {
+    // "Starting March 7" after a repeat, or "We leave Friday at 5" after a date.
+    const completesSeries = !fragment.title && Boolean(fragment.repeat) !== Boolean(anchor.repeat);
+    return completesSeries || (isRelative && (fragment.isProse || anchor.isProse));
+  }
+
+  // "and get back Sunday" at the end of a sentence, or "Friday Fish Fry" below a date.
+  const endsSentence = anchor.isProse && !fragment.isProse && !hasEventTitle(fragment);
+  return isRelative && fragment.times.length === 0 && (endsSentence || !anchor.title);
+}
+
+/** An anchor gives the date of an event, or says that the date is still open. */
 function isAnchor(fragment, previousAnchor) {
   const { label, dateRanges, repeat, isDatePending } = fragment;
   if (label === 'date') return true;
   if (label === 'end') return false;
-  if (dateRanges.length === 0 && !repeat) {
-    return (
-      Boolean(isDatePending) &&
-      !label &&
-      (hasOwnTitle(fragment) || !isSameParagraph(fragment, previousAnchor))
-    );
-  }
-  if (!isSameParagraph(fragment, previousAnchor)) return true;
-  // Below a date, the weekday in "Friday Fish Fry" is not another date.
-  if (
-    hasOwnTitle(fragment) &&
-    (fragment.times.length > 0 ||
-      !previousAnchor.isProse ||
-      fragment.isProse ||
-      hasEventTitle(fragment))
-  ) {
-    return !(
-      dateRanges[0]?.start.isRelative &&
-      !previousAnchor.title &&
-      fragment.times.length === 0
-    );
-  }
 
-  // "Starting March 7" after a repeat, and "We leave Friday at 5" after a date, add to that event.
-  const completesSeries = !fragment.title && Boolean(repeat) !== Boolean(previousAnchor.repeat);
-  const addsDetail =
-    (fragment.isProse || previousAnchor.isProse) && dateRanges[0]?.start.isRelative;
-  return !completesSeries && !addsDetail;
+  const isFirstInParagraph = !isSameParagraph(fragment, previousAnchor);
+  if (dateRanges.length > 0 || repeat)
+    return isFirstInParagraph || !continuesEvent(fragment, previousAnchor);
+  return Boolean(isDatePending) && !label && (isFirstInParagraph || hasOwnTitle(fragment));
 }
 
+/** A labelled title ranks first, then an event's name beside the date. Zero rules a fragment out. */
 function scoreTitle(fragment, anchor) {
   const { label, title, isProse, isTitleWeak, times } = fragment;
   if (label === 'title') return isSameParagraph(fragment, anchor) ? 20 : 10;

@@ -1,17 +1,25 @@
-import { BREAK_MARK, createGlobalPattern, createPattern, DATE_MARK, MARKS } from './patterns.js';
+import { createGlobalPattern, createPattern, DATE_MARK, MARKS } from './patterns.js';
 import { listPhrases } from './phrases.js';
 import { isEventName, isHeading, isProse, isVenueName } from './vocabulary.js';
 
 // Longer text between two separators is not searched for names.
 const MAX_SEGMENT_LENGTH = 400;
+// The score of a capitalized phrase after an article.
+const MIN_TITLE_SCORE = 3;
 
 const SEPARATOR_PATTERN = createPattern`[${MARKS}|,;()[\]]| -+ |^-|-$|- | -|--|:(?: |$)`;
-const NOTE_PATTERN = createPattern`(?:^| )(?:\$|(?:bring(?! (?:a|your) \w+ (?:night|day))|wear|rsvp|cost|tickets|ages?|grades?|contact
-  |questions|details|dress code|everyone welcome|all welcome|open to|rain or shine|lol|pls)\b)
-  |^(?:call|text|free$|all day$|see|more|doors|lunch provided|chair)|\b(?:provided|required|encouraged|optional|only|attire|needed|to follow)$`;
-const FILLER_PATTERN = createPattern`^(?:(?:hi|hey|hello|dear|good (?:morning|evening|afternoon))\b.*|(?:\w+ )?(?:reminders?|update|news)(?: from .*)?
-  |save the date|mark your calendars?|heads up|(?:up )?next(?: up| week| month)?|coming up|(?:this|that|the (?:following|next|same)) (?:week(?:end)?|day|month|night)|important|attention
-  |p\.?s|note|new|new date|date change|parents|families|brothers|sisters|girls|ladies|team|folks|week \S+|\W*\d*\W*)$`;
+const NOTE_PATTERN = createPattern`(?:^| )(?:\$|(?:bring(?! (?:a|your) \w+ (?:night|day))|wear|rsvp
+  |cost|tickets|(?:age|grade)s?(?! [a-z])|contact|questions|details|dress code|everyone welcome
+  |all welcome|open to|rain or shine|lol|pls)\b)
+  |^(?:call|text|see|more|doors)\b|^(?:free|all day|chair)$
+  |\b(?:provided|required|encouraged|optional|only|attire|needed|to follow)$`;
+const FILLER_PATTERN = createPattern`^(?:(?:hi|hey|hello|dear|good (?:morning|evening|afternoon))\b.*
+  |(?:\w+ )?(?:reminders?|update|news)(?: from .*)?|save the date|mark your calendars?|heads up
+  |(?:up )?next(?: up| week| month)?|coming up|important|attention|p\.?s|note|new|new date|date change
+  |(?:this|that|the (?:following|next|same)) (?:week(?:end)?|day|month|night)
+  |parents|families|brothers|sisters|girls|ladies|team|folks|week \S+|\W*\d*\W*)$`;
+const NON_TITLE_PATTERN = createPattern`^(?:day|night|weekend|fun|volunteer|dates?|calendars?
+  |girls|boys|kids|members|parents|families)$`;
 const EDGE_WORD_PATTERN = createGlobalPattern`^(?:[ .!?"“”'&/-]|(?:and|then|also|plus|on|from|for|sharp|to|through|thru)\b(?!-))+
   |(?:[ .!?"“”&/@-]|\b(?<!-)(?:on|from|at|and|for|this|starting|beginning|through|thru|until|of))+$`;
 const VENUE_LEAD_PATTERN =
@@ -57,13 +65,7 @@ function scoreVenuePhrase({ text, lead, isCapitalized }) {
 }
 
 function scoreTitlePhrase({ text, lead, isCapitalized }) {
-  if (
-    isVenueName(text) ||
-    /^(?:day|night|weekend|fun|volunteers?|dates?|calendars?|girls|boys|kids|members|parents|families)$/i.test(
-      text,
-    )
-  )
-    return 0;
+  if (isVenueName(text) || NON_TITLE_PATTERN.test(text)) return 0;
   const hasArticle = /\b(?:the|our|their|its|an?|annual|next|first)$/i.test(lead);
   return Number(isEventName(text)) * 4 + Number(isCapitalized) * 2 + Number(hasArticle || !lead);
 }
@@ -123,7 +125,7 @@ function findTitle(markedText, segments, trailingText = '') {
   return {
     title: phrase?.text,
     isProse: segments.some(isProse),
-    isTitleWeak: !(phrase?.score >= 3),
+    isTitleWeak: !(phrase?.score >= MIN_TITLE_SCORE),
   };
 }
 
