@@ -70,7 +70,7 @@ test('a series edit', async ({ device, server }) => {
   const { advisor, occurrences, editor } = await createMeeting(server);
   await editor.answerGoing(occurrences[1]);
   await device.launchAppAs(advisor, `/occurrences/${occurrences[1].id}`);
-  await captureWhenVisible(device, 'Manage', 'editor-entry');
+  await captureWhenVisible(device, MEETING_FIELDS.description, 'editor-entry');
   await device.pressButton('Manage event');
   await captureWhenVisible(device, 'Duplicate', 'editor-actions');
   await device.pressButton('Edit');

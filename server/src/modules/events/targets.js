@@ -22,8 +22,11 @@ async function findEventAndRow(client, { userId }, { eventId, occurrenceId }) {
   if (!occurrenceId) return { event: await findVisibleEvent(client, { eventId, userId }) };
 
   // A split moves occurrences to a new event, so the row takes precedence over eventId.
+  const ownerId = (await findOccurrenceRow(client, occurrenceId))?.eventId;
+  const event = await findVisibleEvent(client, { eventId: ownerId, userId });
+  // Read after the event, so that the row is never older than the version it is returned with.
   const row = await findOccurrenceRow(client, occurrenceId);
-  return { row, event: row && (await findVisibleEvent(client, { eventId: row.eventId, userId })) };
+  return row ? { event, row } : {};
 }
 
 /** @returns {Promise<EditTarget>} */
