@@ -33,7 +33,7 @@ function applyOverride(event, row, { fields, isCancelled = false } = {}) {
 }
 
 /** Validates `draft` (see eventDraftSchema), and returns its `event` and occurrence `rows`. */
-export function buildEvent(draft, { calendar, source, now }) {
+function buildEvent(draft, { calendar, source, now }) {
   const { excludedDates = [], overrides = [], ...fields } = draft;
   const excludedDateSet = new Set(excludedDates);
   const event = normalizeEvent({

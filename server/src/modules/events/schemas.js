@@ -23,7 +23,7 @@ export const eventParamsSchema = z.object({ eventId: idSchema });
 export const baseVersionSchema = z.object({ baseVersion: z.int32().min(1) });
 export const baseVersionQuerySchema = z.object({ baseVersion: z.coerce.number().int().min(1) });
 
-export const venueFieldsSchema = z.object({
+const venueFieldsSchema = z.object({
   name: createTextSchema(120).nullish(),
   address: addressSchema.nullish(),
 });
