@@ -26,9 +26,10 @@ function dropRefusedData(error, query) {
 
 /** Skips recent data even at `staleTime` 0, or two slow queries would refetch each other forever. */
 export function refetchOutdatedQueries(queryClient) {
-  const predicate = (query) => query.state.status === 'error' || query.isStaleByTime(STALE_TIME_MS);
+  const isOutdated = (query) =>
+    query.state.status === 'error' || query.isStaleByTime(STALE_TIME_MS);
   return queryClient.refetchQueries(
-    { type: 'active', stale: true, predicate },
+    { type: 'active', stale: true, predicate: isOutdated },
     { cancelRefetch: false },
   );
 }

@@ -120,6 +120,18 @@ test('a moved event keeps its UID and has a higher SEQUENCE', async () => {
   );
 });
 
+for (const scope of ['this', 'following']) {
+  test(`an edit with the scope "${scope}" keeps the date’s UID and raises its SEQUENCE`, async () => {
+    const fixture = await createFeedFixture({ rrule: 'FREQ=WEEKLY;COUNT=2' });
+    const { id: occurrenceId, startDate, endDate } = fixture.occurrences[1];
+
+    await updateEvent(fixture, { scope, occurrenceId, startDate, endDate, title: 'Waffles' });
+
+    const [, { uid, sequence, summary }] = await fetchFeedEvents(fixture.subscription);
+    assert.deepEqual([uid, Number(sequence), summary], [occurrenceId, 2, 'Waffles']);
+  });
+}
+
 test('a cancelled event says so in its title and has no STATUS', async () => {
   const { advisor, occurrence, subscription } = await createFeedFixture();
 
