@@ -1,12 +1,13 @@
 import { systemClock } from '../src/adapters/clock.js';
 import { createPosterStore } from '../src/adapters/posterStore.js';
 import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';
-import { createFakeMailSender, createFakeSmsSender } from './fakeSenders.js';
+import { createFakeMailSender, createFakePushSender, createFakeSmsSender } from './fakeSenders.js';
 
 export function createDevAdapters(config, { printMessage = () => {} } = {}) {
   return {
     mailSender: createFakeMailSender(printMessage),
     smsSender: createFakeSmsSender(printMessage),
+    pushSender: createFakePushSender(printMessage),
     identityVerifier: fakeIdentityVerifier,
     clock: systemClock,
     posterStore: createPosterStore(config.MEDIA_DIRECTORY),

@@ -11,6 +11,21 @@ export function createFakeMailSender(printMessage) {
   };
 }
 
+export function createFakePushSender(printMessage) {
+  const messages = [];
+  return {
+    messages,
+    async sendPushes(pushes) {
+      messages.push(...pushes);
+      for (const { token, alert } of pushes) {
+        const text = alert ? `${alert.title}\n${alert.body}` : '(background)';
+        printMessage(`\n── Push to ${token}\n${text}\n`);
+      }
+      return [];
+    },
+  };
+}
+
 export function createFakeSmsSender(printMessage) {
   const messages = [];
   return {

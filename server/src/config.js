@@ -23,6 +23,7 @@ const configSchema = z.object({
   SMS_GATEWAY_PASSWORD: z.string().min(1).optional(),
   SMS_FROM: z.string().min(1).optional(),
   SMS_WEBHOOK_SECRET: z.string().min(32).optional(),
+  PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   SEND_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
   DAILY_EMAIL_CODE_LIMIT: z.coerce.number().int().min(1).default(10_000),
   DAILY_SMS_CODE_LIMIT: z.coerce.number().int().min(1).default(1000),

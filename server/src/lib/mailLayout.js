@@ -4,10 +4,12 @@ import { html } from './html.js';
 // Mail clients load no style sheet, so the app's light palette is repeated here.
 const STYLES = {
   body: 'margin:0;padding:24px 16px;background:#F7F4EE;color:#191E38;font:16px/1.45 Manrope,Helvetica,Arial,sans-serif',
-  column: 'max-width:520px;margin:0 auto',
+  column: 'max-width:520px;margin:0 auto;word-break:break-word',
   brand: 'margin:0 0 20px;font-size:21px;font-weight:700',
   logo: 'vertical-align:middle;margin-right:8px',
   card: 'padding:28px 24px 12px;border-radius:22px;background:#FFFFFF',
+  overline:
+    'margin:0 0 6px;color:#855200;font-size:12px;font-weight:700;letter-spacing:1.2px;text-transform:uppercase',
   heading: 'margin:0 0 16px;font-size:26px;line-height:1.2;letter-spacing:-0.5px',
   paragraph: 'margin:0 0 16px',
   code: 'margin:0 0 16px;padding:14px;border-radius:14px;background:#F7F4EE;font-size:30px;font-weight:700;letter-spacing:6px;text-align:center',
@@ -32,7 +34,8 @@ export function createButtonBlock(label, url) {
 }
 
 /** Returns the `subject`, `text` and `html` that `mailSender.sendMail` takes. */
-export function renderMail(config, { subject, heading = subject, blocks, footerBlocks = [] }) {
+export function renderMail(config, content) {
+  const { subject, overline, heading = subject, blocks, footerBlocks = [] } = content;
   const page = html`<!doctype html>
     <html lang="en">
       <head>
@@ -53,6 +56,7 @@ export function renderMail(config, { subject, heading = subject, blocks, footerB
             Trestle
           </p>
           <div style="${STYLES.card}">
+            ${overline && html`<p style="${STYLES.overline}">${overline}</p>`}
             <h1 style="${STYLES.heading}">${heading}</h1>
             ${blocks.map((block) => block.markup)}
           </div>
@@ -61,5 +65,6 @@ export function renderMail(config, { subject, heading = subject, blocks, footerB
       </body>
     </html>`;
   const paragraphs = [...blocks, ...footerBlocks].map((block) => block.text);
-  return { subject, text: [heading, ...paragraphs].join('\n\n'), html: String(page) };
+  const text = [heading, overline, ...paragraphs].filter(Boolean).join('\n\n');
+  return { subject, text, html: String(page) };
 }

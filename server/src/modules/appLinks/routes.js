@@ -1,7 +1,7 @@
+import { APPLICATION_ID } from '../../lib/application.js';
 import { PAGE_ROUTE_OPTIONS } from '../../lib/webPage.js';
 
-// Both values match the app's app.config.js.
-const APPLICATION_ID = 'org.trestle.app';
+// Matches the app's app.config.js.
 const APP_PATH_PREFIXES = ['/occurrences/', '/calendars/', '/invite/', '/sign-in/link'];
 
 /** Serves the files with which iOS and Android verify that the app may open this server's links. */

@@ -3,15 +3,16 @@ export async function insertEventChanges(client, { userId, now }, { batchId, cha
     `with changes as (
        select * from jsonb_to_recordset($1) as c (
          id uuid, "calendarId" uuid, "eventId" uuid, "occurrenceId" uuid, type text,
-         "oldValue" jsonb, "newValue" jsonb, "participantIds" uuid[])
+         "oldValue" jsonb, "newValue" jsonb, "participantIds" uuid[], "goingUserIds" uuid[])
      ), inserted as (
        insert into event_changes (id, batch_id, calendar_id, event_id, occurrence_id, type,
          old_value, new_value, actor_id, created_at)
        select id, $2, "calendarId", "eventId", "occurrenceId", type, "oldValue", "newValue", $3, $4
        from changes
      )
-     insert into event_change_participants (change_id, user_id)
-     select id, unnest("participantIds") from changes`,
+     insert into event_change_participants (change_id, user_id, is_going)
+     select id, user_id, user_id = any ("goingUserIds")
+     from changes, unnest("participantIds") as user_id`,
     [JSON.stringify(changes), batchId, userId, now],
   );
 }

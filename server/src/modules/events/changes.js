@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { scheduleFanOut } from '../notifications/fanOut.js';
 import { insertEventChanges } from './changeRepository.js';
 import { diffEvents, isSessionField } from './diff.js';
 import {
@@ -62,11 +63,14 @@ export function describeUpdate({ oldEvent, event, before, after, timeChange }) {
 
 export function describeDeletion(event, row) {
   const oldValue = summarizeOccurrence(event, row);
-  return createChange('deleted', row, { oldValue, participantIds: row.participantIds });
+  const { participantIds, goingUserIds } = row;
+  return createChange('deleted', row, { oldValue, participantIds, goingUserIds });
 }
 
 /** The only writer of change records. `changes` were made together and share one batch id. */
 export async function recordChanges(client, caller, changes) {
   if (changes.length === 0) return;
-  await insertEventChanges(client, caller, { batchId: crypto.randomUUID(), changes });
+  const batchId = crypto.randomUUID();
+  await insertEventChanges(client, caller, { batchId, changes });
+  await scheduleFanOut(client, batchId);
 }

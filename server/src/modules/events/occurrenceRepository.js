@@ -45,7 +45,8 @@ export async function lockEventOccurrences(client, eventId) {
          select user_id from rsvps where occurrence_id = o.id
          union select user_id from bookmarks where occurrence_id = o.id
          union select user_id from reminders where occurrence_id = o.id and offset_minutes <> '{}'
-       ) as "participantIds"
+       ) as "participantIds",
+       array(select user_id from rsvps where occurrence_id = o.id and answer = 'going') as "goingUserIds"
      from occurrences o where o.event_id = $1
      order by o.recurrence_date`,
     [eventId],

@@ -8,6 +8,7 @@ import {
   updateMembershipRejection,
   updateMembershipToDeclined,
 } from '../memberships/repository.js';
+import { notifyJoinDecision } from '../notifications/notices.js';
 import { requireAdvisor, requirePermission } from '../permissions/service.js';
 import { listPendingRequests } from './repository.js';
 import { joinRequestCursorSchema } from './schemas.js';
@@ -37,6 +38,7 @@ async function lockPendingRequest(client, caller, { calendarId, userId }) {
 export async function approveJoinRequest(client, caller, { calendarId, userId }) {
   await lockPendingRequest(client, caller, { calendarId, userId });
   await activateMembership(client, { calendarId, userId, now: caller.now });
+  await notifyJoinDecision(client, caller, { calendarId, userId, isApproved: true });
 }
 
 export async function declineJoinRequest(client, caller, { reason, isBlocked, ...requester }) {
@@ -45,4 +47,5 @@ export async function declineJoinRequest(client, caller, { reason, isBlocked, ..
 
   await updateMembershipToDeclined(client, { ...requester, reason });
   await updateMembershipRejection(client, { ...requester, isBlocked, now: caller.now });
+  await notifyJoinDecision(client, caller, { ...requester, isApproved: false, reason });
 }

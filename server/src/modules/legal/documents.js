@@ -34,7 +34,8 @@ export const PRIVACY_POLICY = {
     'What we keep': [
       'Your name, birth month and year, and email address. If you add them: your phone number, your home ZIP code, a scrambled form of your password, and the identifier that Apple or Google gives us.',
       'What you do in the app: calendars you follow or join, offices, RSVPs, bookmarks, reminders, attendance, service hours, settings, and the events, posters, suggestions, requests and reports you send.',
-      'The model of each signed-in device and when it was last used.',
+      'The model of each signed-in device, when it was last used, and the token that lets us send it notifications.',
+      'Your notifications from the last 90 days and whether you read them, and your time zone, so that a digest arrives in the morning.',
     ],
     'What stays on your device': [
       'Your location sorts nearby chapters on your device and is never sent to us. A guest’s follows are saved only on the device.',
@@ -44,13 +45,16 @@ export const PRIVACY_POLICY = {
       'Members of a chapter you join see your name, your office and your RSVPs. Its advisors also see your email and phone number, from the time you ask to join.',
       'If you hold an office on a public calendar, anyone can see your first name and last initial. If you answer a public event, that chapter’s members see your name, and everyone else sees only how many are going.',
       'People whom your chapter lets record hours see your attendance and service hours. Trestle’s administrators see the calendar requests and reports you send, with your name and email.',
-      'The services that deliver our emails and texts receive your address or number and the message.',
+      'The services that deliver our emails and texts receive your address or number and the message. Apple or Google receives each notification in order to deliver it to your device.',
     ],
     Texts: [
       'We text only sign-in codes and security alerts. Message and data rates may apply. Reply STOP to end them, or START to get them again.',
     ],
     Children: [
       'Children under 13 can’t create an account. If one tries, we discard what they entered.',
+      'A parent or guardian can add a child under Family. We keep the child’s name and birth month and year, and their memberships, offices, RSVPs, attendance and service hours. A child has no email, phone number or sign-in, and their notifications go to their guardians.',
+      'Members of a chapter see the name of a child who joins it or is RSVPed to its events. Its advisors also see each guardian’s name, email and phone number, from the time a guardian asks to join. A child is never named publicly.',
+      'A guardian can review, correct or delete a child’s profile at any time under Family. Deleting the last guardian’s account deletes the child’s profile too.',
     ],
     'Deleting your account': [
       'Deleting your account signs you out everywhere and hides you from your chapters at once. Your information is erased within 30 days. If you replied STOP, we keep only that number, so that it isn’t texted again.',

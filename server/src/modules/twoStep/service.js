@@ -6,6 +6,7 @@ import { enqueueAccountNotice } from '../accountNotices/service.js';
 import { deleteUserFlows } from '../auth/flowRepository.js';
 import { requireSmsSender } from '../challenges/service.js';
 import { findCredentials, lockCredentials } from '../credentials/repository.js';
+import { notifyTwoStepReset } from '../notifications/notices.js';
 import { isOptedOut } from '../smsReplies/repository.js';
 import { createRecoveryCodeSet } from './recoveryCodes.js';
 import {
@@ -79,6 +80,7 @@ export async function scheduleTwoStepReset(client, { userId, now }) {
   await insertTwoStepReset(client, { userId, resetId, resetAt });
   await enqueueAccountNotice(client, { email, type: 'twoStepResetRequested', actionPath });
   await enqueueJob(client, 'sendTwoStepResetText', { phone, actionPath });
+  await notifyTwoStepReset(client, { userId, now });
   return resetAt;
 }
 

@@ -1,0 +1,21 @@
+import { addMilliseconds, HOUR_MS } from '../../src/lib/time.js';
+import { listPendingBatchIds } from '../../src/modules/notifications/batchRepository.js';
+import { fanOutBatch } from '../../src/modules/notifications/fanOut.js';
+
+/** Runs the fan-outs that the other seeders queued, and makes news of new events old and read. */
+export async function seedNotifications(client, { now }) {
+  for (const batchId of await listPendingBatchIds(client)) {
+    await fanOutBatch(client, batchId);
+    await client.query('select graphile_worker.remove_job($1)', [`fanOutChanges:${batchId}`]);
+  }
+  await client.query(
+    `update notifications
+     set read_at = case when type = 'created' then $1::timestamptz end,
+       created_at = $1::timestamptz - interval '1 minute' * case
+         when type = 'created' then 1500 + abs(hashtext(title) % 14000)
+         else abs(hashtext(title) % 1400)
+       end
+     where occurrence_id is not null`,
+    [addMilliseconds(now, -HOUR_MS)],
+  );
+}

@@ -1,0 +1,74 @@
+// Speaks the request format of the relay appleboy/gorush.
+import { APPLICATION_ID } from '../lib/application.js';
+import { DeliveryError } from './deliveryError.js';
+
+/** The relay's default `core.max_notification`. It refuses a longer request with status 400. */
+export const MAX_PUSH_BATCH_SIZE = 100;
+
+// Keeps a payload under the 4 KB that APNs and FCM accept.
+const MAX_BODY_LENGTH = 400;
+// Matches the app's src/adapters/pushGateway.js.
+const ANDROID_CHANNEL_ID = 'updates';
+// The relay passes on the reason of APNs or the message of FCM, and has no error codes.
+const DEAD_TOKEN_PATTERN =
+  /unregistered|NotRegistered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i;
+
+function createIosFields({ collapseId, alert }) {
+  const fields = { platform: 1, topic: APPLICATION_ID, collapse_id: collapseId };
+  return alert
+    ? { ...fields, push_type: 'alert', sound: 'default' }
+    : { ...fields, push_type: 'background', content_available: true };
+}
+
+function createAndroidFields({ collapseId, alert }) {
+  const notification = alert && { tag: collapseId, channel_id: ANDROID_CHANNEL_ID };
+  return { platform: 2, android: { collapse_key: collapseId, notification } };
+}
+
+function createRelayNotification(push) {
+  const { id, token, platform, collapseId, alert, data } = push;
+  return {
+    // The relay masks tokens in its response, so each entry has one token and an id of its own.
+    notif_id: String(id),
+    tokens: [token],
+    priority: alert ? 'high' : 'normal',
+    title: alert?.title,
+    message: alert?.body.slice(0, MAX_BODY_LENGTH).toWellFormed(),
+    // expo-notifications hands `body` to the app, and replaces an Android alert with the same `tag`.
+    data: { body: data, tag: collapseId },
+    ...(platform === 'ios' ? createIosFields(push) : createAndroidFields(push)),
+  };
+}
+
+export function createPushSender({ PUSH_RELAY_URL, SEND_TIMEOUT_MS }) {
+  return {
+    /**
+     * Sends `{ id, token, platform, collapseId, data, alert? }` objects; one without `alert` is a
+     * background push. Returns `{ id, isTokenDead }` for each that failed. Rejects with a
+     * DeliveryError if the relay does not take the request.
+     */
+    async sendPushes(pushes) {
+      const response = await fetch(PUSH_RELAY_URL, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ notifications: pushes.map(createRelayNotification) }),
+        redirect: 'error',
+        signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+      }).catch((error) => {
+        throw new DeliveryError(`Push relay request failed: ${error.cause?.code ?? error.name}`);
+      });
+      if (!response.ok) {
+        await response.body?.cancel();
+        throw new DeliveryError(`Push relay responded with status ${response.status}`);
+      }
+
+      const { logs } = await response.json();
+      return logs
+        .filter(({ type }) => type === 'failed-push')
+        .map((log) => ({
+          id: Number(log.notif_id),
+          isTokenDead: DEAD_TOKEN_PATTERN.test(log.error),
+        }));
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import { formatDate } from '../sharePages/schedule.js';
+
+// In order of importance.
+const TITLE_PREFIXES = {
+  deleted: 'Cancelled',
+  cancelled: 'Cancelled',
+  restored: 'Back on',
+  rescheduled: 'Moved',
+  venueChanged: 'New place',
+  created: 'New',
+};
+const CHANGE_TYPES = Object.keys(TITLE_PREFIXES);
+const MAX_LISTED_TITLE_COUNT = 2;
+
+export const formatShortDate = (date) =>
+  formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
+
+/** Gives the event's own time, with its zone unless that is `readerTimeZone`. */
+function formatTime(instant, timeZone, readerTimeZone) {
+  const timeZoneName = timeZone === readerTimeZone ? undefined : 'short';
+  return new Date(instant)
+    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', timeZone, timeZoneName })
+    .replace(/\s/g, ' ');
+}
+
+export function formatStart({ allDay, startDate, startsAt, timeZone }, readerTimeZone) {
+  const date = formatShortDate(startDate);
+  return allDay ? date : `${date}, ${formatTime(startsAt, timeZone, readerTimeZone)}`;
+}
+
+function formatEnd(schedule, readerTimeZone) {
+  const { endDate: startDate, endsAt: startsAt } = schedule;
+  return formatStart({ ...schedule, startDate, startsAt }, readerTimeZone);
+}
+
+function describeMove({ oldValue, newValue }, timeZone) {
+  const start = formatStart(newValue, timeZone);
+  if (oldValue.startsAt !== newValue.startsAt) {
+    return `Now ${start}. Was ${formatStart(oldValue, timeZone)}.`;
+  }
+  if (oldValue.endsAt !== newValue.endsAt) {
+    return `Now ends ${formatEnd(newValue, timeZone)}. Was ${formatEnd(oldValue, timeZone)}.`;
+  }
+  return `Still starts ${start}, but times on the agenda changed.`;
+}
+
+const formatVenue = (venue) => [venue?.name, venue?.address].filter(Boolean).join(', ');
+
+function describeVenueChange({ oldValue, newValue }) {
+  const [oldVenue, newVenue] = [oldValue.venue, newValue.venue].map(formatVenue);
+  if (oldVenue === newVenue) return 'A place on the agenda changed.';
+  if (!newVenue) return `No longer at ${oldVenue}.`;
+  return oldVenue ? `Now at ${newVenue}. Was at ${oldVenue}.` : `Now at ${newVenue}.`;
+}
+
+const getValue = ({ oldValue, newValue }) => newValue ?? oldValue;
+
+/** Describes the date of the first change in full, and counts the other dates. */
+function describeDates(changes, timeZone) {
+  const [firstChange] = changes;
+  const findChange = (type) =>
+    changes.find(
+      (change) => change.type === type && change.occurrenceId === firstChange.occurrenceId,
+    );
+  const [move, venueChange] = ['rescheduled', 'venueChanged'].map(findChange);
+  const otherDateCount = new Set(changes.map(({ occurrenceId }) => occurrenceId)).size - 1;
+
+  const sentences = [
+    move ? describeMove(move, timeZone) : `${formatStart(getValue(firstChange), timeZone)}.`,
+    venueChange && describeVenueChange(venueChange),
+    otherDateCount > 0 &&
+      `${otherDateCount} more ${otherDateCount === 1 ? 'date' : 'dates'} changed too.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+function describeNewEvents(changes) {
+  const titles = changes.slice(0, MAX_LISTED_TITLE_COUNT).map(({ newValue }) => newValue.title);
+  const otherCount = changes.length - titles.length;
+  return otherCount > 0
+    ? `${titles.join(', ')} and ${otherCount} more.`
+    : `${titles.join(' and ')}.`;
+}
+
+/** Puts first what matters most to the group: its own dates, then by type, then the soonest. */
+function sortChanges({ changes, goingIds, savedIds }) {
+  const compareMembership = (ids, a, b) => ids.has(b.occurrenceId) - ids.has(a.occurrenceId);
+  return changes.toSorted(
+    (a, b) =>
+      compareMembership(goingIds, a, b) ||
+      compareMembership(savedIds, a, b) ||
+      CHANGE_TYPES.indexOf(a.type) - CHANGE_TYPES.indexOf(b.type) ||
+      Date.parse(getValue(a).startsAt) - Date.parse(getValue(b).startsAt),
+  );
+}
+
+/** Returns the one message that an audience group gets for all of its changes. */
+export function createChangeMessage(group) {
+  const changes = sortChanges(group);
+  const { type, calendarId, eventId, occurrenceId } = changes[0];
+  const message = {
+    userIds: group.userIds,
+    type: type === 'deleted' ? 'cancelled' : type,
+    calendarId,
+    eventId,
+  };
+
+  if (type === 'created' && changes.length > 1) {
+    return {
+      ...message,
+      title: `${changes.length} new events`,
+      body: describeNewEvents(changes),
+      path: `/calendars/${calendarId}`,
+    };
+  }
+  return {
+    ...message,
+    title: `${TITLE_PREFIXES[type]}: ${getValue(changes[0]).title.replace(/\s+/g, ' ')}`,
+    body: describeDates(changes, group.timeZone),
+    path: `/occurrences/${occurrenceId}`,
+    occurrenceId,
+    hasMailFallback: type !== 'created' && group.goingIds.has(occurrenceId),
+  };
+}

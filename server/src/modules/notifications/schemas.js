@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { createPageSchema, idSchema, instantSchema } from '../../lib/schemas.js';
+
+const notificationSchema = z
+  .object({
+    id: idSchema,
+    type: z.string().describe('See docs/notifications.md. A client must accept an unknown type.'),
+    title: z.string(),
+    body: z.string(),
+    path: z.string().describe('The app route that a tap opens.'),
+    occurrenceId: idSchema.nullable(),
+    calendarName: z.string().nullable(),
+    createdAt: instantSchema,
+    isRead: z.boolean(),
+  })
+  .meta({ id: 'Notification' });
+
+export const notificationPageSchema = createPageSchema(notificationSchema).extend({
+  unreadCount: z.int32().min(0),
+});
+
+// PostgreSQL has no year 0.
+export const createdAtSchema = instantSchema.refine(
+  (instant) => instant >= '1900',
+  'Expected a year from 1900',
+);
+
+export const notificationCursorSchema = z.tuple([createdAtSchema, z.int()]);

@@ -1,0 +1,46 @@
+import { NotFoundError } from '../../lib/errors.js';
+import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { enqueueNotificationDeliveries } from '../deliveries/service.js';
+import {
+  countUnreadNotifications,
+  insertNotifications,
+  listNotificationRows,
+  updateNotificationToRead,
+} from './repository.js';
+import { notificationCursorSchema } from './schemas.js';
+
+/**
+ * @typedef {object} Message
+ * @property {string[]} userIds A dependent's guardians are notified instead, each once.
+ * @property {string} type Chooses the icon in the app.
+ * @property {string} title
+ * @property {string} body
+ * @property {string} path The app route that a tap opens.
+ * @property {string} [calendarId] Its name is shown with the text.
+ * @property {string} [subjectUserId] The user whom the text names; their deletion removes it.
+ */
+
+/**
+ * Adds inbox items and queues their pushes, in the transaction of `client`. `caller.userId` is
+ * never notified.
+ * @param {Message | Message[]} messages
+ */
+export async function notifyUsers(client, caller, messages) {
+  const notificationIds = await insertNotifications(client, caller, [messages].flat());
+  await enqueueNotificationDeliveries(client, notificationIds);
+}
+
+export async function listNotifications(client, { userId }, { cursor, limit }) {
+  const afterKey = decodeCursor(cursor, notificationCursorSchema);
+  const rows = await listNotificationRows(client, { userId, afterKey, limit: limit + 1 });
+  return {
+    ...createPage(rows, limit, ({ createdAt, sequenceNumber }) => [createdAt, sequenceNumber]),
+    unreadCount: await countUnreadNotifications(client, userId),
+  };
+}
+
+export async function markNotificationRead(client, caller, notificationId) {
+  if (!(await updateNotificationToRead(client, caller, notificationId))) {
+    throw new NotFoundError('Notification', notificationId);
+  }
+}
