@@ -183,6 +183,14 @@ test('only the uploader and the editors can read an unpublished poster', async (
   assert.deepEqual(statusCodes, [200, 200, 404, 404]);
 });
 
+test('an editor cannot read the poster of an event that was taken down', async () => {
+  const { posterUrl, ...fixture } = await createPosterFixture();
+  const { event } = await publishEvent(server, fixture, { posterUrl });
+  await server.pool.query('update events set taken_down_at = now() where id = $1', [event.id]);
+
+  assert.equal(await getStatusCode(fixture.advisor, posterUrl), 404);
+});
+
 test('an event cannot use the upload of another calendar', async () => {
   const { posterUrl } = await createPosterFixture();
   const { advisor, calendarId } = await createCalendarFixture(server);

@@ -1,3 +1,9 @@
+// The events that show the poster $1, on all of their dates or on one.
+const POSTER_EVENT_IDS_SQL = `
+  select id from events where poster_id = $1
+  union all
+  select event_id from occurrences where override_poster_id = $1`;
+
 export async function insertPoster(client, poster) {
   const { posterId, calendarId, uploaderId, aspectRatio, thumbhash, now } = poster;
   await client.query(
@@ -29,11 +35,7 @@ export async function isPosterOfVisibleEvent(client, { posterId, userId }) {
   const { rowCount } = await client.query({
     name: 'isPosterOfVisibleEvent',
     text: `select from event_viewers
-           where user_id = $2 and event_id in (
-             select id from events where poster_id = $1
-             union all
-             select event_id from occurrences where override_poster_id = $1
-           )
+           where user_id = $2 and event_id in (${POSTER_EVENT_IDS_SQL})
            limit 1`,
     values: [posterId, userId],
   });
@@ -45,7 +47,9 @@ export async function findPoster(client, posterId) {
   const { rows } = await client.query(
     `select calendar_id as "calendarId", uploaded_by as "uploaderId" from posters
      where id = $1
-       and not exists (select from events where poster_id = $1 and taken_down_at is not null)`,
+       and not exists (
+         select from events where id in (${POSTER_EVENT_IDS_SQL}) and taken_down_at is not null
+       )`,
     [posterId],
   );
   return rows[0];
