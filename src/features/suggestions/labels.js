@@ -5,7 +5,6 @@ import { describeChanges } from '../eventChanges/describeChanges';
 import { convertRequestError, findFirstError } from '../eventEditor/validation';
 
 const MINUTE_MS = 60_000;
-const MAX_NAMED_CHANGE_COUNT = 2;
 
 const STATUS_BADGES = {
   open: { label: 'Waiting', icon: 'time-outline', tone: 'muted' },
@@ -44,16 +43,16 @@ export function formatScope({ occurrenceDate, isSeries, changes = [] }) {
   return changes.length > 0 && changes.every(isSessionChange) ? 'Agenda' : '';
 }
 
-/** "March 23 only · Time, Venue". Session changes, or more than two, are counted instead. */
+/** "Time change" for one change to a field of the event; otherwise "2 changes". */
+function formatChanges(changes) {
+  if (changes.length > 1 || isSessionChange(changes[0])) {
+    return formatCount(changes.length, 'change');
+  }
+  return `${describeChanges(changes)[0].label} change`;
+}
+
 export function formatSummary(suggestion) {
-  const { changes } = suggestion;
-  const changeSummary =
-    changes.length > MAX_NAMED_CHANGE_COUNT || changes.some(isSessionChange)
-      ? formatCount(changes.length, 'change')
-      : describeChanges(changes)
-          .map(({ label }) => label)
-          .join(', ');
-  return joinDetails(formatScope(suggestion), changeSummary);
+  return joinDetails(formatScope(suggestion), formatChanges(suggestion.changes));
 }
 
 /** "2 hours ago". */

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
-import { ScopeList } from '../../eventEditor/components/ScopeSheet';
+import { ScopeList } from '../../eventEditor/components/ScopeList';
 import { useOwnSuggestions } from '../api';
 import { formatSummary, getStatusBadge } from '../labels';
 
