@@ -1,4 +1,9 @@
-import { createUser, fetchBody, GUEST } from '../../server/test/support/fixtures.js';
+import {
+  createUser,
+  fetchBody,
+  GUEST,
+  listOccurrences,
+} from '../../server/test/support/fixtures.js';
 import { requestCalendar } from '../../server/test/support/officeFixtures.js';
 import { captureScreen, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
@@ -24,8 +29,14 @@ test('the admin queue', async ({ device, server }) => {
 });
 
 test('a takedown', async ({ device, server }) => {
+  const member = await signInDemoUser(server, 'member');
+  const { id } = (await listOccurrences(server, member)).find(({ posterUrl }) => posterUrl);
+  await fetchBody(server, member, 'POST', `/v1/occurrences/${id}/reports`, { category: 'spam' });
   await device.launchAppAs(await signInDemoUser(server, 'admin'), '/admin');
-  await device.pressButton(/Shares private information$/);
+  await expect(device.getText('Reports · 3')).toBeVisible();
+  await captureScreen(device, 'admin-queue-reports');
+
+  await device.pressButton(/not a real group$/);
   await captureScreen(device, 'admin-report');
 
   await device.pressButton('Take down event');
@@ -33,6 +44,11 @@ test('a takedown', async ({ device, server }) => {
   await device.pressButton(/^Taken down/);
   await expect(device.getText('Restore')).toBeVisible();
   await captureScreen(device, 'admin-takedowns');
+
+  await device.pressButton(/^Restore/);
+  await device.pressButton('Restore event');
+  await expect(device.getText('Nothing is taken down')).toBeVisible();
+  await captureScreen(device, 'admin-takedowns-empty');
 });
 
 test('the calendar request form', async ({ device, server }) => {
@@ -77,6 +93,9 @@ test('the status of calendar requests', async ({ device, server }) => {
 test('reporting a calendar', async ({ device, server }) => {
   await device.launchAppAs(await signInDemoUser(server, 'member'), '/calendars');
   await device.pressButton(/^Riverbend Assembly/);
+  await device.getControl('button', 'Report this calendar').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'report-button');
+
   await device.pressButton('Report this calendar');
   await device.getControl('radio', 'A young person may be at risk').click();
   await captureScreen(device, 'report');

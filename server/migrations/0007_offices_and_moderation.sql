@@ -37,7 +37,8 @@ create table reports (
   id uuid primary key default gen_random_uuid(),
   reporter_id uuid references users on delete set null,
   calendar_id uuid not null references calendars on delete cascade,
-  event_id uuid references events on delete cascade,
+  -- Not a foreign key, so that deleting an event does not erase the reports about it.
+  event_id uuid,
   occurrence_id uuid references occurrences on delete set null,
   category text not null check (category in ('safety', 'privacy', 'inappropriate', 'spam', 'other')),
   note text not null check (char_length(note) <= 300),
@@ -49,7 +50,6 @@ create table reports (
   created_at timestamptz not null
 );
 create index on reports (reporter_id);
-create index on reports (event_id);
 create index on reports (occurrence_id);
 create index on reports (poster_id);
 create index on reports (created_at, id) where status = 'open';

@@ -3,6 +3,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { createEditor, TUESDAY_SERIES } from '../support/eventEdits.js';
 import {
   createCalendarFixture,
   createEventFixture,
@@ -63,6 +64,28 @@ test('a report keeps the text that was reported after the event is edited', asyn
   await fetchBody(server, advisor, 'PUT', `/v1/events/${event.id}`, changes);
 
   assert.equal((await listReports(event.id))[0].content, 'Sam is home alone until 6.');
+});
+
+test('a report stays in the queue after its event is deleted', async () => {
+  const { advisor, member, event, occurrence } = await createEventFixture(server);
+  await reportEvent(member, occurrence);
+
+  await fetchBody(server, advisor, 'DELETE', `/v1/events/${event.id}?baseVersion=1`);
+
+  assert.equal((await listReports(event.id))[0].isTargetDeleted, true);
+});
+
+test('a report follows its date when the series is split', async () => {
+  const fixture = await createEventFixture(server, TUESDAY_SERIES);
+  const occurrence = fixture.occurrences[2];
+  await reportEvent(fixture.member, occurrence);
+  const editor = createEditor(server, fixture);
+
+  await editor.saveEdit(occurrence, 'following', { title: 'Renamed' });
+
+  const { eventId } = await editor.reloadOccurrence(occurrence);
+  assert.notEqual(eventId, fixture.event.id);
+  assert.equal((await listReports(eventId)).length, 1);
 });
 
 test('reporting an event twice leaves one report, with the later category', async () => {

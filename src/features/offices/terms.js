@@ -3,7 +3,7 @@ import { addDaysToDate, addMonthsToDate, formatDate, formatDateWithYear } from '
 
 const DEFAULT_TERM_MONTHS = 6;
 
-export const formatTermDate = (date) => formatDateWithYear(date, 'MMMM d');
+export const formatTermDate = (date) => formatDateWithYear(date, 'MMMM\u00a0d');
 
 /** "Jan 1 – Jun 30, 2027", with both years when they differ. */
 export function formatTerm({ termStart, termEnd }) {

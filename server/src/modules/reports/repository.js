@@ -1,3 +1,8 @@
+// Splitting a series moves the reported occurrence to a new event, which is then the target.
+const TARGET_ID = `coalesce(
+  (select o.event_id from occurrences o where o.id = r.occurrence_id), r.event_id, r.calendar_id
+)`;
+
 /** A second open report of the same target by the same user replaces the first one's reason. */
 export async function upsertReport(client, { userId, now }, report) {
   await client.query(
@@ -33,13 +38,15 @@ export async function listOpenReports(client, { afterKey, limit, caller }) {
   const { rows } = await client.query(
     `select r.id, r.category, r.note, r.title, r.content, r.created_at as "createdAt",
        case when r.event_id is null then 'calendar' else 'event' end as "targetType",
-       coalesce(r.event_id, r.calendar_id) as "targetId",
+       ${TARGET_ID} as "targetId",
+       r.event_id is not null and not exists (select from events where id = ${TARGET_ID})
+         as "isTargetDeleted",
        c.id as "calendarId", c.name as "calendarName", u.display_name as "reporterName",
        case when r.poster_id is not null then '/v1/admin/reports/' || r.id || '/poster' end
          as "posterUrl",
        (
          select r.occurrence_id from event_viewers v
-         where v.event_id = r.event_id and v.user_id = $4
+         where v.event_id = ${TARGET_ID} and v.user_id = $4
        ) as "occurrenceId"
      from reports r
      join calendars c on c.id = r.calendar_id
@@ -70,8 +77,7 @@ export async function dismissOpenReport(client, reportId) {
 
 export async function upholdOpenReports(client, targetId) {
   await client.query(
-    `update reports set status = 'upheld'
-     where coalesce(event_id, calendar_id) = $1 and status = 'open'`,
+    `update reports r set status = 'upheld' where ${TARGET_ID} = $1 and r.status = 'open'`,
     [targetId],
   );
 }

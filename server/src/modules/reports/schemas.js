@@ -16,6 +16,7 @@ export const reportSchema = z
     id: idSchema,
     targetType: targetTypeSchema,
     targetId: idSchema,
+    isTargetDeleted: z.boolean(),
     calendarId: idSchema,
     calendarName: z.string(),
     occurrenceId: idSchema.nullable().describe('Null unless the caller may open the event.'),

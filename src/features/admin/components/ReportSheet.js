@@ -53,7 +53,8 @@ function ReportedContent({ report, onLeave }) {
   );
 }
 
-function ReportDecision({ report: { id, title, targetType, targetId }, onDone }) {
+function ReportDecision({ report, onDone }) {
+  const { id, title, targetType, targetId, isTargetDeleted } = report;
   const requestConfirmation = useConfirmation();
   const options = { formatError: formatAdminError };
   const takedown = useSubmission(useTakeDownTarget({ targetType, targetId }), options);
@@ -75,13 +76,17 @@ function ReportDecision({ report: { id, title, targetType, targetId }, onDone })
 
   return (
     <>
-      <SubmitButton
-        label={`Take down ${targetType}`}
-        icon="eye-off-outline"
-        tone="danger"
-        submission={takedown}
-        onPress={takeDownTarget}
-      />
+      {isTargetDeleted ? (
+        <Banner icon="trash-outline" tone="muted" message="The chapter has deleted this event." />
+      ) : (
+        <SubmitButton
+          label={`Take down ${targetType}`}
+          icon="eye-off-outline"
+          tone="danger"
+          submission={takedown}
+          onPress={takeDownTarget}
+        />
+      )}
       <SubmitButton
         label="Dismiss report"
         tone="muted"
