@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { getToday } from '../../../lib/useNow';
 import { formatStartSummary } from '../../occurrences/schedule';
 import { useOccurrenceActions } from '../useOccurrenceActions';
-import { ScopeList } from './ScopeSheet';
+import { ScopeList } from './ScopeList';
 
 function ActionRow(props) {
   return <ListRow trailing={null} isDisabled={useIsOffline()} {...props} />;

@@ -1,6 +1,5 @@
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
-import { Sheet } from '../../../components/ui/Sheet';
 import { formatDateWithYear } from '../../../lib/dates';
 import { describeRule } from '../../recurrence/describeRule';
 
@@ -23,18 +22,5 @@ export function ScopeList({ occurrence, scopes = ['this', 'following', 'all'], o
         <ListRow key={scope} {...rowProps[scope]} onPress={() => onSelect(scope)} />
       ))}
     </RowGroup>
-  );
-}
-
-export function ScopeSheet({ occurrence, scopes, onSelect, onClose, ...sheetProps }) {
-  function selectScope(scope) {
-    onClose();
-    onSelect(scope);
-  }
-
-  return (
-    <Sheet subtitle={occurrence.title} onClose={onClose} {...sheetProps}>
-      <ScopeList occurrence={occurrence} scopes={scopes} onSelect={selectScope} />
-    </Sheet>
   );
 }
