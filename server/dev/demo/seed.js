@@ -4,9 +4,11 @@ import { insertFollow } from '../../src/modules/follows/repository.js';
 import { insertCalendarRecord } from '../records.js';
 import { CHAPTERS } from './chapters.js';
 import { seedBookmarks, seedEvents, seedRsvps } from './events.js';
+import { seedFamily } from './family.js';
 import { seedHours } from './hours.js';
 import { seedMemberships } from './memberships.js';
 import { seedAdminQueue } from './moderation.js';
+import { seedNotifications } from './notifications.js';
 import { seedOfficeHistory } from './offices.js';
 import { seedRoster, seedTestLogins } from './people.js';
 import { seedSuggestions } from './suggestions.js';
@@ -55,11 +57,13 @@ export async function seedEmptyDatabase(pool, adapters) {
     const calendars = await seedCalendars(client, { logins, today, now });
     const demo = { calendars, logins, adapters, today, now };
 
+    await seedFamily(client, demo);
     await seedActivity(client, demo);
     await seedOfficeHistory(client, demo);
     await seedAdminQueue(client, demo);
     await seedMemberships(client, demo);
     await seedSuggestions(client, demo);
     await seedHours(client, demo);
+    await seedNotifications(client, demo);
   });
 }

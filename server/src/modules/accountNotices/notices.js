@@ -1,6 +1,11 @@
 import { createButtonBlock, createParagraphBlock, renderMail } from '../../lib/mailLayout.js';
 
 const NOTICES = {
+  dependentConverted: {
+    subject: 'Your Trestle account is ready',
+    message:
+      'Open Trestle on your own phone, tap Continue with email and enter this address. Your chapters, RSVPs and service hours are already there.',
+  },
   emailChanged: {
     subject: 'Your Trestle email was changed',
     message: 'Your account now uses a different email address, and this one no longer signs in.',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { birthFields } from '../../lib/age.js';
 import { createTextSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
 import { challengeSchema } from '../challenges/schemas.js';
 import { providerSchema } from '../credentials/schemas.js';
@@ -14,8 +15,7 @@ export const deviceNameSchema = createTextSchema(120).optional();
 export const signUpSchema = z.object({
   flowToken: secretTokenSchema,
   displayName: nameSchema,
-  birthMonth: z.int32().min(1).max(12),
-  birthYear: z.int32().min(1900).max(2199),
+  ...birthFields,
   hasAcceptedTerms: z.literal(true),
   password: newPasswordSchema.optional(),
 });

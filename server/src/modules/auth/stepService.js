@@ -1,7 +1,7 @@
 // The requests that answer a step of a sign-in.
 import { runTransaction } from '../../database/transaction.js';
-import { getAge, MIN_ACCOUNT_AGE } from '../../lib/age.js';
-import { BadRequestError, ConflictError, ForbiddenError } from '../../lib/errors.js';
+import { requireAccountAge, requirePastBirth } from '../../lib/age.js';
+import { BadRequestError, ConflictError } from '../../lib/errors.js';
 import { hashSecret } from '../../lib/secrets.js';
 import { deleteChallengeByLink } from '../challenges/repository.js';
 import { consumeCode } from '../challenges/service.js';
@@ -72,19 +72,11 @@ export async function signUp(context, caller, { flowToken, password, ...person }
   const { pool } = context;
   const { now } = caller;
   const flow = await getFlow(context, caller, { flowToken, steps: ['signUp'] });
-  const age = getAge(person, now);
-  if (age < 0) {
-    throw new BadRequestError('VALIDATION_FAILED', 'birthYear and birthMonth are not in the past');
-  }
+  requirePastBirth(person, now);
 
   // Closing the step first leaves nothing stored about a child.
   const state = await closeStep(pool, flow.id);
-  if (age < MIN_ACCOUNT_AGE) {
-    throw new ForbiddenError(
-      'UNDER_MINIMUM_AGE',
-      `An account requires an age of ${MIN_ACCOUNT_AGE}`,
-    );
-  }
+  requireAccountAge(person, now);
 
   const passwordHash = password && (await hashPassword(password));
   const userId = await insertUser(pool, { ...person, email: state.email, passwordHash, now });

@@ -34,6 +34,11 @@ const PURPOSES = {
     subject: 'Finish signing in to Trestle',
     instruction: 'Enter this code to confirm that it’s you.',
   },
+  dependentConversion: {
+    subject: 'Get your own Trestle account',
+    instruction:
+      'Your parent or guardian is setting up an account for this address. Enter this code on their phone to finish.',
+  },
   verification: {
     subject: 'Confirm your email for Trestle',
     instruction: 'Enter this code in the app to confirm that this address is yours.',

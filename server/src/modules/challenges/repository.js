@@ -1,12 +1,13 @@
 export async function upsertChallenge(client, challenge) {
-  const { flowId, authSessionId, channel, destination, codeHash, linkHash, expiresAt } = challenge;
+  const { flowId, authSessionId, dependentId } = challenge;
+  const { channel, destination, codeHash, linkHash, expiresAt } = challenge;
   await client.query(
     `insert into challenges
-       (flow_id, auth_session_id, channel, destination, code_hash, link_hash, expires_at)
-     values ($1, $2, $3, $4, $5, $6, $7)
+       (flow_id, auth_session_id, channel, destination, code_hash, link_hash, expires_at, dependent_id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8)
      on conflict (owner_id) do update set
        channel = $3, destination = $4, code_hash = $5, link_hash = $6, expires_at = $7`,
-    [flowId, authSessionId, channel, destination, codeHash, linkHash, expiresAt],
+    [flowId, authSessionId, channel, destination, codeHash, linkHash, expiresAt, dependentId],
   );
 }
 

@@ -30,8 +30,8 @@ async function deliverChallenge({ config, pool, adapters }, { channel, destinati
 }
 
 /**
- * Replaces the pending code of `owner` (`{ flowId }` or `{ authSessionId }`) and sends the new one.
- * It is sent within the request, so that no job stores it and the user learns of a failure.
+ * Replaces the pending code of `owner` (`{ flowId }`, `{ authSessionId }` or `{ dependentId }`). The
+ * new one is sent within the request, so that no job stores it and the user learns of a failure.
  */
 export async function issueChallenge(context, { owner, purpose, channel, destination, now }) {
   const { config, pool, adapters, log } = context;

@@ -34,13 +34,17 @@ export async function startContactChange(context, { authSessionId, now }, contac
   return describeChallenge(contact);
 }
 
-async function saveContact(client, user, contact) {
-  if (!(await updateContact(client, user.id, contact))) {
+export async function assignContact(client, userId, contact) {
+  if (!(await updateContact(client, userId, contact))) {
     throw new ConflictError(
       'CONTACT_IN_USE',
       `Another account has this ${contact.channel} destination`,
     );
   }
+}
+
+async function saveContact(client, user, contact) {
+  await assignContact(client, user.id, contact);
   await deleteUserFlows(client, user.id);
   if ([user.email, user.phone].includes(contact.destination)) return;
 
@@ -48,17 +52,22 @@ async function saveContact(client, user, contact) {
   await enqueueAccountNotice(client, { email: user.email, type });
 }
 
-export async function confirmContactChange(context, { userId, authSessionId, now }, code) {
+/** Consumes the code of the challenge of `ownerId`, and returns the contact that it verifies. */
+export async function verifyContact(context, { ownerId, code, now }) {
   const { pool } = context;
-  const contact = await findChallenge(pool, authSessionId);
-  if (!contact)
-    throw new UnauthorizedError('CODE_NOT_ACCEPTED', 'The auth session has no challenge');
+  const contact = await findChallenge(pool, ownerId);
+  if (!contact) throw new UnauthorizedError('CODE_NOT_ACCEPTED', 'No challenge is pending');
 
   const { destination } = contact;
   await runAttempt(pool, { kind: 'code', identifier: destination, now }, () =>
-    consumeCode(context, { ownerId: authSessionId, destination, code, now }),
+    consumeCode(context, { ownerId, destination, code, now }),
   );
-  await runTransaction(pool, async (client) =>
+  return contact;
+}
+
+export async function confirmContactChange(context, { userId, authSessionId, now }, code) {
+  const contact = await verifyContact(context, { ownerId: authSessionId, code, now });
+  await runTransaction(context.pool, async (client) =>
     saveContact(client, await lockCredentials(client, userId), contact),
   );
 }

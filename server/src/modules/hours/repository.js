@@ -60,14 +60,6 @@ export async function deleteEntry(client, entryId) {
   await client.query('delete from hour_entries where id = $1', [entryId]);
 }
 
-export async function isGuardianOf(client, { guardianId, dependentId }) {
-  const { rowCount } = await client.query(
-    'select from guardianships where guardian_id = $1 and dependent_id = $2',
-    [guardianId, dependentId],
-  );
-  return rowCount > 0;
-}
-
 export async function findCurrentTerm(client, calendarId, now) {
   const { rows } = await client.query(
     'select from_date as "fromDate", to_date as "toDate" from current_term($1, $2)',

@@ -4,14 +4,13 @@ import { getLocalDate } from '../../lib/time.js';
 import { findCalendar } from '../calendars/repository.js';
 import { lockActiveMemberIds } from '../offices/installationRepository.js';
 import { findCalendarAccess } from '../permissions/repository.js';
-import { requirePermission } from '../permissions/service.js';
+import { hasAuthorityOverUser, requirePermission } from '../permissions/service.js';
 import { CSV_REPORTS, writeCsv } from './csv.js';
 import {
   deleteEntry,
   findCurrentTerm,
   findEntry,
   insertManualEntries,
-  isGuardianOf,
   listEntries,
   listMemberTotals,
   lockEntry,
@@ -40,14 +39,11 @@ async function rejectFutureDate(client, caller, { calendarId, date }) {
   }
 }
 
-async function isSelfOrGuardian(client, caller, userId) {
-  if (userId === caller.userId) return true;
-  return isGuardianOf(client, { guardianId: caller.userId, dependentId: userId });
-}
-
 async function canViewEntry(client, caller, { calendarId, userId }) {
   const access = await findCalendarAccess(client, caller, calendarId);
-  return access?.permissions.includes('recordHours') || isSelfOrGuardian(client, caller, userId);
+  return (
+    access?.permissions.includes('recordHours') || hasAuthorityOverUser(client, caller, userId)
+  );
 }
 
 async function lockEditableEntry(client, caller, { entryId, baseVersion }) {
@@ -115,7 +111,7 @@ export async function listCalendarEntries(client, caller, query) {
 }
 
 export async function listUserEntries(client, caller, query) {
-  if (!(await isSelfOrGuardian(client, caller, query.userId))) {
+  if (!(await hasAuthorityOverUser(client, caller, query.userId))) {
     throw new NotFoundError('User', query.userId);
   }
   return getEntryPage(client, { ...query, minHours: HOURS_STEP });

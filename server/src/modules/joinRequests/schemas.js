@@ -14,5 +14,6 @@ export const joinRequestSchema = contactSchema
   .extend({ note: z.string(), isInvited: z.boolean(), requestedAt: instantSchema })
   .meta({
     id: 'JoinRequest',
-    description: 'email and phone are null unless the caller is an advisor.',
+    description:
+      'email and phone are null, and guardians is empty, unless the caller is an advisor.',
   });

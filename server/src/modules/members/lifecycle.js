@@ -2,7 +2,8 @@
 import { ConflictError } from '../../lib/errors.js';
 import { getLocalDate } from '../../lib/time.js';
 import { findCalendar } from '../calendars/repository.js';
-import { deleteFollow, insertFollow } from '../follows/repository.js';
+import { deleteHiddenFollows, insertFollow, insertGuardianFollows } from '../follows/repository.js';
+import { listGuardianIds } from '../guardians/repository.js';
 import {
   deleteHiddenFutureRsvps,
   deleteMembershipRoles,
@@ -16,6 +17,13 @@ export async function activateMembership(client, { calendarId, userId, now }) {
   await upsertActiveMembership(client, { calendarId, userId, now });
   await insertDefaultRole(client, { calendarId, userId });
   await insertFollow(client, { userId, calendarId });
+  await insertGuardianFollows(client, { dependentId: userId, calendarId });
+}
+
+/** Deletes the follows and future RSVPs that refer to what the users can no longer see. */
+export async function deleteHiddenActivity(client, { calendarIds, userIds, now }) {
+  await deleteHiddenFutureRsvps(client, { calendarIds, userIds, now });
+  await deleteHiddenFollows(client, { calendarIds, userIds });
 }
 
 /** Rejects if `userId` is the only advisor. The transaction must hold the calendar's lock. */
@@ -32,11 +40,11 @@ export async function requireRemainingAdvisor(client, { calendarId, userId }) {
 export async function endMembership(client, { calendarId, userId, now }) {
   const member = { calendarId, userId };
   await requireRemainingAdvisor(client, member);
-  const { timeZone, visibility } = await findCalendar(client, calendarId);
+  const { timeZone } = await findCalendar(client, calendarId);
 
   await updateMembershipToRemoved(client, member);
   await deleteMembershipRoles(client, member);
   await endMemberInstallations(client, { ...member, today: getLocalDate(now, timeZone) });
-  await deleteHiddenFutureRsvps(client, { ...member, now });
-  if (visibility === 'members') await deleteFollow(client, member);
+  const userIds = [userId, ...(await listGuardianIds(client, userId))];
+  await deleteHiddenActivity(client, { calendarIds: [calendarId], userIds, now });
 }

@@ -1,9 +1,12 @@
+import { GUARDIAN_CONTACTS_SQL } from '../guardians/repository.js';
+
 export async function listActiveMembers(client, { calendarId, now, afterKey, limit }) {
   const [afterName, afterUserId] = afterKey ?? [null, null];
   const { rows } = await client.query(
     `select u.id as "userId", u.display_name as "displayName", u.email, u.phone,
        u.is_dependent as "isDependent", u.birth_year as "birthYear", u.birth_month as "birthMonth",
        m.joined_at as "joinedAt", p.is_advisor as "isAdvisor",
+       ${GUARDIAN_CONTACTS_SQL} as guardians,
        array(
          select json_build_object('id', r.id, 'name', r.name, 'isDefault', r.is_default)
          from membership_roles mr

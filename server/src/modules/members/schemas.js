@@ -8,10 +8,14 @@ export const removalSchema = z.object({ isBlocked: z.boolean().default(false) })
 
 const namedUserSchema = z.object({ userId: idSchema, displayName: z.string() });
 
-export const contactSchema = namedUserSchema.extend({
-  isDependent: z.boolean(),
+const reachableUserSchema = namedUserSchema.extend({
   email: z.string().nullable(),
   phone: z.string().nullable(),
+});
+
+export const contactSchema = reachableUserSchema.extend({
+  isDependent: z.boolean(),
+  guardians: z.array(reachableUserSchema),
 });
 
 export const memberSchema = contactSchema
@@ -24,7 +28,8 @@ export const memberSchema = contactSchema
   })
   .meta({
     id: 'Member',
-    description: 'email, phone and isAdult are null unless the caller is an advisor.',
+    description:
+      'email, phone and isAdult are null, and guardians is empty, unless the caller is an advisor.',
   });
 
 export const blockedUserSchema = namedUserSchema.meta({ id: 'BlockedUser' });

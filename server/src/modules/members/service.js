@@ -24,9 +24,9 @@ import { nameCursorSchema } from './schemas.js';
 const getNameKey = (user) => [user.displayName, user.userId];
 const isAdultAccount = (user, now) => !user.isDependent && isAdult(user, now);
 
-/** Only an advisor sees the contact details and age group of a member or requester. */
+/** Only an advisor sees the contact details, guardians and age group of a member or requester. */
 export function redactPersonalDetails(user, { isAdvisor }) {
-  return isAdvisor ? user : { ...user, email: null, phone: null, isAdult: null };
+  return isAdvisor ? user : { ...user, email: null, phone: null, isAdult: null, guardians: [] };
 }
 
 export async function listMembers(client, caller, { calendarId, cursor, limit }) {

@@ -16,7 +16,7 @@ export async function listUserMemberships(client, { userId, now }) {
 
 export async function findMembership(client, { calendarId, userId }) {
   const { rows } = await client.query(
-    `select m.status, m.is_blocked as "isBlocked", m.rejected_at as "rejectedAt"
+    `select m.status
      from memberships m
      join users u on u.id = m.user_id
      where m.calendar_id = $1 and m.user_id = $2 and u.deleted_at is null`,
@@ -104,18 +104,37 @@ export async function endMemberInstallations(client, { calendarId, userId, today
   );
 }
 
-/** Deletes the RSVPs of a user and their guardians to future events that they cannot see. */
-export async function deleteHiddenFutureRsvps(client, { calendarId, userId, now }) {
+export async function listActiveCalendarIds(client, userId) {
+  const { rows } = await client.query(
+    `select calendar_id as id from memberships where user_id = $1 and status = 'active'`,
+    [userId],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Combines the blocks and the latest rejection of a user and of their guardians. */
+export async function getFamilyRejection(client, { calendarId, userId }) {
+  const { rows } = await client.query(
+    `select bool_or(is_blocked) as "isBlocked", max(rejected_at) as "rejectedAt"
+     from memberships
+     where calendar_id = $1 and user_id in (
+       select $2::uuid union all select guardian_id from guardianships where dependent_id = $2
+     )`,
+    [calendarId, userId],
+  );
+  return rows[0];
+}
+
+/** Deletes the users' RSVPs to the calendars' future events that they cannot see. */
+export async function deleteHiddenFutureRsvps(client, { calendarIds, userIds, now }) {
   await client.query(
     `delete from rsvps r
      using occurrences o
-     where o.id = r.occurrence_id and o.calendar_id = $1 and o.starts_at > $3
-       and r.user_id in (
-         select $2::uuid union all select guardian_id from guardianships where dependent_id = $2
-       )
+     where o.id = r.occurrence_id and o.calendar_id = any ($1) and o.starts_at > $3
+       and r.user_id = any ($2)
        and not exists (
          select from event_viewers v where v.event_id = o.event_id and v.user_id = r.user_id
        )`,
-    [calendarId, userId, now],
+    [calendarIds, userIds, now],
   );
 }

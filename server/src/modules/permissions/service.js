@@ -1,4 +1,5 @@
 import { ForbiddenError, NotFoundError } from '../../lib/errors.js';
+import { isGuardianOf } from '../guardians/repository.js';
 import { findCalendarAccess } from './repository.js';
 
 /** Returns `{ isMember, isMemberViewer, isAdvisor, permissions }` at `caller.now`. */
@@ -47,9 +48,14 @@ export async function requireMemberViewer(client, caller, calendarId) {
   return access;
 }
 
-/** Requires that the caller may act on behalf of `userId`. */
-export function requireAuthorityOverUser(caller, userId) {
-  if (userId !== caller.userId) {
+/** A caller acts for themselves and for their dependents. */
+export async function hasAuthorityOverUser(client, caller, userId) {
+  if (userId === caller.userId) return true;
+  return isGuardianOf(client, { guardianId: caller.userId, dependentId: userId });
+}
+
+export async function requireAuthorityOverUser(client, caller, userId) {
+  if (!(await hasAuthorityOverUser(client, caller, userId))) {
     throw new ForbiddenError('PERMISSION_REQUIRED', `Caller cannot act for user ${userId}`);
   }
 }

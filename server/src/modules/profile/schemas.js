@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
 import { providerSchema } from '../credentials/schemas.js';
+import { dependentSchema } from '../dependents/schemas.js';
 import { membershipSchema } from '../memberships/schemas.js';
 import { placeSchema } from '../places/schemas.js';
 import { reminderOffsetsSchema } from '../reminders/schemas.js';
@@ -33,6 +34,7 @@ export const profileSchema = z
     followedCalendarIds: z.array(idSchema),
     memberCalendarIds: z.array(idSchema),
     memberships: z.array(membershipSchema),
+    dependents: z.array(dependentSchema),
   })
   .meta({ id: 'Profile' });
 

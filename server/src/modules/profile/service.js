@@ -1,4 +1,5 @@
 import { isAdult } from '../../lib/age.js';
+import { listDependents } from '../dependents/service.js';
 import { listUserMemberships } from '../memberships/repository.js';
 import { createPermissionFlags } from '../permissions/schemas.js';
 import { findZipCode, getZipCode } from '../places/service.js';
@@ -12,6 +13,7 @@ export async function getProfile(client, caller) {
     isAdult: isAdult(user, caller.now),
     phoneVerified: user.phone !== null,
     homeGeo: user.homeZipCode && findZipCode(user.homeZipCode),
+    dependents: await listDependents(client, caller),
     memberships: memberships.map((membership) => ({
       ...membership,
       permissions: createPermissionFlags(membership.permissions),
