@@ -1,15 +1,21 @@
 import { ConflictError, ForbiddenError } from '../../lib/errors.js';
 import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { findVisibleOccurrence } from '../occurrences/repository.js';
 import { getOccurrence, lockOccurrence } from '../occurrences/service.js';
-import { requireMemberViewer } from '../permissions/service.js';
+import { requireAuthorityOverUser, requireMemberViewer } from '../permissions/service.js';
 import { deleteRsvp, listNamedRsvps, upsertRsvp } from './repository.js';
 import { rsvpCursorSchema } from './schemas.js';
 
 async function requireAnswerableOccurrence(client, caller, { occurrenceId, userId }) {
   const occurrence = await lockOccurrence(client, caller, occurrenceId);
 
-  if (userId !== caller.userId) {
-    throw new ForbiddenError('PERMISSION_REQUIRED', `Caller cannot answer for user ${userId}`);
+  await requireAuthorityOverUser(client, caller, userId);
+  const isDependent = userId !== caller.userId;
+  if (isDependent && !(await findVisibleOccurrence(client, { occurrenceId, userId }))) {
+    throw new ForbiddenError(
+      'MEMBERSHIP_REQUIRED',
+      `Dependent ${userId} may not see occurrence ${occurrenceId}`,
+    );
   }
   if (occurrence.status === 'cancelled') {
     throw new ConflictError('OCCURRENCE_CANCELLED', `Occurrence ${occurrenceId} is cancelled`);
