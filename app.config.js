@@ -34,6 +34,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Android issues no push token without the Firebase project's file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Without these, Android may delay a reminder. The second covers Android 12.
     permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
     intentFilters: LINK_HOSTS.map((host) => ({
@@ -60,7 +62,14 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.light.accent }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: COLORS.light.accent,
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
     [
       'expo-calendar',
       {

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { createNativeAdapters } from '../src/adapters';
 import { fakePlatformSignIn } from './fakePlatformSignIn';
+import { createFakePushGateway } from './fakePushGateway';
 
 export function createDevAdapters({ apiPort }) {
   // The API runs on the machine that serves the bundle.
@@ -9,5 +10,6 @@ export function createDevAdapters({ apiPort }) {
   return {
     ...createNativeAdapters({ apiUrl: `http://${hostname}:${apiPort}` }),
     platformSignIn: fakePlatformSignIn,
+    pushGateway: createFakePushGateway(),
   };
 }

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { createFakeNotifications } from '../fakeNotifications';
 import { createFakePhoneCalendar } from '../fakePhoneCalendar';
 import { fakePlatformSignIn } from '../fakePlatformSignIn';
+import { createFakePushGateway } from '../fakePushGateway';
 import { DateTimeInput } from './DateTimeInput';
 import { filePicker } from './filePicker';
 import { fileUploader } from './fileUploader';
@@ -40,6 +41,7 @@ export function createDevAdapters({ apiPort }) {
     platformSignIn: fakePlatformSignIn,
     sharing,
     notifications: createFakeNotifications(getPreviewPermissionStatus('notifications')),
+    pushGateway: createFakePushGateway(),
     phoneCalendar: createFakePhoneCalendar(getPreviewPermissionStatus('phoneCalendar')),
     DateTimeInput,
   };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createFakeNotifications } from '../fakeNotifications';
 import { createFakePhoneCalendar } from '../fakePhoneCalendar';
 import { fakePlatformSignIn } from '../fakePlatformSignIn';
+import { createFakePushGateway } from '../fakePushGateway';
 import { createFakeQrScanner } from './fakeQrScanner';
 
 export function createMemoryStorage() {
@@ -50,6 +51,7 @@ export function createFakeAdapters(api) {
     device: { name: 'Test phone', createUuid: randomUUID },
     filePicker: { pickFile: createAsyncMock(null) },
     notifications: createFakeNotifications(),
+    pushGateway: createFakePushGateway(),
     phoneCalendar: createFakePhoneCalendar(),
     posterPicker: {
       requestCameraPermission: createAsyncMock('granted'),

@@ -9,7 +9,12 @@ alter table event_change_participants add is_going boolean not null default fals
 create index on event_changes (occurrence_id);
 
 -- Batches of event_changes that have yet to be turned into notifications.
-create table pending_change_batches (batch_id uuid primary key);
+create table pending_change_batches (
+  batch_id uuid primary key,
+  calendar_id uuid not null references calendars on delete cascade,
+  sequence_number bigint not null generated always as identity
+);
+create index on pending_change_batches (calendar_id);
 
 create table push_tokens (
   auth_session_id uuid primary key references auth_sessions on delete cascade,

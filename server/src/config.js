@@ -14,7 +14,7 @@ const configSchema = z.object({
   JWT_SECRET: z.string().min(32),
   MEDIA_DIRECTORY: z.string().min(1),
   CORS_ORIGINS: commaSeparatedList,
-  TRUSTED_PROXIES: commaSeparatedList,
+  TRUSTED_PROXIES: commaSeparatedList.prefault('loopback'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
@@ -52,7 +52,8 @@ function hasConsistentSmsSettings(config) {
 
 /** Parses environment variables with `schema`; the error names each invalid variable. */
 export function parseEnvironment(schema, environment) {
-  const result = schema.safeParse(environment);
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!result.success) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   }

@@ -13,6 +13,7 @@ import { createNotifications } from './notifications';
 import { phoneCalendar } from './phoneCalendar';
 import { platformSignIn } from './platformSignIn';
 import { posterPicker } from './posterPicker';
+import { createPushGateway } from './pushGateway';
 import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -35,6 +36,7 @@ export function createNativeAdapters({ apiUrl }) {
     platformSignIn,
     sharing,
     notifications: createNotifications(),
+    pushGateway: createPushGateway(),
     phoneCalendar,
     DateTimeInput,
   };

@@ -1,13 +1,9 @@
 import { addMilliseconds, HOUR_MS } from '../../src/lib/time.js';
-import { listPendingBatchIds } from '../../src/modules/notifications/batchRepository.js';
-import { fanOutBatch } from '../../src/modules/notifications/fanOut.js';
+import { fanOutPendingBatches } from '../../src/modules/notifications/fanOut.js';
 
 /** Runs the fan-outs that the other seeders queued, and makes news of new events old and read. */
-export async function seedNotifications(client, { now }) {
-  for (const batchId of await listPendingBatchIds(client)) {
-    await fanOutBatch(client, batchId);
-    await client.query('select graphile_worker.remove_job($1)', [`fanOutChanges:${batchId}`]);
-  }
+export async function seedNotifications(client, { calendars, now }) {
+  for (const { id } of calendars) await fanOutPendingBatches(client, id);
   await client.query(
     `update notifications
      set read_at = case when type = 'created' then $1::timestamptz end,

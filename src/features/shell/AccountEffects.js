@@ -1,4 +1,5 @@
 import { useResumePendingInvite } from '../invites/pendingInvite';
+import { usePushEffects } from '../notifications/usePushEffects';
 import { useQueueReplay } from '../occurrences/mutationQueue/useQueueReplay';
 import { useAccountSync } from '../sync/useAccountSync';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
@@ -8,6 +9,7 @@ export function AccountEffects() {
   useQueueReplay();
   useOfflinePrefetch();
   useAccountSync();
+  usePushEffects();
   useResumePendingInvite();
   return null;
 }

@@ -1,20 +1,33 @@
+/** Returns the id of the calendar that the batch's change records share. */
 export async function insertPendingBatch(client, batchId) {
-  await client.query('insert into pending_change_batches (batch_id) values ($1)', [batchId]);
+  const { rows } = await client.query(
+    `insert into pending_change_batches (batch_id, calendar_id)
+     select batch_id, calendar_id from event_changes where batch_id = $1 limit 1
+     returning calendar_id as "calendarId"`,
+    [batchId],
+  );
+  return rows[0].calendarId;
 }
 
-export async function listPendingBatchIds(client) {
-  const { rows } = await client.query('select batch_id as id from pending_change_batches');
+/** Returns the ids of the calendar's pending batches, oldest first, to one transaction at a time. */
+export async function claimPendingBatches(client, calendarId) {
+  await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    `fanOut/${calendarId}`,
+  ]);
+  const { rows } = await client.query(
+    `with claimed as (delete from pending_change_batches where calendar_id = $1 returning *)
+     select batch_id as id from claimed order by sequence_number`,
+    [calendarId],
+  );
   return rows.map(({ id }) => id);
 }
 
-/** Returns the batch's change records to the one transaction that commits, and none to any other. */
-export async function claimPendingChanges(client, batchId) {
+export async function listBatchChanges(client, batchId) {
   const { rows } = await client.query(
-    `with claimed as (delete from pending_change_batches where batch_id = $1 returning batch_id)
-     select type, calendar_id as "calendarId", event_id as "eventId",
+    `select type, calendar_id as "calendarId", event_id as "eventId",
        occurrence_id as "occurrenceId", old_value as "oldValue", new_value as "newValue",
        actor_id as "actorId", created_at as "createdAt"
-     from event_changes join claimed using (batch_id)`,
+     from event_changes where batch_id = $1`,
     [batchId],
   );
   return rows;

@@ -1,0 +1,61 @@
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { readBody } from '../../api/client';
+import { PERSISTED_QUERY } from '../../api/queryClient';
+import { useAccount, useApi } from '../../api/SessionProvider';
+import { useRefreshQueries } from '../../api/useRefreshQueries';
+
+const INBOX_KEY = ['notifications'];
+
+export function useInbox() {
+  const { api, isGuest } = useAccount();
+  const query = useInfiniteQuery({
+    ...PERSISTED_QUERY,
+    queryKey: INBOX_KEY,
+    queryFn: ({ pageParam: cursor }) =>
+      readBody(api.GET('/v1/me/notifications', { params: { query: { cursor } } })),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: !isGuest,
+    staleTime: 0,
+  });
+  const pages = query.data?.pages;
+  const notifications = useMemo(() => pages?.flatMap(({ items }) => items) ?? [], [pages]);
+  return { query, notifications, unreadCount: pages?.[0].unreadCount ?? 0 };
+}
+
+function markItemRead(page, notificationId) {
+  const items = page.items.map((item) =>
+    item.id === notificationId ? { ...item, isRead: true } : item,
+  );
+  return { ...page, items };
+}
+
+/** A failure is not reported: the item shows as unread again after the next fetch. */
+export function useMarkRead() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (notificationId) =>
+      api.POST('/v1/me/notifications/{notificationId}/read', {
+        params: { path: { notificationId } },
+      }),
+    onMutate: (notificationId) =>
+      queryClient.setQueryData(
+        INBOX_KEY,
+        (data) =>
+          data && { ...data, pages: data.pages.map((page) => markItemRead(page, notificationId)) },
+      ),
+    onSuccess: useRefreshQueries(INBOX_KEY),
+  });
+}
+
+/** Takes the newest notification on screen, so that a later one stays unread. */
+export function useMarkAllRead() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: ({ createdAt }) =>
+      api.POST('/v1/me/notifications/read', { body: { createdUntil: createdAt } }),
+    onSuccess: useRefreshQueries(INBOX_KEY),
+  });
+}
