@@ -49,7 +49,7 @@ export default async function registerCalendarRequestRoutes(app) {
     },
     handler({ caller, body }, reply) {
       reply.code(201);
-      return createCalendarRequest(app.pool, caller, body);
+      return runTransaction(app.pool, (client) => createCalendarRequest(client, caller, body));
     },
   });
 

@@ -4,6 +4,7 @@ import { listQueuePage } from '../admin/queue.js';
 import { appointAdvisorByEmail } from '../admin/service.js';
 import { createCalendar } from '../calendars/service.js';
 import { activateMembership } from '../members/lifecycle.js';
+import { notifyCalendarDecision, notifyCalendarRequest } from '../notifications/notices.js';
 import { requireAdmin } from '../permissions/service.js';
 import { getAddressCity } from '../places/service.js';
 import {
@@ -34,6 +35,7 @@ export async function createCalendarRequest(client, caller, fields) {
       `Caller has a pending calendar request with name "${fields.name}"`,
     );
   }
+  await notifyCalendarRequest(client, caller, fields);
   return request;
 }
 
@@ -83,10 +85,16 @@ export async function approveCalendarRequest(client, caller, { calendarRequestId
     calendarId,
     email: advisorEmail ?? requester.email,
   });
+  await notifyCalendarDecision(client, caller, {
+    userId: requester.id,
+    name: request.name,
+    calendarId,
+  });
   return updateRequestDecision(client, calendarRequestId, { status: 'approved', calendarId });
 }
 
 export async function declineCalendarRequest(client, caller, { calendarRequestId, reason }) {
-  await lockPendingRequest(client, caller, calendarRequestId);
+  const { requester, name } = await lockPendingRequest(client, caller, calendarRequestId);
+  await notifyCalendarDecision(client, caller, { userId: requester.id, name, reason });
   return updateRequestDecision(client, calendarRequestId, { status: 'declined', reason });
 }

@@ -1,15 +1,15 @@
 import { runTransaction } from '../../database/transaction.js';
+import { notifyTermTransitions } from '../notifications/notices.js';
 import { insertDueTermTransitions } from './installationRepository.js';
 
 // Covers a worker outage, and excludes terms that are entered as history.
 const LOOKBACK_DAYS = 7;
 
-/**
- * Records each term that began or ended, and returns the new records as `{ installationId, kind,
- * calendarId, userId, officeTitle }`. Work done for them in this transaction happens exactly once.
- */
+/** Records each term that began or ended and notifies its holder, once. Returns the new records. */
 async function recordTermTransitions(client, now) {
-  return insertDueTermTransitions(client, { now, lookbackDays: LOOKBACK_DAYS });
+  const transitions = await insertDueTermTransitions(client, { now, lookbackDays: LOOKBACK_DAYS });
+  await notifyTermTransitions(client, now, transitions);
+  return transitions;
 }
 
 async function evaluateTerms({ pool, adapters, logger }) {
