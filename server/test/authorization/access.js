@@ -1,6 +1,7 @@
 /**
  * @typedef {object} Entry Who may call an operation, and a valid request for it.
  * @property {string[]} [allowed] The groups of callers.js that succeed. Default: every caller.
+ * @property {string[]} [denied] The groups that are refused in any case.
  * @property {string[]} [visibleTo] Callers outside these groups get 404. Default: none does.
  * @property {boolean} [isPublic] Otherwise a caller without an account gets 401.
  * @property {number} [refusalStatus] What the remaining callers get. Default: 403.
@@ -30,13 +31,24 @@ export function getExpectedStatus(entry, { groups, token }) {
   if (!token && !entry.isPublic) return 401;
   if (isExcludedBy(entry.visibleTo)) return 404;
   if (isExcludedBy(entry.allowed)) return entry.refusalStatus ?? 403;
+  if (entry.denied?.some((group) => groups.includes(group))) return 403;
   return SUCCESS;
 }
 
-/** For an operation on behalf of `userId`: one entry with the caller's id, one with the member's. */
+export function getFamily({ callers }) {
+  const guardian = callers.find(({ name }) => name === 'guardian');
+  return { guardian, dependent: guardian.dependent };
+}
+
+/** For an operation on behalf of `userId`: entries for the caller, the member and the dependent. */
 export function createOwnUserEntries(entry) {
   return [
     { ...entry, params: ({ user }) => ({ userId: user.id }) },
     { ...entry, allowed: ['owner'], params: ({ member }) => ({ userId: member.id }) },
+    {
+      ...entry,
+      allowed: ['guardian'],
+      params: (scenario) => ({ userId: getFamily(scenario).dependent.id }),
+    },
   ];
 }

@@ -1,26 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { startTestServer } from '../support/testServer.js';
 import { getExpectedStatus, SUCCESS } from './access.js';
+import { listOperations, loadEntries, startServerWithWebhook } from './operations.js';
 import { callOperation, createScenario } from './scenario.js';
-
-const ENTRIES_URL = new URL('entries/', import.meta.url);
-
-function listOperations() {
-  const { paths } = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url)));
-  return Object.entries(paths).flatMap(([path, pathItem]) =>
-    Object.entries(pathItem).map(([method, { operationId }]) => ({ operationId, method, path })),
-  );
-}
-
-/** Each file in entries/ maps an operationId to an Entry (see access.js) or to a list of them. */
-async function loadEntries() {
-  const modules = await Promise.all(
-    readdirSync(ENTRIES_URL).map((fileName) => import(new URL(fileName, ENTRIES_URL))),
-  );
-  return Object.assign({}, ...modules.map((module) => module.default));
-}
 
 /** Returns the texts of the scenario that no response to `caller` may contain. */
 function listHiddenTexts({ privateText, callers }, { groups, email: ownEmail }) {
@@ -52,22 +34,22 @@ async function checkEntry(operation, entry, visibility) {
   assert.ok(Object.values(actual).includes(SUCCESS), 'No caller proves that the request is valid');
 }
 
-// The webhook secret requires the other gateway settings; the fake sender opens no connection.
-const server = await startTestServer({
-  SMS_WEBHOOK_SECRET: crypto.randomUUID(),
-  SMS_GATEWAY_URL: 'https://unused.invalid',
-  SMS_GATEWAY_USERNAME: 'unused',
-  SMS_GATEWAY_PASSWORD: 'unused',
-  SMS_FROM: 'unused',
-});
+const server = await startServerWithWebhook();
 const operations = listOperations();
 const entriesByOperationId = await loadEntries();
 
-test('the entries match the operations in openapi.json', () => {
-  assert.deepEqual(
-    Object.keys(entriesByOperationId).sort(),
-    operations.map(({ operationId }) => operationId).sort(),
-  );
+const operationIds = operations.map(({ operationId }) => operationId);
+
+test('every operation in openapi.json has an entry', () => {
+  const missingIds = operationIds.filter((id) => !entriesByOperationId[id]);
+
+  assert.deepEqual(missingIds, []);
+});
+
+test('every entry has an operation in openapi.json', () => {
+  const unknownIds = Object.keys(entriesByOperationId).filter((id) => !operationIds.includes(id));
+
+  assert.deepEqual(unknownIds, []);
 });
 
 for (const operation of operations) {

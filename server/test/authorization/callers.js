@@ -1,4 +1,6 @@
-import { createCalendarFixture, createMember, fetchBody } from '../support/fixtures.js';
+import { insertInstallationRecord, insertMemberRecord } from '../../dev/records.js';
+import { addDependent, TEEN_FIELDS } from '../support/familyFixtures.js';
+import { createCalendarFixture, createMember, createUser, fetchBody } from '../support/fixtures.js';
 import {
   createAdmin,
   createOfficer,
@@ -25,11 +27,22 @@ async function createNonMember({ server, calendarId }) {
   return user;
 }
 
+/** Not a member. Their `dependent` is a sitting officer, whose permissions they must not get. */
+async function createGuardian({ server, calendarId }) {
+  const guardian = await createUser(server);
+  const dependent = await addDependent(server, guardian, TEEN_FIELDS);
+  const member = { calendarId, userId: dependent.id };
+  await insertMemberRecord(server.pool, member, server.clock.getTime());
+  await insertInstallationRecord(server.pool, { ...member, ...CURRENT_TERM, sortOrder: 4 });
+  return { ...guardian, dependent };
+}
+
 /**
  * Every operation is called by each of these. `create(fixture)` returns a user with a `token`, or
  * the `headers` of a caller without an account. The rules in access.js refer to `groups`:
  *
  * - viewer: sees the calendar's content. On a public calendar every caller is one.
+ * - member: also sees its people, as an active member or the guardian of one.
  * - owner: the user who owns the suggestion, subscription, hour entry or other personal resource.
  */
 export const CALLERS = {
@@ -40,13 +53,13 @@ export const CALLERS = {
     groups: [],
     create: async ({ server }) => (await createCalendarFixture(server)).advisor,
   },
-  member: { groups: ['viewer', 'member', 'owner'], create: ({ member }) => member },
+  member: { groups: ['viewer', 'member', 'owner', 'minor'], create: ({ member }) => member },
   expiredOfficer: {
-    groups: ['viewer', 'member'],
+    groups: ['viewer', 'member', 'minor'],
     create: ({ server, calendarId }) => createOfficer(server, calendarId, EXPIRED_TERM),
   },
   officer: {
-    groups: ['viewer', 'member', 'officer'],
+    groups: ['viewer', 'member', 'officer', 'minor'],
     create: ({ server, calendarId }) =>
       createOfficer(server, calendarId, { ...CURRENT_TERM, sortOrder: 2 }),
   },
@@ -57,6 +70,9 @@ export const CALLERS = {
       headers: { authorization: `Basic ${btoa(`gateway:${server.config.SMS_WEBHOOK_SECRET}`)}` },
     }),
   },
+  unrelatedAdult: { groups: [], create: ({ server }) => createUser(server) },
+  // After the callers who are refused, because its requests can delete the dependent.
+  guardian: { groups: ['viewer', 'member', 'guardian'], create: createGuardian },
   // Last, because the requests of the other callers are prepared with this account.
   advisor: { groups: ['viewer', 'member', 'advisor'], create: ({ advisor }) => advisor },
 };

@@ -1,5 +1,5 @@
 import { ENTRY_FIELDS } from '../../support/hourFixtures.js';
-import { ADVISORS, OWNER, SIGNED_IN, VIEWERS } from '../access.js';
+import { ADVISORS, getFamily, OWNER, SIGNED_IN, VIEWERS } from '../access.js';
 import { publishScenarioEvent } from '../pathParameters.js';
 
 const ENTRY_RECORDERS = { ...ADVISORS, visibleTo: ['owner', 'advisor'] };
@@ -15,7 +15,13 @@ export default {
   recordAttendance: { ...VIEWERS, ...ADVISORS, params: createPastOccurrenceParams, body: {} },
 
   getFamilyHourTotals: SIGNED_IN,
-  listUserHourEntries: { ...OWNER, params: ({ member }) => ({ userId: member.id }) },
+  listUserHourEntries: [
+    { ...OWNER, params: ({ member }) => ({ userId: member.id }) },
+    {
+      visibleTo: ['guardian'],
+      params: (scenario) => ({ userId: getFamily(scenario).dependent.id }),
+    },
+  ],
   getCalendarHourTotals: ADVISORS,
   listCalendarHourEntries: ADVISORS,
   exportHourEntries: ADVISORS,
