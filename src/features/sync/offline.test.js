@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
+  buildAdvisorProfile,
   buildOccurrence,
   buildProfile,
   CALENDAR_ID,
@@ -8,7 +9,7 @@ import {
   USER_ID,
 } from '../../../dev/testing/builders';
 import { readDeviceText, readStoredText } from '../../../dev/testing/deviceState';
-import { launchTestApp, pressButton, pressControl } from '../../../dev/testing/testApp';
+import { fillField, launchTestApp, pressButton, pressControl } from '../../../dev/testing/testApp';
 import { CREDENTIALS_KEY } from '../../api/session';
 
 const meeting = buildOccurrence({ title: 'Stated Meeting', startDate: '2027-03-02' });
@@ -57,6 +58,19 @@ describe('after a cold start with no network', () => {
 
     expect(await screen.findByText(/^Offline, last updated Mar 1, 12:\d\d PM$/)).toBeVisible();
     expect(screen.getByText('Stated Meeting')).toBeVisible();
+  });
+
+  test('an event draft is kept, and cannot be published', async () => {
+    const editorUrl = `/calendars/${CALENDAR_ID}/events/new`;
+    const app = await launchTestApp(editorUrl, { profile: buildAdvisorProfile() });
+    await fillField('Title', 'Car Wash');
+    await waitForStoredText(app, 'Car Wash');
+
+    await relaunchOffline(app, editorUrl);
+    await pressButton('Continue draft');
+
+    expect(await screen.findByDisplayValue('Car Wash')).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Publish', disabled: true })).toBeVisible();
   });
 
   test('a guest has the feed', async () => {
@@ -117,12 +131,14 @@ describe('queued writes', () => {
 
   test('an RSVP is sent again after a kill while its request is in flight', async () => {
     const app = await launchSyncedApp(MEETING_URL);
-    app.api.setHandler('saveRsvp', () => new Promise(() => {}));
+    let finishFirstRequest;
+    app.api.setHandler('saveRsvp', () => new Promise((resolve) => (finishFirstRequest = resolve)));
     await pressControl('radio', 'Going');
     await waitFor(() => expect(listSentAnswers(app)).toEqual(['going']));
     app.api.setHandler('saveRsvp', () => meeting);
 
     await app.launchApp();
+    finishFirstRequest(meeting);
 
     await waitFor(() => expect(listSentAnswers(app)).toEqual(['going', 'going']));
   });

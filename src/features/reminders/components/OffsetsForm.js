@@ -54,6 +54,19 @@ export function OffsetsForm({
       <NotificationPermissionBanner />
       <Card>
         <Text variant="headline">How long before?</Text>
+        {/* Above the chips, so that the keyboard cannot cover it on a small phone. */}
+        {hasCustomField && (
+          <>
+            <CustomOffsetField
+              value={customValue}
+              allDay={allDay}
+              error={customValue.error}
+              onChange={({ text, unit }) => setCustomValue({ text, unit })}
+              onAdd={() => addCustomOffset(setOffsets)}
+            />
+            <Divider />
+          </>
+        )}
         <ChipGroup role="group" label="Reminder times">
           {choices.reverse().map((offset) => (
             <Chip
@@ -80,18 +93,6 @@ export function OffsetsForm({
         <Text variant="caption" color="text-muted" aria-live="polite">
           {getHint({ isFull, allDay })}
         </Text>
-        {hasCustomField && (
-          <>
-            <Divider />
-            <CustomOffsetField
-              value={customValue}
-              allDay={allDay}
-              error={customValue.error}
-              onChange={({ text, unit }) => setCustomValue({ text, unit })}
-              onAdd={() => addCustomOffset(setOffsets)}
-            />
-          </>
-        )}
       </Card>
       <Button label={submitLabel} onPress={submitOffsets} />
     </>
