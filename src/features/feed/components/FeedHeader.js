@@ -3,6 +3,7 @@ import { formatDate } from '../../../lib/dates';
 import { getFirstName } from '../../../lib/text';
 import { useToday } from '../../../lib/useNow';
 import { useProfile } from '../../currentUser/api';
+import { InboxButton } from '../../notifications/components/InboxButton';
 
 export function FeedHeader({ greeting, subtitle, actions }) {
   const { data: profile } = useProfile();
@@ -14,7 +15,12 @@ export function FeedHeader({ greeting, subtitle, actions }) {
       overline={formatDate(today, 'EEEE, MMMM d')}
       title={title}
       subtitle={subtitle}
-      actions={actions}
+      actions={
+        <>
+          {actions}
+          <InboxButton />
+        </>
+      }
     />
   );
 }
