@@ -4,6 +4,7 @@ import { mergeEvents } from '../events/diff.js';
 import { normalizeEvent } from '../events/normalize.js';
 import { lockEvent } from '../events/repository.js';
 import { getEventSnapshot } from '../events/targets.js';
+import { notifySuggestion } from '../notifications/notices.js';
 import { requireMemberViewer } from '../permissions/service.js';
 import { requireCalendarPoster } from '../posters/service.js';
 import { getSuggestion, getSuggestionPage, lockOpenSuggestion } from './access.js';
@@ -35,7 +36,9 @@ async function storeSuggestion(client, caller, { snapshot, ...content }) {
       `Caller already has ${MAX_OPEN_SUGGESTION_COUNT} open suggestions on calendar ${calendarId}`,
     );
   }
-  return insertSuggestion(client, caller, { snapshot, ...content });
+  const suggestionId = await insertSuggestion(client, caller, { snapshot, ...content });
+  await notifySuggestion(client, caller, { suggestionId, event: snapshot });
+  return suggestionId;
 }
 
 /** Suggests what differs between `base` and `draft`, as changes to the current version. */

@@ -121,29 +121,3 @@ export async function updateSuggestionStatus(client, caller, { suggestionId, sta
 export async function deleteSuggestion(client, suggestionId) {
   await client.query('delete from suggestions where id = $1', [suggestionId]);
 }
-
-/**
- * Counts the users to notify when `actorId` changes `occurrenceIds`: those who answered or saved
- * one (a guardian for a dependent) and followers with notify_changes, if they can see the event.
- */
-export async function countChangeRecipients(client, { eventId, occurrenceIds, actorId }) {
-  const { rows } = await client.query(
-    `select count(*) from (
-       select coalesce(g.guardian_id, r.user_id) as user_id
-       from rsvps r
-       left join guardianships g on g.dependent_id = r.user_id
-       where r.occurrence_id = any ($2)
-       union
-       select user_id from bookmarks where occurrence_id = any ($2)
-       union
-       select f.user_id from events e
-       join follows f on f.calendar_id = e.calendar_id
-       join users u on u.id = f.user_id
-       where e.id = $1 and u.notify_changes and cardinality($2) > 0
-     ) candidate
-     where candidate.user_id <> $3
-       and exists (select from event_viewers v where v.event_id = $1 and v.user_id = candidate.user_id)`,
-    [eventId, occurrenceIds, actorId],
-  );
-  return rows[0].count;
-}

@@ -2,6 +2,8 @@ import { ConflictError } from '../../lib/errors.js';
 import { applyChanges } from '../events/diff.js';
 import { previewEventUpdate, updateEvent } from '../events/service.js';
 import { getEventSnapshot } from '../events/targets.js';
+import { countChangeRecipients } from '../notifications/audience.js';
+import { notifySuggestionDecision } from '../notifications/notices.js';
 import { requirePermission } from '../permissions/service.js';
 import {
   getSuggestion,
@@ -11,7 +13,6 @@ import {
 } from './access.js';
 import { createEditSelector, listSuggestedChanges } from './changes.js';
 import {
-  countChangeRecipients,
   listCalendarSuggestionRows,
   updateSuggestionChanges,
   updateSuggestionStatus,
@@ -48,14 +49,15 @@ export async function previewApplication(client, caller, { suggestionId }) {
   const edit = await createEdit(client, caller, suggestion, suggestion.baseVersion);
   const preview = await previewEventUpdate(client, caller, edit);
 
-  const isUpcoming = ({ oldValue, newValue }) =>
-    Date.parse((newValue ?? oldValue).endsAt) > caller.now;
-  const recipientCount = await countChangeRecipients(client, {
-    eventId: suggestion.eventId,
-    occurrenceIds: preview.changes.filter(isUpcoming).map(({ occurrenceId }) => occurrenceId),
-    actorId: caller.userId,
-  });
+  const recipientCount = await countChangeRecipients(client, caller, preview.changes);
   return { ...preview, recipientCount };
+}
+
+async function recordDecision(client, caller, decision) {
+  await updateSuggestionStatus(client, caller, decision);
+  const suggestion = await getSuggestion(client, caller, decision.suggestionId);
+  await notifySuggestionDecision(client, caller, suggestion);
+  return suggestion;
 }
 
 export async function applySuggestion(client, caller, { suggestionId, baseVersion, timeChange }) {
@@ -63,15 +65,13 @@ export async function applySuggestion(client, caller, { suggestionId, baseVersio
   const edit = await createEdit(client, caller, suggestion, baseVersion);
 
   await updateEvent(client, caller, { ...edit, timeChange });
-  await updateSuggestionStatus(client, caller, { suggestionId, status: 'applied' });
-  return getSuggestion(client, caller, suggestionId);
+  return recordDecision(client, caller, { suggestionId, status: 'applied' });
 }
 
 export async function declineSuggestion(client, caller, { suggestionId, reason }) {
   await lockForReview(client, caller, suggestionId);
 
-  await updateSuggestionStatus(client, caller, { suggestionId, status: 'declined', reason });
-  return getSuggestion(client, caller, suggestionId);
+  return recordDecision(client, caller, { suggestionId, status: 'declined', reason });
 }
 
 /** Compares the suggested values with the current version, which becomes the new baseVersion. */
