@@ -5,10 +5,17 @@ import { startWorker } from './jobs/runner.js';
 import { createLogger } from './lib/logger.js';
 import { registerShutdownHandler } from './lib/shutdown.js';
 
+const QUERY_TIMEOUT_MS = 60_000;
+
 const config = parseConfig(process.env);
-const pool = createPool(config);
+const pool = createPool(config, { queryTimeoutMs: QUERY_TIMEOUT_MS });
 const adapters = createProductionAdapters(config);
-const worker = await startWorker({ config, pool, adapters, logger: createLogger(config) });
+const logger = createLogger(config);
+
+// graphile-worker leaves a rejection unhandled if it loses its LISTEN connection while it stops.
+process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+
+const worker = await startWorker({ config, pool, adapters, logger });
 
 registerShutdownHandler(async () => {
   await worker.stop();

@@ -7,17 +7,26 @@ const FRAMEWORK_ERROR_CODES = {
   429: 'RATE_LIMITED',
 };
 
-// Socket errors, and the SQLSTATE classes for connection failure, exhaustion and shutdown.
-const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|08|53|57P)/;
+const MAX_REPORTED_FIELD_COUNT = 20;
+
+const CONNECTION_SYSCALLS = ['getaddrinfo', 'connect'];
+// Socket errors, and the SQLSTATE classes for connection failure, exhaustion, timeout and shutdown.
+const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|08|53|57)/;
 // pg reports these without a code.
-const CONNECTION_ERROR_MESSAGE = /^Connection terminated|when trying to connect$|not queryable$/;
+const CONNECTION_ERROR_MESSAGE =
+  /^Connection terminated|when trying to connect$|not queryable$|^Query read timeout$/;
 
 function isConnectionError(error) {
-  return CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+  return (
+    CONNECTION_SYSCALLS.includes(error.syscall) ||
+    CONNECTION_ERROR_CODE.test(error.code) ||
+    CONNECTION_ERROR_MESSAGE.test(error.message)
+  );
 }
 
 function createValidationError(error) {
-  const fields = error.validation.map(({ instancePath, message }) => ({
+  const issues = error.validation.slice(0, MAX_REPORTED_FIELD_COUNT);
+  const fields = issues.map(({ instancePath, message }) => ({
     field: instancePath.slice(1).replaceAll('/', '.') || error.validationContext,
     message,
   }));
@@ -38,13 +47,15 @@ function convertToApiError(error) {
   return new ApiError(500, 'INTERNAL_ERROR', 'Internal server error');
 }
 
+export function sendError(error, request, reply) {
+  const { statusCode, code, message, details } = convertToApiError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  return reply.code(statusCode).type('application/json').send({ code, message, details });
+}
+
 export default fastifyPlugin(async (app) => {
-  app.setErrorHandler((error, request, reply) => {
-    const { statusCode, code, message, details } = convertToApiError(error);
-    if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
-    if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-    return reply.code(statusCode).type('application/json').send({ code, message, details });
-  });
+  app.setErrorHandler(sendError);
 
   app.setNotFoundHandler((request, reply) =>
     reply.code(404).send({ code: 'NOT_FOUND', message: 'No route matches the method and path' }),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createDevConfig } from '../../dev/config.js';
 import { createApiServer } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
@@ -7,6 +8,20 @@ import { GUEST } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
+
+/** Returns how many more requests the rate limit allows each of `forwardedAddresses`, in turn. */
+async function listRemainingCounts(remoteAddress, forwardedAddresses) {
+  const remainingCounts = [];
+  for (const address of forwardedAddresses) {
+    const { headers } = await server.app.inject({
+      url: '/v1/invites/AAAAAAAA',
+      remoteAddress,
+      headers: { 'x-forwarded-for': address },
+    });
+    remainingCounts.push(Number(headers['x-ratelimit-remaining']));
+  }
+  return remainingCounts;
+}
 
 test('GET /health responds 200 when the database answers', async () => {
   const response = await server.request(GUEST, 'GET', '/health');
@@ -62,4 +77,16 @@ test('a validation error names the field and its limit', async () => {
 
 test('parseConfig has no default JWT_SECRET', () => {
   assert.throws(() => parseConfig({}), /JWT_SECRET/);
+});
+
+test('an empty setting takes its default', () => {
+  assert.equal(createDevConfig({ PORT: '' }).PORT, 3000);
+});
+
+test('clients behind a proxy on loopback have separate rate limits', async () => {
+  assert.deepEqual(await listRemainingCounts('127.0.0.1', ['192.0.2.1', '192.0.2.2']), [199, 199]);
+});
+
+test('X-Forwarded-For from an untrusted address is ignored', async () => {
+  assert.deepEqual(await listRemainingCounts('192.0.2.9', ['192.0.2.3', '192.0.2.4']), [199, 198]);
 });

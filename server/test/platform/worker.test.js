@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import { createPool } from '../../src/database/pool.js';
+import { recoverAbandonedJobs } from '../../src/jobs/heartbeat.js';
+import { startWorker } from '../../src/jobs/runner.js';
+import { createLogger } from '../../src/lib/logger.js';
+import { enqueueAccountNotice } from '../../src/modules/accountNotices/service.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
+import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const server = await startTestServer();
+const context = { ...server, logger: createLogger({ LOG_LEVEL: 'silent' }) };
+
+afterEach(() => server.pool.query('delete from graphile_worker._private_jobs'));
+
+function enqueueNotice(email) {
+  return enqueueAccountNotice(server.pool, { email, type: 'passwordChanged' });
+}
+
+/** Returns the id of a job in a state that only a worker can produce. */
+async function createJob(assignmentSql) {
+  await enqueueNotice('maya@example.org');
+  const { rows } = await server.pool.query(
+    `update graphile_worker._private_jobs set ${assignmentSql} returning id`,
+  );
+  return rows[0].id;
+}
+
+function createLockedJob(lockAge) {
+  return createJob(`locked_by = 'other-worker', locked_at = now() - interval '${lockAge}'`);
+}
+
+async function listLockHolders() {
+  const { rows } = await server.pool.query('select locked_by from graphile_worker.jobs');
+  return rows.map((row) => row.locked_by);
+}
+
+test('a job that is locked for over 30 seconds without a heartbeat is unlocked', async () => {
+  await createLockedJob('31 seconds');
+
+  await recoverAbandonedJobs(context, []);
+
+  assert.deepEqual(await listLockHolders(), [null]);
+});
+
+test('a job that was just claimed stays locked', async () => {
+  await createLockedJob('0 seconds');
+
+  await recoverAbandonedJobs(context, []);
+
+  assert.deepEqual(await listLockHolders(), ['other-worker']);
+});
+
+test('a long job stays locked while its worker reports it', async () => {
+  const jobId = await createLockedJob('1 hour');
+  await recoverAbandonedJobs(context, [jobId]);
+
+  await recoverAbandonedJobs(context, []);
+
+  assert.deepEqual(await listLockHolders(), ['other-worker']);
+});
+
+test('a worker that loses the database during a job runs later jobs', async (t) => {
+  const proxy = await startDatabaseProxy(server.config.DATABASE_URL);
+  const pool = createPool({ ...server.config, DATABASE_URL: proxy.url });
+  const sendMail = t.mock.fn(async () => {});
+  sendMail.mock.mockImplementationOnce(async () => proxy.stop());
+  const logError = t.mock.method(context.logger, 'error');
+  const adapters = { ...server.adapters, mailSender: { sendMail } };
+  const worker = await startWorker({ ...context, pool, adapters });
+  t.after(async () => {
+    await worker.stop();
+    await pool.end();
+    proxy.stop();
+  });
+
+  await enqueueNotice('first@example.org');
+  await waitUntil('the worker reports the outage', () =>
+    logError.mock.calls.some((call) => call.arguments.includes('Job queue is unavailable')),
+  );
+  await proxy.restart();
+  await enqueueNotice('second@example.org');
+
+  await waitUntil('a second mail is sent', () => sendMail.mock.callCount() === 2);
+  assert.equal(sendMail.mock.calls[1].arguments[0].to, 'second@example.org');
+});
+
+test('a job that failed every attempt is pruned', async () => {
+  await createJob('attempts = max_attempts');
+
+  await server.runJob('pruneFailedJobs');
+
+  assert.deepEqual(await listLockHolders(), []);
+});
+
+test('a job with an attempt left is not pruned', async () => {
+  await createJob('attempts = max_attempts - 1');
+
+  await server.runJob('pruneFailedJobs');
+
+  assert.deepEqual(await listLockHolders(), [null]);
+});
