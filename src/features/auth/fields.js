@@ -5,6 +5,14 @@ import { createTextSchema } from '../../lib/textSchema';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
+const isPastYear = (year) =>
+  Number.isInteger(year) && year >= 1900 && year < new Date().getFullYear();
+
+export const BIRTH_SCHEMAS = {
+  birthMonth: z.number('Choose a month.'),
+  birthYear: z.string().transform(Number).refine(isPastYear, 'Enter the 4-digit year of birth.'),
+};
+
 // Each field pairs its validation with the props of its text input.
 
 export const EMAIL_FIELD = {

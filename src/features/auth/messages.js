@@ -14,6 +14,8 @@ const MESSAGES = {
   LINK_EXPIRED: 'Links work once and expire after 10 minutes. Ask for a new one.',
   OTHER_ACCOUNT_SIGNED_IN: 'It’s for a different account. Sign out in Profile, then open it again.',
   CONTACT_IN_USE: 'Another Trestle account already uses that. Remove it there first.',
+  INVITE_NOT_VALID: 'That code is wrong, expired or already used. Ask for a new one.',
+  ALREADY_GUARDIAN: 'That’s your own code. The other guardian enters it in their account.',
   PHONE_REQUIRED: 'Two-step sign-in needs a verified phone number.',
   SMS_OPTED_OUT: 'Texts are off. Reply START to our last text, then try again.',
   RECENT_SIGN_IN_REQUIRED: 'We had to confirm it’s you first. Try again now.',

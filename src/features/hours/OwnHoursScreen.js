@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../api/SessionProvider';
@@ -54,7 +55,7 @@ function PersonPicker({ people, selectedId, onSelect }) {
 function PersonHours({ people, updatedAt }) {
   // A parent often has no hours of their own, so the first person who has some is shown first.
   const [selectedId, setSelectedId] = useState(
-    people.find((person) => person.totalHours > 0)?.userId,
+    useLocalSearchParams().userId ?? people.find((person) => person.totalHours > 0)?.userId,
   );
   const person = people.find(({ userId }) => userId === selectedId) ?? people[0];
   const query = useUserEntries(person.userId);

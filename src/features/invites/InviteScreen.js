@@ -7,8 +7,8 @@ import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { TopBar } from '../../components/ui/TopBar';
-import { useMembership, useProfile } from '../currentUser/api';
 import { openSignIn } from '../currentUser/components/SignInPrompt';
+import { isActiveMember, useFamily } from '../currentUser/family';
 import { JoinSheet } from '../joining/components/JoinSheet';
 import { useInvitePreview } from './api';
 import { InviteSummary } from './components/InviteSummary';
@@ -17,8 +17,9 @@ import { useStorePendingInvite } from './pendingInvite';
 function ValidInvite({ invite, isFocused }) {
   const { calendar } = invite;
   const { isGuest } = useAccount();
-  const hasProfile = Boolean(useProfile().data);
-  const isMember = useMembership(calendar.id)?.status === 'active';
+  const family = useFamily();
+  const candidates = family.filter((person) => !isActiveMember(person, calendar.id));
+  const isMember = family.length > 0 && candidates.length === 0;
   const [isSheetDismissed, setIsSheetDismissed] = useState(false);
   const openCalendar = () => router.replace(`/calendars/${calendar.id}`);
 
@@ -35,7 +36,8 @@ function ValidInvite({ invite, isFocused }) {
       <JoinSheet
         calendar={calendar}
         invite={invite}
-        isOpen={isFocused && hasProfile && !isMember && !isSheetDismissed}
+        candidates={candidates}
+        isOpen={isFocused && candidates.length > 0 && !isSheetDismissed}
         onClose={() => setIsSheetDismissed(true)}
         onJoined={openCalendar}
       />

@@ -6,12 +6,23 @@ import { useConfirmation } from '../../components/ui/ConfirmDialog';
 import { FieldError } from '../../components/ui/FieldError';
 import { ListRow } from '../../components/ui/ListRow';
 import { useFeedback } from '../../components/ui/useFeedback';
+import { formatList } from '../../lib/text';
 import { FormScreen } from '../auth/components/FormScreen';
 import { getAuthErrorMessage } from '../auth/messages';
 import { useDeleteAccount } from './api';
 import { AccountScreenGate } from './components/AccountScreenGate';
 
+/** Names the dependents who are deleted with the account. Empty if there are none. */
+function describeDependentDeletion({ dependents }) {
+  const names = dependents
+    .filter(({ guardians }) => guardians.length === 1)
+    .map(({ displayName }) => displayName);
+  if (names.length === 0) return '';
+  return `This also deletes ${formatList(names)}, with their memberships and service hours.`;
+}
+
 function AccountDeletion({ profile }) {
+  const dependentWarning = describeDependentDeletion(profile);
   const requestConfirmation = useConfirmation();
   const { reportSuccess } = useFeedback();
   const deletion = useDeleteAccount(() => {
@@ -22,7 +33,7 @@ function AccountDeletion({ profile }) {
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete it for good?',
-      message: `The account for ${profile.email} can’t be brought back.`,
+      message: `The account for ${profile.email} can’t be brought back. ${dependentWarning}`.trim(),
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,
@@ -58,6 +69,14 @@ function AccountDeletion({ profile }) {
           icon="warning-outline"
           title="You’re an advisor"
           message="If you’re the only one, make another adult an advisor first, so your chapter isn’t left without one."
+        />
+      )}
+      {dependentWarning !== '' && (
+        <Banner
+          icon="warning-outline"
+          tone="danger"
+          title="You’re the only guardian"
+          message={`${dependentWarning} To keep them, invite a second guardian under Family first.`}
         />
       )}
       <FieldError message={getAuthErrorMessage(deletion.error)} />

@@ -61,8 +61,8 @@ export function useStartContactChange(path) {
   return useAccountMutation((api, body) => readBody(api.POST(path, { body })));
 }
 
-export function useConfirmContactChange() {
-  return useAccountMutation((api, body) => api.POST('/v1/me/contact-verification', { body }));
+export function useConfirmContactChange(path = '/v1/me/contact-verification') {
+  return useAccountMutation((api, body) => api.POST(path, { body }));
 }
 
 export function useRemovePhone() {

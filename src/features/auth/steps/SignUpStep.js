@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
@@ -10,24 +9,17 @@ import { FormPasswordField } from '../../../components/ui/FormPasswordField';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useSignInStep } from '../api';
-import { BirthMonthField } from '../components/BirthMonthField';
+import { BirthFields } from '../components/BirthFields';
 import { FormScreen } from '../components/FormScreen';
 import { LegalLinks } from '../components/LegalLinks';
 import { NoticeScreen } from '../components/NoticeScreen';
-import { NAME_FIELD, NEW_PASSWORD_FIELD } from '../fields';
+import { BIRTH_SCHEMAS, NAME_FIELD, NEW_PASSWORD_FIELD } from '../fields';
 import { getAuthErrorMessage } from '../messages';
 import { useContinueAsGuest } from '../useLeaveAuthFlow';
 
-const isPastYear = (year) =>
-  Number.isInteger(year) && year >= 1900 && year < new Date().getFullYear();
-
 const signUpSchema = z.object({
   displayName: NAME_FIELD.schema,
-  birthMonth: z.number('Choose a month.'),
-  birthYear: z
-    .string()
-    .transform(Number)
-    .refine(isPastYear, 'Enter the 4-digit year you were born.'),
+  ...BIRTH_SCHEMAS,
   password: z.preprocess((text) => text || undefined, NEW_PASSWORD_FIELD.schema.optional()),
   hasAcceptedTerms: z.literal(true, 'Agree to the terms to create your account.'),
 });
@@ -88,19 +80,7 @@ export function SignUpStep({ result, flow }) {
       description="Your chapter sees your name. Your birthday stays private."
     >
       <FormTextField control={control} returnKeyType="done" {...NAME_FIELD.inputProps} />
-      <View className="flex-row gap-3">
-        <BirthMonthField control={control} className="flex-1" />
-        <FormTextField
-          control={control}
-          name="birthYear"
-          label="Birth year"
-          placeholder="YYYY"
-          className="flex-1"
-          inputMode="numeric"
-          autoComplete="birthdate-year"
-          returnKeyType="done"
-        />
-      </View>
+      <BirthFields control={control} autoComplete="birthdate-year" />
       <FormPasswordField
         control={control}
         {...NEW_PASSWORD_FIELD.inputProps}

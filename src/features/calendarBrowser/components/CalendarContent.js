@@ -4,10 +4,10 @@ import { RowGroup } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
-import { useMembership } from '../../currentUser/api';
+import { findPersonMembership, isActiveMember, useFamily } from '../../currentUser/family';
+import { FamilyMemberships } from '../../joining/components/FamilyMemberships';
 import { JoinButton } from '../../joining/components/JoinButton';
 import { LeaveButton } from '../../joining/components/LeaveButton';
-import { RequestStatus } from '../../joining/components/RequestStatus';
 import { OfficersSection } from '../../offices/components/OfficersSection';
 import { AddressRow } from '../../places/components/AddressRow';
 import { ReportButton } from '../../reports/components/ReportButton';
@@ -47,23 +47,24 @@ function CalendarDetails({ calendar, isMember }) {
 
 /** `calendar` is a Calendar, or offline possibly only its summary from the cached list. */
 export function CalendarContent({ calendar }) {
-  const membership = useMembership(calendar.id);
-  const isMember = membership?.status === 'active';
+  const family = useFamily();
+  const members = family.filter((person) => isActiveMember(person, calendar.id));
+  const hasMembership = family.some((person) => findPersonMembership(person, calendar.id));
+  const isMember = members.length > 0;
   const isPublic = calendar.visibility === 'public';
-  // A member's guardian receives the details without a membership of their own.
+  // The server sends the details after an approval that the cached profile does not show yet.
   const canViewDetails = isPublic || isMember || Number.isInteger(calendar.memberCount);
 
   return (
     <>
       <CalendarHero calendar={calendar} isMember={isMember} canViewDetails={canViewDetails} />
-      {!membership && (
-        <JoinButton
-          calendar={calendar}
-          icon="person-add-outline"
-          tone={isPublic ? 'surface' : 'accent'}
-        />
-      )}
-      {membership && !isMember && <RequestStatus membership={membership} />}
+      <FamilyMemberships calendarId={calendar.id} />
+      <JoinButton
+        calendar={calendar}
+        label={hasMembership ? 'Add a family member' : undefined}
+        icon="person-add-outline"
+        tone={isPublic || hasMembership ? 'surface' : 'accent'}
+      />
       {canViewDetails ? (
         <CalendarDetails calendar={calendar} isMember={isMember} />
       ) : (
@@ -74,7 +75,9 @@ export function CalendarContent({ calendar }) {
         />
       )}
       <View className="flex-row flex-wrap justify-center gap-2">
-        {isMember && <LeaveButton calendar={calendar} />}
+        {members.map((person) => (
+          <LeaveButton key={person.id} calendar={calendar} person={person} />
+        ))}
         <ReportButton calendarId={calendar.id} />
       </View>
     </>

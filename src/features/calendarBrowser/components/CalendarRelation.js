@@ -1,12 +1,15 @@
 import { Touchable } from '../../../components/ui/Touchable';
-import { useMembership } from '../../currentUser/api';
+import { findPersonMembership, useFamily } from '../../currentUser/family';
 import { FollowButton } from '../../follows/components/FollowButton';
 import { JoinButton } from '../../joining/components/JoinButton';
 import { MembershipBadge } from '../../joining/components/MembershipBadge';
 
-/** The user's relation to a calendar, as a badge that opens it or as the button that changes it. */
+/** The family's relation to a calendar, as a badge that opens it or the button that changes it. */
 export function CalendarRelation({ calendar, onOpen }) {
-  const membership = useMembership(calendar.id);
+  const memberships = useFamily().flatMap(
+    (person) => findPersonMembership(person, calendar.id) ?? [],
+  );
+  const membership = memberships.find(({ status }) => status === 'active') ?? memberships[0];
 
   if (membership) {
     return (

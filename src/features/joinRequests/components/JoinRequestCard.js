@@ -53,7 +53,9 @@ export function JoinRequestCard({ calendarId, request, onDecline }) {
           }
         />
         {request.note !== '' && <Text className="px-4 py-3.5">{request.note}</Text>}
-        {request.email !== null && <ContactRows person={request} />}
+        {(request.email !== null || request.guardians.length > 0) && (
+          <ContactRows person={request} />
+        )}
         <DecisionButtons calendarId={calendarId} request={request} onDecline={onDecline} />
       </RowGroup>
     </View>

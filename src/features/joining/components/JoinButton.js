@@ -2,21 +2,33 @@ import { useState } from 'react';
 import { useAccount } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
 import { openSignIn } from '../../currentUser/components/SignInPrompt';
+import { findPersonMembership, useFamily } from '../../currentUser/family';
 import { JoinSheet } from './JoinSheet';
 
-/** Opens the join sheet, or sign-in for a guest. Other props go to Button. */
-export function JoinButton({ calendar, ...buttonProps }) {
+/**
+ * Opens the join sheet, or sign-in for a guest. It is hidden once the whole family has asked.
+ * Other props go to Button.
+ */
+export function JoinButton({ calendar, label = 'Request to join', ...buttonProps }) {
   const { isGuest } = useAccount();
   const [isOpen, setIsOpen] = useState(false);
+  const family = useFamily();
+  const candidates = family.filter((person) => !findPersonMembership(person, calendar.id));
+  if (family.length > 0 && candidates.length === 0) return null;
   return (
     <>
       <Button
-        label="Request to join"
-        accessibilityLabel={`Request to join ${calendar.name}`}
+        label={label}
+        accessibilityLabel={`${label} ${calendar.name}`}
         onPress={isGuest ? openSignIn : () => setIsOpen(true)}
         {...buttonProps}
       />
-      <JoinSheet calendar={calendar} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <JoinSheet
+        calendar={calendar}
+        candidates={candidates}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -1,51 +1,61 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
-import { RowGroup } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
 import { FormTextField } from '../../../components/ui/FormTextField';
-import { ListRow } from '../../../components/ui/ListRow';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { MAX_NOTE_LENGTH } from '../../../lib/limits';
-import { formatPhoneNumber } from '../../../lib/phone';
+import { formatList, getFirstName } from '../../../lib/text';
 import { createTextSchema } from '../../../lib/textSchema';
 import { getCalendarErrorMessage } from '../../calendars/feedback';
 import { useProfile } from '../../currentUser/api';
 import { useJoinCalendar } from '../api';
+import { JoinerField } from './JoinerField';
+import { SharedDetails } from './SharedDetails';
 
-const joinSchema = z.object({ note: createTextSchema(MAX_NOTE_LENGTH) });
+const joinSchema = z.object({
+  note: createTextSchema(MAX_NOTE_LENGTH),
+  userIds: z.array(z.string()),
+});
 
-function SharedDetails({ profile: { displayName, email, phone } }) {
-  return (
-    <RowGroup>
-      <ListRow icon="person-outline" title={displayName} subtitle="Name" />
-      <ListRow icon="mail-outline" title={email} subtitle="Email" />
-      {phone && (
-        <ListRow icon="call-outline" title={formatPhoneNumber(phone)} subtitle="Verified phone" />
-      )}
-    </RowGroup>
+function formatJoiners(joiners) {
+  return formatList(
+    joiners.map(({ isDependent, displayName }) =>
+      isDependent ? getFirstName(displayName) : 'You',
+    ),
   );
 }
 
-function JoinForm({ calendar, invite, profile, form, onJoined }) {
+function JoinForm({ calendar, invite, profile, candidates, form, onJoined }) {
   const joinCalendar = useJoinCalendar(calendar.id);
   const { reportSuccess, reportFailure } = useFeedback();
   const isOffline = useIsOffline();
   const isInstant = invite?.kind === 'instant';
+  const userIds = useWatch({ control: form.control, name: 'userIds' });
+  const hasChoice = candidates.length > 1;
+  const joiners = hasChoice ? candidates.filter(({ id }) => userIds.includes(id)) : candidates;
 
   async function sendRequest({ note }) {
+    if (joiners.length === 0) {
+      form.setError('userIds', { message: 'Choose who is joining.' });
+      return;
+    }
     try {
-      const { status } = await joinCalendar.mutateAsync({
-        userId: profile.id,
-        note,
-        inviteCode: invite?.code,
-      });
-      reportSuccess(status === 'active' ? `You joined ${calendar.name}` : 'Request sent');
+      const results = [];
+      for (const { id } of joiners) {
+        results.push(
+          await joinCalendar.mutateAsync({ userId: id, note, inviteCode: invite?.code }),
+        );
+      }
+      const hasJoined = results.every(({ status }) => status === 'active');
+      reportSuccess(
+        hasJoined ? `${formatJoiners(joiners)} joined ${calendar.name}` : 'Request sent',
+      );
       onJoined();
     } catch {
       reportFailure();
@@ -54,7 +64,8 @@ function JoinForm({ calendar, invite, profile, form, onJoined }) {
 
   return (
     <>
-      <SharedDetails profile={profile} />
+      {hasChoice && <JoinerField control={form.control} candidates={candidates} />}
+      <SharedDetails profile={profile} joiners={joiners} />
       {!isInstant && (
         <FormTextField
           control={form.control}
@@ -76,10 +87,16 @@ function JoinForm({ calendar, invite, profile, form, onJoined }) {
   );
 }
 
-/** Confirms what joining shares. `invite` is optional. A typed note survives closing the sheet. */
-export function JoinSheet({ calendar, invite, isOpen, onClose, onJoined = onClose }) {
+/**
+ * Confirms what joining shares. `candidates` are the family members who can join, and `invite` is
+ * optional. A typed note survives closing the sheet.
+ */
+export function JoinSheet({ calendar, candidates, invite, isOpen, onClose, onJoined = onClose }) {
   const profileQuery = useProfile();
-  const form = useForm({ resolver: zodResolver(joinSchema), defaultValues: { note: '' } });
+  const form = useForm({
+    resolver: zodResolver(joinSchema),
+    defaultValues: { note: '', userIds: [] },
+  });
 
   return (
     <Sheet
@@ -93,6 +110,7 @@ export function JoinSheet({ calendar, invite, isOpen, onClose, onJoined = onClos
           calendar={calendar}
           invite={invite}
           profile={profileQuery.data}
+          candidates={candidates}
           form={form}
           onJoined={onJoined}
         />

@@ -1,25 +1,46 @@
-import { useAccount } from '../../../api/SessionProvider';
+import { getFirstName } from '../../../lib/text';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
 import { useLeaveCalendar } from '../api';
 
-export function LeaveButton({ calendar }) {
-  const { userId } = useAccount();
+const CONSEQUENCES =
+  'roles, offices and RSVPs to members-only events end now. To come back, you’ll have to ask again.';
+
+function getWording(calendar, { isDependent, displayName }) {
+  if (!isDependent) {
+    return {
+      label: 'Leave chapter',
+      confirmation: {
+        title: `Leave ${calendar.name}?`,
+        message: `Your ${CONSEQUENCES}`,
+        confirmLabel: 'Leave',
+      },
+      successMessage: `You left ${calendar.name}`,
+    };
+  }
+
+  const firstName = getFirstName(displayName);
+  return {
+    label: `Remove ${firstName} from chapter`,
+    confirmation: {
+      title: `Remove ${firstName} from ${calendar.name}?`,
+      message: `Their ${CONSEQUENCES}`,
+      confirmLabel: 'Remove',
+    },
+    successMessage: `${firstName} left ${calendar.name}`,
+  };
+}
+
+/** Ends the membership of `person`, who is the user or one of their dependents. */
+export function LeaveButton({ calendar, person }) {
   const leaveCalendar = useLeaveCalendar(calendar.id);
   return (
     <ConfirmedActionButton
-      label="Leave chapter"
       icon="exit-outline"
       size="small"
       tone="plain"
-      confirmation={{
-        title: `Leave ${calendar.name}?`,
-        message:
-          'Your roles, offices and RSVPs to members-only events end now. To come back, you’ll have to ask again.',
-        confirmLabel: 'Leave',
-      }}
       mutation={leaveCalendar}
-      variables={{ userId, expectedStatus: 'active' }}
-      successMessage={`You left ${calendar.name}`}
+      variables={{ userId: person.id, expectedStatus: 'active' }}
+      {...getWording(calendar, person)}
     />
   );
 }

@@ -1,22 +1,23 @@
-import { useAccount } from '../../../api/SessionProvider';
 import { Banner } from '../../../components/ui/Banner';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { getFirstName } from '../../../lib/text';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
 import { useCalendarSubmission } from '../../calendars/feedback';
 import { useLeaveCalendar } from '../api';
 
 /** A pending request with Withdraw, or a declined one with its reason and Clear. */
-export function RequestStatus({ membership: { calendarId, status, declineReason } }) {
+export function RequestStatus({ person, membership: { calendarId, status, declineReason } }) {
   const leaveCalendar = useLeaveCalendar(calendarId);
   const submission = useCalendarSubmission(leaveCalendar);
-  const variables = { userId: useAccount().userId, expectedStatus: status };
+  const variables = { userId: person.id, expectedStatus: status };
+  const subject = `${person.isDependent ? `${getFirstName(person.displayName)}’s` : 'Your'} request`;
 
   if (status === 'declined') {
     return (
       <Banner
         icon="close-circle-outline"
         tone="danger"
-        title="Your request was declined"
+        title={`${subject} was declined`}
         message={declineReason}
       >
         <SubmitButton
@@ -33,7 +34,7 @@ export function RequestStatus({ membership: { calendarId, status, declineReason 
   return (
     <Banner
       icon="time-outline"
-      title="Your request is pending"
+      title={`${subject} is pending`}
       message="The chapter will review it. The answer will show up here."
     >
       <ConfirmedActionButton

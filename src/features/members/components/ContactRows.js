@@ -25,15 +25,31 @@ function ContactRow({ icon, text, url }) {
   );
 }
 
-/** The email address and phone number of a member or requester, where the caller may see them. */
-export function ContactRows({ person: { email, phone } }) {
+function ContactGroup({ contact: { email, phone }, title }) {
   if (!email && !phone) return null;
   return (
     <RowGroup>
+      {title && (
+        <Text variant="caption" weight="bold" color="text-muted" className="px-4 py-2.5">
+          {title}
+        </Text>
+      )}
       {email && <ContactRow icon="mail-outline" text={email} url={`mailto:${email}`} />}
       {phone && (
         <ContactRow icon="call-outline" text={formatPhoneNumber(phone)} url={`tel:${phone}`} />
       )}
     </RowGroup>
   );
+}
+
+/** How to reach a member or requester, or their guardians, where the caller may see that. */
+export function ContactRows({ person }) {
+  if (!person.isDependent) return <ContactGroup contact={person} />;
+  return person.guardians.map((guardian) => (
+    <ContactGroup
+      key={guardian.userId}
+      contact={guardian}
+      title={`Guardian: ${guardian.displayName}`}
+    />
+  ));
 }

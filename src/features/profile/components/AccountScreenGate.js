@@ -7,7 +7,7 @@ import { useProfile } from '../../currentUser/api';
 import { SignInPrompt } from '../../currentUser/components/SignInPrompt';
 
 /** Renders `<Content profile />` once there is a profile and, if required, a recent sign-in. */
-export function AccountScreenGate({ Content, requiresRecentSignIn = false }) {
+export function AccountScreenGate({ Content, requiresRecentSignIn = false, ...contentProps }) {
   const { isGuest } = useAccount();
   const query = useProfile();
 
@@ -24,7 +24,7 @@ export function AccountScreenGate({ Content, requiresRecentSignIn = false }) {
   }
   if (!query.data) return <QueryFallbackScreen query={query} />;
 
-  const content = <Content profile={query.data} />;
+  const content = <Content profile={query.data} {...contentProps} />;
   if (!requiresRecentSignIn) return content;
   return <RecentSignInGate profile={query.data}>{content}</RecentSignInGate>;
 }

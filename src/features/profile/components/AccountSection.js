@@ -2,8 +2,11 @@ import { router } from 'expo-router';
 import { Avatar } from '../../../components/ui/Avatar';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { formatList, getFirstName } from '../../../lib/text';
 
 export function AccountSection({ profile }) {
+  const dependentNames = profile.dependents.map(({ displayName }) => getFirstName(displayName));
+  const memberships = [profile, ...profile.dependents].flatMap((person) => person.memberships);
   return (
     <RowGroup>
       <ListRow
@@ -12,8 +15,16 @@ export function AccountSection({ profile }) {
         leading={<Avatar name={profile.displayName} tone="accent" />}
         onPress={() => router.push('/account/details')}
       />
+      {profile.isAdult && (
+        <ListRow
+          icon="people-outline"
+          title="Family"
+          subtitle={formatList(dependentNames) || 'Add a child and RSVP for them'}
+          onPress={() => router.push('/family')}
+        />
+      )}
       <ListRow icon="heart-outline" title="Service hours" onPress={() => router.push('/hours')} />
-      {profile.memberships.some(({ status }) => status === 'active') && (
+      {memberships.some(({ status }) => status === 'active') && (
         <ListRow
           icon="git-compare-outline"
           title="Your suggestions"

@@ -7,13 +7,15 @@ import { useFinishScreen } from '../useFinishScreen';
 
 function ContactVerification({
   path,
+  confirmationPath,
   request: { fields, challenge },
   successMessage,
+  onFinish,
   ...screenProps
 }) {
   const resend = useStartContactChange(path);
-  const confirmation = useConfirmContactChange();
-  const finishScreen = useFinishScreen(successMessage);
+  const confirmation = useConfirmContactChange(confirmationPath);
+  const finishScreen = useFinishScreen(successMessage, onFinish);
   const confirmCode = (body) => confirmation.mutateAsync(body).then(finishScreen);
 
   return (
@@ -25,7 +27,16 @@ function ContactVerification({
 }
 
 /** Asks for a new address or number in `field`, posts it to `path`, then asks for its code. */
-export function ContactChange({ field, path, submitLabel, successMessage, children, ...heading }) {
+export function ContactChange({
+  field,
+  path,
+  confirmationPath,
+  submitLabel,
+  successMessage,
+  onFinish,
+  children,
+  ...heading
+}) {
   const [request, setRequest] = useState(null);
   const form = useSingleFieldForm(field);
   const change = useStartContactChange(path);
@@ -39,8 +50,10 @@ export function ContactChange({ field, path, submitLabel, successMessage, childr
       <ContactVerification
         overline={heading.overline}
         path={path}
+        confirmationPath={confirmationPath}
         request={request}
         successMessage={successMessage}
+        onFinish={onFinish}
         onBack={() => setRequest(null)}
       />
     );

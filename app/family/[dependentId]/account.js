@@ -1,0 +1,1 @@
+export { ConversionScreen as default } from '../../../src/features/family/ConversionScreen';

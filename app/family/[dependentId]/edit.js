@@ -1,0 +1,1 @@
+export { EditDependentScreen as default } from '../../../src/features/family/DependentFormScreens';

@@ -1,0 +1,1 @@
+export { DependentScreen as default } from '../../../src/features/family/DependentScreen';

@@ -1,0 +1,1 @@
+export { GuardianCodeScreen as default } from '../../src/features/family/GuardianCodeScreen';

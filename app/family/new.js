@@ -1,0 +1,1 @@
+export { NewDependentScreen as default } from '../../src/features/family/DependentFormScreens';

@@ -1,0 +1,59 @@
+import { createEmail, getLastCode } from '../../support/accounts.js';
+import {
+  addSecondGuardian,
+  createClaimant,
+  createGuardianCode,
+  DEPENDENT_FIELDS,
+} from '../../support/familyFixtures.js';
+import { fetchBody } from '../../support/fixtures.js';
+import { getFamily, SIGNED_IN } from '../access.js';
+
+const ADULTS = { denied: ['minor'] };
+const GUARDIAN = {
+  visibleTo: ['guardian'],
+  params: (scenario) => ({
+    dependentId: getFamily(scenario).dependent.id,
+    guardianId: scenario.otherGuardian?.id,
+  }),
+};
+
+function createOtherGuardianEntry(createOtherGuardian) {
+  return {
+    ...GUARDIAN,
+    async setUp(scenario) {
+      scenario.otherGuardian = await createOtherGuardian(scenario.server, getFamily(scenario));
+    },
+  };
+}
+
+async function requestConversionCode(scenario) {
+  const { guardian, dependent } = getFamily(scenario);
+  const email = createEmail();
+  await fetchBody(scenario.server, guardian, 'POST', `${dependent.url}/conversion`, { email });
+  scenario.conversionCode = getLastCode(scenario.server, email);
+}
+
+export default {
+  listDependents: SIGNED_IN,
+  createDependent: { ...ADULTS, body: DEPENDENT_FIELDS },
+  updateDependent: { ...GUARDIAN, body: { displayName: 'Elias Brandt' } },
+  deleteDependent: GUARDIAN,
+
+  startDependentConversion: { ...GUARDIAN, body: () => ({ email: createEmail() }) },
+  confirmDependentConversion: {
+    ...GUARDIAN,
+    setUp: requestConversionCode,
+    body: ({ conversionCode }) => ({ code: conversionCode }),
+  },
+
+  createGuardianInvite: GUARDIAN,
+  revokeGuardianInvite: GUARDIAN,
+  claimGuardianInvite: {
+    ...ADULTS,
+    body: async (scenario) => ({
+      code: await createGuardianCode(scenario.server, getFamily(scenario)),
+    }),
+  },
+  confirmGuardian: createOtherGuardianEntry(createClaimant),
+  removeGuardian: createOtherGuardianEntry(addSecondGuardian),
+};

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAccount } from '../../api/SessionProvider';
+import { createProfileQuery } from './api';
+
+const NO_PEOPLE = [];
+
+function selectFamily({ id, displayName, memberships, dependents }) {
+  return [
+    { id, displayName, memberships, isDependent: false },
+    ...dependents.map((dependent) => ({ ...dependent, isDependent: true })),
+  ];
+}
+
+/** The people whom the user acts for: themselves, then their dependents. Empty for a guest. */
+export function useFamily() {
+  const { data = NO_PEOPLE } = useQuery({
+    ...createProfileQuery(useAccount()),
+    select: selectFamily,
+    // Every card of a list mounts this hook.
+    refetchOnMount: false,
+  });
+  return data;
+}
+
+export function findPersonMembership(person, calendarId) {
+  return person.memberships.find((membership) => membership.calendarId === calendarId);
+}
+
+export function isActiveMember(person, calendarId) {
+  return findPersonMembership(person, calendarId)?.status === 'active';
+}
+
+/** True for an active member of the calendar, and for the guardian of one. */
+export function useIsMemberViewer(calendarId) {
+  return useFamily().some((person) => isActiveMember(person, calendarId));
+}

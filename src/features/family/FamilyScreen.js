@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { Avatar } from '../../components/ui/Avatar';
+import { Badge } from '../../components/ui/Badge';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { joinDetails } from '../../lib/text';
+import { FormScreen } from '../auth/components/FormScreen';
+import { OfflineChangesBar } from '../calendars/components/ManageHeader';
+import { findGuardianInvite, useGuardianInvites, useRefreshFamily } from './api';
+import { FamilyGate } from './components/FamilyGate';
+
+function DependentRow({ dependent: { id, displayName, age, memberships }, hasClaimant }) {
+  const calendarNames = memberships
+    .filter(({ status }) => status === 'active')
+    .map(({ calendarName }) => calendarName);
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={
+        hasClaimant
+          ? 'Someone used your guardian code'
+          : joinDetails(`Age ${age}`, ...calendarNames)
+      }
+      leading={<Avatar name={displayName} tone="accentContainer" />}
+      trailing={hasClaimant ? <Badge label="Review" tone="accent" /> : undefined}
+      onPress={() => router.push(`/family/${id}`)}
+    />
+  );
+}
+
+function AddButtons() {
+  return (
+    <>
+      <Button label="Add a child" icon="add" onPress={() => router.push('/family/new')} />
+      <Button
+        label="Enter a guardian code"
+        tone="plain"
+        onPress={() => router.push('/family/code')}
+      />
+    </>
+  );
+}
+
+/** The polled list is the first to show a dependent whom another guardian has just shared. */
+function useRefreshOnChange(dependents, invitesQuery) {
+  const refreshFamily = useEffectEvent(useRefreshFamily());
+  const hasChanged = invitesQuery.data && invitesQuery.data.items.length !== dependents.length;
+  useEffect(() => {
+    if (hasChanged) refreshFamily();
+  }, [hasChanged]);
+}
+
+function Family({ profile: { dependents } }) {
+  const invitesQuery = useGuardianInvites();
+  const hasDependents = dependents.length > 0;
+  useRefreshOnChange(dependents, invitesQuery);
+
+  return (
+    <FormScreen
+      overline="Account"
+      title="Family"
+      description={hasDependents && 'You see their events, RSVP for them and get their notices.'}
+      onRefresh={useRefreshFamily()}
+    >
+      <OfflineChangesBar />
+      {invitesQuery.data?.pendingClaimCount > 0 && (
+        <Banner
+          icon="time-outline"
+          title="Waiting to be confirmed"
+          message="The child shows up here once the guardian who gave you the code confirms it’s you."
+        />
+      )}
+      {hasDependents ? (
+        <>
+          <RowGroup>
+            {dependents.map((dependent) => (
+              <DependentRow
+                key={dependent.id}
+                dependent={dependent}
+                hasClaimant={Boolean(findGuardianInvite(invitesQuery, dependent.id)?.claimant)}
+              />
+            ))}
+          </RowGroup>
+          <AddButtons />
+        </>
+      ) : (
+        <EmptyState
+          icon="people"
+          title="Bring your kids along"
+          message="Add a child to join a chapter and RSVP for them. They don’t need an email or a phone."
+        >
+          <AddButtons />
+        </EmptyState>
+      )}
+    </FormScreen>
+  );
+}
+
+export function FamilyScreen() {
+  return <FamilyGate Content={Family} />;
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { FormScreen } from '../auth/components/FormScreen';
+import { SingleFieldForm, useSingleFieldForm } from '../auth/components/SingleFieldForm';
+import { OfflineChangesBar } from '../calendars/components/ManageHeader';
+import { parseInviteCode } from '../invites/inviteCodes';
+import { useFinishScreen } from '../profile/useFinishScreen';
+import { useClaimGuardianInvite } from './api';
+import { FamilyGate } from './components/FamilyGate';
+
+const CODE_FIELD = {
+  schema: z
+    .string()
+    // In a pasted share message, the code follows a colon.
+    .transform((text) => parseInviteCode(text.split(':').at(-1)))
+    .pipe(z.string('Enter the code’s 8 letters and numbers.')),
+  inputProps: {
+    name: 'code',
+    label: 'Guardian code',
+    autoComplete: 'off',
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+  },
+};
+
+function GuardianCodeForm() {
+  const form = useSingleFieldForm(CODE_FIELD);
+  const claim = useClaimGuardianInvite();
+  const finishScreen = useFinishScreen('Code accepted');
+
+  return (
+    <FormScreen
+      overline="Family"
+      title="Enter your code"
+      description="The child’s other guardian makes it under Family. They’ll see your name and email, and confirm it’s you. After that, the chapter’s advisors see your name, email and phone."
+    >
+      <OfflineChangesBar />
+      <SingleFieldForm
+        form={form}
+        submitLabel="Continue"
+        onSubmit={(body) => claim.mutateAsync(body).then(finishScreen)}
+      />
+    </FormScreen>
+  );
+}
+
+export function GuardianCodeScreen() {
+  return <FamilyGate Content={GuardianCodeForm} />;
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { useAccount, useIsOffline } from '../../../api/SessionProvider';
+import { Stepper } from '../../../components/ui/Stepper';
+import { Text } from '../../../components/ui/Text';
+import { joinDetails } from '../../../lib/text';
+import { countGuests, findGuestHost, listGuestWrites, MAX_GUEST_COUNT } from '../familyRsvps';
+import { useEnqueueWrite, useOccurrenceWithQueue } from '../mutationQueue/store';
+import { countGoing, findRsvp } from '../rsvps';
+
+function formatGoingCount(occurrence, userId) {
+  const { goingCount, rsvps } = occurrence;
+  if (goingCount === 0) return 'Nobody is going yet';
+  const ownCount = countGoing(rsvps);
+  if (ownCount > 1) return `${goingCount} going, including your ${ownCount}`;
+  const isGoing = findRsvp(occurrence, userId)?.answer === 'going';
+  return isGoing ? `${goingCount} going, including you` : `${goingCount} going`;
+}
+
+function GoingCount({ occurrence, className }) {
+  const { userId } = useAccount();
+  const isWaiting = useIsOffline() && occurrence.rsvps.some((rsvp) => rsvp.isPending);
+  return (
+    <Text variant="caption" color="text-muted" aria-live="polite" className={className}>
+      {joinDetails(formatGoingCount(occurrence, userId), isWaiting && 'Sends when you’re online')}
+    </Text>
+  );
+}
+
+/** The going count and, once someone in the family may attend, the stepper for their guests. */
+export function GuestCountRow({ occurrence: storedOccurrence, title }) {
+  const occurrence = useOccurrenceWithQueue(storedOccurrence);
+  const enqueueWrite = useEnqueueWrite();
+  const { rsvps } = occurrence;
+  if (!findGuestHost(rsvps)) return <GoingCount occurrence={occurrence} className="text-center" />;
+
+  function setGuestCount(guestCount) {
+    for (const write of listGuestWrites(rsvps, guestCount - countGuests(rsvps))) {
+      enqueueWrite(storedOccurrence, write);
+    }
+  }
+
+  return (
+    <View className="flex-row items-center gap-3 pl-1.5">
+      <View className="flex-1">
+        <Text variant="headline">{title}</Text>
+        <GoingCount occurrence={occurrence} />
+      </View>
+      <Stepper
+        value={countGuests(rsvps)}
+        min={0}
+        max={MAX_GUEST_COUNT}
+        decreaseLabel="Remove a guest"
+        increaseLabel="Add a guest"
+        onChange={setGuestCount}
+      />
+    </View>
+  );
+}
