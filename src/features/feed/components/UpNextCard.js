@@ -12,9 +12,29 @@ import { openSignIn } from '../../currentUser/components/SignInPrompt';
 import { formatVenueSummary } from '../../occurrences/agenda';
 import { MOVED_BADGE } from '../../occurrences/badges';
 import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
+import { FamilyRsvpBadges } from '../../occurrences/components/FamilyRsvpBadges';
+import { FamilyRsvpButton } from '../../occurrences/components/FamilyRsvpButton';
 import { RsvpButtons } from '../../occurrences/components/RsvpButtons';
 import { useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
 import { formatStartSummary } from '../../occurrences/schedule';
+import { useEligiblePeople } from '../../occurrences/useEligiblePeople';
+
+function RsvpControl({ occurrence, hasFamily }) {
+  const { isGuest, userId } = useAccount();
+  if (isGuest) return <Button label="Sign in to RSVP" size="small" onPress={openSignIn} />;
+  if (hasFamily) {
+    // The key closes an open sheet when the card moves on to another occurrence.
+    return (
+      <FamilyRsvpButton
+        key={occurrence.id}
+        occurrence={occurrence}
+        size="small"
+        answeredTone="hero"
+      />
+    );
+  }
+  return <RsvpButtons occurrence={occurrence} userId={userId} size="small" unselectedTone="hero" />;
+}
 
 function RsvpStatus({ occurrence: { goingCount, rsvps } }) {
   const isWaiting = useIsOffline() && rsvps.some((rsvp) => rsvp.isPending);
@@ -29,7 +49,7 @@ function RsvpStatus({ occurrence: { goingCount, rsvps } }) {
 
 export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
-  const { isGuest, userId } = useAccount();
+  const hasFamily = useEligiblePeople(occurrence).length > 1;
   const status = Date.parse(occurrence.startsAt) <= useNow() ? 'Happening now' : 'Up next';
   const time = formatStartSummary(occurrence, useToday());
   const caption = joinDetails(occurrence.calendarName, formatVenueSummary(occurrence));
@@ -61,17 +81,9 @@ export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
           {occurrence.posterUrl && <EventThumbnail event={occurrence} />}
         </View>
       </Touchable>
+      {hasFamily && <FamilyRsvpBadges occurrence={storedOccurrence} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        {isGuest ? (
-          <Button label="Sign in to RSVP" size="small" onPress={openSignIn} />
-        ) : (
-          <RsvpButtons
-            occurrence={storedOccurrence}
-            userId={userId}
-            size="small"
-            unselectedTone="hero"
-          />
-        )}
+        <RsvpControl occurrence={storedOccurrence} hasFamily={hasFamily} />
         <RsvpStatus occurrence={occurrence} />
       </View>
     </HeroCard>
