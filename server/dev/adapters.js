@@ -9,6 +9,7 @@ export function createDevAdapters(config, { printMessage = () => {} } = {}) {
     smsSender: createFakeSmsSender(printMessage),
     pushSender: createFakePushSender(printMessage),
     identityVerifier: fakeIdentityVerifier,
+    appleTokenClient: null,
     clock: systemClock,
     posterStore: createPosterStore(config.MEDIA_DIRECTORY),
   };

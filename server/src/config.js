@@ -33,6 +33,14 @@ const configSchema = z.object({
     .string()
     .regex(/^[A-Z0-9]{10}$/)
     .optional(),
+  APPLE_KEY_ID: z.string().min(1).optional(),
+  // Many process managers cannot hold a line break in a variable.
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .trim()
+    .startsWith('-----BEGIN PRIVATE KEY-----')
+    .transform((key) => key.replaceAll('\\n', '\n'))
+    .optional(),
   ANDROID_CERT_FINGERPRINTS: commaSeparatedList.pipe(
     z.array(
       z
@@ -50,6 +58,10 @@ function hasConsistentSmsSettings(config) {
   return SMS_SETTING_NAMES.every(isSet) || !SMS_SETTING_NAMES.some(isSet);
 }
 
+function hasConsistentAppleKey({ APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY }) {
+  return APPLE_PRIVATE_KEY ? Boolean(APPLE_TEAM_ID && APPLE_KEY_ID) : !APPLE_KEY_ID;
+}
+
 /** Parses environment variables with `schema`; the error names each invalid variable. */
 export function parseEnvironment(schema, environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
@@ -61,8 +73,13 @@ export function parseEnvironment(schema, environment) {
 }
 
 export function parseConfig(environment) {
-  const message = `Expected all or none of ${SMS_SETTING_NAMES.join(', ')}`;
-  return parseEnvironment(configSchema.refine(hasConsistentSmsSettings, message), environment);
+  const schema = configSchema
+    .refine(hasConsistentSmsSettings, `Expected all or none of ${SMS_SETTING_NAMES.join(', ')}`)
+    .refine(
+      hasConsistentAppleKey,
+      'APPLE_KEY_ID and APPLE_PRIVATE_KEY need each other and APPLE_TEAM_ID',
+    );
+  return parseEnvironment(schema, environment);
 }
 
 export function parseDatabaseConfig(environment) {

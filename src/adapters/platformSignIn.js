@@ -1,5 +1,6 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
 import Constants from 'expo-constants';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 const BUTTON_HEIGHT = 52;
@@ -9,13 +10,15 @@ const hasGoogleClient = Boolean(googleWebClientId && (!isIos || googleIosClientI
 
 async function requestAppleIdentity() {
   const { FULL_NAME, EMAIL } = AppleAuthentication.AppleAuthenticationScope;
+  const nonce = randomUUID();
   try {
-    const { identityToken, fullName } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode, fullName } = await AppleAuthentication.signInAsync({
       requestedScopes: [FULL_NAME, EMAIL],
+      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
     // Apple sends the name with the first authorization only.
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { idToken: identityToken, displayName };
+    return { idToken: identityToken, nonce, authorizationCode, displayName };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') return null;
     throw error;
@@ -49,7 +52,7 @@ function AppleButton({ onPress }) {
 
 export const platformSignIn = {
   providers: [isIos && 'apple', hasGoogleClient && 'google'].filter(Boolean),
-  /** Resolves to `{ idToken, displayName }`, or to null if the user cancels. */
+  /** Resolves to `{ idToken, displayName, nonce?, authorizationCode? }`, or null if cancelled. */
   requestIdentity: (provider) =>
     provider === 'apple' ? requestAppleIdentity() : requestGoogleIdentity(),
   AppleButton,

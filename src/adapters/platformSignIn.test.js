@@ -4,6 +4,11 @@ import { Platform } from 'react-native';
 import { platformSignIn } from './platformSignIn';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { googleWebClientId: 'web-client' } } }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  randomUUID: () => 'nonce',
+  digestStringAsync: async (algorithm, text) => `${algorithm}(${text})`,
+}));
 jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationScope: { FULL_NAME: 0, EMAIL: 1 },
   signInAsync: jest.fn(),
@@ -26,13 +31,24 @@ test('without an iOS client id, iOS offers only Apple and Android only Google', 
 test('an Apple credential becomes a token and a name', async () => {
   signInAsync.mockResolvedValue({
     identityToken: 'token',
+    authorizationCode: 'code',
     fullName: { givenName: 'Maya', familyName: null },
   });
 
   expect(await platformSignIn.requestIdentity('apple')).toEqual({
     idToken: 'token',
+    nonce: 'nonce',
+    authorizationCode: 'code',
     displayName: 'Maya',
   });
+});
+
+test('Apple receives the hash of the nonce', async () => {
+  signInAsync.mockResolvedValue({ identityToken: 'token' });
+
+  await platformSignIn.requestIdentity('apple');
+
+  expect(signInAsync.mock.lastCall[0].nonce).toBe('SHA-256(nonce)');
 });
 
 test('a Google user becomes a token and a name', async () => {

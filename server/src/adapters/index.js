@@ -1,3 +1,4 @@
+import { createAppleTokenClient } from './appleTokenClient.js';
 import { systemClock } from './clock.js';
 import { createIdentityVerifier } from './identityVerifier.js';
 import { createMailSender } from './mailSender.js';
@@ -12,6 +13,7 @@ export function createProductionAdapters(config) {
     smsSender: config.SMS_GATEWAY_URL ? createSmsSender(config) : null,
     pushSender: config.PUSH_RELAY_URL ? createPushSender(config) : null,
     identityVerifier: createIdentityVerifier(config),
+    appleTokenClient: config.APPLE_PRIVATE_KEY ? createAppleTokenClient(config) : null,
     posterStore: createPosterStore(config.MEDIA_DIRECTORY),
   };
 }

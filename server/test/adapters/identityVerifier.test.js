@@ -14,14 +14,19 @@ const GOOGLE_CLAIMS = {
   email: 'maya@example.org',
   email_verified: true,
 };
-const APPLE_CLAIMS = { iss: 'https://appleid.apple.com', aud: 'org.trestle.app' };
+const NONCE = 'abc';
+const APPLE_CLAIMS = {
+  iss: 'https://appleid.apple.com',
+  aud: 'org.trestle.app',
+  nonce: 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+};
 
 const { publicKey, privateKey } = await generateKeyPair('RS256');
 const keySet = JSON.stringify({ keys: [await exportJWK(publicKey)] });
 
 async function verifyToken(
   t,
-  { provider = 'google', claims, signingKey = privateKey, keySetStatus = 200 } = {},
+  { provider = 'google', claims, nonce = NONCE, signingKey = privateKey, keySetStatus = 200 } = {},
 ) {
   const url = await startLoopbackServer(t, (request, response) =>
     response.writeHead(keySetStatus).end(keySet),
@@ -29,16 +34,18 @@ async function verifyToken(
   const idToken = await new SignJWT({ ...GOOGLE_CLAIMS, ...claims })
     .setProtectedHeader({ alg: 'RS256' })
     .sign(signingKey);
-  return createIdentityVerifier(CONFIG, { apple: url, google: url }).verifyIdToken(
+  return createIdentityVerifier(CONFIG, { apple: url, google: url }).verifyIdToken({
     provider,
     idToken,
-    NOW,
-  );
+    nonce,
+    now: NOW,
+  });
 }
 
 test('a valid token returns its subject and email', async (t) => {
   assert.deepEqual(await verifyToken(t), {
     subject: '42',
+    clientId: 'web-client',
     email: 'maya@example.org',
     isEmailVerified: true,
   });
@@ -60,6 +67,19 @@ for (const [description, claims] of Object.entries({
 })) {
   test(`a token with ${description} is invalid`, async (t) => {
     assert.equal(await verifyToken(t, { claims }), null);
+  });
+}
+
+for (const [description, options] of Object.entries({
+  'another nonce': { nonce: 'abd' },
+  'its own hash as the nonce': { nonce: APPLE_CLAIMS.nonce },
+  'no nonce at all': { nonce: null, claims: { ...APPLE_CLAIMS, nonce: undefined } },
+})) {
+  test(`an Apple token with ${description} is invalid`, async (t) => {
+    assert.equal(
+      await verifyToken(t, { provider: 'apple', claims: APPLE_CLAIMS, ...options }),
+      null,
+    );
   });
 }
 

@@ -107,8 +107,8 @@ export function usePlatformSignIn(callbacks) {
   return useSignInMutation(async (provider) => {
     const identity = await platformSignIn.requestIdentity(provider);
     if (!identity) return null;
-    const { idToken, displayName: suggestedName } = identity;
-    const body = { provider, idToken, suggestedName, deviceName: device.name };
+    const { displayName: suggestedName, ...credential } = identity;
+    const body = { provider, ...credential, suggestedName, deviceName: device.name };
     return readBody(api.POST('/v1/auth/platform', { body }));
   }, callbacks);
 }

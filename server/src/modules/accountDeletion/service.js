@@ -8,4 +8,5 @@ export async function deleteAccount(client, { userId, now }) {
   const userIds = [userId, ...(await listSoleDependentIds(client, userId))];
   await hideUsers(client, userIds, now);
   await enqueueJob(client, 'purgeUsers', { userIds });
+  await enqueueJob(client, 'revokeUnusedAppleAuthorizations', {});
 }

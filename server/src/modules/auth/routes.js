@@ -57,6 +57,11 @@ const SIGN_IN_ROUTES = [
     body: startSchema.extend({
       provider: providerSchema,
       idToken: z.string().max(10_000),
+      nonce: z.uuid().optional(),
+      authorizationCode: z
+        .string()
+        .regex(/^[!-~]{1,1000}$/)
+        .optional(),
       suggestedName: createTextSchema(300).optional(),
     }),
     service: signInWithPlatform,

@@ -1,4 +1,5 @@
 // The requests that start a sign-in. `context` is the Fastify instance, for its decorations.
+import { enqueueJob } from '../../jobs/queue.js';
 import { ApiError, ConflictError, UnauthorizedError } from '../../lib/errors.js';
 import { emailSchema } from '../../lib/schemas.js';
 import { parseTextableNumber } from '../challenges/phoneNumbers.js';
@@ -43,11 +44,12 @@ export async function signInWithPassword(context, caller, { email, password, dev
   });
 }
 
-async function verifyIdentity({ adapters: { identityVerifier }, log }, { provider, idToken, now }) {
+async function verifyIdentity({ adapters: { identityVerifier }, log }, request) {
+  const { provider } = request;
   if (!identityVerifier.providers.includes(provider)) {
     throw new ConflictError('METHOD_UNAVAILABLE', `provider "${provider}" is not configured`);
   }
-  const claims = await identityVerifier.verifyIdToken(provider, idToken, now).catch((error) => {
+  const claims = await identityVerifier.verifyIdToken(request).catch((error) => {
     log.warn({ err: error }, 'Key set request failed');
     throw new ApiError(424, 'PROVIDER_UNAVAILABLE', `The key set of "${provider}" is unavailable`);
   });
@@ -56,8 +58,12 @@ async function verifyIdentity({ adapters: { identityVerifier }, log }, { provide
 }
 
 export async function signInWithPlatform(context, caller, request) {
-  const { provider, idToken, suggestedName, deviceName } = request;
-  const claims = await verifyIdentity(context, { provider, idToken, now: caller.now });
+  const { provider, idToken, nonce, authorizationCode, suggestedName, deviceName } = request;
+  const claims = await verifyIdentity(context, { provider, idToken, nonce, now: caller.now });
+  if (provider === 'apple' && authorizationCode && context.adapters.appleTokenClient) {
+    const payload = { clientId: claims.clientId, authorizationCode };
+    await enqueueJob(context.pool, 'storeAppleAuthorization', payload);
+  }
   const email = claims.isEmailVerified ? emailSchema.safeParse(claims.email).data : undefined;
   const identity = { provider, subject: claims.subject, hasVerifiedEmail: Boolean(email) };
 
