@@ -3,6 +3,7 @@ import { fanOutPendingBatches } from '../../src/modules/notifications/fanOut.js'
 
 /** Runs the fan-outs that the other seeders queued, and makes news of new events old and read. */
 export async function seedNotifications(client, { calendars, now }) {
+  await client.query(`update users set time_zone = 'America/Chicago'`);
   for (const { id } of calendars) await fanOutPendingBatches(client, id);
   await client.query(
     `update notifications

@@ -168,12 +168,12 @@ test('a device without the permission gets the background push, and its user the
 });
 
 const EDIT_BODIES = [
-  [{ startTime: '09:00' }, 'Now Sat, Mar 13, 9:00 AM. Was Sat, Mar 13, 8:00 AM.'],
-  [{ endTime: '12:00' }, 'Now ends Sat, Mar 13, 12:00 PM. Was Sat, Mar 13, 11:00 AM.'],
-  [{ venue: { name: 'Library', address: '' } }, 'Sat, Mar 13, 8:00 AM. Now at Library.'],
+  [{ startTime: '09:00' }, 'Now Sat, Mar 13, 9:00 AM\nWas Sat, Mar 13, 8:00 AM'],
+  [{ endTime: '12:00' }, 'Now ends Sat, Mar 13, 12:00 PM\nWas Sat, Mar 13, 11:00 AM'],
+  [{ venue: { name: 'Library', address: '' } }, 'Sat, Mar 13, 8:00 AM\nNow at Library'],
   [
     { startTime: '09:00', venue: { name: 'Library', address: '' } },
-    'Now Sat, Mar 13, 9:00 AM. Was Sat, Mar 13, 8:00 AM. Now at Library.',
+    'Now Sat, Mar 13, 9:00 AM\nWas Sat, Mar 13, 8:00 AM\nNow at Library',
   ],
 ];
 for (const [fields, expectedBody] of EDIT_BODIES) {
@@ -192,7 +192,7 @@ test('a time names its zone for a reader in another one', async () => {
 
   await cancelFixture(server, fixture);
 
-  assert.deepEqual(await listBodies(fixture.member), ['Sat, Mar 13, 8:00 AM CST.']);
+  assert.deepEqual(await listBodies(fixture.member), ['Sat, Mar 13, 8:00 AM CST']);
 });
 
 test('a correction sends a background push and no notice', async () => {
@@ -214,7 +214,7 @@ test('a series edit sends one notification, which leads with the reader’s own 
   await saveEdit(occurrence, 'all', { startTime: '09:00' });
 
   assert.deepEqual(await listBodies(member), [
-    'Now Tue, Mar 23, 9:00 AM. Was Tue, Mar 23, 10:00 AM. 3 more dates changed too.',
+    'Now Tue, Mar 23, 9:00 AM\nWas Tue, Mar 23, 10:00 AM\n3 more dates changed too',
   ]);
 });
 

@@ -103,7 +103,7 @@ test('iOS gets an alert and then a background push', async (t) => {
     sound: 'default',
     collapse_id: id,
     title: CANCELLED_TITLE,
-    message: 'Sat, Mar 13, 8:00 AM CST.\nTest Chapter',
+    message: 'Sat, Mar 13, 8:00 AM CST\nTest Chapter',
     data: {
       tag: id,
       body: { notificationId: id, userId: member.id, path: `/occurrences/${occurrence.id}` },

@@ -135,6 +135,7 @@ test('a sign-out while offline unregisters the token after reconnecting', async 
 
 test('a background push removes the reminder of a cancelled event while the app is closed', async () => {
   const { api, adapters, gateway } = createInboxApp();
+  api.data.profile.defaultReminders = [60];
   registerBackgroundSync(adapters);
   await gateway.firePush();
   expect(await adapters.notifications.listReminders()).toHaveLength(1);

@@ -1,4 +1,5 @@
 import { MAX_PUSH_BATCH_SIZE } from '../../adapters/pushSender.js';
+import { runTransaction } from '../../database/transaction.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { sendMailBatch } from './mails.js';
 import { sendPushBatch } from './pushes.js';
@@ -14,11 +15,9 @@ async function drainOutbox(context, { channel, limit, sendBatch }) {
   const { pool, adapters, logger } = context;
   let finishedDeliveries;
   do {
-    const deliveries = await claimDeliveries(pool, {
-      channel,
-      limit,
-      now: adapters.clock.getTime(),
-    });
+    const deliveries = await runTransaction(pool, (client) =>
+      claimDeliveries(client, { channel, limit, now: adapters.clock.getTime() }),
+    );
     finishedDeliveries = await sendBatch(context, deliveries);
     await deleteDeliveries(pool, finishedDeliveries);
 

@@ -11,7 +11,7 @@ function createChangeMail({ config }, { notification }) {
     subject: title,
     overline: calendarName,
     blocks: [
-      createParagraphBlock(body),
+      ...body.split('\n').map(createParagraphBlock),
       createButtonBlock('Open in Trestle', config.PUBLIC_URL + path),
     ],
     footerBlocks: [createParagraphBlock(CHANGE_MAIL_FOOTER)],

@@ -36,21 +36,21 @@ function formatEnd(schedule, readerTimeZone) {
 function describeMove({ oldValue, newValue }, timeZone) {
   const start = formatStart(newValue, timeZone);
   if (oldValue.startsAt !== newValue.startsAt) {
-    return `Now ${start}. Was ${formatStart(oldValue, timeZone)}.`;
+    return `Now ${start}\nWas ${formatStart(oldValue, timeZone)}`;
   }
   if (oldValue.endsAt !== newValue.endsAt) {
-    return `Now ends ${formatEnd(newValue, timeZone)}. Was ${formatEnd(oldValue, timeZone)}.`;
+    return `Now ends ${formatEnd(newValue, timeZone)}\nWas ${formatEnd(oldValue, timeZone)}`;
   }
-  return `Still starts ${start}, but times on the agenda changed.`;
+  return `Still starts ${start}, but times on the agenda changed`;
 }
 
 const formatVenue = (venue) => [venue?.name, venue?.address].filter(Boolean).join(', ');
 
 function describeVenueChange({ oldValue, newValue }) {
   const [oldVenue, newVenue] = [oldValue.venue, newValue.venue].map(formatVenue);
-  if (oldVenue === newVenue) return 'A place on the agenda changed.';
-  if (!newVenue) return `No longer at ${oldVenue}.`;
-  return oldVenue ? `Now at ${newVenue}. Was at ${oldVenue}.` : `Now at ${newVenue}.`;
+  if (oldVenue === newVenue) return 'A place on the agenda changed';
+  if (!newVenue) return `No longer at ${oldVenue}`;
+  return oldVenue ? `Now at ${newVenue}\nWas at ${oldVenue}` : `Now at ${newVenue}`;
 }
 
 const getValue = ({ oldValue, newValue }) => newValue ?? oldValue;
@@ -65,21 +65,19 @@ function describeDates(changes, timeZone) {
   const [move, venueChange] = ['rescheduled', 'venueChanged'].map(findChange);
   const otherDateCount = new Set(changes.map(({ occurrenceId }) => occurrenceId)).size - 1;
 
-  const sentences = [
-    move ? describeMove(move, timeZone) : `${formatStart(getValue(firstChange), timeZone)}.`,
+  const lines = [
+    move ? describeMove(move, timeZone) : formatStart(getValue(firstChange), timeZone),
     venueChange && describeVenueChange(venueChange),
     otherDateCount > 0 &&
-      `${otherDateCount} more ${otherDateCount === 1 ? 'date' : 'dates'} changed too.`,
+      `${otherDateCount} more ${otherDateCount === 1 ? 'date' : 'dates'} changed too`,
   ];
-  return sentences.filter(Boolean).join(' ');
+  return lines.filter(Boolean).join('\n');
 }
 
 function describeNewEvents(changes) {
   const titles = changes.slice(0, MAX_LISTED_TITLE_COUNT).map(({ newValue }) => newValue.title);
   const otherCount = changes.length - titles.length;
-  return otherCount > 0
-    ? `${titles.join(', ')} and ${otherCount} more.`
-    : `${titles.join(' and ')}.`;
+  return otherCount > 0 ? `${titles.join(', ')} and ${otherCount} more` : `${titles.join(' and ')}`;
 }
 
 /** Puts first what matters most to the group: its own dates, then by type, then the soonest. */

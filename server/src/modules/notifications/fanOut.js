@@ -1,7 +1,12 @@
 import { enqueueJob } from '../../jobs/queue.js';
 import { enqueueBackgroundPushes } from '../deliveries/service.js';
 import { getChangeAudience } from './audience.js';
-import { claimPendingBatches, insertPendingBatch, listBatchChanges } from './batchRepository.js';
+import {
+  claimPendingBatches,
+  discardCachedPlans,
+  insertPendingBatch,
+  listBatchChanges,
+} from './batchRepository.js';
 import { createChangeMessage } from './changeMessage.js';
 import { notifyUsers } from './service.js';
 
@@ -18,6 +23,7 @@ async function fanOutBatch(client, batchId) {
 
   const actor = { userId: changes[0].actorId, now: new Date(changes[0].createdAt) };
   const { groups, syncUserIds } = await getChangeAudience(client, actor, changes);
+  await discardCachedPlans(client);
   await notifyUsers(client, actor, groups.map(createChangeMessage));
   await enqueueBackgroundPushes(client, { userIds: syncUserIds, now: actor.now });
 }

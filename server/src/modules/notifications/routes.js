@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { idSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
+import {
+  idSchema,
+  instantInputSchema,
+  noContentSchema,
+  pageQuerySchema,
+} from '../../lib/schemas.js';
 import { updateNotificationsToRead } from './repository.js';
-import { createdAtSchema, notificationPageSchema } from './schemas.js';
+import { notificationPageSchema } from './schemas.js';
 import { listNotifications, markNotificationRead } from './service.js';
 
 export default async function registerNotificationRoutes(app) {
@@ -17,7 +22,7 @@ export default async function registerNotificationRoutes(app) {
   app.post('/v1/me/notifications/read', {
     schema: {
       operationId: 'markNotificationsRead',
-      body: z.object({ createdUntil: createdAtSchema }),
+      body: z.object({ createdUntil: instantInputSchema }),
       response: { 204: noContentSchema },
     },
     async handler({ caller, body }, reply) {

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, instantSchema } from '../../lib/schemas.js';
+import {
+  createPageSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+} from '../../lib/schemas.js';
 
 const notificationSchema = z
   .object({
@@ -19,10 +24,4 @@ export const notificationPageSchema = createPageSchema(notificationSchema).exten
   unreadCount: z.int32().min(0),
 });
 
-// PostgreSQL has no year 0.
-export const createdAtSchema = instantSchema.refine(
-  (instant) => instant >= '1900',
-  'Expected a year from 1900',
-);
-
-export const notificationCursorSchema = z.tuple([createdAtSchema, z.int()]);
+export const notificationCursorSchema = z.tuple([instantInputSchema, z.int()]);

@@ -5,6 +5,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { formatIsoTime, formatTime } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 
+const NO_BREAK_SPACE = '\u00A0';
 const DEFAULT_ICON = { icon: 'notifications-outline' };
 const APPROVAL_ICON = { icon: 'checkmark', tone: 'success' };
 const REFUSAL_ICON = { icon: 'remove-circle-outline' };
@@ -32,7 +33,8 @@ const TYPE_ICONS = {
 
 export function NotificationRow({ notification, onPress }) {
   const { type, title, body, calendarName, createdAt, isRead } = notification;
-  const details = joinDetails(calendarName, formatTime(formatIsoTime(createdAt)));
+  const time = formatTime(formatIsoTime(createdAt)).replace(' ', NO_BREAK_SPACE);
+  const details = joinDetails(calendarName, time);
 
   return (
     <Touchable
