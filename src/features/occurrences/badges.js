@@ -1,3 +1,5 @@
+import { formatList, getFirstName } from '../../lib/text';
+import { countGuests } from './familyRsvps';
 import { findRsvp } from './rsvps';
 
 const ANSWER_BADGES = {
@@ -17,21 +19,33 @@ function markAsPending({ label }) {
   };
 }
 
-function createRsvpBadge({ answer, guestCount, isPending }) {
-  const badge = ANSWER_BADGES[answer];
-  const label = guestCount > 0 ? `${badge.label} +${guestCount}` : badge.label;
-  return isPending ? markAsPending({ label }) : { ...badge, label };
+function createRsvpBadge(badge, rsvps, family) {
+  const names = family
+    .filter(({ id }) => findRsvp({ rsvps }, id))
+    .map(({ isDependent, displayName }) => (isDependent ? getFirstName(displayName) : 'you'));
+  const hasNames = family.length > 1 && names.length > 0;
+  const subject = hasNames ? `${badge.label}: ${formatList(names)}` : badge.label;
+  const guestCount = countGuests(rsvps);
+  const label = guestCount > 0 ? `${subject} +${guestCount}` : subject;
+  return rsvps.some((rsvp) => rsvp.isPending) ? markAsPending({ label }) : { ...badge, label };
+}
+
+/** One badge for each answer given. For a guardian, it names the members of `family` who gave it. */
+export function listRsvpBadges(occurrence, family) {
+  return Object.entries(ANSWER_BADGES).flatMap(([answer, badge]) => {
+    const rsvps = occurrence.rsvps.filter((rsvp) => rsvp.answer === answer);
+    return rsvps.length > 0 ? createRsvpBadge(badge, rsvps, family) : [];
+  });
 }
 
 /** Lists the Badge props of a card, for an occurrence with the queue laid over it. */
-export function listBadges(occurrence, userId) {
+export function listBadges(occurrence, family) {
   if (occurrence.status === 'cancelled')
     return [{ label: 'Cancelled', icon: 'close', tone: 'danger' }];
 
-  const rsvp = findRsvp(occurrence, userId);
   return [
     occurrence.rescheduledFrom && MOVED_BADGE,
-    rsvp && createRsvpBadge(rsvp),
+    ...listRsvpBadges(occurrence, family),
     occurrence.isBookmarked && occurrence.isBookmarkPending && markAsPending({ label: 'Saved' }),
   ].filter(Boolean);
 }

@@ -5,7 +5,8 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { TopBar } from '../../components/ui/TopBar';
-import { useMembership, useProfile } from '../currentUser/api';
+import { useProfile } from '../currentUser/api';
+import { useIsMemberViewer } from '../currentUser/family';
 import { useEvent } from '../eventEditor/api';
 import { GuestScreen } from './components/GuestScreen';
 import { SuggestionForm } from './components/SuggestionForm';
@@ -33,12 +34,12 @@ export function NewSuggestionScreen() {
   const profileQuery = useProfile();
   const eventQuery = useEvent({ eventId, occurrenceId, scope: occurrenceId ? 'this' : 'all' });
   const event = eventQuery.data;
-  const membership = useMembership(event?.calendarId);
+  const isMemberViewer = useIsMemberViewer(event?.calendarId);
 
   if (isGuest) return <GuestScreen />;
   if (!event) return <QueryFallbackScreen query={eventQuery} />;
   if (!profileQuery.data) return <QueryFallbackScreen query={profileQuery} />;
-  if (membership?.status !== 'active') return <NonMemberScreen calendarId={event.calendarId} />;
+  if (!isMemberViewer) return <NonMemberScreen calendarId={event.calendarId} />;
 
   return (
     <SuggestionForm event={event} occurrenceId={occurrenceId} isAgendaOnly={part === 'agenda'} />

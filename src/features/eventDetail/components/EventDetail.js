@@ -11,7 +11,8 @@ import { Section } from '../../../components/ui/Section';
 import { SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { formatInstant } from '../../../lib/dates';
-import { useMembership } from '../../currentUser/api';
+import { useHasPermission } from '../../currentUser/api';
+import { useIsMemberViewer } from '../../currentUser/family';
 import { useOccurrence } from '../../occurrences/api';
 import { ReportButton } from '../../reports/components/ReportButton';
 import { SuggestChangeCard } from '../../suggestions/components/SuggestChangeCard';
@@ -41,12 +42,12 @@ const SKELETON = (
 );
 
 function ChapterCards({ occurrence }) {
-  const membership = useMembership(occurrence.calendarId);
-  const isMember = membership?.status === 'active';
+  const isMemberViewer = useIsMemberViewer(occurrence.calendarId);
+  const canEdit = useHasPermission(occurrence.calendarId, 'editEvents');
   return (
     <>
       <RowGroup>
-        {isMember && <GoingSummaryRow occurrence={occurrence} />}
+        {isMemberViewer && <GoingSummaryRow occurrence={occurrence} />}
         <ListRow
           icon="compass-outline"
           title={occurrence.calendarName}
@@ -54,9 +55,7 @@ function ChapterCards({ occurrence }) {
           onPress={() => router.push(`/calendars/${occurrence.calendarId}`)}
         />
       </RowGroup>
-      {isMember && !membership.permissions.editEvents && (
-        <SuggestChangeCard occurrence={occurrence} />
-      )}
+      {isMemberViewer && !canEdit && <SuggestChangeCard occurrence={occurrence} />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useAccount } from '../../../api/SessionProvider';
 import { Badge } from '../../../components/ui/Badge';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { joinDetails } from '../../../lib/text';
 import { getToday } from '../../../lib/useNow';
+import { useFamily } from '../../currentUser/family';
 import { formatVenueSummary } from '../agenda';
 import { listBadges } from '../badges';
 import { useOccurrenceWithQueue } from '../mutationQueue/store';
@@ -23,7 +23,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
 }) {
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const { title, status, isBookmarked } = occurrence;
-  const badges = listBadges(occurrence, useAccount().userId);
+  const badges = listBadges(occurrence, useFamily());
   const venueSummary = formatVenueSummary(occurrence);
   const time = joinDetails(
     hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeSummary(occurrence),

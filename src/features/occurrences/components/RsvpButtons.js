@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { useFeedback } from '../../../components/ui/useFeedback';
+import { listAnswerWrites } from '../familyRsvps';
 import { useEnqueueWrite, useOccurrenceWithQueue } from '../mutationQueue/store';
 import { ANSWER_LABELS, findRsvp } from '../rsvps';
 
@@ -8,18 +9,21 @@ import { ANSWER_LABELS, findRsvp } from '../rsvps';
 export function RsvpButtons({
   occurrence,
   userId,
+  personName,
   size,
   unselectedTone = 'muted',
   buttonClassName,
 }) {
   const enqueueWrite = useEnqueueWrite();
   const { reportSuccess } = useFeedback();
-  const rsvp = findRsvp(useOccurrenceWithQueue(occurrence), userId);
+  const { rsvps } = useOccurrenceWithQueue(occurrence);
+  const rsvp = findRsvp({ rsvps }, userId);
 
   function selectAnswer(pressedAnswer) {
     const answer = pressedAnswer === rsvp?.answer ? null : pressedAnswer;
-    const guestCount = answer === 'no' ? 0 : (rsvp?.guestCount ?? 0);
-    enqueueWrite(occurrence, { type: 'rsvp', userId, answer, guestCount });
+    for (const write of listAnswerWrites(rsvps, { userId, answer })) {
+      enqueueWrite(occurrence, write);
+    }
     reportSuccess();
   }
 
@@ -37,6 +41,7 @@ export function RsvpButtons({
             role="radio"
             aria-checked={isSelected}
             label={label}
+            accessibilityLabel={personName ? `${label}, ${personName}` : label}
             size={size}
             icon={isSelected ? 'checkmark' : undefined}
             tone={isSelected ? 'accent' : unselectedTone}
