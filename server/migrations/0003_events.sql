@@ -62,19 +62,35 @@ create table occurrences (
   status text not null generated always as (
     case when is_cancelled or is_dropped then 'cancelled' else 'scheduled' end
   ) stored,
+  -- The people who answered "going", with their guests. A trigger on rsvps maintains it.
+  going_count integer not null default 0,
   unique (event_id, recurrence_date),
   foreign key (calendar_id, event_id) references events (calendar_id, id) on delete cascade
 );
-create index on occurrences (calendar_id, starts_at, id, end_date, start_date) include (event_id);
+create index on occurrences (calendar_id, starts_at, id, end_date, start_date);
 
 create table rsvps (
   occurrence_id uuid not null references occurrences on delete cascade,
   user_id uuid not null references users on delete cascade,
   answer text not null check (answer in ('going', 'maybe', 'no')),
   guest_count smallint not null check (guest_count between 0 and 3),
-  primary key (occurrence_id, user_id) include (answer, guest_count)
+  primary key (occurrence_id, user_id)
 );
-create index on rsvps (user_id);
+create index on rsvps (user_id, occurrence_id);
+
+create function update_going_count() returns trigger language plpgsql as $$
+begin
+  if old.answer = 'going' then
+    update occurrences set going_count = going_count - 1 - old.guest_count where id = old.occurrence_id;
+  end if;
+  if new.answer = 'going' then
+    update occurrences set going_count = going_count + 1 + new.guest_count where id = new.occurrence_id;
+  end if;
+  return null;
+end
+$$;
+create trigger update_going_count after insert or update or delete on rsvps
+  for each row execute function update_going_count();
 
 create table bookmarks (
   user_id uuid not null references users on delete cascade,

@@ -18,3 +18,9 @@ export function createPage(rows, limit, getKey) {
   const nextCursor = Buffer.from(JSON.stringify(getKey(items.at(-1)))).toString('base64url');
   return { items, nextCursor };
 }
+
+/** Returns the JSON text of a page whose items each hold their own JSON text in `json`. */
+export function serializePage({ items, nextCursor }) {
+  const itemsJson = items.map(({ json }) => json).join(',');
+  return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

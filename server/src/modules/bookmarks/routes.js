@@ -5,7 +5,7 @@ import {
   occurrenceParamsSchema,
   occurrenceSchema,
 } from '../occurrences/schemas.js';
-import { listBookmarks } from '../occurrences/service.js';
+import { listBookmarksAsJson } from '../occurrences/service.js';
 import { setBookmark } from './service.js';
 
 const bookmarkRouteSchema = { params: occurrenceParamsSchema, response: { 200: occurrenceSchema } };
@@ -17,7 +17,10 @@ export default async function registerBookmarkRoutes(app) {
       querystring: dateRangeQuerySchema,
       response: { 200: occurrencePageSchema },
     },
-    handler: ({ caller, query }) => listBookmarks(app.pool, caller, query),
+    handler({ caller, query }, reply) {
+      reply.type('application/json');
+      return listBookmarksAsJson(app.pool, caller, query);
+    },
   });
 
   app.put('/v1/me/bookmarks/:occurrenceId', {

@@ -1,9 +1,9 @@
-import { createOccurrenceSql, IS_VISIBLE } from '../occurrences/repository.js';
+import { createOccurrenceSql, IS_VISIBLE } from '../occurrences/occurrenceSql.js';
 
 // $3 is the current time; $4 and $5 are the cursor.
 function createPeriodSql({ endOperator, cursorOperator, direction }) {
   return createOccurrenceSql(`
-    select o.id from occurrences o
+    select * from occurrences o
     where o.calendar_id = $2 and o.ends_at ${endOperator} $3 and ${IS_VISIBLE}
       and ($4::timestamptz is null or (o.starts_at, o.id) ${cursorOperator} ($4, $5::uuid))
     order by o.starts_at ${direction}, o.id ${direction} limit $6`);

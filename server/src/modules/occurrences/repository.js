@@ -1,57 +1,14 @@
-import { createPosterUrlSql } from '../posters/url.js';
 import { MAX_OCCURRENCE_DAY_COUNT } from '../recurrence/schedule.js';
+import {
+  createOccurrenceSql,
+  DESCRIPTION,
+  IS_VISIBLE,
+  TITLE,
+  TYPE,
+  VENUE,
+} from './occurrenceSql.js';
 
-// The fields of the event `e` as they apply to its occurrence `o`.
-const TITLE = `coalesce(o.overrides ->> 'title', e.title)`;
-const TYPE = `coalesce(o.overrides ->> 'type', e.type)`;
-const VENUE = `coalesce(o.overrides -> 'venue', e.venue)`;
-const DESCRIPTION = `coalesce(o.overrides ->> 'description', e.description)`;
-
-/**
- * Builds the query that returns whole `Occurrence` objects in start order. `idSql` selects the
- * column `id` and must apply `event_viewers`. Parameter $1 is the viewer's user id.
- */
-export function createOccurrenceSql(idSql) {
-  return `
-    select o.id, o.event_id as "eventId", o.calendar_id as "calendarId", c.name as "calendarName",
-      e.version, ${TITLE} as title, ${TYPE} as type, ${VENUE} as venue,
-      ${DESCRIPTION} as description, e.rrule, e.visibility, e.source,
-      coalesce(o.overrides ->> 'posterDescription', e.poster_description) as "posterDescription",
-      e.agenda_sessions as "agendaSessions", o.rescheduled_from as "rescheduledFrom",
-      o.rescheduled_from_date as "rescheduledFromDate",
-      o.rescheduled_from_time as "rescheduledFromTime",
-      e.updated_at as "updatedAt", o.status, o.all_day as "allDay", o.time_zone as "timeZone",
-      o.start_date as "startDate", o.start_time as "startTime", o.starts_at as "startsAt",
-      o.end_date as "endDate", o.end_time as "endTime", o.ends_at as "endsAt",
-      ${createPosterUrlSql('p.id')} as "posterUrl", p.thumbhash as "posterThumbhash",
-      p.aspect_ratio as "posterAspectRatio", answers."goingCount", answers.rsvps,
-      o.id in (select occurrence_id from bookmarks where user_id = $1) as "isBookmarked"
-    from (${idSql}) selected
-    join occurrences o on o.id = selected.id
-    join events e on e.id = o.event_id
-    join calendars c on c.id = o.calendar_id
-    left join posters p
-      on p.id = case when o.overrides ? 'posterUrl' then o.override_poster_id else e.poster_id end
-    cross join lateral (
-      select
-        coalesce(sum(1 + r.guest_count) filter (where r.answer = 'going'), 0) as "goingCount",
-        coalesce(
-          json_agg(
-            json_build_object('userId', r.user_id, 'answer', r.answer, 'guestCount', r.guest_count)
-          ) filter (
-            where r.user_id = $1
-              or r.user_id = any (array(select dependent_id from guardianships where guardian_id = $1))
-          ),
-          '[]'
-        ) as rsvps
-      from rsvps r where r.occurrence_id = o.id
-    ) answers
-    order by o.starts_at, o.id`;
-}
-
-/** Condition on the occurrence row `o` for the viewer $1. */
-export const IS_VISIBLE = `exists (
-  select from event_viewers v where v.event_id = o.event_id and v.user_id = $1)`;
+const LAST_DATE = '2999-12-31';
 
 // $2 and $3 are the date range; $4 and $5 the cursor. The starts_at bounds only narrow the index scan.
 const IS_IN_PAGE_RANGE = `
@@ -62,50 +19,76 @@ const IS_IN_PAGE_RANGE = `
     coalesce($5::uuid, '00000000-0000-0000-0000-000000000000')
   )`;
 
-const MATCHES_FILTER = `exists (
-  select from events e
+// $8 is the type and $9 the search patterns.
+const MATCHING_EVENT_SQL = `
+  select e.id from events e
   join calendars c on c.id = e.calendar_id
-  where e.id = o.event_id
-    and ($8::text is null or ${TYPE} = $8)
+  where ($8::text is null or ${TYPE} = $8)
     and concat_ws(' ', ${TITLE}, ${DESCRIPTION}, ${VENUE} ->> 'name', ${VENUE} ->> 'address', c.name)
-      ilike all ($9::text[]))`;
+      ilike all ($9::text[])`;
 
 /**
- * Takes one page of keys from each calendar's index range and merges them. Visibility is read once
- * per calendar; `array_position`, unlike `= any`, keeps the planner on that index.
+ * Condition on `o` that evaluates `eventIdSql` once per calendar. `array_position`, unlike `= any`,
+ * keeps the planner on the index that yields start order.
  */
-function createCalendarPageSql(filterSql) {
+function createEventCondition(eventIdSql) {
+  return `array_position(array(${eventIdSql}), o.event_id) is not null`;
+}
+
+// Text is matched once per event, and again only for a date with overrides.
+const MATCHES_FILTER = `
+  case when o.overrides is null
+    then ${createEventCondition(`
+      select matching.id from (select null::jsonb as overrides) o,
+        lateral (${MATCHING_EVENT_SQL} and e.calendar_id = calendar.id) matching`)}
+    else exists (${MATCHING_EVENT_SQL} and e.id = o.event_id)
+  end`;
+
+const IS_VISIBLE_IN_CALENDAR = createEventCondition(
+  'select event_id from event_viewers where calendar_id = calendar.id and user_id = $1',
+);
+
+/**
+ * Takes one page from the index range of each calendar and merges them. The parameters are those
+ * of `listPageValues`, then the calendar ids, or null for the viewer's follows.
+ */
+export function createCalendarPageSql(filterSql = 'true') {
   return createOccurrenceSql(`
-    select page.id
+    select page.*
     from unnest(
       coalesce($7::uuid[], array(select calendar_id from follows where user_id = $1))
     ) as calendar (id)
     cross join lateral (
-      select o.id, o.starts_at from occurrences o
-      where o.calendar_id = calendar.id and ${IS_IN_PAGE_RANGE} and ${filterSql}
-        and array_position(
-          array(select event_id from event_viewers where calendar_id = calendar.id and user_id = $1),
-          o.event_id
-        ) is not null
+      select * from occurrences o
+      where o.calendar_id = calendar.id and ${IS_IN_PAGE_RANGE}
+        and ${filterSql} and ${IS_VISIBLE_IN_CALENDAR}
       order by o.starts_at, o.id limit $6
     ) page
     order by page.starts_at, page.id limit $6`);
 }
 
-const CALENDAR_PAGE_SQL = createCalendarPageSql('true');
-const FILTERED_CALENDAR_PAGE_SQL = createCalendarPageSql(MATCHES_FILTER);
+/** Selects each occurrence as `json` text beside its cursor key, so that Node parses no field. */
+function createSerializedSql(occurrenceSql) {
+  return `select id, "startsAt", row_to_json(occurrence)::text as json
+          from (${occurrenceSql}) occurrence`;
+}
 
-const BOOKMARK_PAGE_SQL = createOccurrenceSql(`
-  select o.id from bookmarks b
-  join occurrences o on o.id = b.occurrence_id
-  where b.user_id = $1 and ${IS_IN_PAGE_RANGE} and ${IS_VISIBLE}
-  order by o.starts_at, o.id limit $6`);
+const CALENDAR_PAGE_SQL = createSerializedSql(createCalendarPageSql());
+const FILTERED_CALENDAR_PAGE_SQL = createSerializedSql(createCalendarPageSql(MATCHES_FILTER));
 
-const SINGLE_OCCURRENCE_SQL = createOccurrenceSql(
-  `select o.id from occurrences o where o.id = $2 and ${IS_VISIBLE}`,
+const BOOKMARK_PAGE_SQL = createSerializedSql(
+  createOccurrenceSql(`
+    select o.* from bookmarks b
+    join occurrences o on o.id = b.occurrence_id
+    where b.user_id = $1 and ${IS_IN_PAGE_RANGE} and ${IS_VISIBLE}
+    order by o.starts_at, o.id limit $6`),
 );
 
-function listPageValues({ userId, fromDate, toDate, afterKey, limit }) {
+const SINGLE_OCCURRENCE_SQL = `
+  select row_to_json(occurrence) as occurrence
+  from (${createOccurrenceSql(`select * from occurrences o where o.id = $2 and ${IS_VISIBLE}`)}) occurrence`;
+
+export function listPageValues({ userId, fromDate, toDate = LAST_DATE, afterKey, limit }) {
   const [afterStartsAt, afterId] = afterKey ?? [null, null];
   return [userId, fromDate, toDate, afterStartsAt, afterId, limit];
 }
@@ -146,14 +129,17 @@ export async function findVisibleOccurrence(client, { occurrenceId, userId }) {
     text: SINGLE_OCCURRENCE_SQL,
     values: [userId, occurrenceId],
   });
-  return rows[0];
+  return rows[0]?.occurrence;
 }
 
-/** Keeps a concurrent edit from deleting the row until the transaction ends. */
-export async function lockOccurrenceKey(client, occurrenceId) {
+/**
+ * Keeps a concurrent edit from cancelling or deleting the row until the transaction ends. Two RSVPs
+ * under a shared lock would deadlock on `going_count`.
+ */
+export async function lockOccurrenceRow(client, occurrenceId) {
   await client.query({
-    name: 'lockOccurrenceKey',
-    text: 'select from occurrences where id = $1 for key share',
+    name: 'lockOccurrenceRow',
+    text: 'select from occurrences where id = $1 for no key update',
     values: [occurrenceId],
   });
 }

@@ -4,7 +4,7 @@ import {
   occurrenceQuerySchema,
   occurrenceSchema,
 } from './schemas.js';
-import { getOccurrence, listOccurrences } from './service.js';
+import { getOccurrence, listOccurrencesAsJson } from './service.js';
 
 export default async function registerOccurrenceRoutes(app) {
   app.get('/v1/occurrences', {
@@ -14,7 +14,10 @@ export default async function registerOccurrenceRoutes(app) {
       querystring: occurrenceQuerySchema,
       response: { 200: occurrencePageSchema },
     },
-    handler: ({ caller, query }) => listOccurrences(app.pool, caller, query),
+    handler({ caller, query }, reply) {
+      reply.type('application/json');
+      return listOccurrencesAsJson(app.pool, caller, query);
+    },
   });
 
   app.get('/v1/occurrences/:occurrenceId', {

@@ -1,21 +1,20 @@
 import { BadRequestError, NotFoundError } from '../../lib/errors.js';
-import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { createPage, decodeCursor, serializePage } from '../../lib/pagination.js';
 import { getLocalDate } from '../../lib/time.js';
 import {
   findVisibleOccurrence,
   listBookmarkedOccurrences,
   listCalendarOccurrences,
-  lockOccurrenceKey,
+  lockOccurrenceRow,
 } from './repository.js';
 import { occurrenceCursorSchema } from './schemas.js';
 
 const WESTERNMOST_TIME_ZONE = 'Pacific/Honolulu';
-const LAST_DATE = '2999-12-31';
 
-async function getOccurrencePage(client, caller, query, listRows) {
+async function getOccurrencePageJson(client, caller, query, listRows) {
   const fromDate = query.fromDate ?? getLocalDate(caller.now, WESTERNMOST_TIME_ZONE);
-  const toDate = query.toDate ?? LAST_DATE;
-  if (toDate < fromDate) {
+  const { toDate } = query;
+  if (toDate && toDate < fromDate) {
     throw new BadRequestError(
       'INVALID_DATE_RANGE',
       `toDate ${toDate} is before fromDate ${fromDate}`,
@@ -30,15 +29,19 @@ async function getOccurrencePage(client, caller, query, listRows) {
     afterKey: decodeCursor(query.cursor, occurrenceCursorSchema),
     limit: query.limit + 1,
   });
-  return createPage(rows, query.limit, (occurrence) => [occurrence.startsAt, occurrence.id]);
+  return serializePage(createPage(rows, query.limit, ({ startsAt, id }) => [startsAt, id]));
 }
 
-export function listOccurrences(client, caller, query) {
-  return getOccurrencePage(client, caller, query, listCalendarOccurrences);
+export function listOccurrencesAsJson(client, caller, query) {
+  return getOccurrencePageJson(client, caller, query, listCalendarOccurrences);
 }
 
-export function listBookmarks(client, caller, query) {
-  return getOccurrencePage(client, caller, query, listBookmarkedOccurrences);
+export function listBookmarksAsJson(client, caller, query) {
+  return getOccurrencePageJson(client, caller, query, listBookmarkedOccurrences);
+}
+
+export async function listOccurrences(client, caller, query) {
+  return JSON.parse(await listOccurrencesAsJson(client, caller, query));
 }
 
 export async function getOccurrence(client, caller, occurrenceId) {
@@ -49,6 +52,6 @@ export async function getOccurrence(client, caller, occurrenceId) {
 
 /** Returns the occurrence, which other rows may then reference for the rest of the transaction. */
 export async function lockOccurrence(client, caller, occurrenceId) {
-  await lockOccurrenceKey(client, occurrenceId);
+  await lockOccurrenceRow(client, occurrenceId);
   return getOccurrence(client, caller, occurrenceId);
 }

@@ -1,15 +1,14 @@
-import { createOccurrenceSql, IS_VISIBLE } from '../occurrences/repository.js';
+import { createOccurrenceSql, HOUSEHOLD_RSVPS, IS_VISIBLE } from '../occurrences/occurrenceSql.js';
 
 // An all-day occurrence lasts through its last date in the device's zone, hence the extra day.
-const SAVED_ID_SQL = `
-  select o.id from occurrences o
+const SAVED_ROW_SQL = `
+  select * from occurrences o
   where o.id in (
       select occurrence_id from bookmarks where user_id = $1
       union all
       select occurrence_id from reminders where user_id = $1
       union all
-      select occurrence_id from rsvps
-      where user_id = any (array(select dependent_id from guardianships where guardian_id = $1) || $1)
+      select occurrence_id from ${HOUSEHOLD_RSVPS}
     )
     and o.ends_at > $2::timestamptz - interval '1 day'
     and ($3::timestamptz is null or (o.starts_at, o.id) > ($3, $4::uuid))
@@ -18,7 +17,7 @@ const SAVED_ID_SQL = `
 
 const SAVED_PAGE_SQL = `
   select saved.*, r.offset_minutes as "reminderOffsets"
-  from (${createOccurrenceSql(SAVED_ID_SQL)}) saved
+  from (${createOccurrenceSql(SAVED_ROW_SQL)}) saved
   left join reminders r on r.occurrence_id = saved.id and r.user_id = $1
   order by saved."startsAt", saved.id`;
 

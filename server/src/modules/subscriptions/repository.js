@@ -1,23 +1,10 @@
-import { createOccurrenceSql } from '../occurrences/repository.js';
+import { createCalendarPageSql, listPageValues } from '../occurrences/repository.js';
 
 // The outer select lets the planner skip the columns that a calendar file has no use for.
 const FEED_SQL = `
   select id, version, "updatedAt", title, status, venue, description,
     "allDay", "startDate", "endDate", "startsAt", "endsAt"
-  from (${createOccurrenceSql(`
-    select o.id
-    from unnest($2::uuid[]) as calendar (id)
-    cross join lateral (
-      select o.id, o.starts_at from occurrences o
-      where o.calendar_id = calendar.id and o.end_date >= $3::date
-        and array_position(
-          array(select event_id from event_viewers where calendar_id = calendar.id and user_id = $1),
-          o.event_id
-        ) is not null
-      order by o.starts_at, o.id limit $4
-    ) o
-    order by o.starts_at, o.id limit $4`)}) feed
-  order by "startsAt", id`;
+  from (${createCalendarPageSql()}) feed`;
 
 /** Returns `{ id, calendarId, token }`; an existing subscription keeps its token. */
 export async function upsertSubscription(client, { userId, calendarId, token }) {
@@ -67,11 +54,11 @@ export async function findSubscriptionByToken(client, token) {
   return rows[0];
 }
 
-export async function listFeedOccurrences(client, { userId, calendarIds, fromDate, limit }) {
+export async function listFeedOccurrences(client, { calendarIds, ...page }) {
   const { rows } = await client.query({
     name: 'listFeedOccurrences',
     text: FEED_SQL,
-    values: [userId, calendarIds, fromDate, limit],
+    values: [...listPageValues(page), calendarIds],
   });
   return rows;
 }
