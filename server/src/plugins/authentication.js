@@ -9,7 +9,7 @@ import { createTokenSigner } from '../modules/authSessions/tokenSigner.js';
  * from the last 10 minutes if it sets `config.requiresRecentSignIn`.
  */
 export default fastifyPlugin(async (app) => {
-  app.decorate('tokenSigner', await createTokenSigner(app.config.JWT_SECRET));
+  app.decorate('tokenSigner', createTokenSigner(app.config.JWT_SECRET));
   app.decorateRequest('caller', null);
 
   app.addHook('onRequest', async (request) => {

@@ -1,11 +1,15 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastifyPlugin from 'fastify-plugin';
+import helmet from 'helmet';
 
 export default fastifyPlugin(async (app) => {
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // @fastify/helmet would build this middleware anew for each request.
+  const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
 
   // A route that reads a file passes its own `limits.fileSize` to `request.file`.
   await app.register(multipart, { limits: { files: 1, fields: 10 } });

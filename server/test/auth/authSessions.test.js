@@ -22,9 +22,9 @@ test('a token fails as soon as its device signs out', async () => {
 
 test('a token signed with another secret is rejected', async () => {
   const user = await createUser(server);
-  const otherSigner = await createTokenSigner('another secret');
+  const otherSigner = createTokenSigner('another secret');
 
-  const token = await otherSigner.signToken('authSession', decodeJwt(user.token));
+  const token = otherSigner.signToken('authSession', decodeJwt(user.token));
 
   assert.equal(await getProfileStatus({ token }), 401);
 });

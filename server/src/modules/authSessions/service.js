@@ -53,7 +53,7 @@ export async function listAuthSessions(client, caller, { cursor, limit }) {
 
 /** @returns {Promise<import('../../lib/caller.js').Caller>} */
 export async function authenticateToken(client, tokenSigner, { token, now }) {
-  const claims = await tokenSigner.verifyToken(TOKEN_AUDIENCE, token);
+  const claims = tokenSigner.verifyToken(TOKEN_AUDIENCE, token);
   const authSession = claims && (await findAuthSession(client, claims.sid));
   if (!authSession) {
     throw new UnauthorizedError('UNAUTHENTICATED', 'Bearer token names no active auth session');

@@ -1,28 +1,23 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 const ALGORITHM = 'HS256';
 
 /** Signs and verifies JWTs. `audience` names a token's purpose, so that it serves no other. */
-export async function createTokenSigner(secret) {
-  const key = await crypto.subtle.importKey(
-    'raw',
-    Buffer.from(secret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+export function createTokenSigner(secret) {
+  // Synchronous, so that no request waits in the thread pool behind password hashes and images.
+  const signClaims = createSigner({ key: secret, algorithm: ALGORITHM, noTimestamp: true });
+  const verifySignature = createVerifier({ key: secret, algorithms: [ALGORITHM] });
 
   return {
-    signToken: (audience, claims) =>
-      new SignJWT(claims).setProtectedHeader({ alg: ALGORITHM }).setAudience(audience).sign(key),
+    signToken: (audience, claims) => signClaims({ ...claims, aud: audience }),
 
     /** Returns the claims, or null if `token` is invalid. */
-    async verifyToken(audience, token) {
+    verifyToken(audience, token) {
       try {
-        const { payload } = await jwtVerify(token, key, { audience, algorithms: [ALGORITHM] });
-        return payload;
+        const claims = verifySignature(token);
+        return claims.aud === audience ? claims : null;
       } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
+        if (error instanceof TokenError) return null;
         throw error;
       }
     },
