@@ -12,7 +12,8 @@ const pool = createPool(config, { queryTimeoutMs: QUERY_TIMEOUT_MS });
 const adapters = createProductionAdapters(config);
 const logger = createLogger(config);
 
-// graphile-worker leaves a rejection unhandled if it loses its LISTEN connection while it stops.
+// graphile-worker does not await the query that records a job's result, so a lost connection would
+// end the process. The job stays locked until its heartbeat times out, and then runs again.
 process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
 
 const worker = await startWorker({ config, pool, adapters, logger });

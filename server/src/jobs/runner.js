@@ -43,12 +43,10 @@ export async function createWorkerOptions(context, runningJobIds = new Set()) {
       jobs.map(([jobName, runJob]) => [jobName, (payload) => runJob(context, payload)]),
     ),
     parsedCronItems: parseCronItems(schedules.map(([task, match]) => ({ task, match }))),
-    // Unbatched, a failure to record a job's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
-/** Runs jobs until `signal` aborts or a query of the queue itself fails. */
+/** Runs jobs until `signal` aborts or the query that claims a job fails. */
 async function runQueue(options, signal) {
   const runner = await run(options);
 

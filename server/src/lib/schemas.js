@@ -26,6 +26,10 @@ export const addressSchema = createTextSchema(300);
 export const descriptionSchema = createTextSchema(5000);
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const instantSchema = z.iso.datetime();
+/** For requests. PostgreSQL has no year 0, and refuses a very long fraction of a second. */
+export const instantInputSchema = instantSchema
+  .max(30)
+  .refine((instant) => instant >= '1800', 'Expected a year from 1800');
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');
 export const dateSchema = z.iso
   .date()

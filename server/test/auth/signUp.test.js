@@ -163,3 +163,17 @@ for (const [path, title] of Object.entries({
     assert.ok((await server.request(GUEST, 'GET', path)).body.includes(`<h1>${title}</h1>`));
   });
 }
+
+test('a sign-up that fails in the database can be repeated with the same flowToken', async () => {
+  const email = createEmail();
+  const flow = await verifyEmail(server, email);
+  await server.pool.query(
+    'alter table users add constraint injected_fault check (false) not valid',
+  );
+  const failure = await signUp(flow);
+  await server.pool.query('alter table users drop constraint injected_fault');
+
+  const { user } = await signUp(flow);
+
+  assert.deepEqual([failure.code, user.email], ['INTERNAL_ERROR', email]);
+});

@@ -96,3 +96,15 @@ test('a recurrence preview lists the next dates from today', async () => {
 
   assert.deepEqual(body.dates, ['2027-03-09', '2027-03-23', '2027-04-13']);
 });
+
+test('a recurrence preview can list a date after the last accepted startDate', async () => {
+  const user = await createUser(server);
+
+  const { body } = await server.request(user, 'POST', '/v1/recurrence-previews', {
+    rrule: 'FREQ=MONTHLY;BYMONTHDAY=1',
+    startDate: '2199-12-31',
+    timeZone: 'America/Chicago',
+  });
+
+  assert.deepEqual(body.dates, ['2200-01-01']);
+});

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import { addDays, addMilliseconds, DAY_MS } from '../../src/lib/time.js';
 import { createDateFields, createEditor, TUESDAY_SERIES } from '../support/eventEdits.js';
 import { createEventFixture } from '../support/fixtures.js';
+import { createPicker } from '../support/picker.js';
 import { startTestServer } from '../support/testServer.js';
 
 const SEED_COUNT = Number(process.env.SERIES_SEED_COUNT ?? 12);
@@ -26,16 +26,6 @@ const EXPECTED_REFUSALS = [
 ];
 
 const server = await startTestServer();
-
-/** Returns `pickItem(items)`, whose sequence of choices depends only on `seed`. */
-function createPicker(seed) {
-  let drawCount = 0;
-  return (items) => {
-    drawCount += 1;
-    const digest = createHash('sha256').update(`${seed}/${drawCount}`).digest();
-    return items[digest.readUInt32BE() % items.length];
-  };
-}
 
 function createOperations(editor, pickItem) {
   const pickSeriesScope = () => pickItem(['all', 'following']);

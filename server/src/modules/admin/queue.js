@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../../lib/pagination.js';
-import { idSchema, instantSchema } from '../../lib/schemas.js';
+import { idSchema, instantInputSchema } from '../../lib/schemas.js';
 import { requireAdmin } from '../permissions/service.js';
 
 const FIRST_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
-const queueCursorSchema = z.tuple([instantSchema.refine((instant) => instant >= '1800'), idSchema]);
+const queueCursorSchema = z.tuple([instantInputSchema, idSchema]);
 
 /**
  * Returns a page of an admin's list, oldest first. `listRows(client, { afterKey, limit, caller })`

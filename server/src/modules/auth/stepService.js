@@ -1,6 +1,6 @@
 // The requests that answer a step of a sign-in.
 import { runTransaction } from '../../database/transaction.js';
-import { requireAccountAge, requirePastBirth } from '../../lib/age.js';
+import { getAge, MIN_ACCOUNT_AGE, requireAccountAge, requirePastBirth } from '../../lib/age.js';
 import { BadRequestError, ConflictError } from '../../lib/errors.js';
 import { hashSecret } from '../../lib/secrets.js';
 import { deleteChallengeByLink } from '../challenges/repository.js';
@@ -75,13 +75,16 @@ export async function signUp(context, caller, { flowToken, password, ...person }
   requirePastBirth(person, now);
 
   // Closing the step first leaves nothing stored about a child.
-  const state = await closeStep(pool, flow.id);
+  if (getAge(person, now) < MIN_ACCOUNT_AGE) await closeStep(pool, flow.id);
   requireAccountAge(person, now);
 
   const passwordHash = password && (await hashPassword(password));
-  const userId = await insertUser(pool, { ...person, email: state.email, passwordHash, now });
-  if (userId && state.identity) await insertIdentity(pool, userId, state.identity);
-  return advanceFlow(context, caller, state);
+  await runTransaction(pool, async (client) => {
+    const { email, identity } = await closeStep(client, flow.id);
+    const userId = await insertUser(client, { ...person, email, passwordHash, now });
+    if (userId && identity) await insertIdentity(client, userId, identity);
+  });
+  return advanceFlow(context, caller, flow.state);
 }
 
 export async function resetPassword(context, caller, { flowToken, password }) {

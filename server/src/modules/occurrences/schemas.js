@@ -4,6 +4,7 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
+  instantInputSchema,
   instantSchema,
   MAX_PAGE_SIZE,
   pageQuerySchema,
@@ -34,10 +35,7 @@ export const occurrenceSchema = eventSchema
 
 export const occurrencePageSchema = createPageSchema(occurrenceSchema);
 
-export const occurrenceCursorSchema = z.tuple([
-  instantSchema.refine((instant) => instant >= '1800'),
-  idSchema,
-]);
+export const occurrenceCursorSchema = z.tuple([instantInputSchema, idSchema]);
 
 export const dateRangeQuerySchema = pageQuerySchema.extend({
   fromDate: dateSchema.optional().describe('Default: the earliest current date in the US.'),

@@ -8,7 +8,7 @@ export default async function registerRecurrenceRoutes(app) {
     schema: {
       operationId: 'previewRecurrence',
       body: z.object({ rrule: ruleSchema, startDate: dateSchema, timeZone: timeZoneSchema }),
-      response: { 200: z.object({ dates: z.array(dateSchema) }) },
+      response: { 200: z.object({ dates: z.array(z.iso.date()) }) },
     },
     handler: async ({ caller, body }) => ({ dates: previewRule(body, caller.now) }),
   });
