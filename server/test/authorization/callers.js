@@ -48,7 +48,7 @@ async function createGuardian({ server, calendarId }) {
 export const CALLERS = {
   guest: { groups: [], create: () => ({ headers: {} }) },
   nonMember: { groups: [], create: createNonMember },
-  removedMember: { groups: [], create: createRemovedMember },
+  removedMember: { groups: ['minor'], create: createRemovedMember },
   otherCalendarAdvisor: {
     groups: [],
     create: async ({ server }) => (await createCalendarFixture(server)).advisor,
