@@ -34,7 +34,11 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'screenshots',
       timeout: 300_000,
-      use: { hasDemoData: true, deviceScaleFactor: 2 },
+      use: {
+        hasDemoData: true,
+        initialVariant: 'light',
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+      },
     },
   ],
 });

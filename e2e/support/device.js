@@ -1,3 +1,5 @@
+import { createVariantSwitch } from './variants.js';
+
 /** Runs in the page. Playwright's own clock also replaces the timers that animations depend on. */
 function preparePage({ apiUrl, offsetMs }) {
   const SystemDate = Date;
@@ -37,6 +39,8 @@ export async function createDevice(context, server) {
   return {
     page,
     pageErrors,
+    accessibilityViolations: [],
+    applyVariant: await createVariantSwitch(page),
 
     /** Starts the app at `path` with what the device has stored; a second call is a relaunch. */
     launchApp,

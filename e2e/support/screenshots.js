@@ -1,62 +1,29 @@
 import path from 'node:path';
 import { testLogins } from '../../server/dev/testLogins.js';
 import { fetchBody, GUEST } from '../../server/test/support/fixtures.js';
+import { listContrastViolations, listViolations } from './accessibility.js';
+import { VARIANTS, waitForStableDocument } from './variants.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
-const QUIET_PERIOD_MS = 300;
-const MAX_SETTLE_MS = 4000;
-
-const VARIANTS = {
-  light: { width: 390, height: 844, colorScheme: 'light', insets: { top: 47, bottom: 24 } },
-  dark: { width: 390, height: 844, colorScheme: 'dark', insets: { top: 47, bottom: 24 } },
-  small: { width: 320, height: 568, colorScheme: 'light', insets: { top: 20, bottom: 0 } },
-  'tablet-portrait': {
-    width: 820,
-    height: 1180,
-    colorScheme: 'light',
-    insets: { top: 24, bottom: 20 },
-  },
-  'tablet-landscape': {
-    width: 1180,
-    height: 820,
-    colorScheme: 'light',
-    insets: { top: 24, bottom: 20 },
-  },
-};
+const LOADING_SELECTOR =
+  ':is([aria-label="Loading"], [aria-busy="true"]):not([aria-hidden="true"] *)';
+const AUDITS = { light: listViolations, dark: listContrastViolations };
 
 const variantNames = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
-const cdpSessions = new WeakMap();
 
-/** Runs in the page; resolves once the document has stopped changing. */
-function waitForStableDocument({ quietPeriodMs, timeoutMs }) {
-  return new Promise((resolve) => {
-    let quietTimeout = setTimeout(resolve, quietPeriodMs);
-    setTimeout(resolve, timeoutMs);
-    new MutationObserver(() => {
-      clearTimeout(quietTimeout);
-      quietTimeout = setTimeout(resolve, quietPeriodMs);
-    }).observe(document.body, { subtree: true, childList: true, attributes: true });
-  });
-}
-
-async function applyVariant(page, { width, height, colorScheme, insets }) {
-  if (!cdpSessions.has(page)) cdpSessions.set(page, await page.context().newCDPSession(page));
-  await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(waitForStableDocument, {
-    quietPeriodMs: QUIET_PERIOD_MS,
-    timeoutMs: MAX_SETTLE_MS,
-  });
-}
-
-/** Writes the current screen to screenshots/<variant>/<name>.png for each variant. */
-export async function captureScreen({ page }, name) {
+/**
+ * Writes the current screen to screenshots/<variant>/<name>.png for each variant. Its axe
+ * violations fail the test when it ends.
+ */
+export async function captureScreen({ page, applyVariant, accessibilityViolations }, name) {
+  await waitForStableDocument(page, LOADING_SELECTOR);
   for (const variantName of variantNames) {
-    await applyVariant(page, VARIANTS[variantName]);
+    await applyVariant(variantName);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+    const violations = (await AUDITS[variantName]?.(page)) ?? [];
+    accessibilityViolations.push(...violations.map((text) => `${variantName}/${name}: ${text}`));
   }
-  if (variantNames.at(-1) !== 'light') await applyVariant(page, VARIANTS.light);
+  await applyVariant('light');
 }
 
 /** Signs in with a test login; returns its profile with `token`. */

@@ -19,6 +19,8 @@ function createRunningClock() {
 
 export const test = baseTest.extend({
   hasDemoData: [false, { option: true, scope: 'worker' }],
+  /** The key of VARIANTS that each device has before the app starts. */
+  initialVariant: [null, { option: true }],
 
   /** The real API and worker on a database of their own. The server's test fixtures accept it. */
   server: [
@@ -34,18 +36,21 @@ export const test = baseTest.extend({
   ],
 
   /** Returns a function that creates a device: a browser context with its own storage. */
-  async addDevice({ browser, server }, provide) {
+  async addDevice({ browser, server, initialVariant }, provide) {
     const devices = [];
     server.adapters.clock.setTime(INITIAL_TIME);
 
     await provide(async (contextOptions) => {
       const device = await createDevice(await browser.newContext(contextOptions), server);
       devices.push(device);
+      if (initialVariant) await device.applyVariant(initialVariant);
       return device;
     });
 
     await Promise.all(devices.map(({ page }) => page.context().close()));
     expect(devices.flatMap(({ pageErrors }) => pageErrors)).toEqual([]);
+    const violations = devices.flatMap((device) => device.accessibilityViolations);
+    if (violations.length > 0) throw new Error(`axe violations:\n${violations.join('\n')}`);
   },
 
   async device({ addDevice }, provide) {

@@ -85,6 +85,8 @@ const TEXT_STYLES = {
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.medium },
   label: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.bold },
   tab: { fontSize: 11, lineHeight: 15, fontFamily: FONT_FAMILIES.semibold, letterSpacing: -0.2 },
+  initials: { fontSize: 15, lineHeight: 20, fontFamily: FONT_FAMILIES.bold },
+  day: { fontSize: 15, lineHeight: 19, fontFamily: FONT_FAMILIES.semibold },
   overline: {
     fontSize: 12,
     lineHeight: 16,
@@ -94,8 +96,20 @@ const TEXT_STYLES = {
   },
 };
 
+// Large styles grow less with the system's text size, as in the platforms' own type scales, and so
+// do styles that must fit a fixed shape.
+const MAX_FONT_SCALES = { display: 1.5, title: 1.8, tab: 1.2, initials: 1, day: 1.4 };
+
 const RADII = { field: 14, thumbnail: 16, card: 22, hero: 26 };
 
 const FLOATING_SHADOW = { boxShadow: '0 4px 24px #0B0D1929' };
 
-module.exports = { COLORS, COVER_COLORS, FLOATING_SHADOW, FONT_FAMILIES, RADII, TEXT_STYLES };
+module.exports = {
+  COLORS,
+  COVER_COLORS,
+  FLOATING_SHADOW,
+  FONT_FAMILIES,
+  MAX_FONT_SCALES,
+  RADII,
+  TEXT_STYLES,
+};

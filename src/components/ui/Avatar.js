@@ -10,7 +10,7 @@ export function Avatar({ name, initials = getInitials(name), tone = 'muted' }) {
       aria-hidden
       className={`h-11 w-11 items-center justify-center rounded-full ${backgroundClass}`}
     >
-      <Text weight="bold" color={color} allowFontScaling={false}>
+      <Text variant="initials" color={color}>
         {initials}
       </Text>
     </View>

@@ -8,7 +8,7 @@ import { DetailPaneContext } from './SplitView';
 export function TopBar({ hasCloseIcon = false, onBack = navigateBack, children }) {
   const isInDetailPane = useContext(DetailPaneContext);
   return (
-    <View className="flex-row items-center gap-1.5" pointerEvents="box-none">
+    <View className="min-h-[44px] flex-row items-center gap-1.5" pointerEvents="box-none">
       {!isInDetailPane && (
         <IconButton
           icon={hasCloseIcon ? 'close' : 'chevron-back'}

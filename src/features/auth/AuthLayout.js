@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
+import { useStackOptions } from '../../components/ui/useStackOptions';
 
 export function AuthLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={useStackOptions()} />;
 }

@@ -31,9 +31,9 @@ export const DayCell = memo(function DayCell({ date, eventCount, isToday, isSele
         className={`aspect-square w-11 max-w-full items-center justify-center rounded-full border-2 ${circleClass}`}
       >
         <Text
+          variant="day"
           weight={isInMonth ? 'semibold' : 'light'}
           color={getTextColor({ isSelected, isInMonth })}
-          maxFontSizeMultiplier={1.4}
         >
           {formatDate(date, 'd')}
         </Text>
