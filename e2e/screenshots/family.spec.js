@@ -55,8 +55,11 @@ test('joining for a dependent, as the guardian and the advisor', async ({
   addDevice,
   server,
 }) => {
-  const { guardian, advisor, calendarId } = await createFamilyFixture(server, TEEN_FIELDS);
-  await addSecondGuardian(server, { guardian, dependent: await addDependent(server, guardian) });
+  const { guardian, advisor, calendarId } = await createFamilyFixture(server, TEEN_FIELDS, {
+    email: 'maya.brandt@example.org',
+  });
+  const dependent = await addDependent(server, guardian);
+  await addSecondGuardian(server, { guardian, dependent }, { email: 'dbrandt@example.org' });
 
   await device.launchAppAs(guardian, `/calendars/${calendarId}`);
   await device.pressButton(/^Add a family member/);

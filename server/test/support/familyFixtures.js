@@ -19,9 +19,9 @@ export async function admitDependent(server, { calendarId, advisor, guardian, de
 }
 
 /** An event on a members-only calendar, with a `dependent` who is a member and a `guardian` who is not. */
-export async function createFamilyFixture(server, dependentOverrides) {
+export async function createFamilyFixture(server, dependentOverrides, guardianOverrides) {
   const eventFixture = await createEventFixture(server, {}, { visibility: 'members' });
-  const guardian = await createUser(server, { displayName: 'Maya Brandt' });
+  const guardian = await createUser(server, { displayName: 'Maya Brandt', ...guardianOverrides });
   const dependent = await addDependent(server, guardian, dependentOverrides);
   const fixture = { ...eventFixture, guardian, dependent };
   await admitDependent(server, fixture);
@@ -40,8 +40,8 @@ export async function createClaimant(server, fixture, overrides) {
   return claimant;
 }
 
-export async function addSecondGuardian(server, { guardian, dependent }) {
-  const claimant = await createClaimant(server, { guardian, dependent });
+export async function addSecondGuardian(server, { guardian, dependent }, overrides) {
+  const claimant = await createClaimant(server, { guardian, dependent }, overrides);
   await fetchBody(server, guardian, 'PUT', `${dependent.url}/guardians/${claimant.id}`);
   return claimant;
 }

@@ -1,11 +1,12 @@
 import { createEmail, getLastCode } from '../../support/accounts.js';
 import {
+  addDependent,
   addSecondGuardian,
   createClaimant,
   createGuardianCode,
   DEPENDENT_FIELDS,
 } from '../../support/familyFixtures.js';
-import { fetchBody } from '../../support/fixtures.js';
+import { createUser, fetchBody } from '../../support/fixtures.js';
 import { getFamily, SIGNED_IN } from '../access.js';
 
 const ADULTS = { denied: ['minor'] };
@@ -33,6 +34,12 @@ async function requestConversionCode(scenario) {
   scenario.conversionCode = getLastCode(scenario.server, email);
 }
 
+async function createClaimBody({ server }) {
+  const guardian = await createUser(server);
+  const dependent = await addDependent(server, guardian);
+  return { code: await createGuardianCode(server, { guardian, dependent }) };
+}
+
 export default {
   listDependents: SIGNED_IN,
   createDependent: { ...ADULTS, body: DEPENDENT_FIELDS },
@@ -48,12 +55,7 @@ export default {
 
   createGuardianInvite: GUARDIAN,
   revokeGuardianInvite: GUARDIAN,
-  claimGuardianInvite: {
-    ...ADULTS,
-    body: async (scenario) => ({
-      code: await createGuardianCode(scenario.server, getFamily(scenario)),
-    }),
-  },
+  claimGuardianInvite: { ...ADULTS, body: createClaimBody },
   confirmGuardian: createOtherGuardianEntry(createClaimant),
   removeGuardian: createOtherGuardianEntry(addSecondGuardian),
 };

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useAccount } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
@@ -6,7 +7,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { openSignIn } from '../../currentUser/components/SignInPrompt';
 import { FamilyRsvpBadges } from '../../occurrences/components/FamilyRsvpBadges';
 import { FamilyRsvpButton } from '../../occurrences/components/FamilyRsvpButton';
-import { GuestCountRow } from '../../occurrences/components/GuestCountRow';
+import { GoingCount, GuestCountRow } from '../../occurrences/components/GuestCountRow';
 import { RsvpButtons } from '../../occurrences/components/RsvpButtons';
 import { hasEnded } from '../../occurrences/schedule';
 import { useEligiblePeople } from '../../occurrences/useEligiblePeople';
@@ -30,8 +31,11 @@ export function RsvpPanel({ occurrence }) {
   if (hasFamily) {
     return (
       <>
-        <FamilyRsvpBadges occurrence={occurrence} className="justify-center" />
         <FamilyRsvpButton occurrence={occurrence} answeredTone="muted" />
+        <View className="flex-row flex-wrap items-center justify-center gap-x-2.5 gap-y-1">
+          <FamilyRsvpBadges occurrence={occurrence} />
+          <GoingCount occurrence={occurrence} />
+        </View>
       </>
     );
   }

@@ -31,8 +31,10 @@ export function GuardianCodeCard({ dependent, invite: { code, expiresAt } }) {
         </Text>
         <InviteCode code={code} variant="display" />
         <Text variant="caption" color="on-hero-muted" className="text-center">
-          They enter it under Family in their own account, then you confirm it’s them. It works
-          once, until {formatInstant(expiresAt)}.
+          Works once, until {formatInstant(expiresAt)}
+        </Text>
+        <Text color="on-hero" className="pt-1 text-center">
+          They enter it under Family in their own account. Then you confirm it’s them.
         </Text>
       </View>
       <View className="flex-row gap-2">

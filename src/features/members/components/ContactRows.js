@@ -44,12 +44,16 @@ function ContactGroup({ contact: { email, phone }, title }) {
 
 /** How to reach a member or requester, or their guardians, where the caller may see that. */
 export function ContactRows({ person }) {
-  if (!person.isDependent) return <ContactGroup contact={person} />;
-  return person.guardians.map((guardian) => (
-    <ContactGroup
-      key={guardian.userId}
-      contact={guardian}
-      title={`Guardian: ${guardian.displayName}`}
-    />
-  ));
+  if (person.guardians.length === 0) return <ContactGroup contact={person} />;
+  return (
+    <RowGroup>
+      {person.guardians.map((guardian) => (
+        <ContactGroup
+          key={guardian.userId}
+          contact={guardian}
+          title={`Guardian: ${guardian.displayName}`}
+        />
+      ))}
+    </RowGroup>
+  );
 }

@@ -4,11 +4,11 @@ import { useFamily } from '../../currentUser/family';
 import { listRsvpBadges } from '../badges';
 import { useOccurrenceWithQueue } from '../mutationQueue/store';
 
-export function FamilyRsvpBadges({ occurrence, className = '' }) {
+export function FamilyRsvpBadges({ occurrence }) {
   const badges = listRsvpBadges(useOccurrenceWithQueue(occurrence), useFamily());
   if (badges.length === 0) return null;
   return (
-    <View className={`flex-row flex-wrap gap-1.5 ${className}`}>
+    <View className="max-w-full flex-row flex-wrap gap-1.5">
       {badges.map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}

@@ -16,7 +16,8 @@ function formatGoingCount(occurrence, userId) {
   return isGoing ? `${goingCount} going, including you` : `${goingCount} going`;
 }
 
-function GoingCount({ occurrence, className }) {
+export function GoingCount({ occurrence: storedOccurrence, className }) {
+  const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const { userId } = useAccount();
   const isWaiting = useIsOffline() && occurrence.rsvps.some((rsvp) => rsvp.isPending);
   return (
@@ -27,15 +28,14 @@ function GoingCount({ occurrence, className }) {
 }
 
 /** The going count and, once someone in the family may attend, the stepper for their guests. */
-export function GuestCountRow({ occurrence: storedOccurrence, title }) {
-  const occurrence = useOccurrenceWithQueue(storedOccurrence);
+export function GuestCountRow({ occurrence, title }) {
+  const { rsvps } = useOccurrenceWithQueue(occurrence);
   const enqueueWrite = useEnqueueWrite();
-  const { rsvps } = occurrence;
   if (!findGuestHost(rsvps)) return <GoingCount occurrence={occurrence} className="text-center" />;
 
   function setGuestCount(guestCount) {
     for (const write of listGuestWrites(rsvps, guestCount - countGuests(rsvps))) {
-      enqueueWrite(storedOccurrence, write);
+      enqueueWrite(occurrence, write);
     }
   }
 
