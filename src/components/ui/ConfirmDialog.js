@@ -1,8 +1,11 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { Button } from './Button';
 import { Text } from './Text';
+
+// iOS does not present a modal, a picker or a share sheet while another modal is fading out.
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 const ConfirmContext = createContext(null);
 
@@ -20,7 +23,7 @@ function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onAnswer(false)}
     >
@@ -52,10 +55,11 @@ function ConfirmDialog({
 
 export function ConfirmDialogHost({ children }) {
   const [request, setRequest] = useState(null);
-  const requestConfirmation = useCallback(
-    (options) => new Promise((resolve) => setRequest({ options, resolve })),
-    [],
-  );
+  const requestConfirmation = useCallback((options) => {
+    // The keyboard would cover the buttons.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ options, resolve }));
+  }, []);
 
   function handleAnswer(isConfirmed) {
     setRequest(null);

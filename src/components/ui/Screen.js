@@ -3,10 +3,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ScreenFrame } from './ScreenFrame';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
+import { FOCUSED_FIELD_MARGIN } from './useFocusedInputScroll';
 import { useRefreshControl } from './useRefreshControl';
-
-// Leaves a focused field's error line visible above the keyboard.
-const FOCUSED_FIELD_MARGIN = 48;
 
 /**
  * A scrolling screen. `topBar` and `footer` stay fixed, and the footer rides above the keyboard.

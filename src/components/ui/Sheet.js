@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../theme/tokens';
@@ -8,8 +8,11 @@ import { IconButton } from './IconButton';
 import { useScreenInsets } from './screenInsets';
 import { SetOpenSheetCountContext } from './SheetHost';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { SetSheetGuardContext, useGuardedClose } from './useSheetCloseGuard';
 
 const MAX_SHEET_WIDTH = 560;
+const TOP_MARGIN = 12;
 const ANIMATION_CONFIG = { duration: 250 };
 
 export const InsideSheetContext = createContext(false);
@@ -26,6 +29,10 @@ function Backdrop({ style, ...props }) {
       style={[style, { backgroundColor: scrim }]}
     />
   );
+}
+
+function InertBackdrop(props) {
+  return <Backdrop {...props} pressBehavior="none" />;
 }
 
 function Background({ style }) {
@@ -73,6 +80,31 @@ function SheetContent({ title, subtitle, onClose, children }) {
   );
 }
 
+function SheetScrollView({ children }) {
+  const { scrollRef, contentRef, onLayout } = useFocusedInputScroll();
+  return (
+    <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={onLayout}>
+      <View ref={contentRef} collapsable={false}>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+/** The library misplaces an open sheet whose `topInset` changes, as it would on rotation. */
+function useSheetBounds(isOpen) {
+  const { width, height } = useWindowDimensions();
+  const currentInset = useSafeAreaInsets().top + TOP_MARGIN;
+  const [topInset, setTopInset] = useState(currentInset);
+  if (!isOpen && topInset !== currentInset) setTopInset(currentInset);
+
+  return {
+    topInset,
+    maxDynamicContentSize: height - Math.max(topInset, currentInset),
+    style: { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) },
+  };
+}
+
 /**
  * A bottom sheet as tall as its content. `children` mount when it opens, under SheetHost: they see
  * the session but not the screen's contexts, and a form keeps its state in a child component.
@@ -81,11 +113,11 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
-  const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const bounds = useSheetBounds(isOpen);
 
+  const { isGuarded, setIsGuarded, requestClose } = useGuardedClose(onClose);
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    requestClose();
     return true;
   });
 
@@ -124,21 +156,23 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={top + 12}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={false}
       enableOverDrag={false}
       overDragResistanceFactor={0}
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!isGuarded}
+      backdropComponent={isGuarded ? InertBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       onDismiss={handleDismiss}
+      {...bounds}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent onClose={onClose} {...contentProps} />
-      </BottomSheetScrollView>
+      <SheetScrollView>
+        <SetSheetGuardContext value={setIsGuarded}>
+          <SheetContent onClose={requestClose} {...contentProps} />
+        </SetSheetGuardContext>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

@@ -12,6 +12,12 @@ export function Text({ variant = 'body', weight, color = 'text', style, ...props
   if (weight) textStyle.fontFamily = FONT_FAMILIES[weight];
 
   return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALES[variant]} style={textStyle} {...props} />
+    <NativeText
+      // React Native maps aria-live on View only.
+      accessibilityLiveRegion={props['aria-live']}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={textStyle}
+      {...props}
+    />
   );
 }
