@@ -13,13 +13,15 @@ export function SessionProvider({ children }) {
   const adapters = useAdapters();
   const [session] = useState(() => createSession(adapters));
   const account = useStore(session.store, (state) => state.account);
+  const [restoreError, setRestoreError] = useState(null);
 
   useEffect(() => {
-    session.restoreAccount();
+    session.restoreAccount().catch(setRestoreError);
     const stopMonitoring = session.connection.startMonitoring();
-    const appStateSubscription = AppState.addEventListener('change', (status) =>
-      focusManager.setFocused(status === 'active'),
-    );
+    // iOS is "inactive" under a permission prompt or Control Center, which warrants no sync.
+    const appStateSubscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'inactive') focusManager.setFocused(status === 'active');
+    });
     return () => {
       stopMonitoring();
       appStateSubscription.remove();
@@ -27,6 +29,7 @@ export function SessionProvider({ children }) {
     };
   }, [session]);
 
+  if (restoreError) throw restoreError;
   if (!account) return null;
   return (
     <SessionContext value={session}>

@@ -56,7 +56,10 @@ export async function openAccountStorage(storage, accountKey) {
     if (chunks) await storage.multiRemove(chunks.map((chunk) => chunk.key));
   }
 
+  const listNames = () => [...chunksByName.keys()];
+
   return {
+    listNames,
     getItem: (name) =>
       chunksByName
         .get(name)
@@ -64,7 +67,10 @@ export async function openAccountStorage(storage, accountKey) {
         .join('') ?? null,
     setItem,
     removeItem,
-    removeAllItems: () => Promise.all([...chunksByName.keys()].map(removeItem)),
+    removeAllItems: () => Promise.all(listNames().map(removeItem)),
+    get isClosed() {
+      return isClosed;
+    },
     /** Ignores later writes, such as one caused by a response that arrives after sign-out. */
     close() {
       isClosed = true;

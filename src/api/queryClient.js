@@ -6,8 +6,9 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { isAccessError } from './errors';
+import { createSegmentedStorage } from './segmentedStorage';
 
-export const QUERY_CACHE_NAME = 'queryCache';
+const QUERY_CACHE_NAME = 'queryCache';
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 60_000;
 
@@ -34,8 +35,26 @@ export function refetchOutdatedQueries(queryClient) {
   );
 }
 
+export function removeStoredCache(accountStorage) {
+  return createSegmentedStorage(accountStorage, QUERY_CACHE_NAME).removeValue();
+}
+
+/** The segmented storage takes the cache unserialized, to see which of its parts have changed. */
+function createPersisterOptions(accountStorage) {
+  const cacheStorage = createSegmentedStorage(accountStorage, QUERY_CACHE_NAME);
+  return {
+    storage: {
+      getItem: cacheStorage.readValue,
+      setItem: (key, cache) => cacheStorage.writeValue(cache),
+      removeItem: cacheStorage.removeValue,
+    },
+    serialize: (cache) => cache,
+    deserialize: (cache) => cache,
+  };
+}
+
 export async function restoreQueryClient(accountStorage) {
-  const persisterOptions = { storage: accountStorage, key: QUERY_CACHE_NAME };
+  const persisterOptions = createPersisterOptions(accountStorage);
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: dropRefusedData }),
     defaultOptions: {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { openAccount } from './account';
 import { createConnection } from './connection';
-import { QUERY_CACHE_NAME } from './queryClient';
+import { removeStoredCache } from './queryClient';
 
 export const CREDENTIALS_KEY = 'trestle.credentials';
 export const HAS_ENTERED_KEY = 'trestle/hasEntered';
@@ -39,7 +39,7 @@ export function createSession({ network, storage, secureStorage, imageCache }) {
     const expiredAccount = await switchAccount(null, { hasEntered: false, wasExpired: true });
     await Promise.all([
       removeCredentials(),
-      expiredAccount.storage.removeItem(QUERY_CACHE_NAME),
+      removeStoredCache(expiredAccount.storage),
       imageCache.clear(),
     ]);
   }
@@ -51,13 +51,21 @@ export function createSession({ network, storage, secureStorage, imageCache }) {
     ]);
   }
 
-  async function restoreAccount() {
+  async function readStoredSession() {
     // The iOS keychain outlives an uninstall, so a token without this flag is a leftover.
-    const hasEntered = (await storage.getItem(HAS_ENTERED_KEY)) !== null;
-    const credentials = hasEntered
-      ? JSON.parse(await secureStorage.getItem(CREDENTIALS_KEY))
-      : null;
-    await switchAccount(credentials, { hasEntered });
+    if ((await storage.getItem(HAS_ENTERED_KEY)) === null) return { credentials: null };
+    try {
+      const credentials = JSON.parse(await secureStorage.getItem(CREDENTIALS_KEY));
+      return { credentials, hasEntered: true };
+    } catch {
+      // The keystore is locked or has lost its key. A later launch or sign-in finds the stored data.
+      return { credentials: null, wasExpired: true };
+    }
+  }
+
+  async function restoreAccount() {
+    const { credentials, ...state } = await readStoredSession();
+    await switchAccount(credentials, state);
   }
 
   async function signIn(credentials) {

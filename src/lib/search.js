@@ -11,13 +11,23 @@ export function splitSearchWords(text) {
   return normalizeSearchText(text).split(/\s+/).filter(Boolean);
 }
 
-/** Keeps the items whose `getText(item)` contains every word of `query`. */
-export function filterBySearch(items, query, getText) {
-  const words = splitSearchWords(query);
-  if (words.length === 0) return items;
+/** Like filterBySearch, for a long list of immutable items: each text is normalized only once. */
+export function createSearchFilter(getText) {
+  const textsByItem = new WeakMap();
 
-  return items.filter((item) => {
-    const text = normalizeSearchText(getText(item));
-    return words.every((word) => text.includes(word));
-  });
+  function getNormalizedText(item) {
+    if (!textsByItem.has(item)) textsByItem.set(item, normalizeSearchText(getText(item)));
+    return textsByItem.get(item);
+  }
+
+  return function filterItems(items, query) {
+    const words = splitSearchWords(query);
+    if (words.length === 0) return items;
+    return items.filter((item) => words.every((word) => getNormalizedText(item).includes(word)));
+  };
+}
+
+/** Keeps the objects whose `getText(item)` contains every word of `query`. */
+export function filterBySearch(items, query, getText) {
+  return createSearchFilter(getText)(items, query);
 }

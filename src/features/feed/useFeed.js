@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { deduplicateById } from '../../lib/collections';
 import { addDaysToDate } from '../../lib/dates';
-import { filterBySearch } from '../../lib/search';
 import { useDebouncedValue } from '../../lib/useDebouncedValue';
 import { useNow } from '../../lib/useNow';
 import { useOccurrencePages, useUpcomingOccurrences } from '../occurrences/api';
@@ -9,18 +8,10 @@ import { listQueryOccurrences } from '../occurrences/cache';
 import { sortOccurrences } from '../occurrences/dayRows';
 import { useOccurrencesOrSaved } from '../occurrences/savedOccurrences';
 import { hasEnded } from '../occurrences/schedule';
+import { filterOccurrences } from './filter';
 
 // With fewer rows the list may not scroll, and so never reports that its end was reached.
 const MIN_OCCURRENCE_COUNT = 12;
-
-function getSearchText({ title, description, venue, calendarName }) {
-  return [title, description, venue?.name, venue?.address, calendarName].join(' ');
-}
-
-function filterOccurrences(occurrences, { type, search }) {
-  const ofType = type ? occurrences.filter((occurrence) => occurrence.type === type) : occurrences;
-  return filterBySearch(ofType, search, getSearchText);
-}
 
 /** The cached upcoming range, filtered on the device, followed by later pages from the server. */
 export function useFeed(filter) {

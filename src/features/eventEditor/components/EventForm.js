@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { IconButton } from '../../../components/ui/IconButton';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
@@ -39,7 +40,8 @@ function HistoryButtons({ store }) {
   );
 }
 
-function EventFields({ isSuggestion }) {
+// The form's parent renders on each autosave.
+const EventFields = memo(function EventFields({ isSuggestion }) {
   const isSingleDate = useEditorState(
     ({ scope, fields }) => scope === 'this' && Boolean(fields.rrule),
   );
@@ -61,7 +63,7 @@ function EventFields({ isSuggestion }) {
       </Section>
     </>
   );
-}
+});
 
 /**
  * The whole screen of the event form for `store` (createEditorStore). `status`, `notice`, `footer`

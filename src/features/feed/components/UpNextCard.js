@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useAccount, useIsOffline } from '../../../api/SessionProvider';
 import { Badge } from '../../../components/ui/Badge';
@@ -47,7 +48,7 @@ function RsvpStatus({ occurrence: { goingCount, rsvps } }) {
   );
 }
 
-export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
+export const UpNextCard = memo(function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const hasFamily = useEligiblePeople(occurrence).length > 1;
   const status = Date.parse(occurrence.startsAt) <= useNow() ? 'Happening now' : 'Up next';
@@ -88,4 +89,4 @@ export function UpNextCard({ occurrence: storedOccurrence, onOpen }) {
       </View>
     </HeroCard>
   );
-}
+});
