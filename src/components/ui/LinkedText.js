@@ -1,17 +1,13 @@
 import { tokenize } from 'linkifyjs';
-import { useAdapters } from '../../adapters/context';
 import { Text } from './Text';
-import { useFeedback } from './useFeedback';
+import { useOpenUrl } from './useOpenUrl';
 
 // Other schemes would let an event's author trigger actions in any installed app.
 const ALLOWED_URL = /^(https?|mailto):/i;
 
 /** Body text in which web and email addresses can be tapped. */
 export function LinkedText({ text, ...props }) {
-  const { links } = useAdapters();
-  const { reportFailure } = useFeedback();
-  const openUrl = (url) =>
-    links.openUrl(url).catch(() => reportFailure('No app on this device can open that link.'));
+  const openUrl = useOpenUrl();
 
   return (
     <Text selectable {...props}>

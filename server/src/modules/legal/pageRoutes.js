@@ -2,6 +2,7 @@ import { html } from '../../lib/html.js';
 import { sendMessagePage } from '../../lib/messagePage.js';
 import { PAGE_ROUTE_OPTIONS } from '../../lib/webPage.js';
 import { PRIVACY_POLICY, TERMS } from './documents.js';
+import { SUPPORT } from './support.js';
 
 function renderSection([heading, paragraphs]) {
   return html`<h2>${heading}</h2>
@@ -11,9 +12,9 @@ function renderSection([heading, paragraphs]) {
 export default async function registerLegalPageRoutes(app) {
   const contactAddress = app.config.MAIL_FROM;
 
-  function sendDocument(reply, { title, summary, sections }) {
+  function sendDocument(reply, { overline = 'Legal', title, summary, sections }) {
     return sendMessagePage(reply, {
-      overline: 'Legal',
+      overline,
       title,
       message: summary,
       content: html`${Object.entries(sections).map(renderSection)}
@@ -25,6 +26,7 @@ export default async function registerLegalPageRoutes(app) {
     });
   }
 
+  app.get('/support', PAGE_ROUTE_OPTIONS, (request, reply) => sendDocument(reply, SUPPORT));
   app.get('/terms', PAGE_ROUTE_OPTIONS, (request, reply) => sendDocument(reply, TERMS));
   app.get('/privacy', PAGE_ROUTE_OPTIONS, (request, reply) => sendDocument(reply, PRIVACY_POLICY));
 }

@@ -1,23 +1,19 @@
 import { useAdapters } from '../../../adapters/context';
 import { Text } from '../../../components/ui/Text';
+import { useOpenUrl } from '../../../components/ui/useOpenUrl';
 
 const LINK_STYLE = { textDecorationLine: 'underline' };
 
-/** Returns the function that opens one of the server's pages, such as "/terms", in the browser. */
-export function useOpenServerPage() {
-  const { links, network } = useAdapters();
-  return (path) => links.openUrl(network.apiUrl + path);
-}
-
 function PageLink({ path, children }) {
-  const openServerPage = useOpenServerPage();
+  const { apiUrl } = useAdapters().network;
+  const openUrl = useOpenUrl();
   return (
     <Text
       role="link"
       variant="caption"
       color="text-muted"
       style={LINK_STYLE}
-      onPress={() => openServerPage(path)}
+      onPress={() => openUrl(apiUrl + path)}
     >
       {children}
     </Text>
