@@ -1,16 +1,19 @@
+const { getVariant, requireApiUrl } = require('./buildSettings');
 const { version } = require('./package.json');
 const { COLORS } = require('./src/theme/tokens');
 
-const APPLICATION_ID = 'org.trestle.app';
+// Both stores need a higher number for each upload.
+const BUILD_NUMBER = 1;
+
+const { name, applicationId, isRelease } = getVariant(process.env);
 const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
 const CAMERA_PERMISSION =
   'Trestle uses the camera to scan invite codes and to photograph event posters.';
 
-// The paths match server/src/modules/appLinks/routes.js. Both platforms verify only https hosts.
+// The paths match server/src/modules/appLinks/routes.js.
 const APP_PATH_PREFIXES = ['/occurrences/', '/calendars/', '/invite/', '/sign-in/link'];
-const API_URL = process.env.EXPO_PUBLIC_API_URL;
-const LINK_HOSTS = API_URL?.startsWith('https:') ? [new URL(API_URL).hostname] : [];
+const LINK_HOSTS = isRelease ? [requireApiUrl(process.env).hostname] : [];
 
 function listGoogleSignInPlugins() {
   if (!GOOGLE_IOS_CLIENT_ID) return [];
@@ -19,7 +22,7 @@ function listGoogleSignInPlugins() {
 }
 
 module.exports = {
-  name: 'Trestle',
+  name,
   slug: 'trestle',
   scheme: 'trestle',
   version,
@@ -27,17 +30,35 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: applicationId,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     usesAppleSignIn: true,
     associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: !isRelease },
+      NSLocationDefaultAccuracyReduced: true,
+    },
   },
   android: {
-    package: APPLICATION_ID,
+    package: applicationId,
+    versionCode: BUILD_NUMBER,
+    // The cache holds members-only events.
+    allowBackup: false,
     // Android issues no push token without the Firebase project's file.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Without these, Android may delay a reminder. The second covers Android 12.
     permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
     intentFilters: LINK_HOSTS.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -104,6 +125,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    ['./plugins/withAsyncStorageSize', { sizeMb: 64 }],
     'expo-apple-authentication',
     ...listGoogleSignInPlugins(),
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],

@@ -1,5 +1,7 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { createNativeAdapters } from '../src/adapters';
+import { createFakePhoneCalendar } from './fakePhoneCalendar';
 import { fakePlatformSignIn } from './fakePlatformSignIn';
 import { createFakePushGateway } from './fakePushGateway';
 
@@ -11,5 +13,7 @@ export function createDevAdapters({ apiPort }) {
     ...createNativeAdapters({ apiUrl: `http://${hostname}:${apiPort}` }),
     platformSignIn: fakePlatformSignIn,
     pushGateway: createFakePushGateway(),
+    // Expo Go lacks the native module of expo-calendar.
+    ...(isRunningInExpoGo() && { phoneCalendar: createFakePhoneCalendar() }),
   };
 }
