@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { TopBar } from '../../components/ui/TopBar';
+import { useStackOptions } from '../../components/ui/useStackOptions';
 import { useProfile } from '../currentUser/api';
 import { SignInPrompt } from '../currentUser/components/SignInPrompt';
 
@@ -16,7 +17,8 @@ const REFUSAL = {
 export function AdminLayout() {
   const { isGuest } = useAccount();
   const query = useProfile();
-  if (query.data?.isAdmin) return <Stack screenOptions={{ headerShown: false }} />;
+  const stackOptions = useStackOptions();
+  if (query.data?.isAdmin) return <Stack screenOptions={stackOptions} />;
   if (!isGuest && !query.data) return <QueryFallbackScreen query={query} />;
 
   return (

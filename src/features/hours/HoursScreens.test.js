@@ -86,6 +86,32 @@ describe('managing hours', () => {
     expect(screen.getByText('Pick at least one member.')).toBeVisible();
   });
 
+  describe('closing a typed correction', () => {
+    async function closeCorrection() {
+      await launchManageHours();
+      await pressButton(/^Sam Ruiz/);
+      await pressButton(/^Trail Cleanup/);
+      await fillField('Hours', '4');
+      await pressButton('Close');
+    }
+
+    test('keeps it after Keep editing', async () => {
+      await closeCorrection();
+
+      await pressButton('Keep editing');
+
+      expect(screen.getByLabelText('Hours')).toHaveDisplayValue('4');
+    });
+
+    test('closes the sheet after Discard changes', async () => {
+      await closeCorrection();
+
+      await pressButton('Discard changes');
+
+      expect(screen.queryByLabelText('Hours')).toBeNull();
+    });
+  });
+
   test('a conflicting correction shows the other change before it can replace it', async () => {
     const { api } = await launchManageHours();
     const storedEntry = { ...ENTRY, version: 2, hours: 5, correctedByName: 'Ada Advisor' };

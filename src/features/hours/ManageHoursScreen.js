@@ -5,14 +5,12 @@ import { useIsOffline } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
 import { RowGroupItem } from '../../components/ui/Card';
 import { ListScreen } from '../../components/ui/ListScreen';
-import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionTitle } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
 import { formatCount } from '../../lib/text';
-import { useCalendar } from '../calendars/api';
+import { ManageHeader } from '../calendars/components/ManageHeader';
 import { useCalendarHourTotals } from './api';
 import { ExportButton } from './components/ExportButton';
 import { MemberTotalRow } from './components/MemberTotalRow';
@@ -49,7 +47,6 @@ function CalendarTotalCard({ calendarId, totals }) {
 export function ManageHoursScreen() {
   const { calendarId } = useLocalSearchParams();
   const [selection, setSelection] = useState({ preset: 'term' });
-  const { data: calendar } = useCalendar(calendarId);
   const query = useCalendarHourTotals(calendarId, selection.range);
   const totals = query.data;
   const members = totals?.members ?? [];
@@ -71,8 +68,7 @@ export function ManageHoursScreen() {
 
   const header = (
     <>
-      <OfflineBar message="Offline. Connect to record or export hours." />
-      <ScreenHeader overline={calendar?.name ?? 'Manage'} title="Hours" />
+      <ManageHeader calendarId={calendarId} title="Hours" />
       <RangePicker selection={selection} shownRange={range} onChange={setSelection} />
       {totals && <CalendarTotalCard calendarId={calendarId} totals={totals} />}
       {totals && <SectionTitle>By member</SectionTitle>}

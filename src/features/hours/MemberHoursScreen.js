@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useIsOffline } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
-import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useItemSheet } from '../../components/ui/useItemSheet';
+import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useCalendarEntries, useCalendarHourTotals } from './api';
 import { EntryListScreen } from './components/EntryListScreen';
 import { EntrySheet } from './components/EntrySheet';
@@ -26,12 +26,12 @@ export function MemberHoursScreen() {
   const member = totals.members.find((other) => other.userId === userId) ?? UNLISTED_MEMBER;
   const header = (
     <>
-      <OfflineBar message="Offline. Connect to change hours." />
       <ScreenHeader
         overline={formatRange(totals)}
         title={member.displayName}
         subtitle={formatHours(member.hours)}
       />
+      <OfflineChangesBar />
     </>
   );
   const footer = member.isActive && (

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 
 const advisorSchema = z.object({
   email: z.string().trim().pipe(z.email('Enter an email address like name@example.org.')),
@@ -10,10 +11,11 @@ const advisorSchema = z.object({
 
 /** Names an advisor by email, and calls `onSubmit(email)`. */
 export function AdvisorForm({ defaultEmail = '', hint, submitLabel, submission, onSubmit }) {
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(advisorSchema),
     defaultValues: { email: defaultEmail },
   });
+  useSheetCloseGuard(formState.isDirty);
 
   return (
     <>

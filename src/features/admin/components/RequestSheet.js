@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { Text } from '../../../components/ui/Text';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { MAX_NOTE_LENGTH } from '../../../lib/limits';
 import { joinDetails } from '../../../lib/text';
@@ -68,10 +69,11 @@ function ApprovalForm({ request: { id, requester }, onDone }) {
 
 function DeclineForm({ request: { id, requester }, onDone }) {
   const submission = useSubmission(useDeclineRequest(id), { formatError: formatAdminError });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(declineSchema),
     defaultValues: { reason: '' },
   });
+  useSheetCloseGuard(formState.isDirty);
 
   async function declineRequest(body) {
     if (await submission.submit(body, 'Request declined')) onDone();

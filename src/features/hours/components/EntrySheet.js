@@ -9,6 +9,7 @@ import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useFeedback } from '../../../components/ui/useFeedback';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useDeleteEntry, useUpdateEntry } from '../api';
 import { describeRecorder, entryFormSchema, formatHours, showEntryError } from '../entries';
 import { ActivityFields, HoursField } from './EntryFields';
@@ -37,6 +38,7 @@ function EntryForm({ entry, onClose }) {
     resolver: zodResolver(entryFormSchema),
     defaultValues: { title: entry.title, date: entry.date, hours: String(entry.hours) },
   });
+  useSheetCloseGuard(formState.isDirty);
 
   const createCallbacks = (successMessage) => ({
     onSuccess() {

@@ -68,12 +68,12 @@ export function Roster({ occurrence, attendance, onRefresh }) {
 
   const header = (
     <>
-      <OfflineBar message="Offline. Connect to take attendance." />
       <ScreenHeader
         overline={joinDetails(occurrence.title, formatDateWithYear(occurrence.startDate, 'MMM d'))}
         title="Attendance"
         subtitle={`${members.filter((member) => member.isPresent).length} of ${members.length} present`}
       />
+      <OfflineBar message="Offline. Connect to take attendance." />
       {isServiceEvent && <HoursPerMarkCard hours={hoursPerMark} onChange={setAdjustedHours} />}
       <SearchField
         label="Search the roster"

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
 import { createTextSchema } from '../../../lib/textSchema';
@@ -16,10 +17,11 @@ const titleSchema = z.object({
 /** Sends `{ title }` with `mutation`, to add an office or to rename one. */
 export function OfficeTitleForm({ title = '', mutation, successMessage, onSaved }) {
   const submission = useSubmission(mutation, { formatError: formatOfficeError });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(titleSchema),
     defaultValues: { title },
   });
+  useSheetCloseGuard(formState.isDirty);
   const submitForm = handleSubmit(async (fields) => {
     if (await submission.submit(fields, successMessage)) onSaved();
   });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useConfirmation } from '../../../components/ui/ConfirmDialog';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useDeleteTerm, useEndTerm, useUpdateTerm } from '../api';
@@ -60,6 +61,7 @@ export function TermForm({ calendarId, installation, onDone }) {
   const [term, setTerm] = useState({ termStart, termEnd });
   const submission = useSubmission(useUpdateTerm(path), { formatError: formatOfficeError });
   const hasChanges = term.termStart !== termStart || term.termEnd !== termEnd;
+  useSheetCloseGuard(hasChanges);
 
   async function saveTerm() {
     const body = { ...term, baseTerm: { termStart, termEnd } };

@@ -9,6 +9,7 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { MAX_NOTE_LENGTH } from '../../../lib/limits';
 import { createTextSchema } from '../../../lib/textSchema';
@@ -50,10 +51,11 @@ function CategoryField({ control }) {
 
 export function ReportForm({ target, onSent }) {
   const submission = useSubmission(useSendReport(target), { formatError: formatReportError });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: { category: '', note: '' },
   });
+  useSheetCloseGuard(Boolean(formState.dirtyFields.note));
   const submitForm = handleSubmit(async (report) => {
     if (await submission.submit(report, 'Report sent. Thank you.')) onSent();
   });
