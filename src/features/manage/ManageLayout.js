@@ -1,13 +1,14 @@
 import { router, Stack, useLocalSearchParams, useNavigation, useSegments } from 'expo-router';
 import { View } from 'react-native';
 import { DetailPaneContext } from '../../components/ui/SplitView';
+import { useStackOptions } from '../../components/ui/useStackOptions';
 import { useLayout } from '../../theme/useLayout';
 import { useMembership } from '../currentUser/api';
 import { ManageGate } from './components/ManageGate';
 import { ManageHub } from './components/ManageHub';
-import { canManage } from './sections';
+import { canManage, findFirstSectionName } from './sections';
 
-function HubPane({ calendarId }) {
+function HubPane({ calendarId, membership }) {
   const rootNavigation = useNavigation();
   const segments = useSegments();
   const [openSectionName] = segments.slice(segments.indexOf('manage') + 1);
@@ -28,7 +29,7 @@ function HubPane({ calendarId }) {
     <View className="w-[424px]">
       <ManageHub
         calendarId={calendarId}
-        selectedName={openSectionName ?? 'requests'}
+        selectedName={openSectionName ?? findFirstSectionName(membership)}
         onOpen={openSection}
         onBack={leaveManage}
       />
@@ -37,12 +38,13 @@ function HubPane({ calendarId }) {
 }
 
 /**
- * On a wide window the hub stays beside the stack of sections. Unlike SplitView's detail, the stack
- * stays mounted across rotation, so a form keeps what was typed.
+ * On a wide window the hub stays beside the stack of sections. The stack stays mounted across
+ * rotation, so a form keeps what was typed.
  */
 export function ManageLayout() {
   const { calendarId } = useLocalSearchParams();
   const membership = useMembership(calendarId);
+  const stackOptions = useStackOptions();
   const hasHubPane = useLayout().isSplit && canManage(membership);
 
   function renderScreenLayout({ route, children }) {
@@ -58,10 +60,10 @@ export function ManageLayout() {
 
   return (
     <View className="flex-1 flex-row bg-background">
-      {hasHubPane && <HubPane calendarId={calendarId} />}
+      {hasHubPane && <HubPane calendarId={calendarId} membership={membership} />}
       <View className="flex-1">
         <Stack
-          screenOptions={{ headerShown: false, animation: hasHubPane ? 'none' : 'default' }}
+          screenOptions={hasHubPane ? { ...stackOptions, animation: 'none' } : stackOptions}
           screenLayout={renderScreenLayout}
         />
       </View>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
@@ -77,6 +78,42 @@ describe('the hub', () => {
     expect(adapters.sharing.shareText).toHaveBeenCalledWith(
       'Join Cedar Falls Chapter on Trestle: https://example.org/invite/K7M4QX9D\nInvite code: K7M4 QX9D',
     );
+  });
+});
+
+describe('on a tablet', () => {
+  const LANDSCAPE_WINDOW = { width: 1180, height: 820 };
+
+  async function rotateWindow() {
+    const { width, height, ...metrics } = Dimensions.get('window');
+    await act(async () => Dimensions.set({ window: { ...metrics, width: height, height: width } }));
+  }
+
+  test('the first section that the permissions allow opens beside the hub', async () => {
+    await launchManage('', { profile: OFFICER_PROFILE, window: LANDSCAPE_WINDOW });
+
+    expect(await screen.findByRole('button', { name: 'Events, 12 ahead' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Smart paste' })).toBeVisible();
+  });
+
+  test('rotating keeps the text in a section’s form', async () => {
+    await launchManage('/info', { window: LANDSCAPE_WINDOW });
+    await fillField('Meeting schedule', 'Fridays');
+
+    await rotateWindow();
+
+    expect(screen.queryByText('Manage')).toBeNull();
+    expect(screen.getByLabelText('Meeting schedule')).toHaveDisplayValue('Fridays');
+  });
+
+  test('rotating keeps the text in a sheet of the first section', async () => {
+    await launchManage('', { window: LANDSCAPE_WINDOW });
+    await pressButton('Decline Tyler Novak');
+    await fillField('Reason', 'Visit a meeting first.');
+
+    await rotateWindow();
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Visit a meeting first.');
   });
 });
 

@@ -29,7 +29,7 @@ export const SECTIONS = {
     icon: 'calendar-outline',
     permission: 'editEvents',
     summaryField: 'upcomingEventCount',
-    formatStatus: (count) => `${count} ahead`,
+    formatStatus: (count) => (count > 0 ? `${count} ahead` : 'None planned'),
   },
   members: {
     title: 'Members',
@@ -70,10 +70,14 @@ export const SECTIONS = {
 /** Without a `sectionName`, returns whether `membership` can open any section. */
 export function canManage(membership, sectionName) {
   if (!membership) return false;
-  if (!sectionName) return Object.keys(SECTIONS).some((name) => canManage(membership, name));
+  if (!sectionName) return Boolean(findFirstSectionName(membership));
 
   const permission = SECTIONS[sectionName]?.permission;
   return permission ? membership.permissions[permission] : membership.isAdvisor;
+}
+
+export function findFirstSectionName(membership) {
+  return Object.keys(SECTIONS).find((name) => canManage(membership, name));
 }
 
 /** Returns those of `sectionNames` that `membership` can open, each with its value in `summary`. */

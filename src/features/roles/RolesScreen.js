@@ -51,7 +51,7 @@ export function RolesScreen() {
 
   return (
     <Screen topBar={<TopBar />} footer={query.data && addButton} onRefresh={query.refetch}>
-      <ManageHeader calendarId={calendarId} title="Roles" subtitle="who can do what" />
+      <ManageHeader calendarId={calendarId} title="Roles" subtitle="Who can do what" />
       {query.data ? (
         <>
           <RowGroup>

@@ -28,7 +28,7 @@ export function ManageGate({ calendarId, sectionName, children }) {
         <EmptyState
           icon="lock-closed"
           title="You don’t have access to this"
-          message="It takes a role or a current office that allows it. Ask an advisor."
+          message="If you need it, ask one of the chapter’s advisors."
         />
       )}
     </Screen>

@@ -13,6 +13,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Screen } from '../../../components/ui/Screen';
 import { TopBar } from '../../../components/ui/TopBar';
 import { formatCount } from '../../../lib/text';
+import { useLayout } from '../../../theme/useLayout';
 import { ManageHeader } from '../../calendars/components/ManageHeader';
 import { useMembership } from '../../currentUser/api';
 import { CurrentInviteCard } from '../../invites/components/CurrentInviteCard';
@@ -29,8 +30,8 @@ function describeQueues(queues) {
   return itemCount > 0 ? `${formatCount(itemCount, 'item')} to review` : 'All caught up';
 }
 
-function QueueRow({ section: { title, icon, value, status }, isSelected, onPress }) {
-  const tone = value > 0 ? 'accent' : 'muted';
+function SectionRow({ section: { name, title, icon, value, status }, isSelected, onPress }) {
+  const tone = QUEUE_NAMES.includes(name) && value > 0 ? 'accent' : 'muted';
   return (
     <ListRow
       title={title}
@@ -69,7 +70,9 @@ export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
   const refreshQueries = useRefreshQueries([...CALENDARS_KEY, calendarId], PROFILE_KEY);
   const { data: summary, refetch } = query;
   const queues = listSections(QUEUE_NAMES, { membership, summary });
-  const tiles = listSections(TILE_NAMES, { membership, summary });
+  const otherSections = listSections(TILE_NAMES, { membership, summary });
+  const hasTiles = !useLayout().isCompact && otherSections.length > 1;
+  const rows = hasTiles ? queues : [...queues, ...otherSections];
 
   useFocusEffect(
     useCallback(() => {
@@ -87,18 +90,20 @@ export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
     <Screen topBar={<TopBar onBack={onBack} />} onRefresh={refreshQueries}>
       <ManageHeader calendarId={calendarId} title="Manage" subtitle={describeQueues(queues)} />
       <SummaryError query={query} />
-      {queues.length > 0 && (
+      {rows.length > 0 && (
         <RowGroup>
-          {queues.map((section) => (
-            <QueueRow key={section.name} {...getSectionProps(section)} />
+          {rows.map((section) => (
+            <SectionRow key={section.name} {...getSectionProps(section)} />
           ))}
         </RowGroup>
       )}
-      <View className="flex-row flex-wrap gap-2.5">
-        {tiles.map((section) => (
-          <SectionTile key={section.name} {...getSectionProps(section)} />
-        ))}
-      </View>
+      {hasTiles && (
+        <View className="flex-row flex-wrap gap-2.5">
+          {otherSections.map((section) => (
+            <SectionTile key={section.name} {...getSectionProps(section)} />
+          ))}
+        </View>
+      )}
       {canManage(membership, 'invites') && (
         <CurrentInviteCard calendarId={calendarId} onOpen={() => onOpen('invites')} />
       )}
