@@ -1,17 +1,34 @@
+import { router } from 'expo-router';
 import { getErrorMessage } from '../../api/errors';
+import { useAccount } from '../../api/SessionProvider';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './Skeleton';
 
 const REFUSAL_STATUSES = [401, 403, 404];
 
-/** Stands in for a query that has no data: its error with Retry, or else `skeleton`. */
+function GuestRefusal() {
+  return (
+    <EmptyState
+      icon="lock-closed"
+      title="Sign in to see this"
+      message="It’s for a chapter’s members only, or it was removed."
+    >
+      <Button label="Sign in" icon="log-in-outline" onPress={() => router.push('/sign-in')} />
+    </EmptyState>
+  );
+}
+
+/** Stands in for a query that has no data: its error with the next step, or else `skeleton`. */
 export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
+  const { isGuest } = useAccount();
   if (!query.isError) return skeleton;
 
   const isRefused = REFUSAL_STATUSES.includes(query.error.status);
+  if (isRefused && isGuest) return <GuestRefusal />;
   return (
     <EmptyState
+      isAnnounced
       icon={isRefused ? 'lock-closed' : 'cloud-offline'}
       title={isRefused ? 'This isn’t available' : 'This didn’t load'}
       message={getErrorMessage(query.error)}

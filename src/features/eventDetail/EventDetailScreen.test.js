@@ -186,3 +186,11 @@ test('an unknown occurrence says that it is not available', async () => {
 
   expect(await screen.findByText('This isn’t available')).toBeVisible();
 });
+
+test('a guest who follows a members-only link can sign in', async () => {
+  await launchTestApp(`/occurrences/${createId()}`, { session: 'guest' });
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeVisible();
+});
