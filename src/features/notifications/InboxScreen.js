@@ -15,7 +15,7 @@ import { useFeedback } from '../../components/ui/useFeedback';
 import { countDaysBetween, formatDateWithYear, formatIsoDate } from '../../lib/dates';
 import { useToday } from '../../lib/useNow';
 import { SignInPrompt } from '../currentUser/components/SignInPrompt';
-import { useInbox, useMarkAllRead, useMarkRead } from './api';
+import { useInbox, useMarkAllRead, useOpenNotification } from './api';
 import { NotificationRow } from './components/NotificationRow';
 import { PermissionNotice } from './components/PermissionNotice';
 
@@ -67,13 +67,8 @@ function MarkAllReadButton({ newestNotification }) {
 
 function Inbox() {
   const { query, notifications, unreadCount } = useInbox();
-  const markRead = useMarkRead();
+  const openNotification = useOpenNotification();
   const rows = useMemo(() => createDayRows(notifications), [notifications]);
-
-  function openNotification({ id, isRead, path }) {
-    if (!isRead) markRead.mutate(id);
-    router.navigate(path);
-  }
 
   return (
     <PagedListScreen

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { readBody } from '../../api/client';
 import { PERSISTED_QUERY } from '../../api/queryClient';
@@ -32,7 +33,7 @@ function markItemRead(page, notificationId) {
 }
 
 /** A failure is not reported: the item shows as unread again after the next fetch. */
-export function useMarkRead() {
+function useMarkRead() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -48,6 +49,27 @@ export function useMarkRead() {
       ),
     onSuccess: useRefreshQueries(INBOX_KEY),
   });
+}
+
+/** A notification can concern any server data, except what is declared never to go stale. */
+export function refreshQueries({ queryClient }) {
+  return queryClient.invalidateQueries({
+    predicate: ({ options }) => options.staleTime !== Infinity,
+  });
+}
+
+/** Without a push, the cache may predate what an unread notification announces. */
+export function useOpenNotification() {
+  const account = useAccount();
+  const markRead = useMarkRead();
+
+  return function openNotification({ id, path, isRead = false }) {
+    if (!isRead) {
+      refreshQueries(account);
+      markRead.mutate(id);
+    }
+    router.navigate(path);
+  };
 }
 
 /** Takes the newest notification on screen, so that a later one stays unread. */

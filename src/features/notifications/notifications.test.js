@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildOccurrence } from '../../../dev/testing/builders';
+import { buildMembership, buildOccurrence, CALENDAR_ID } from '../../../dev/testing/builders';
 import { createTestApp, launchTestApp, pressButton } from '../../../dev/testing/testApp';
 import { registerBackgroundSync } from './backgroundSync';
 
@@ -53,6 +53,20 @@ test('an inbox item opens its screen and becomes read', async () => {
 
   expect(await screen.findByText('Shoes are included.')).toBeVisible();
   expect(app.notification.isRead).toBe(true);
+});
+
+test('an inbox item shows the approval that it announces, although no push arrived', async () => {
+  const app = createInboxApp();
+  const { profile } = app.api.data;
+  profile.memberships = [buildMembership({ status: 'requested' })];
+  Object.assign(app.notification, { title: 'You’re in', path: `/calendars/${CALENDAR_ID}` });
+  await app.launchApp('/');
+  await pressButton('Notifications, 1 unread');
+  profile.memberships = [buildMembership()];
+
+  await pressButton(/^You’re in/);
+
+  expect(await screen.findByText('Joined')).toBeVisible();
 });
 
 test('Mark all as read clears the unread state', async () => {

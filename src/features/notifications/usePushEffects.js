@@ -1,19 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '../../adapters/context';
 import { useAccount, useSession } from '../../api/SessionProvider';
 import { useNotificationPermission } from '../notificationPermission/useNotificationPermission';
 import { syncAccount } from '../sync/syncAccount';
-import { useMarkRead } from './api';
+import { refreshQueries, useOpenNotification } from './api';
 import { registerDevice } from './deviceRegistration';
-
-/** A push can concern any server data, except what is declared never to go stale. */
-function refreshQueries({ queryClient }) {
-  return queryClient.invalidateQueries({
-    predicate: ({ options }) => options.staleTime !== Infinity,
-  });
-}
 
 /** Repeating the registration retries a failure, and picks up a new token, zone or permission. */
 function useDeviceRegistration() {
@@ -40,7 +32,7 @@ function useDeviceRegistration() {
 export function usePushEffects() {
   const account = useAccount();
   const adapters = useAdapters();
-  const { mutate: markRead } = useMarkRead();
+  const openNotification = useEffectEvent(useOpenNotification());
   useDeviceRegistration();
 
   useEffect(
@@ -54,11 +46,8 @@ export function usePushEffects() {
   useEffect(
     () =>
       adapters.pushGateway.onTap(({ notificationId, userId, path }) => {
-        if (userId !== account.userId) return;
-        refreshQueries(account);
-        markRead(notificationId);
-        router.navigate(path);
+        if (userId === account.userId) openNotification({ id: notificationId, path });
       }),
-    [account, adapters, markRead],
+    [account, adapters],
   );
 }
