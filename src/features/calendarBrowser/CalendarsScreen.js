@@ -16,6 +16,7 @@ import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
 import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
 import { CalendarRequestStatusRow } from '../calendarRequests/components/CalendarRequestStatusRow';
 import { useCalendars } from '../calendars/api';
+import { useFollowedCalendarIds } from '../follows/api';
 import { createCalendarRows, sortCalendars } from './calendarRows';
 import { CalendarPage } from './components/CalendarPage';
 import { CalendarRow } from './components/CalendarRow';
@@ -25,7 +26,7 @@ import { OrganizationFilter } from './components/OrganizationFilter';
 import { OriginSheet } from './components/OriginSheet';
 import { useOrigin } from './useOrigin';
 
-const NO_FILTER = { search: '', organization: null };
+const NO_FILTER = { search: '', scope: null };
 
 function getOverline({ point }) {
   if (!point) return 'Find your chapter';
@@ -35,6 +36,7 @@ function getOverline({ point }) {
 export function CalendarsScreen() {
   const calendarsQuery = useCalendars();
   const origin = useOrigin();
+  const followedIds = useFollowedCalendarIds() ?? [];
   const refreshQueries = useRefreshQueries(CALENDARS_KEY, PROFILE_KEY);
   const [filter, setFilter] = useState(NO_FILTER);
   const [prefersNearest, setPrefersNearest] = useState(true);
@@ -50,13 +52,19 @@ export function CalendarsScreen() {
 
   const openOriginSheet = () => setIsOriginSheetOpen(true);
 
+  // `followedIds` is fixed at this point, so a row that is unfollowed by mistake stays in view.
+  const selectScope = (scope) => setFilter({ ...filter, scope, followedIds });
+
   function selectNearest() {
     setPrefersNearest(true);
     if (!origin.point) openOriginSheet();
   }
 
   function renderRow({ item: { key, type, ...row }, index }) {
-    if (type === 'calendar') return <CalendarRow {...row} onOpen={openDetail} />;
+    if (type === 'calendar')
+      return (
+        <CalendarRow {...row} isSelected={row.calendar.id === selectedId} onOpen={openDetail} />
+      );
     return (
       <View className={index === 0 ? 'pb-3' : 'py-3'}>
         <SectionTitle>{row.title}</SectionTitle>
@@ -93,10 +101,7 @@ export function CalendarsScreen() {
           />
           <Chip label="A–Z" isSelected={!isNearestFirst} onPress={() => setPrefersNearest(false)} />
         </ChipGroup>
-        <OrganizationFilter
-          organization={filter.organization}
-          onChange={(organization) => setFilter({ ...filter, organization })}
-        />
+        <OrganizationFilter scope={filter.scope} onChange={selectScope} />
       </View>
       {!origin.point && !origin.isLoading && (
         <LocationBanner origin={origin} onEnterZipCode={openOriginSheet} />
@@ -107,6 +112,7 @@ export function CalendarsScreen() {
 
   const emptyState = calendarsQuery.data ? (
     <EmptyState
+      isAnnounced
       icon="search"
       title="No calendars found"
       message="Try a nearby city, or just the state."

@@ -127,3 +127,14 @@ test('a row opens the calendar page with its meeting schedule', async () => {
 
   expect(await screen.findByText('2nd and 4th Tuesdays, 7:00 PM')).toBeVisible();
 });
+
+test('the filter can list only the followed calendars', async () => {
+  await launchTestApp('/calendars', { calendars });
+  await screen.findByText('Saguaro Assembly');
+
+  await pressButton(/^All groups/);
+  await pressControl('radio', 'Groups you follow');
+
+  expect(screen.getByText('Cedar Falls Chapter')).toBeVisible();
+  expect(screen.queryByText('Saguaro Assembly')).toBeNull();
+});

@@ -2,6 +2,8 @@ import { groupBy } from '../../lib/collections';
 import { splitSearchWords } from '../../lib/search';
 import { getDistanceMiles } from '../places/distance';
 
+export const FOLLOWED_SCOPE = 'followed';
+
 const { compare: compareText } = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' });
 const SYNONYM_GROUPS = [
   ['st', 'saint'],
@@ -33,12 +35,17 @@ export function sortCalendars(calendars, { origin, isNearestFirst }) {
   );
 }
 
+function isInScope(calendar, { scope, followedIds }) {
+  if (scope === FOLLOWED_SCOPE) return followedIds.includes(calendar.id);
+  return !scope || calendar.organization === scope;
+}
+
 /** Filters sorted entries and groups them under region headers, in order of first appearance. */
-export function createCalendarRows(entries, { search, organization }) {
+export function createCalendarRows(entries, { search, ...scopeFilter }) {
   const prefixes = splitSearchWords(search.replaceAll('-', ' '));
   const matches = entries.filter(
     ({ calendar, searchWords }) =>
-      (!organization || calendar.organization === organization) &&
+      isInScope(calendar, scopeFilter) &&
       prefixes.every((prefix) => searchWords.some((word) => word.startsWith(prefix))),
   );
 

@@ -12,6 +12,7 @@ import { SignInPrompt } from '../currentUser/components/SignInPrompt';
 import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
 import { CalendarsSection } from './components/CalendarsSection';
+import { ChaptersSection } from './components/ChaptersSection';
 import { NotificationsSection } from './components/NotificationsSection';
 import { SaveBar } from './components/SaveBar';
 import { SecurityBanners } from './components/SecurityBanners';
@@ -47,6 +48,7 @@ function ProfileSettings({ query }) {
       <OfflineBar updatedAt={query.dataUpdatedAt} />
       <SecurityBanners profile={profile} />
       <AccountSection profile={profile} />
+      <ChaptersSection />
       <NotificationsSection values={draft.values} onChange={draft.editValues} />
       <SecuritySection profile={profile} />
       <CalendarsSection profile={profile} />

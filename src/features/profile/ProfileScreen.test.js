@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildProfile, createId, USER_ID } from '../../../dev/testing/builders';
+import {
+  buildAdvisorProfile,
+  buildProfile,
+  createId,
+  USER_ID,
+} from '../../../dev/testing/builders';
 import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 
 const VERIFIED_PHONE = { phone: '+13195550142', phoneVerified: true };
@@ -181,4 +186,12 @@ test('deleting the account removes it from the device', async () => {
 
   await expectNoAccountOnDevice(adapters);
   expect(api.listCalls('deleteAccount')).toHaveLength(1);
+});
+
+test('a chapter of the user opens from the profile', async () => {
+  await launchProfile(buildAdvisorProfile());
+
+  await pressButton('Cedar Falls Chapter, Advisor');
+
+  expect(await screen.findByRole('button', { name: 'Manage' })).toBeVisible();
 });

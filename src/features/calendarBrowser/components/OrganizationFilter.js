@@ -2,15 +2,22 @@ import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { ORGANIZATIONS } from '../../calendars/organizations';
+import { FOLLOWED_SCOPE } from '../calendarRows';
 
 const OPTIONS = [
-  { value: null, label: 'All groups' },
-  ...Object.entries(ORGANIZATIONS).map(([value, { name }]) => ({ value, label: name })),
+  { value: null, label: 'All groups', shortLabel: 'All groups' },
+  { value: FOLLOWED_SCOPE, label: 'Groups you follow', shortLabel: 'Following' },
+  ...Object.entries(ORGANIZATIONS).map(([value, { name, shortName }]) => ({
+    value,
+    label: name,
+    shortLabel: shortName,
+  })),
 ];
 
-export function OrganizationFilter({ organization, onChange }) {
+/** `scope` is an organization, FOLLOWED_SCOPE, or null for every calendar. */
+export function OrganizationFilter({ scope, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const label = organization ? ORGANIZATIONS[organization].shortName : 'All groups';
+  const label = OPTIONS.find(({ value }) => value === scope).shortLabel;
 
   return (
     <>
@@ -18,15 +25,15 @@ export function OrganizationFilter({ organization, onChange }) {
         size="small"
         icon="options-outline"
         label={label}
-        accessibilityLabel={`${label}, filter by organization`}
-        tone={organization ? 'inverse' : 'muted'}
+        accessibilityLabel={`${label}, filter calendars`}
+        tone={scope ? 'inverse' : 'muted'}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         title="Show calendars from"
         isOpen={isOpen}
         options={OPTIONS}
-        value={organization}
+        value={scope}
         onChange={onChange}
         onClose={() => setIsOpen(false)}
       />
