@@ -36,6 +36,14 @@ test('a suggestion for one date of a series names that date', async () => {
   assert.equal(suggestion.occurrenceDate, '2027-03-20');
 });
 
+test('a suggestion for a whole event links to its first date', async () => {
+  const { suggestion, occurrence } = await createSuggestionFixture(server, {
+    eventFields: WEEKLY_SERIES,
+  });
+
+  assert.equal(suggestion.firstOccurrenceId, occurrence.id);
+});
+
 test('an edit saved while the author typed is not suggested away', async () => {
   const fixture = await createEventFixture(server);
   const { member, event } = fixture;

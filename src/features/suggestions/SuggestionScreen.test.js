@@ -5,6 +5,7 @@ import {
   buildAdvisorProfile,
   buildEvent,
   buildMembership,
+  buildOccurrence,
   buildProfile,
   CALENDAR_ID,
   createId,
@@ -22,8 +23,13 @@ const SUGGESTION = buildSample('Suggestion', {
   changes: [{ field: 'description', from: 'Bring snacks', to: 'Bring drinks' }],
 });
 
-async function launchSuggestion({ profile = buildAdvisorProfile(), preview, ...overrides } = {}) {
-  const app = createTestApp({ profile });
+async function launchSuggestion({
+  profile = buildAdvisorProfile(),
+  occurrences,
+  preview,
+  ...overrides
+} = {}) {
+  const app = createTestApp({ profile, occurrences });
   app.api.setHandler('getSuggestion', () => ({ ...SUGGESTION, ...overrides }));
   app.api.setHandler('previewSuggestion', () => ({ ...PREVIEW, ...preview }));
   await app.launchApp(`/suggestions/${SUGGESTION.id}`);
@@ -49,6 +55,15 @@ test('a reviewer sees both values and how many people will be notified', async (
   expect(await screen.findByText('Applying this will notify 19 people.')).toBeVisible();
   expect(screen.getByText('Bring snacks')).toBeVisible();
   expect(screen.getByText('Bring drinks')).toBeVisible();
+});
+
+test('See event opens the event of the suggestion', async () => {
+  const occurrence = buildOccurrence({ description: 'Committee reports.' });
+  await launchSuggestion({ occurrences: [occurrence], firstOccurrenceId: occurrence.id });
+
+  await pressButton('See event');
+
+  expect(await screen.findByText('Committee reports.')).toBeVisible();
 });
 
 test('applying to a date that already moved sends the chosen timeChange', async () => {

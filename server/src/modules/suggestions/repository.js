@@ -12,6 +12,10 @@ const VISIBLE_SUGGESTION_SQL = `
   select s.id, s.calendar_id as "calendarId", c.name as "calendarName", e.id as "eventId",
     coalesce(o.overrides ->> 'title', e.title) as "eventTitle", e.rrule is not null as "isSeries",
     s.occurrence_id as "occurrenceId", s.occurrence_date as "occurrenceDate",
+    coalesce(s.occurrence_id, (
+      select id from occurrences where event_id = e.id
+      order by ends_at < s.created_at, starts_at limit 1
+    )) as "firstOccurrenceId",
     s.base_version as "baseVersion", s.status = 'open' and e.version <> s.base_version as "isStale",
     s.changes, s.note, s.author_id as "authorId", author.display_name as "authorName", s.status,
     s.reason, reviewer.display_name as "reviewerName", s.created_at as "createdAt",

@@ -42,6 +42,7 @@ export const suggestionSchema = z
     eventTitle: z.string(),
     occurrenceId: idSchema.nullable().describe('Null for the whole event, or for a deleted date.'),
     occurrenceDate: z.iso.date().nullable().describe('Null for the whole event.'),
+    firstOccurrenceId: idSchema.nullable().describe('The first date that the suggestion affects.'),
     isSeries: z.boolean(),
     baseVersion: z.int(),
     isStale: z.boolean().describe('True if open and the event has changed since baseVersion.'),

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { isAccessError } from '../../../api/errors';
 import { useAccount } from '../../../api/SessionProvider';
 import { Avatar } from '../../../components/ui/Avatar';
+import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
@@ -43,6 +45,19 @@ export function SuggestionDetail({ suggestionId }) {
   if (!suggestion) return <QueryFallbackScreen query={query} />;
 
   const isOpen = suggestion.status === 'open';
+  const topBar = (
+    <TopBar>
+      {suggestion.firstOccurrenceId && (
+        <Button
+          label="See event"
+          icon="calendar-outline"
+          size="medium"
+          tone="surface"
+          onPress={() => router.push(`/occurrences/${suggestion.firstOccurrenceId}`)}
+        />
+      )}
+    </TopBar>
+  );
   const actions = (
     <>
       {isReviewer && <ReviewBar suggestion={suggestion} />}
@@ -51,7 +66,7 @@ export function SuggestionDetail({ suggestionId }) {
   );
 
   return (
-    <Screen topBar={<TopBar />} footer={isOpen && actions} onRefresh={query.refetch}>
+    <Screen topBar={topBar} footer={isOpen && actions} onRefresh={query.refetch}>
       <ScreenHeader
         overline={joinDetails('Suggestion', formatScope(suggestion))}
         title={suggestion.eventTitle}
