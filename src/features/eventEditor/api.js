@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { readBody } from '../../api/client';
-import { CALENDARS_KEY, OCCURRENCES_KEY } from '../../api/queryKeys';
+import { CALENDARS_KEY, OCCURRENCES_KEY, SUGGESTIONS_KEY } from '../../api/queryKeys';
 import { useApi } from '../../api/SessionProvider';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { useCalendarResource } from '../calendars/api';
@@ -22,7 +22,7 @@ export function useCalendarVenues(calendarId) {
 }
 
 export function useRefreshEvents(calendarId) {
-  return useRefreshQueries(OCCURRENCES_KEY, [...CALENDARS_KEY, calendarId]);
+  return useRefreshQueries(OCCURRENCES_KEY, SUGGESTIONS_KEY, [...CALENDARS_KEY, calendarId]);
 }
 
 function createUpdateRequest({ baseEvent, scope, occurrenceId, fields }, options) {

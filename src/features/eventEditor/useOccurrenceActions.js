@@ -41,7 +41,7 @@ export function useOccurrenceActions(occurrence, onDeleted) {
     const noun = occurrence.rrule ? 'date' : 'event';
     const isConfirmed = await requestConfirmation({
       title: `Cancel this ${noun}?`,
-      message: `${describeScope(occurrence, 'this')} will show as cancelled. RSVPs are kept, and you can restore it.`,
+      message: `${describeScope(occurrence, 'this')} will show as cancelled, and people who planned to go will be told. RSVPs are kept, and you can restore it.`,
       confirmLabel: `Cancel ${noun}`,
       cancelLabel: 'Keep it',
       isDestructive: true,

@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { readBody } from '../../api/client';
-import { CALENDARS_KEY, OCCURRENCES_KEY } from '../../api/queryKeys';
+import { CALENDARS_KEY, OCCURRENCES_KEY, SUGGESTIONS_KEY } from '../../api/queryKeys';
 import { useAccount, useApi } from '../../api/SessionProvider';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 
-const LISTS_KEY = ['suggestions', 'lists'];
-const createDetailKey = (suggestionId) => ['suggestions', 'detail', suggestionId];
+const LISTS_KEY = [...SUGGESTIONS_KEY, 'lists'];
+const createDetailKey = (suggestionId) => [...SUGGESTIONS_KEY, 'detail', suggestionId];
 
 /** `state` is "open" or "reviewed". */
 export function useCalendarSuggestions(calendarId, state) {
@@ -40,7 +40,7 @@ export function useApplicationPreview({ id: suggestionId, baseVersion }) {
   const api = useApi();
   const params = { path: { suggestionId } };
   return useQuery({
-    queryKey: ['suggestions', 'preview', suggestionId, baseVersion],
+    queryKey: [...SUGGESTIONS_KEY, 'preview', suggestionId, baseVersion],
     queryFn: () => readBody(api.GET('/v1/suggestions/{suggestionId}/preview', { params })),
     staleTime: 0,
   });

@@ -5,7 +5,7 @@ import { Section } from '../../../components/ui/Section';
 import { getFirstName, joinDetails } from '../../../lib/text';
 import { useCalendars } from '../../calendars/api';
 import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
-import { findPersonMembership, useFamily } from '../../currentUser/family';
+import { findPersonMembership, isActiveMember, useFamily } from '../../currentUser/family';
 
 const STATUS_LABELS = {
   active: 'Member',
@@ -24,9 +24,10 @@ function describeMembership(person, calendarId) {
 export function ChaptersSection() {
   const family = useFamily();
   const { data: allCalendars = [] } = useCalendars();
-  const calendars = allCalendars.filter(({ id }) =>
-    family.some((person) => findPersonMembership(person, id)),
-  );
+  const hasMember = ({ id }) => family.some((person) => isActiveMember(person, id));
+  const calendars = allCalendars
+    .filter(({ id }) => family.some((person) => findPersonMembership(person, id)))
+    .sort((a, b) => hasMember(b) - hasMember(a) || a.name.localeCompare(b.name));
   if (calendars.length === 0) return null;
 
   return (
