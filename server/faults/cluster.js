@@ -46,7 +46,7 @@ export async function createCluster() {
   }
 
   return {
-    app: { tokenSigner: await createTokenSigner(config.JWT_SECRET) },
+    app: { tokenSigner: createTokenSigner(config.JWT_SECRET) },
     adapters: { clock: systemClock },
     pool,
     apis,

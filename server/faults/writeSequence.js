@@ -15,6 +15,7 @@ const INITIAL_STATE = {
   pushTokenCount: 0,
   followerCount: 2,
   rsvpCount: 0,
+  goingCount: 0,
   bookmarkCount: 0,
   cancelledCount: 0,
   events: [],
@@ -59,7 +60,7 @@ export const WRITES = [
       path: `/v1/occurrences/${occurrences[0].id}/rsvps/${member.id}`,
       body: { answer: 'going' },
     }),
-    changes: { rsvpCount: 1 },
+    changes: { rsvpCount: 1, goingCount: 1 },
   },
   {
     createRequest: ({ requester, occurrences }) => ({
@@ -133,6 +134,7 @@ export async function getStoredState(pool, { calendarId, member, requester }) {
         where s.user_id = $3) as "pushTokenCount",
        (select count(*) from follows where calendar_id = $1) as "followerCount",
        (select count(*) from rsvps where user_id = $2) as "rsvpCount",
+       (select coalesce(sum(going_count), 0) from occurrences where calendar_id = $1) as "goingCount",
        (select count(*) from bookmarks where user_id = $3) as "bookmarkCount",
        (select count(*) from occurrences where calendar_id = $1 and is_cancelled) as "cancelledCount",
        array(select 'v' || version || to_char(start_time, ' HH24:MI') from events

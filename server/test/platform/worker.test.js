@@ -6,6 +6,7 @@ import { startWorker } from '../../src/jobs/runner.js';
 import { createLogger } from '../../src/lib/logger.js';
 import { enqueueAccountNotice } from '../../src/modules/accountNotices/service.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
+import { createUser } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -96,4 +97,16 @@ test('a job with an attempt left is not pruned', async () => {
   await server.runJob('pruneFailedJobs');
 
   assert.deepEqual(await listLockHolders(), [null]);
+});
+
+test('an auth session is pruned once it has been idle for 180 days', async () => {
+  await createUser(server);
+  server.clock.setTime('2027-03-03T18:00:00Z');
+  const recentUser = await createUser(server);
+  server.clock.setTime('2027-08-29T18:00:00Z');
+
+  await server.runJob('deleteExpiredAuthRecords');
+
+  const { rows } = await server.pool.query('select user_id as id from auth_sessions');
+  assert.deepEqual(rows, [{ id: recentUser.id }]);
 });
