@@ -56,6 +56,13 @@ export async function injectOutage(cluster) {
   await waitForRecovery(cluster);
 }
 
+/** A worker's idle LISTEN connection stays stalled, and would hold up its exit for a minute. */
+export async function endStall(cluster) {
+  await waitForRecovery(cluster);
+  cluster.databaseProxy.cutConnections();
+  await waitForRecovery(cluster);
+}
+
 export async function terminateApiDuringRequest(cluster) {
   const { pool, apis } = cluster;
   const [api] = apis;

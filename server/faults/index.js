@@ -8,6 +8,7 @@ import {
 } from './checks.js';
 import { createCluster } from './cluster.js';
 import {
+  endStall,
   injectCrashes,
   injectOutage,
   terminateApiDuringRequest,
@@ -42,6 +43,7 @@ try {
   await runStep('the outbox drains', () => waitUntilEmpty(cluster, 'deliveries'));
   await runStep('every push reaches the relay', checkPushes);
   await runStep('every mail reaches the SMTP server', checkMails);
+  await runStep('the API outlasts stalled connections', endStall);
   await runStep('SIGTERM finishes a request in flight', terminateApiDuringRequest);
   await runStep('SIGTERM stops the workers cleanly', terminateWorkers);
   await runStep('the logs hold no email address or token', checkLogs);

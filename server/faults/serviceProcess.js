@@ -3,8 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { waitUntil } from '../test/support/waitUntil.js';
 
-// Above the query timeout of the worker, and below the keep-alive timeout of the API.
-const EXIT_TIMEOUT_MS = 65_000;
+const EXIT_TIMEOUT_MS = 30_000;
 
 const SERVICES = {
   api: { fileName: 'server.js', readyPattern: /Server listening at (?<url>[^"]+)/ },
