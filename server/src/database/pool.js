@@ -2,6 +2,8 @@ import pg from 'pg';
 
 const { DATE, INT8, TIME, TIMESTAMPTZ } = pg.types.builtins;
 const CONNECTION_TIMEOUT_MS = 5000;
+// A new connection must plan every named statement again. The default of pg is 10 seconds.
+const IDLE_TIMEOUT_MS = 180_000;
 
 /** Converts "2027-03-09 19:00:00.5+00" to "2027-03-09T19:00:00.500Z" without allocating a Date. */
 function formatTimestamp(text) {
@@ -22,6 +24,7 @@ export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }, { queryTimeoutM
     connectionString: DATABASE_URL,
     max: DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     // These two release the locks of a client that has given up or vanished.
     statement_timeout: queryTimeoutMs,

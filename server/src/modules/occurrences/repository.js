@@ -27,12 +27,18 @@ const MATCHING_EVENT_SQL = `
     and concat_ws(' ', ${TITLE}, ${DESCRIPTION}, ${VENUE} ->> 'name', ${VENUE} ->> 'address', c.name)
       ilike all ($9::text[])`;
 
+// $7 holds the calendar ids, or null for the viewer's follows.
+const CALENDARS = `
+  unnest(coalesce($7::uuid[], array(select calendar_id from follows where user_id = $1))) calendar (id)`;
+
 /**
- * Condition on `o` that evaluates `eventIdSql` once per calendar. `array_position`, unlike `= any`,
- * keeps the planner on the index that yields start order.
+ * Condition that the event of `o` is one that `eventIdSql` selects for a `calendar`. `offset 0` runs
+ * it once per calendar, and `is true` makes a hash lookup of what would be a join and a sort.
  */
 function createEventCondition(eventIdSql) {
-  return `array_position(array(${eventIdSql}), o.event_id) is not null`;
+  return `(o.event_id in (
+    select event.id from ${CALENDARS}, lateral (${eventIdSql} offset 0) event (id)
+  )) is true`;
 }
 
 // Text is matched once per event, and again only for a date with overrides.
@@ -50,14 +56,12 @@ const IS_VISIBLE_IN_CALENDAR = createEventCondition(
 
 /**
  * Takes one page from the index range of each calendar and merges them. The parameters are those
- * of `listPageValues`, then the calendar ids, or null for the viewer's follows.
+ * of `listPageValues`, then the calendar ids.
  */
 export function createCalendarPageSql(filterSql = 'true') {
   return createOccurrenceSql(`
     select page.*
-    from unnest(
-      coalesce($7::uuid[], array(select calendar_id from follows where user_id = $1))
-    ) as calendar (id)
+    from ${CALENDARS}
     cross join lateral (
       select * from occurrences o
       where o.calendar_id = calendar.id and ${IS_IN_PAGE_RANGE}
