@@ -1,7 +1,8 @@
 -- Up Migration
 
 -- The only definition of who may see an event, for reads and for notification audiences.
--- The nil UUID stands for a guest. Always constrain user_id.
+-- The nil UUID stands for a guest. Always constrain user_id. If another table's column constrains
+-- it, end the subquery with `offset 0`, or the planner may join each event to every user.
 create view event_viewers as
   select e.id as event_id, e.calendar_id, viewer.id as user_id
   from events e

@@ -133,7 +133,7 @@ export async function deleteHiddenFutureRsvps(client, { calendarIds, userIds, no
      where o.id = r.occurrence_id and o.calendar_id = any ($1) and o.starts_at > $3
        and r.user_id = any ($2)
        and not exists (
-         select from event_viewers v where v.event_id = o.event_id and v.user_id = r.user_id
+         select from event_viewers v where v.event_id = o.event_id and v.user_id = r.user_id offset 0
        )`,
     [calendarIds, userIds, now],
   );
