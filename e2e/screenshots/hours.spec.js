@@ -25,7 +25,10 @@ test('hour totals and entries', async ({ device, server }) => {
   await captureScreen(device, 'hours-member');
   await device.pressButton(/^Animal shelter shift/);
   await captureScreen(device, 'hours-entry');
+  await device.pressButton('15 minutes more');
   await device.pressButton('Close');
+  await captureScreen(device, 'hours-entry-unsaved');
+  await device.pressButton('Discard changes');
 
   await device.pressButton('Add hours');
   await device.fillField('Hours', '1.1');
@@ -51,6 +54,16 @@ test('attendance', async ({ device, server }) => {
   await device.pressButton('Close');
   await expect(device.getText('Offline. Connect to take attendance.')).toBeVisible();
   await captureScreen(device, 'attendance-offline');
+});
+
+test('attendance before the event', async ({ device, server }) => {
+  const advisor = await signInDemoUser(server, 'advisor');
+  const { id } = (await listOccurrences(server, advisor)).find(
+    ({ title }) => title === 'Pancake Breakfast',
+  );
+  await device.launchAppAs(advisor, `/occurrences/${id}/attendance`);
+  await expect(device.getText('Not started yet')).toBeVisible();
+  await captureScreen(device, 'attendance-not-started');
 });
 
 for (const [login, name, text] of [

@@ -49,6 +49,10 @@ test('members and roles', async ({ device, server }) => {
   await captureScreen(device, 'manage-roles');
   await device.pressButton(/^Officer/);
   await captureScreen(device, 'manage-role');
+  await device.pressButton('Back');
+  await device.pressButton('Add a role');
+  await device.getControl('radio', 'Scribe').click();
+  await captureScreen(device, 'manage-role-new');
 });
 
 test('info with an address suggestion and a conflict', async ({ device, server }) => {
@@ -59,6 +63,9 @@ test('info with an address suggestion and a conflict', async ({ device, server }
   await expect(device.getControl('button', /^Cedar Falls, IA/)).toBeVisible();
   await captureScreen(device, 'manage-info-address');
   await device.pressButton(/^Cedar Falls, IA/);
+  await device.pressButton(/^Time zone/);
+  await captureScreen(device, 'manage-info-time-zone');
+  await device.pressButton('Close');
 
   const url = `/v1/calendars/${calendarId}`;
   const calendar = await fetchBody(server, user, 'GET', url);
@@ -99,6 +106,12 @@ test('a chapter with 200 members and nothing to review', async ({ device, server
   await captureScreen(device, 'manage-empty');
   await device.pressButton(/^Requests/);
   await captureScreen(device, 'manage-requests-empty');
+  await device.pressButton('Back');
+  await device.pressButton(/^Suggestions/);
+  await captureScreen(device, 'manage-suggestions-empty');
+  await device.pressButton('Back');
+  await device.pressButton(/^Events/);
+  await captureScreen(device, 'manage-events-empty');
   await device.pressButton('Back');
   await device.pressButton('Members, 200 active');
   await expect(device.getControl('button', /^Ada Advisor/)).toBeVisible();

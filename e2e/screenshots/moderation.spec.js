@@ -24,6 +24,7 @@ test('the admin queue', async ({ device, server }) => {
 
   await device.pressButton(/^Appoint an advisor/);
   await device.getControl('searchbox', 'Search calendars').fill('iowa');
+  await captureScreen(device, 'admin-advisors');
   await device.pressButton(/^Riverbend Assembly/);
   await captureScreen(device, 'admin-appoint');
 });

@@ -47,6 +47,9 @@ test('one office', async ({ device, server }) => {
   await device.pressButton(/^Master Councilor/);
   await captureScreen(device, 'office');
 
+  await device.pressButton(/^Title/);
+  await captureScreen(device, 'office-rename');
+  await device.pressButton('Close');
   await device.pressButton(/^Role/);
   await captureScreen(device, 'office-role');
   await device.pressButton('Close');
@@ -68,6 +71,7 @@ test('a hand-over', async ({ device, server }) => {
   await chooseOfficer(device, 'Master Councilor', /^Theo Lindqvist/);
   await chooseOfficer(device, 'Senior Councilor', /^Marcus Bell/);
   await chooseOfficer(device, 'Scribe', /^Sam Ruiz/);
+  await device.getText('Hand over').scrollIntoViewIfNeeded();
   await captureScreen(device, 'hand-over');
 
   await device.pressButton('Install 3 officers');

@@ -22,6 +22,9 @@ test('reviewing suggestions', async ({ device, server }) => {
   await device.pressButton('Back');
   await device.pressButton(/^Pancake Breakfast/);
   await captureScreen(device, 'suggestion-stale');
+  await device.pressButton('Back');
+  await device.getControl('radio', 'Reviewed').click();
+  await captureScreen(device, 'suggestions-reviewed');
 });
 
 test('making a suggestion', async ({ device, server }) => {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Columns } from '../../components/ui/Columns';
 import { DateTimeField } from '../../components/ui/DateTimeField';
 import { addMonthsToDate } from '../../lib/dates';
 import { getToday } from '../../lib/useNow';
@@ -53,12 +53,11 @@ function ImportForm({ calendar }) {
       onSubmit={() => search.findEvents({ file: pickedFile.file, range })}
     >
       <CalendarFileField value={pickedFile} error={fileError} onChange={changeFile} />
-      <View className="flex-row gap-3">
+      <Columns>
         <DateTimeField
           mode="date"
           label="Events from"
           value={range.fromDate}
-          className="flex-1"
           onChange={(fromDate) => changeRange({ fromDate })}
         />
         <DateTimeField
@@ -66,10 +65,9 @@ function ImportForm({ calendar }) {
           label="Through"
           value={range.toDate}
           error={rangeError}
-          className="flex-1"
           onChange={(toDate) => changeRange({ toDate })}
         />
-      </View>
+      </Columns>
       <ExportHelp />
     </SourceScreen>
   );

@@ -3,7 +3,7 @@ import { buildAdvisorProfile, buildOccurrence, CALENDAR_ID } from '../../../dev/
 import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 
 const OCCURRENCES_BY_PERIOD = {
-  upcoming: [buildOccurrence()],
+  upcoming: [buildOccurrence({ goingCount: 14 })],
   past: [buildOccurrence({ title: 'Trail Cleanup', startDate: '2027-02-20' })],
 };
 
@@ -24,11 +24,17 @@ async function createDraft(title) {
   await pressControl('radio', 'Drafts · 1');
 }
 
+test('an event shows how many are going', async () => {
+  await launchManageEvents();
+
+  expect(await screen.findByRole('button', { name: /^Pancake Breakfast.*14 going/ })).toBeVisible();
+});
+
 test('a past event offers the actions of the editor', async () => {
   await launchManageEvents();
 
   await pressControl('radio', 'Past');
-  await pressButton('Manage Trail Cleanup');
+  await pressButton('Manage Trail Cleanup, February 20');
 
   expect(await screen.findByRole('button', { name: 'Duplicate' })).toBeVisible();
 });

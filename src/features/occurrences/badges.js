@@ -38,14 +38,21 @@ export function listRsvpBadges(occurrence, family) {
   });
 }
 
-/** Lists the Badge props of a card, for an occurrence with the queue laid over it. */
-export function listBadges(occurrence, family) {
+function listGoingCountBadges({ goingCount }) {
+  return goingCount > 0 ? [{ label: `${goingCount} going`, icon: 'people', tone: 'muted' }] : [];
+}
+
+/**
+ * Lists the Badge props of a card, for an occurrence with the queue laid over it. With
+ * `hasGoingCount`, the total replaces the family's answers.
+ */
+export function listBadges(occurrence, family, { hasGoingCount = false } = {}) {
   if (occurrence.status === 'cancelled')
     return [{ label: 'Cancelled', icon: 'close', tone: 'danger' }];
 
   return [
     occurrence.rescheduledFrom && MOVED_BADGE,
-    ...listRsvpBadges(occurrence, family),
+    ...(hasGoingCount ? listGoingCountBadges(occurrence) : listRsvpBadges(occurrence, family)),
     occurrence.isBookmarked && occurrence.isBookmarkPending && markAsPending({ label: 'Saved' }),
   ].filter(Boolean);
 }

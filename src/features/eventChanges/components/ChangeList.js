@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { RowGroup } from '../../../components/ui/Card';
+import { Columns } from '../../../components/ui/Columns';
 import { Text } from '../../../components/ui/Text';
 import { PosterImage } from '../../occurrences/components/PosterImage';
 import { describeChanges } from '../describeChanges';
 
-export const VALUE_BOX_CLASS = 'flex-1 gap-0.5 rounded-field px-3 py-2.5';
+export const VALUE_BOX_CLASS = 'grow gap-0.5 rounded-field px-3 py-2.5';
 
 /** One side of a change: its poster, or else its text. Other props go to Text. */
 export function ChangeValue({ value: { text, posterUrl }, ...textProps }) {
@@ -18,7 +19,7 @@ export function ChangeValue({ value: { text, posterUrl }, ...textProps }) {
 
 function BeforeAndAfter({ before, after }) {
   return (
-    <View className="flex-row gap-1.5">
+    <Columns gapClass="gap-1.5">
       <View accessible className={`bg-background ${VALUE_BOX_CLASS}`}>
         <Text variant="caption" color="text-muted">
           Before
@@ -31,7 +32,7 @@ function BeforeAndAfter({ before, after }) {
         </Text>
         <ChangeValue value={after} color="success" weight="bold" />
       </View>
-    </View>
+    </Columns>
   );
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
 import { ChoiceIndicator } from '../../../components/ui/ChoiceRow';
+import { Columns } from '../../../components/ui/Columns';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -46,10 +47,10 @@ function ConflictList({ conflicts, resolutions, onChange }) {
       onPress: () => onChange({ ...resolutions, [field]: side }),
     });
     return (
-      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
+      <Columns role="radiogroup" aria-label={label} gapClass="gap-1.5">
         <ConflictOption label="Theirs" value={before} {...getChoiceProps('stored')} />
         <ConflictOption label="Yours" value={after} {...getChoiceProps('draft')} />
-      </View>
+      </Columns>
     );
   }
 

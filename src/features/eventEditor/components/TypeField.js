@@ -1,10 +1,13 @@
-import { Chip, ChipScroller } from '../../../components/ui/Chip';
+import { Chip, ChipGroup, ChipScroller } from '../../../components/ui/Chip';
+import { useLayout } from '../../../theme/useLayout';
 import { EVENT_TYPES } from '../../occurrences/eventTypes';
 import { useEditorActions, useEditorState } from '../editorStore';
 
 export function TypeChips({ value, onChange }) {
+  // In the compact layout a scrolling row can end between two chips, and so look complete.
+  const Container = useLayout().isCompact ? ChipGroup : ChipScroller;
   return (
-    <ChipScroller label="Event type">
+    <Container label="Event type">
       {Object.entries(EVENT_TYPES).map(([type, { label, icon }]) => (
         <Chip
           key={type}
@@ -14,7 +17,7 @@ export function TypeChips({ value, onChange }) {
           onPress={() => onChange(type)}
         />
       ))}
-    </ChipScroller>
+    </Container>
   );
 }
 

@@ -38,12 +38,18 @@ function OccurrenceRow({ occurrence, isFirst, isLast, onOpenActions }) {
       <RowGroupItem isFirst={isFirst} isLast={isLast}>
         <View className="flex-row items-center pr-1">
           <View className="-mr-3 flex-1">
-            <OccurrenceCard hasDate hasVenue occurrence={occurrence} onOpen={openDetail} />
+            <OccurrenceCard
+              hasDate
+              hasVenue
+              hasGoingCount
+              occurrence={occurrence}
+              onOpen={openDetail}
+            />
           </View>
           <IconButton
             icon="ellipsis-vertical"
             tone="plain"
-            label={`Manage ${occurrence.title}`}
+            label={`Manage ${occurrence.title}, ${formatDate(occurrence.startDate, 'MMMM d')}`}
             onPress={() => onOpenActions(occurrence)}
           />
         </View>

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { Columns } from '../../../components/ui/Columns';
 import { DateTimeField } from '../../../components/ui/DateTimeField';
 import { useToday } from '../../../lib/useNow';
 import { getYearRange } from '../ranges';
@@ -7,22 +7,20 @@ import { getYearRange } from '../ranges';
 /** Moving one end past the other moves both, so the range is always valid. */
 function RangeFields({ range: { fromDate, toDate }, onChange }) {
   return (
-    <View className="flex-row gap-3">
+    <Columns>
       <DateTimeField
         mode="date"
         label="From"
-        className="flex-1"
         value={fromDate}
         onChange={(date) => onChange({ fromDate: date, toDate: date > toDate ? date : toDate })}
       />
       <DateTimeField
         mode="date"
         label="To"
-        className="flex-1"
         value={toDate}
         onChange={(date) => onChange({ fromDate: date < fromDate ? date : fromDate, toDate: date })}
       />
-    </View>
+    </Columns>
   );
 }
 

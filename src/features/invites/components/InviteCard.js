@@ -14,7 +14,7 @@ import { INVITE_KINDS } from '../inviteKinds';
 import { InviteCode } from './InviteCode';
 import { ShareInviteButton } from './ShareInviteButton';
 
-const SECONDARY_BUTTON_PROPS = { size: 'medium', tone: 'hero', className: 'flex-1' };
+const SECONDARY_BUTTON_PROPS = { size: 'medium', tone: 'hero', className: 'grow' };
 
 export function InviteCard({ calendarId, invite }) {
   const { sharing } = useAdapters();
@@ -41,7 +41,7 @@ export function InviteCard({ calendarId, invite }) {
         </View>
       </View>
       <ShareInviteButton calendarId={calendarId} invite={invite} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           {...SECONDARY_BUTTON_PROPS}
           label="Copy link"

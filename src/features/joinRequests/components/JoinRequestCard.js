@@ -16,13 +16,13 @@ function DecisionButtons({ calendarId, request: { userId, displayName }, onDecli
   const isOffline = useIsOffline();
 
   return (
-    <View className="flex-row gap-2 p-3">
+    <View className="flex-row flex-wrap gap-2 p-3">
       <Button
         label="Decline"
         accessibilityLabel={`Decline ${displayName}`}
         size="medium"
         tone="muted"
-        className="flex-1"
+        className="grow"
         isDisabled={isOffline || approval.isPending}
         onPress={onDecline}
       />
@@ -31,7 +31,7 @@ function DecisionButtons({ calendarId, request: { userId, displayName }, onDecli
         accessibilityLabel={`Approve ${displayName}`}
         icon="checkmark"
         size="medium"
-        className="flex-1"
+        className="grow"
         isDisabled={isOffline}
         isLoading={approval.isPending}
         onPress={() => approval.submit(undefined, `${displayName} is now a member`)}

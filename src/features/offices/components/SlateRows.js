@@ -24,12 +24,16 @@ function SlateRow({ office, termStart, member, onPress }) {
   return (
     <View className="gap-1 px-4 py-3.5">
       <Text variant="headline">{office.title}</Text>
-      <View className="flex-row items-center gap-2">
-        <Text variant="caption" color="text-muted" className={isCompact ? 'w-1/3' : 'w-[42%]'}>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text
+          variant="caption"
+          color="text-muted"
+          className={isCompact ? 'max-w-[85%]' : 'w-[42%]'}
+        >
           {findOutgoingInstallation(office, termStart)?.displayName ?? 'Vacant'}
         </Text>
         <Icon name="arrow-forward" size={16} />
-        <View className="flex-1 items-end">
+        <View className={`items-end ${isCompact ? 'max-w-full grow' : 'flex-1'}`}>
           <Button
             {...choiceProps}
             size="small"

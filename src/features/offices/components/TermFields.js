@@ -1,12 +1,8 @@
-import { View } from 'react-native';
+import { Columns } from '../../../components/ui/Columns';
 import { DateTimeField } from '../../../components/ui/DateTimeField';
-import { useLayout } from '../../../theme/useLayout';
 import { createDefaultTerm, isValidTerm } from '../terms';
 
 export function TermFields({ term, isNewTerm = false, onChange }) {
-  const { isCompact } = useLayout();
-  const fieldClass = isCompact ? '' : 'flex-1';
-
   // A new term of the usual length keeps that length when its start moves.
   function changeStart(termStart) {
     const hasDefaultLength = term.termEnd === createDefaultTerm(term.termStart).termEnd;
@@ -14,12 +10,11 @@ export function TermFields({ term, isNewTerm = false, onChange }) {
   }
 
   return (
-    <View className={`gap-3 ${isCompact ? '' : 'flex-row'}`}>
+    <Columns>
       <DateTimeField
         mode="date"
         label="Term starts"
         value={term.termStart}
-        className={fieldClass}
         onChange={changeStart}
       />
       <DateTimeField
@@ -27,9 +22,8 @@ export function TermFields({ term, isNewTerm = false, onChange }) {
         label="Term ends"
         value={term.termEnd}
         error={isValidTerm(term) ? undefined : 'Pick a date on or after the start.'}
-        className={fieldClass}
         onChange={(termEnd) => onChange({ ...term, termEnd })}
       />
-    </View>
+    </Columns>
   );
 }

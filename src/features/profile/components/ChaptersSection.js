@@ -12,12 +12,18 @@ const STATUS_LABELS = {
   requested: 'Request pending',
   declined: 'Request declined',
 };
+const DEPENDENT_STATUS_SUFFIXES = {
+  active: ' is a member',
+  requested: '’s request is pending',
+  declined: '’s request was declined',
+};
 
 function describeMembership(person, calendarId) {
   const membership = findPersonMembership(person, calendarId);
   if (!membership) return null;
-  const label = membership.isAdvisor ? 'Advisor' : STATUS_LABELS[membership.status];
-  return person.isDependent ? `${getFirstName(person.displayName)}: ${label.toLowerCase()}` : label;
+  if (!person.isDependent)
+    return membership.isAdvisor ? 'Advisor' : STATUS_LABELS[membership.status];
+  return getFirstName(person.displayName) + DEPENDENT_STATUS_SUFFIXES[membership.status];
 }
 
 /** The calendars that the user or a dependent has joined or asked to join. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { Chip, ChipScroller } from '../../../components/ui/Chip';
+import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { describeRule } from '../describeRule';
 import { createRepeat, formatRule, parseRule } from '../repeat';
 import { useRulePreview } from '../useRulePreview';
@@ -39,7 +39,7 @@ export function RepeatForm({ initialRule, startDate, timeZone, onChange, onDone 
 
   return (
     <>
-      <ChipScroller label="Repeats">
+      <ChipGroup label="Repeats">
         <Chip label="Once" isSelected={rrule === null} onPress={() => setRepeat(null)} />
         {Object.entries(FREQUENCY_LABELS).map(([frequency, label]) => (
           <Chip
@@ -49,7 +49,7 @@ export function RepeatForm({ initialRule, startDate, timeZone, onChange, onDone 
             onPress={() => selectFrequency(frequency)}
           />
         ))}
-      </ChipScroller>
+      </ChipGroup>
       {repeat && (
         <>
           <IntervalOption {...optionProps} />

@@ -163,7 +163,7 @@ export function EndOptions({ repeat: { untilDate, count }, startDate, onChange }
             onPress={() => setEnd({ untilDate: untilDate ?? defaultUntilDate })}
           />
           <Chip
-            label="After a count"
+            label="After a set number"
             isSelected={count !== null}
             onPress={() => setEnd({ count: count ?? DEFAULT_COUNT })}
           />

@@ -17,6 +17,7 @@ function OwnSuggestionRow({ suggestion }) {
   return (
     <ListRow
       label={`Your suggestion, ${subtitle}, ${badge.label}`}
+      icon="create-outline"
       title="Your suggestion"
       subtitle={subtitle}
       trailing={<Badge {...badge} />}
