@@ -17,7 +17,7 @@ export function ActivityFields({ control }) {
         control={control}
         name="title"
         label="Activity"
-        placeholder="What were the hours for?"
+        placeholder="Food drive"
         characterLimit={MAX_NAME_LENGTH}
         returnKeyType="done"
       />

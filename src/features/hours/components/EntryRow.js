@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -19,7 +20,7 @@ export function EntryRow({ entry, hasCalendarName, onSelect }) {
   };
 
   const trailing = (
-    <>
+    <View className="flex-row items-center gap-3">
       {hours > 0 ? (
         <Text variant="headline" weight="bold">
           {hours} h
@@ -28,7 +29,7 @@ export function EntryRow({ entry, hasCalendarName, onSelect }) {
         <Badge label="Attended" />
       )}
       {onSelect && <Icon name="chevron-forward" size={18} />}
-    </>
+    </View>
   );
 
   return (
