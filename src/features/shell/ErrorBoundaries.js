@@ -2,17 +2,19 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { useScreenInsets } from '../../components/ui/screenInsets';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { CONTENT_COLUMN_CLASS, useScreenInsets } from '../../components/ui/screenInsets';
 import { TopBar } from '../../components/ui/TopBar';
 import { ThemeScope } from '../../theme/ThemeScope';
 
-function ErrorScreen({ topBar, message, onRetry }) {
+function ErrorScreen({ topBar, title, message, onRetry }) {
   const { bottom } = useScreenInsets();
   return (
     <ScreenFrame topBar={topBar}>
       <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}>
-        <View className="grow px-4">
-          <EmptyState icon="construct" title="Something went wrong" message={message}>
+        <View className={`grow ${CONTENT_COLUMN_CLASS}`}>
+          <ScreenHeader overline="Sorry" title="Something went wrong" />
+          <EmptyState icon="construct" title={title} message={message}>
             <Button label="Try again" icon="refresh" onPress={onRetry} />
           </EmptyState>
         </View>
@@ -26,7 +28,8 @@ export function ScreenErrorBoundary({ retry }) {
   return (
     <ErrorScreen
       topBar={<TopBar />}
-      message="This screen ran into a problem. What you’ve saved is safe."
+      title="This screen ran into a problem"
+      message="What you’ve saved is safe. Try again, or go back."
       onRetry={retry}
     />
   );
@@ -37,7 +40,8 @@ export function RootErrorBoundary({ retry }) {
   return (
     <ThemeScope>
       <ErrorScreen
-        message="Trestle ran into a problem. If it happens again, restart your device."
+        title="Trestle ran into a problem"
+        message="If it happens again, restart your device."
         onRetry={retry}
       />
     </ThemeScope>

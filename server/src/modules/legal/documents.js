@@ -32,7 +32,7 @@ export const PRIVACY_POLICY = {
     'Trestle keeps only what it needs to run your chapter’s calendar. It has no advertising and no analytics, and your information is never sold.',
   sections: {
     'What we keep': [
-      'Your name, birth month and year, and email address. If you add them: your phone number, your home ZIP code, a scrambled form of your password, and the identifier that Apple or Google gives us.',
+      'Your name, birth month and year, and email address. If you add them: your phone number, your home ZIP code, a scrambled form of your password, and the identifier that Apple or Google gives us. Apple also gives us a token, which we use only to disconnect Trestle when you leave.',
       'What you do in the app: calendars you follow or join, offices, RSVPs, bookmarks, reminders, attendance, service hours, settings, and the events, posters, suggestions, requests and reports you send.',
       'The model of each signed-in device, when it was last used, and the token that lets us send it notifications.',
       'Your notifications from the last 90 days and whether you read them, and your time zone, so that a digest arrives in the morning.',
