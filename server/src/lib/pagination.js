@@ -19,8 +19,8 @@ export function createPage(rows, limit, getKey) {
   return { items, nextCursor };
 }
 
-/** Returns the JSON text of a page whose items each hold their own JSON text in `json`. */
-export function serializePage({ items, nextCursor }) {
-  const itemsJson = items.map(({ json }) => json).join(',');
+/** Returns the JSON text of a page. `serializeItem` returns the JSON text of one item. */
+export function serializePage({ items, nextCursor }, serializeItem) {
+  const itemsJson = items.map(serializeItem).join(',');
   return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

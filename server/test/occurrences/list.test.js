@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { occurrencePageSchema } from '../../src/modules/occurrences/schemas.js';
+import { putEvent } from '../support/eventEdits.js';
 import {
   createEventFixture,
   createUser,
@@ -8,6 +10,7 @@ import {
   listOccurrences,
   publishEvent,
 } from '../support/fixtures.js';
+import { uploadPoster } from '../support/posters.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -94,4 +97,24 @@ test('a malformed cursor responds 400', async () => {
   const response = await server.request(GUEST, 'GET', '/v1/occurrences?cursor=abc');
 
   assert.deepEqual([response.statusCode, response.body.code], [400, 'INVALID_CURSOR']);
+});
+
+// PostgreSQL serializes a page, so no response schema checks it at run time.
+test('a page has exactly the fields and formats of its schema', async () => {
+  const title = 'A "quoted" \\ title 🥞';
+  const fixture = await createEventFixture(server, { title });
+  const { calendarId, advisor, member, occurrence } = fixture;
+  const venue = { name: 'Masonic Center', address: '410 Alder St, Cedar Falls, IA' };
+  const { posterUrl } = await uploadPoster(server, advisor, calendarId);
+  await putEvent(server, fixture, { startTime: '09:00', venue, posterUrl });
+  const rsvpUrl = `/v1/occurrences/${occurrence.id}/rsvps/${member.id}`;
+  await fetchBody(server, member, 'PUT', rsvpUrl, { answer: 'going' });
+  const session = { title: 'Lunch', startDate: '2027-03-20', startTime: '12:00', endTime: '13:00' };
+  await publishEvent(server, fixture, { agendaSessions: [{ ...session, venue }] });
+
+  const page = await fetchBody(server, member, 'GET', '/v1/occurrences');
+
+  assert.deepEqual(page, occurrencePageSchema.parse(page));
+  assert.equal(page.items[0].title, title);
+  assert.equal(page.items[0].rescheduledFrom, '2027-03-13T14:00:00.000Z');
 });

@@ -32,6 +32,25 @@ test('changing going to maybe removes the user from goingCount', async () => {
   assert.equal(body.goingCount, 0);
 });
 
+test('concurrent answers all count towards goingCount', async () => {
+  const { occurrence } = await createEventFixture(server);
+  const users = await Promise.all(Array.from({ length: 8 }, () => createUser(server)));
+
+  await Promise.all(users.map((user) => putRsvp(user, occurrence, { answer: 'going' })));
+
+  assert.equal((await getOccurrence(server, GUEST, occurrence.id)).goingCount, 8);
+});
+
+test('purging a user removes them and their guests from goingCount', async () => {
+  const { advisor, member, occurrence } = await createEventFixture(server);
+  await putRsvp(advisor, occurrence, { answer: 'going' });
+  await putRsvp(member, occurrence, { answer: 'going', guestCount: 2 });
+
+  await server.pool.query('delete from users where id = $1', [member.id]);
+
+  assert.equal((await getOccurrence(server, GUEST, occurrence.id)).goingCount, 1);
+});
+
 test('an occurrence carries only the answer of the caller', async () => {
   const { advisor, member, occurrence } = await createEventFixture(server);
   await putRsvp(advisor, occurrence, { answer: 'going' });

@@ -27,31 +27,67 @@ const RSVPS = `
 const formatTime = (column) => `left(${column}::text, 5)`;
 const formatInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
+// The columns of an `Occurrence`, in the API's formats. Dates of one event with equal overrides
+// have equal EVENT_COLUMNS.
+const EVENT_COLUMNS = `
+  e.id as "eventId", c.id as "calendarId", c.name as "calendarName", e.version,
+  ${TITLE} as title, ${TYPE} as type, ${VENUE} as venue, ${DESCRIPTION} as description,
+  e.rrule, e.visibility, e.source, e.agenda_sessions as "agendaSessions",
+  ${createPosterUrlSql('p.id')} as "posterUrl", p.thumbhash as "posterThumbhash",
+  p.aspect_ratio as "posterAspectRatio",
+  coalesce(o.overrides ->> 'posterDescription', e.poster_description) as "posterDescription",
+  ${formatInstant('e.updated_at')} as "updatedAt"`;
+
+const OCCURRENCE_COLUMNS = `
+  o.id, o.status, o.all_day as "allDay", o.time_zone as "timeZone",
+  o.start_date as "startDate", ${formatTime('o.start_time')} as "startTime",
+  o.end_date as "endDate", ${formatTime('o.end_time')} as "endTime",
+  ${formatInstant('o.starts_at')} as "startsAt", ${formatInstant('o.ends_at')} as "endsAt",
+  ${formatInstant('o.rescheduled_from')} as "rescheduledFrom",
+  o.rescheduled_from_date as "rescheduledFromDate",
+  ${formatTime('o.rescheduled_from_time')} as "rescheduledFromTime",
+  o.going_count as "goingCount", ${RSVPS} as rsvps,
+  o.id in (select occurrence_id from bookmarks where user_id = $1) as "isBookmarked"`;
+
+const EVENT_JOINS = `
+  join events e on e.id = o.event_id
+  join calendars c on c.id = e.calendar_id
+  left join posters p
+    on p.id = case when o.overrides ? 'posterUrl' then o.override_poster_id else e.poster_id end`;
+
 /**
- * Builds the query that returns whole `Occurrence` objects in start order. Its columns have the
- * API's formats, also as JSON. `rowSql` selects rows of `occurrences` and must apply `event_viewers`.
+ * Builds the query that returns whole `Occurrence` objects in start order. `rowSql` selects rows of
+ * `occurrences` and must apply `event_viewers`.
  */
 export function createOccurrenceSql(rowSql) {
   return `
-    select o.id, o.event_id as "eventId", o.calendar_id as "calendarId", c.name as "calendarName",
-      e.version, ${TITLE} as title, ${TYPE} as type, ${VENUE} as venue,
-      ${DESCRIPTION} as description, e.rrule, e.visibility, e.source,
-      coalesce(o.overrides ->> 'posterDescription', e.poster_description) as "posterDescription",
-      e.agenda_sessions as "agendaSessions", ${formatInstant('e.updated_at')} as "updatedAt",
-      o.status, o.all_day as "allDay", o.time_zone as "timeZone",
-      o.start_date as "startDate", ${formatTime('o.start_time')} as "startTime",
-      o.end_date as "endDate", ${formatTime('o.end_time')} as "endTime",
-      ${formatInstant('o.starts_at')} as "startsAt", ${formatInstant('o.ends_at')} as "endsAt",
-      ${formatInstant('o.rescheduled_from')} as "rescheduledFrom",
-      o.rescheduled_from_date as "rescheduledFromDate",
-      ${formatTime('o.rescheduled_from_time')} as "rescheduledFromTime",
-      ${createPosterUrlSql('p.id')} as "posterUrl", p.thumbhash as "posterThumbhash",
-      p.aspect_ratio as "posterAspectRatio", o.going_count as "goingCount", ${RSVPS} as rsvps,
-      o.id in (select occurrence_id from bookmarks where user_id = $1) as "isBookmarked"
-    from (${rowSql}) o
-    join events e on e.id = o.event_id
-    join calendars c on c.id = o.calendar_id
-    left join posters p
-      on p.id = case when o.overrides ? 'posterUrl' then o.override_poster_id else e.poster_id end
+    select ${OCCURRENCE_COLUMNS}, ${EVENT_COLUMNS}
+    from (${rowSql}) o ${EVENT_JOINS}
     order by o.starts_at, o.id`;
+}
+
+/**
+ * Like `createOccurrenceSql`, but each row holds JSON text beside its cursor key, so that
+ * Node parses no field. An event is read and serialized once, however many dates it has.
+ */
+export function createOccurrenceJsonSql(rowSql) {
+  return `
+    with selected as (${rowSql}),
+    event_parts as materialized (
+      select o.event_id, o.overrides, row_to_json(fields)::text as json
+      from (select distinct event_id, overrides, override_poster_id from selected) o ${EVENT_JOINS}
+      cross join lateral (select ${EVENT_COLUMNS}) fields
+    )
+    select o.id, o.starts_at as "startsAt", row_to_json(fields)::text as "occurrenceJson",
+      part.json as "eventJson"
+    from selected o
+    join event_parts part
+      on part.event_id = o.event_id and part.overrides is not distinct from o.overrides
+    cross join lateral (select ${OCCURRENCE_COLUMNS}) fields
+    order by o.starts_at, o.id`;
+}
+
+/** Joins the two JSON objects in a row of `createOccurrenceJsonSql` into one. */
+export function serializeOccurrence({ occurrenceJson, eventJson }) {
+  return `${occurrenceJson.slice(0, -1)},${eventJson.slice(1)}`;
 }

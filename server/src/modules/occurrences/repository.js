@@ -1,5 +1,6 @@
 import { MAX_OCCURRENCE_DAY_COUNT } from '../recurrence/schedule.js';
 import {
+  createOccurrenceJsonSql,
   createOccurrenceSql,
   DESCRIPTION,
   IS_VISIBLE,
@@ -58,8 +59,8 @@ const IS_VISIBLE_IN_CALENDAR = createEventCondition(
  * Takes one page from the index range of each calendar and merges them. The parameters are those
  * of `listPageValues`, then the calendar ids.
  */
-export function createCalendarPageSql(filterSql = 'true') {
-  return createOccurrenceSql(`
+export function createCalendarRowSql(filterSql = 'true') {
+  return `
     select page.*
     from ${CALENDARS}
     cross join lateral (
@@ -68,25 +69,17 @@ export function createCalendarPageSql(filterSql = 'true') {
         and ${filterSql} and ${IS_VISIBLE_IN_CALENDAR}
       order by o.starts_at, o.id limit $6
     ) page
-    order by page.starts_at, page.id limit $6`);
+    order by page.starts_at, page.id limit $6`;
 }
 
-/** Selects each occurrence as `json` text beside its cursor key, so that Node parses no field. */
-function createSerializedSql(occurrenceSql) {
-  return `select id, "startsAt", row_to_json(occurrence)::text as json
-          from (${occurrenceSql}) occurrence`;
-}
+const CALENDAR_PAGE_SQL = createOccurrenceJsonSql(createCalendarRowSql());
+const FILTERED_CALENDAR_PAGE_SQL = createOccurrenceJsonSql(createCalendarRowSql(MATCHES_FILTER));
 
-const CALENDAR_PAGE_SQL = createSerializedSql(createCalendarPageSql());
-const FILTERED_CALENDAR_PAGE_SQL = createSerializedSql(createCalendarPageSql(MATCHES_FILTER));
-
-const BOOKMARK_PAGE_SQL = createSerializedSql(
-  createOccurrenceSql(`
-    select o.* from bookmarks b
-    join occurrences o on o.id = b.occurrence_id
-    where b.user_id = $1 and ${IS_IN_PAGE_RANGE} and ${IS_VISIBLE}
-    order by o.starts_at, o.id limit $6`),
-);
+const BOOKMARK_PAGE_SQL = createOccurrenceJsonSql(`
+  select o.* from bookmarks b
+  join occurrences o on o.id = b.occurrence_id
+  where b.user_id = $1 and ${IS_IN_PAGE_RANGE} and ${IS_VISIBLE}
+  order by o.starts_at, o.id limit $6`);
 
 const SINGLE_OCCURRENCE_SQL = `
   select row_to_json(occurrence) as occurrence

@@ -1,6 +1,7 @@
 import { BadRequestError, NotFoundError } from '../../lib/errors.js';
 import { createPage, decodeCursor, serializePage } from '../../lib/pagination.js';
 import { getLocalDate } from '../../lib/time.js';
+import { serializeOccurrence } from './occurrenceSql.js';
 import {
   findVisibleOccurrence,
   listBookmarkedOccurrences,
@@ -29,7 +30,8 @@ async function getOccurrencePageJson(client, caller, query, listRows) {
     afterKey: decodeCursor(query.cursor, occurrenceCursorSchema),
     limit: query.limit + 1,
   });
-  return serializePage(createPage(rows, query.limit, ({ startsAt, id }) => [startsAt, id]));
+  const page = createPage(rows, query.limit, ({ startsAt, id }) => [startsAt, id]);
+  return serializePage(page, serializeOccurrence);
 }
 
 export function listOccurrencesAsJson(client, caller, query) {

@@ -1,10 +1,11 @@
-import { createCalendarPageSql, listPageValues } from '../occurrences/repository.js';
+import { createOccurrenceSql } from '../occurrences/occurrenceSql.js';
+import { createCalendarRowSql, listPageValues } from '../occurrences/repository.js';
 
 // The outer select lets the planner skip the columns that a calendar file has no use for.
 const FEED_SQL = `
   select id, version, "updatedAt", title, status, venue, description,
     "allDay", "startDate", "endDate", "startsAt", "endsAt"
-  from (${createCalendarPageSql()}) feed`;
+  from (${createOccurrenceSql(createCalendarRowSql())}) feed`;
 
 /** Returns `{ id, calendarId, token }`; an existing subscription keeps its token. */
 export async function upsertSubscription(client, { userId, calendarId, token }) {
