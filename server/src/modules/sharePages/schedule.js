@@ -4,12 +4,21 @@ const FULL_DATE = { weekday: 'long', month: 'long', day: 'numeric', year: 'numer
 const SHORT_DATE = { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' };
 const TIME = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' };
 
-const createFormat = (options, timeZone = 'UTC') =>
-  new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+// Creating a format costs far more than using it, and a digest uses one for every line.
+const formatsByKey = new Map();
+
+function getFormat(options, timeZone = 'UTC') {
+  // Zone names are case-insensitive, and one entry per zone bounds the map.
+  const key = JSON.stringify([options, timeZone.toLowerCase()]);
+  if (!formatsByKey.has(key)) {
+    formatsByKey.set(key, new Intl.DateTimeFormat('en-US', { ...options, timeZone }));
+  }
+  return formatsByKey.get(key);
+}
 
 /** Formats a YYYY-MM-DD date with Intl.DateTimeFormat `options`. */
 export function formatDate(date, options = FULL_DATE) {
-  return createFormat(options).format(new Date(date));
+  return getFormat(options).format(new Date(date));
 }
 
 /** An event that only runs past midnight counts as one day. */
@@ -20,13 +29,13 @@ export function isMultiDay({ allDay, startDate, endDate, startsAt, endsAt }) {
 export function formatDates(schedule) {
   const { startDate, endDate } = schedule;
   if (!isMultiDay(schedule)) return formatDate(startDate);
-  return createFormat(SHORT_DATE).formatRange(new Date(startDate), new Date(endDate));
+  return getFormat(SHORT_DATE).formatRange(new Date(startDate), new Date(endDate));
 }
 
 /** The reader's zone is unknown, so times always name their own. */
 export function formatTimes({ allDay, startDate, endDate, startsAt, endsAt, timeZone }) {
   if (allDay) return 'All day';
-  const timeFormat = createFormat(TIME, timeZone);
+  const timeFormat = getFormat(TIME, timeZone);
   const [start, end] = [new Date(startsAt), new Date(endsAt)];
   // The narrow spaces that Intl inserts almost vanish in Manrope.
   if (startDate === endDate) return timeFormat.formatRange(start, end).replace(/\s/g, ' ');
