@@ -1,6 +1,6 @@
 // Direct inserts for the demo data and for test fixtures.
-import { hashPassword } from '../src/modules/auth/passwords.js';
-import { createCalendar } from '../src/modules/calendars/service.js';
+import { createCalendar } from '../src/modules/calendarCreation/service.js';
+import { hashPassword } from '../src/modules/credentials/passwords.js';
 import { insertFollow } from '../src/modules/follows/repository.js';
 import { findCity } from '../src/modules/places/service.js';
 

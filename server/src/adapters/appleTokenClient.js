@@ -1,5 +1,6 @@
 import { decodeJwt, importPKCS8, SignJWT } from 'jose';
 import { DeliveryError } from './deliveryError.js';
+import { sendDeliveryRequest } from './deliveryRequest.js';
 
 const APPLE_ORIGIN = 'https://appleid.apple.com';
 
@@ -15,13 +16,10 @@ export function createAppleTokenClient(config, origin = APPLE_ORIGIN) {
 
   async function postForm(path, clientId, fields) {
     const credentials = { client_id: clientId, client_secret: await createClientSecret(clientId) };
-    const response = await fetch(origin + path, {
-      method: 'POST',
+    const response = await sendDeliveryRequest(origin + path, {
+      serviceName: 'Apple',
+      timeoutMs: config.SEND_TIMEOUT_MS,
       body: new URLSearchParams({ ...credentials, ...fields }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(config.SEND_TIMEOUT_MS),
-    }).catch((error) => {
-      throw new DeliveryError(`Request to Apple failed: ${error.cause?.code ?? error.name}`);
     });
 
     const body = await response.text();

@@ -1,6 +1,7 @@
 // Speaks the request format of the relay appleboy/gorush.
 import { APPLICATION_ID } from '../lib/application.js';
 import { DeliveryError } from './deliveryError.js';
+import { sendDeliveryRequest } from './deliveryRequest.js';
 
 /** The relay's default `core.max_notification`. It refuses a longer request with status 400. */
 export const MAX_PUSH_BATCH_SIZE = 100;
@@ -48,14 +49,11 @@ export function createPushSender({ PUSH_RELAY_URL, SEND_TIMEOUT_MS }) {
      * DeliveryError if the relay does not take the request.
      */
     async sendPushes(pushes) {
-      const response = await fetch(PUSH_RELAY_URL, {
-        method: 'POST',
+      const response = await sendDeliveryRequest(PUSH_RELAY_URL, {
+        serviceName: 'Push relay',
+        timeoutMs: SEND_TIMEOUT_MS,
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({ notifications: pushes.map(createRelayNotification) }),
-        redirect: 'error',
-        signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
-      }).catch((error) => {
-        throw new DeliveryError(`Push relay request failed: ${error.cause?.code ?? error.name}`);
       });
       if (!response.ok) {
         await response.body?.cancel();

@@ -1,4 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
+import { BadRequestError } from './errors.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -37,4 +38,16 @@ export function addMonths(date, monthCount) {
 
 export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns the seconds from the Date `now` until the ISO instant `endsAt`, rounded up. */
+export function countSecondsUntil(endsAt, now) {
+  return Math.ceil((Date.parse(endsAt) - now) / 1000);
+}
+
+export function requireValidDateRange({ fromDate, toDate }) {
+  if (toDate < fromDate) {
+    const message = `toDate ${toDate} is before fromDate ${fromDate}`;
+    throw new BadRequestError('INVALID_DATE_RANGE', message, { field: 'toDate' });
+  }
 }

@@ -28,3 +28,7 @@ export async function readUploadedFile(request, maxByteCount) {
   if (!bytes) throw new BadRequestError('INVALID_UPLOAD', 'Body has no part "file"');
   return bytes;
 }
+
+export function createFileError(code, message, details) {
+  return new BadRequestError(code, message, { field: 'file', ...details });
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../lib/schemas.js';
 import { hourEntrySchema, hoursSchema } from '../hours/schemas.js';
-import { rsvpSchema } from '../rsvps/schemas.js';
+import { rsvpSchema } from '../occurrences/schemas.js';
 
 export const attendanceParamsSchema = z.object({ occurrenceId: idSchema, userId: idSchema });
 

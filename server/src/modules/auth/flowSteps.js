@@ -1,8 +1,8 @@
 import { BadRequestError } from '../../lib/errors.js';
 import { createSecretToken, hashSecret } from '../../lib/secrets.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
+import { deleteFlow, findFlow, insertFlow } from '../authFlows/repository.js';
 import { issueChallenge } from '../challenges/service.js';
-import { deleteFlow, findFlow, insertFlow } from './flowRepository.js';
 
 /**
  * @typedef {object} FlowState What an unfinished sign-in has proven, and what it is for.

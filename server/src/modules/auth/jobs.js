@@ -1,8 +1,8 @@
+import { deleteExpiredFlows } from '../authFlows/repository.js';
 import { deleteIdleAuthSessions } from '../authSessions/repository.js';
 import { getIdleCutoff } from '../authSessions/service.js';
 import { deleteExpiredChallengesAndCounts } from '../challenges/repository.js';
-import { deleteExpiredFlows } from './flowRepository.js';
-import { deleteExpiredAttempts } from './repository.js';
+import { deleteExpiredAttempts } from '../lockout/repository.js';
 
 async function deleteExpiredAuthRecords({ pool, adapters }) {
   const now = adapters.clock.getTime();

@@ -1,12 +1,10 @@
 import { z } from 'zod';
+import { SEND_RATE_LIMIT, SIGN_IN_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { createTextSchema, emailSchema, noContentSchema } from '../../lib/schemas.js';
 import { codeSchema, phoneSchema } from '../challenges/schemas.js';
-import { providerSchema } from '../credentials/schemas.js';
-import { SEND_RATE_LIMIT, SIGN_IN_RATE_LIMIT } from './rateLimits.js';
+import { newPasswordSchema, passwordSchema, providerSchema } from '../credentials/schemas.js';
 import {
   deviceNameSchema,
-  newPasswordSchema,
-  passwordSchema,
   secretTokenSchema,
   signInMethodsSchema,
   signInResultSchema,

@@ -2,13 +2,9 @@ import { z } from 'zod';
 import { birthFields } from '../../lib/age.js';
 import { createTextSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
 import { challengeSchema } from '../challenges/schemas.js';
-import { providerSchema } from '../credentials/schemas.js';
+import { newPasswordSchema, providerSchema } from '../credentials/schemas.js';
 import { profileSchema } from '../profile/schemas.js';
 
-const MAX_PASSWORD_LENGTH = 200;
-
-export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
-export const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
 export const secretTokenSchema = z.string().max(200);
 export const deviceNameSchema = createTextSchema(120).optional();
 

@@ -4,11 +4,11 @@ import { ApiError, ConflictError, UnauthorizedError } from '../../lib/errors.js'
 import { emailSchema } from '../../lib/schemas.js';
 import { parseTextableNumber } from '../challenges/phoneNumbers.js';
 import { describeChallenge } from '../challenges/service.js';
+import { verifyPassword } from '../credentials/passwords.js';
 import { findCredentials, findIdentityUserId } from '../credentials/repository.js';
+import { runAttempt } from '../lockout/service.js';
 import { advanceFlow } from './advanceFlow.js';
 import { openStep, sendFlowCode } from './flowSteps.js';
-import { runAttempt } from './lockout.js';
-import { verifyPassword } from './passwords.js';
 
 export async function requestCode(context, caller, state) {
   const flow = await openStep(context, caller, 'code', state);

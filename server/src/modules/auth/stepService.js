@@ -5,13 +5,13 @@ import { BadRequestError, ConflictError } from '../../lib/errors.js';
 import { hashSecret } from '../../lib/secrets.js';
 import { deleteChallengeByLink } from '../challenges/repository.js';
 import { consumeCode } from '../challenges/service.js';
+import { hashPassword } from '../credentials/passwords.js';
 import { findCredentials, insertIdentity } from '../credentials/repository.js';
 import { changePassword } from '../credentials/service.js';
+import { runAttempt } from '../lockout/service.js';
 import { consumeRecoveryCode } from '../twoStep/recoveryCodes.js';
 import { advanceFlow } from './advanceFlow.js';
 import { closeStep, getFlow, sendFlowCode } from './flowSteps.js';
-import { runAttempt } from './lockout.js';
-import { hashPassword } from './passwords.js';
 import { insertUser } from './repository.js';
 import { requestCode } from './service.js';
 

@@ -1,5 +1,4 @@
-import { BadRequestError } from '../../lib/errors.js';
-import { addMonths, getLocalDate } from '../../lib/time.js';
+import { addMonths, getLocalDate, requireValidDateRange } from '../../lib/time.js';
 import { runParser } from '../eventBatches/parserPool.js';
 import { flagDuplicates } from '../eventBatches/service.js';
 
@@ -8,13 +7,7 @@ const DEFAULT_RANGE_MONTH_COUNT = 24;
 
 function resolveRange(query, today) {
   const { fromDate = today, toDate = addMonths(fromDate, DEFAULT_RANGE_MONTH_COUNT) } = query;
-  if (toDate < fromDate) {
-    throw new BadRequestError(
-      'INVALID_DATE_RANGE',
-      `toDate ${toDate} is before fromDate ${fromDate}`,
-      { field: 'toDate' },
-    );
-  }
+  requireValidDateRange({ fromDate, toDate });
   return { fromDate, toDate };
 }
 

@@ -8,6 +8,7 @@ import {
   timeZoneSchema,
   visibilitySchema,
 } from '../../lib/schemas.js';
+import { baseVersionSchema } from '../../lib/versions.js';
 
 export const organizationSchema = z.enum(['demolay', 'jobsDaughters', 'rainbow']);
 
@@ -50,5 +51,5 @@ export const calendarUpdateSchema = z
     timeZone: timeZoneSchema,
   })
   .partial()
-  .extend({ baseVersion: z.int32().min(1) })
+  .extend(baseVersionSchema.shape)
   .meta({ description: 'An omitted field keeps its stored value.' });

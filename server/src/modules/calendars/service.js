@@ -1,16 +1,12 @@
-import { BadRequestError, ConflictError } from '../../lib/errors.js';
+import { BadRequestError } from '../../lib/errors.js';
 import { createPage, decodeCursor } from '../../lib/pagination.js';
 import { idSchema } from '../../lib/schemas.js';
-import { insertOffices } from '../offices/repository.js';
+import { requireBaseVersion } from '../../lib/versions.js';
 import { getCalendarAccess, requireAdvisor } from '../permissions/service.js';
 import { stateNamesByCode } from '../places/gazetteer.js';
 import { getAddressCity } from '../places/service.js';
-import { PRESET_ROLES } from '../roles/presets.js';
-import { insertRoles } from '../roles/repository.js';
-import { STARTER_OFFICE_TITLES } from './organizations.js';
 import {
   findCalendar,
-  insertCalendar,
   isDatabaseTimeZone,
   listCalendarSummaries,
   lockCalendar,
@@ -41,28 +37,11 @@ export async function getCalendar(client, caller, calendarId) {
   return canViewDetails ? calendar : { ...calendar, ...HIDDEN_DETAILS };
 }
 
-/**
- * Creates a members-only calendar in the city `place`, with the preset roles and its organization's
- * starter offices. Returns its id.
- */
-export async function createCalendar(client, { name, organization, address, place, now }) {
-  const calendarId = await insertCalendar(client, { ...place, name, organization, address }, now);
-  await insertRoles(client, calendarId, PRESET_ROLES);
-  await insertOffices(client, calendarId, STARTER_OFFICE_TITLES[organization]);
-  return calendarId;
-}
-
 export async function updateCalendar(client, caller, { calendarId, baseVersion, ...fields }) {
   await lockCalendar(client, calendarId);
   await requireAdvisor(client, caller, calendarId);
   const calendar = await getCalendar(client, caller, calendarId);
-  if (calendar.version !== baseVersion) {
-    throw new ConflictError(
-      'VERSION_CONFLICT',
-      `Calendar ${calendarId} has version ${calendar.version}; baseVersion is ${baseVersion}`,
-      calendar,
-    );
-  }
+  requireBaseVersion('Calendar', calendar, baseVersion);
   const isChanged = (name) => name in fields && fields[name] !== calendar[name];
   if (isChanged('timeZone') && !(await isDatabaseTimeZone(client, fields.timeZone))) {
     throw new BadRequestError(

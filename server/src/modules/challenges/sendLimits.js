@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/transaction.js';
 import { TooManyRequestsError } from '../../lib/errors.js';
 import { hashSecret } from '../../lib/secrets.js';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../lib/time.js';
+import { addMilliseconds, countSecondsUntil, DAY_MS, MINUTE_MS } from '../../lib/time.js';
 import { incrementSendCount } from './repository.js';
 
 function listSendLimits(config, { channel, destination }) {
@@ -29,7 +29,7 @@ export function reserveSend({ config, pool }, { channel, destination, now }) {
         throw new TooManyRequestsError(
           'SEND_LIMIT_REACHED',
           `The limit of ${maxCount} ${channel} codes is reached until ${expiresAt}`,
-          { retryAfterSeconds: Math.ceil((Date.parse(expiresAt) - now) / 1000) },
+          { retryAfterSeconds: countSecondsUntil(expiresAt, now) },
         );
       }
     }

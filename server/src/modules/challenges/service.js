@@ -1,14 +1,14 @@
-import { randomInt } from 'node:crypto';
 import { DeliveryError } from '../../adapters/deliveryError.js';
 import { ApiError, ConflictError } from '../../lib/errors.js';
-import { createSecretToken, hashSecret } from '../../lib/secrets.js';
+import { createSecretToken, generateRandomCode, hashSecret } from '../../lib/secrets.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
-import { isOptedOut } from '../smsReplies/repository.js';
+import { isOptedOut } from '../smsOptOuts/repository.js';
 import { hasLink, renderChallengeMail, renderChallengeText } from './messages.js';
 import { deleteChallengeByCode, upsertChallenge } from './repository.js';
 import { reserveSend } from './sendLimits.js';
 
 const CHALLENGE_LIFETIME_MS = 10 * MINUTE_MS;
+const CODE_ALPHABET = '0123456789';
 const CODE_LENGTH = 6;
 
 export function requireSmsSender(adapters) {
@@ -38,7 +38,7 @@ export async function issueChallenge(context, { owner, purpose, channel, destina
   if (channel === 'sms') requireSmsSender(adapters);
   await reserveSend(context, { channel, destination, now });
 
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = generateRandomCode(CODE_ALPHABET, CODE_LENGTH);
   const linkToken = channel === 'email' && hasLink(purpose) ? createSecretToken() : null;
   await upsertChallenge(pool, {
     ...owner,

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { runTransaction } from '../../database/transaction.js';
+import { SEND_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { emailSchema, noContentSchema } from '../../lib/schemas.js';
-import { SEND_RATE_LIMIT } from '../auth/rateLimits.js';
-import { newPasswordSchema } from '../auth/schemas.js';
 import { parseTextableNumber } from '../challenges/phoneNumbers.js';
 import { challengeSchema, codeSchema, phoneSchema } from '../challenges/schemas.js';
 import { deleteIdentities } from './repository.js';
-import { providerSchema } from './schemas.js';
+import { newPasswordSchema, providerSchema } from './schemas.js';
 import {
   changePassword,
   confirmContactChange,

@@ -1,13 +1,13 @@
 import { runTransaction } from '../../database/transaction.js';
 import { ConflictError, UnauthorizedError } from '../../lib/errors.js';
 import { enqueueAccountNotice } from '../accountNotices/service.js';
-import { deleteUserFlows } from '../auth/flowRepository.js';
-import { runAttempt } from '../auth/lockout.js';
-import { hashPassword } from '../auth/passwords.js';
-import { deleteAttempts } from '../auth/repository.js';
+import { deleteUserFlows } from '../authFlows/repository.js';
 import { deleteOtherAuthSessions } from '../authSessions/repository.js';
 import { findChallenge } from '../challenges/repository.js';
 import { consumeCode, describeChallenge, issueChallenge } from '../challenges/service.js';
+import { deleteAttempts } from '../lockout/repository.js';
+import { runAttempt } from '../lockout/service.js';
+import { hashPassword } from './passwords.js';
 import { lockCredentials, updateContact, updatePasswordHash } from './repository.js';
 
 /** Signs out every device of the user but the one with `authSessionId`. */

@@ -1,6 +1,6 @@
 import { runTransaction } from '../../database/transaction.js';
+import { SEND_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { noContentSchema } from '../../lib/schemas.js';
-import { SEND_RATE_LIMIT } from '../auth/rateLimits.js';
 import { challengeSchema } from '../challenges/schemas.js';
 import { dependentParamsSchema } from '../guardians/schemas.js';
 import { confirmConversion, startConversion } from './conversion.js';

@@ -11,7 +11,7 @@ export default async function registerDigestRoutes(app) {
     },
     async handler({ caller, body }, reply) {
       await updateTimeZone(app.pool, caller.userId, body.timeZone);
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 }

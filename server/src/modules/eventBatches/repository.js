@@ -1,8 +1,8 @@
+import { acquireAdvisoryLock } from '../../database/locks.js';
+
 /** Serializes the batches of a calendar until the transaction ends. */
 export async function lockCalendarBatches(client, calendarId) {
-  await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `eventBatches/${calendarId}`,
-  ]);
+  await acquireAdvisoryLock(client, `eventBatches/${calendarId}`);
 }
 
 /** Returns the Set of `sourceKeys` that already have an event. */

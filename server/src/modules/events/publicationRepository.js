@@ -1,8 +1,8 @@
+import { acquireAdvisoryLock } from '../../database/locks.js';
+
 /** Returns the earlier publication with this key, after waiting for one that is in progress. */
 export async function lockPublication(client, { userId, idempotencyKey }) {
-  await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `${userId}/${idempotencyKey}`,
-  ]);
+  await acquireAdvisoryLock(client, `${userId}/${idempotencyKey}`);
   const { rows } = await client.query(
     `select request_hash as "requestHash", response from event_publications
      where user_id = $1 and idempotency_key = $2`,

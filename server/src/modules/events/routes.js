@@ -1,9 +1,9 @@
 import { runTransaction } from '../../database/transaction.js';
 import { createPageSchema, noContentSchema } from '../../lib/schemas.js';
+import { baseVersionQuerySchema } from '../../lib/versions.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
 import { publishOnce } from './publication.js';
 import {
-  baseVersionQuerySchema,
   editTargetSchema,
   eventCreationSchema,
   eventParamsSchema,

@@ -12,6 +12,7 @@ import {
   timeZoneSchema,
   visibilitySchema,
 } from '../../lib/schemas.js';
+import { baseVersionSchema } from '../../lib/versions.js';
 import { POSTER_URL_PATTERN } from '../posters/url.js';
 import { MAX_SERIES_DATE_COUNT } from '../recurrence/expansion.js';
 import { ruleSchema } from '../recurrence/schemas.js';
@@ -20,8 +21,6 @@ const MAX_AGENDA_SESSION_COUNT = 100;
 
 export const eventTypeSchema = z.enum(['meeting', 'service', 'social', 'fundraiser', 'other']);
 export const eventParamsSchema = z.object({ eventId: idSchema });
-export const baseVersionSchema = z.object({ baseVersion: z.int32().min(1) });
-export const baseVersionQuerySchema = z.object({ baseVersion: z.coerce.number().int().min(1) });
 
 const venueFieldsSchema = z.object({
   name: createTextSchema(120).nullish(),

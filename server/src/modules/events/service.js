@@ -1,5 +1,4 @@
 import { ConflictError } from '../../lib/errors.js';
-import { getOccurrence } from '../occurrences/service.js';
 import { requireMemberViewer, requirePermission } from '../permissions/service.js';
 import { requireCalendarPoster } from '../posters/service.js';
 import { describeDeletion, describeUpdate, recordChanges } from './changes.js';
@@ -106,7 +105,6 @@ async function setCancellation(client, caller, { occurrenceId, baseVersion }, is
   await updateOccurrences(client, [after]);
   await updateEventRow(client, caller, incrementVersion(event));
   await recordChanges(client, caller, describeUpdate({ oldEvent: event, event, before, after }));
-  return getOccurrence(client, caller, occurrenceId);
 }
 
 export function cancelOccurrence(client, caller, edit) {

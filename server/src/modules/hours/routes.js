@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { runTransaction } from '../../database/transaction.js';
 import { idSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
+import { baseVersionQuerySchema } from '../../lib/versions.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
 import { CSV_REPORTS } from './csv.js';
 import { listFamilyTotals } from './repository.js';
 import {
   calendarTotalsSchema,
-  entryDeletionSchema,
   entryPageSchema,
   entryParamsSchema,
   entryQuerySchema,
@@ -93,7 +93,7 @@ export default async function registerHourRoutes(app) {
       await runTransaction(app.pool, (client) =>
         createEntries(client, caller, { ...params, ...body }),
       );
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 
@@ -112,14 +112,14 @@ export default async function registerHourRoutes(app) {
     schema: {
       operationId: 'deleteHourEntry',
       params: entryParamsSchema,
-      querystring: entryDeletionSchema,
+      querystring: baseVersionQuerySchema,
       response: { 204: noContentSchema },
     },
     async handler({ caller, params, query }, reply) {
       await runTransaction(app.pool, (client) =>
         removeEntry(client, caller, { ...params, ...query }),
       );
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 }

@@ -7,6 +7,7 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../../lib/schemas.js';
+import { baseVersionSchema } from '../../lib/versions.js';
 
 export const HOURS_STEP = 0.25;
 export const MAX_ENTRY_HOURS = 200;
@@ -26,9 +27,7 @@ export const newEntriesSchema = entryFieldsSchema.extend({
   idempotencyKey: idSchema.optional().describe('A repeated key adds no second entry for a user.'),
 });
 
-export const entryUpdateSchema = entryFieldsSchema.extend({ baseVersion: z.int32().min(1) });
-
-export const entryDeletionSchema = z.object({ baseVersion: z.coerce.number().int().min(1) });
+export const entryUpdateSchema = entryFieldsSchema.extend(baseVersionSchema.shape);
 
 export const hourEntrySchema = z
   .object({

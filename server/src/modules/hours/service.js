@@ -1,6 +1,7 @@
 import { BadRequestError, ConflictError, NotFoundError } from '../../lib/errors.js';
 import { createPage, decodeCursor } from '../../lib/pagination.js';
-import { getLocalDate } from '../../lib/time.js';
+import { getLocalDate, requireValidDateRange } from '../../lib/time.js';
+import { requireBaseVersion } from '../../lib/versions.js';
 import { findCalendar } from '../calendars/repository.js';
 import { lockActiveMemberIds } from '../offices/installationRepository.js';
 import { findCalendarAccess } from '../permissions/repository.js';
@@ -53,13 +54,7 @@ async function lockEditableEntry(client, caller, { entryId, baseVersion }) {
   }
   await requirePermission(client, caller, entry.calendarId, 'recordHours');
 
-  if (entry.version !== baseVersion) {
-    throw new ConflictError(
-      'VERSION_CONFLICT',
-      `Hour entry ${entryId} has version ${entry.version}; baseVersion is ${baseVersion}`,
-      entry,
-    );
-  }
+  requireBaseVersion('Hour entry', entry, baseVersion);
   return entry;
 }
 
@@ -91,12 +86,7 @@ async function resolveReportRange(client, caller, query) {
 
   const term = await findCurrentTerm(client, calendarId, caller.now);
   const { fromDate = term.fromDate, toDate = term.toDate } = query;
-  if (toDate < fromDate) {
-    throw new BadRequestError(
-      'INVALID_DATE_RANGE',
-      `toDate ${toDate} is before fromDate ${fromDate}`,
-    );
-  }
+  requireValidDateRange({ fromDate, toDate });
   return { calendarId, fromDate, toDate };
 }
 

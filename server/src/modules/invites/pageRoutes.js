@@ -1,6 +1,6 @@
 import { html } from '../../lib/html.js';
+import { CODE_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { createAppUrl, PAGE_ROUTE_OPTIONS, sendPage } from '../../lib/webPage.js';
-import { CODE_RATE_LIMIT } from './codes.js';
 import { InvalidInviteError, previewInvite } from './service.js';
 
 const INVALID_INVITE_PAGE = {

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/transaction.js';
+import { CODE_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { createPageSchema, noContentSchema } from '../../lib/schemas.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
-import { CODE_RATE_LIMIT } from './codes.js';
 import {
   inviteCodeParamsSchema,
   inviteFieldsSchema,

@@ -1,6 +1,6 @@
 import { runTransaction } from '../../database/transaction.js';
+import { CODE_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { noContentSchema } from '../../lib/schemas.js';
-import { CODE_RATE_LIMIT } from '../invites/codes.js';
 import { memberParamsSchema } from '../members/schemas.js';
 import { joinFieldsSchema, joinResultSchema, leaveQuerySchema } from './schemas.js';
 import { joinCalendar, leaveCalendar } from './service.js';

@@ -1,3 +1,5 @@
+import { acquireAdvisoryLock } from '../../database/locks.js';
+
 /** Returns the id of the calendar that the batch's change records share. */
 export async function insertPendingBatch(client, batchId) {
   const { rows } = await client.query(
@@ -11,9 +13,7 @@ export async function insertPendingBatch(client, batchId) {
 
 /** Returns the ids of the calendar's pending batches, oldest first, to one transaction at a time. */
 export async function claimPendingBatches(client, calendarId) {
-  await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `fanOut/${calendarId}`,
-  ]);
+  await acquireAdvisoryLock(client, `fanOut/${calendarId}`);
   const { rows } = await client.query(
     `with claimed as (delete from pending_change_batches where calendar_id = $1 returning *)
      select batch_id as id from claimed order by sequence_number`,

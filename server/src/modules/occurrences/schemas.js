@@ -11,9 +11,18 @@ import {
   timeSchema,
 } from '../../lib/schemas.js';
 import { eventSchema, eventTypeSchema } from '../events/schemas.js';
-import { rsvpSchema } from '../rsvps/schemas.js';
+
+const MAX_GUEST_COUNT = 3;
 
 export const occurrenceParamsSchema = z.object({ occurrenceId: idSchema });
+
+export const rsvpSchema = z
+  .object({
+    userId: idSchema,
+    answer: z.enum(['going', 'maybe', 'no']),
+    guestCount: z.int().min(0).max(MAX_GUEST_COUNT),
+  })
+  .meta({ id: 'Rsvp' });
 
 export const occurrenceSchema = eventSchema
   .extend({

@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
-import { BadRequestError } from '../../lib/errors.js';
+import { createFileError } from '../../lib/uploads.js';
 import { MAX_POSTER_PIXEL_COUNT } from './limits.js';
 
 const PDF_RENDER_TIMEOUT_MS = 30_000;
@@ -17,10 +17,6 @@ const pdfWorkerPool = new Piscina({
   maxThreads: 2,
   idleTimeout: PDF_WORKER_IDLE_TIMEOUT_MS,
 });
-
-function createFileError(code, message) {
-  return new BadRequestError(code, message, { field: 'file' });
-}
 
 /** Returns "jpeg", "png" or "pdf" from the content; the file name and media type are not trusted. */
 export function detectFormat(bytes) {

@@ -54,7 +54,7 @@ export default async function registerPosterRoutes(app) {
     },
     async handler({ caller, params }, reply) {
       await retainPoster(app.pool, caller, params.posterId);
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 }

@@ -1,10 +1,12 @@
+import { acquireAdvisoryLock } from '../../database/locks.js';
+
 export async function deletePushToken(client, token) {
   await client.query('delete from push_tokens where token = $1', [token]);
 }
 
 /** Takes the token from any other auth session, whose unsent pushes are deleted with its row. */
 export async function replacePushToken(client, authSessionId, { value, platform, canAlert }) {
-  await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [value]);
+  await acquireAdvisoryLock(client, value);
   await client.query('delete from push_tokens where token = $1 and auth_session_id <> $2', [
     value,
     authSessionId,

@@ -25,7 +25,7 @@ export default async function registerPushTokenRoutes(app) {
           replacePushToken(client, caller.authSessionId, body),
         );
       }
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 
@@ -39,7 +39,7 @@ export default async function registerPushTokenRoutes(app) {
     },
     async handler({ body }, reply) {
       await deletePushToken(app.pool, body.value);
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 }

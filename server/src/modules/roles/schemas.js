@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../../lib/schemas.js';
+import { baseVersionSchema } from '../../lib/versions.js';
 import { permissionsSchema } from '../permissions/schemas.js';
 
 const presetSchema = z.enum(['member', 'officer', 'scribe', 'serviceLead', 'advisor']);
@@ -13,7 +14,7 @@ export const roleFieldsSchema = z.object({
   permissions: permissionsSchema,
 });
 
-export const roleUpdateSchema = roleFieldsSchema.extend({ baseVersion: z.int32().min(1) });
+export const roleUpdateSchema = roleFieldsSchema.extend(baseVersionSchema.shape);
 
 export const roleSchema = z
   .object({

@@ -1,4 +1,5 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
+import { requireBaseVersion } from '../../lib/versions.js';
 import { lockCalendar } from '../calendars/repository.js';
 import { createPermissionFlags, listGrantedNames } from '../permissions/schemas.js';
 import { requireAdvisor } from '../permissions/service.js';
@@ -60,13 +61,7 @@ export async function createRole(client, caller, { calendarId, name, preset, per
 export async function updateRole(client, caller, { calendarId, roleId, baseVersion, ...fields }) {
   const roles = await lockRoles(client, caller, calendarId);
   const role = await getEditableRole(client, { calendarId, roleId });
-  if (role.version !== baseVersion) {
-    throw new ConflictError(
-      'VERSION_CONFLICT',
-      `Role ${roleId} has version ${role.version}; baseVersion is ${baseVersion}`,
-      role,
-    );
-  }
+  requireBaseVersion('Role', role, baseVersion);
   requireUnusedName(roles, { roleId, name: fields.name });
 
   await updateRoleFields(client, {

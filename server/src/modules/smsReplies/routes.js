@@ -2,15 +2,17 @@ import formbody from '@fastify/formbody';
 import { z } from 'zod';
 import { UnauthorizedError } from '../../lib/errors.js';
 import { noContentSchema } from '../../lib/schemas.js';
-import { hashSecret } from '../../lib/secrets.js';
+import { formatBasicAuthorization, hashSecret } from '../../lib/secrets.js';
 import { handleSmsReply } from './service.js';
 
 const WEBHOOK_USERNAME = 'gateway';
 
 function hasWebhookCredentials(config, authorization = '') {
   if (!config.SMS_WEBHOOK_SECRET) return false;
-  const credentials = Buffer.from(`${WEBHOOK_USERNAME}:${config.SMS_WEBHOOK_SECRET}`);
-  const expectedAuthorization = `Basic ${credentials.toString('base64')}`;
+  const expectedAuthorization = formatBasicAuthorization(
+    WEBHOOK_USERNAME,
+    config.SMS_WEBHOOK_SECRET,
+  );
   // Comparing keyed hashes makes the comparison's duration independent of the secret.
   return hashSecret(config, authorization) === hashSecret(config, expectedAuthorization);
 }

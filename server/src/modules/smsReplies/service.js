@@ -2,8 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { runTransaction } from '../../database/transaction.js';
 import { enqueueAccountNotice } from '../accountNotices/service.js';
 import { deleteDestinationChallenges } from '../challenges/repository.js';
+import { deleteOptOut, insertOptOut } from '../smsOptOuts/repository.js';
 import { suspendTwoStep } from '../twoStep/repository.js';
-import { deleteOptOut, insertOptOut } from './repository.js';
 
 const STOP_KEYWORDS = [
   'STOP',

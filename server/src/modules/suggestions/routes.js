@@ -24,10 +24,6 @@ import {
 } from './schemas.js';
 
 export default async function registerSuggestionRoutes(app) {
-  function runService(service, { caller, params, body }) {
-    return runTransaction(app.pool, (client) => service(client, caller, { ...body, ...params }));
-  }
-
   app.post('/v1/events/:eventId/suggestions', {
     schema: {
       operationId: 'createSuggestion',
@@ -35,9 +31,11 @@ export default async function registerSuggestionRoutes(app) {
       body: suggestionCreationSchema,
       response: { 201: suggestionSchema },
     },
-    handler(request, reply) {
+    handler({ caller, params, body }, reply) {
       reply.code(201);
-      return runService(createSuggestion, request);
+      return runTransaction(app.pool, (client) =>
+        createSuggestion(client, caller, { ...params, ...body }),
+      );
     },
   });
 
@@ -76,8 +74,8 @@ export default async function registerSuggestionRoutes(app) {
       params: suggestionParamsSchema,
       response: { 204: noContentSchema },
     },
-    async handler(request, reply) {
-      await runService(withdrawSuggestion, request);
+    async handler({ caller, params }, reply) {
+      await runTransaction(app.pool, (client) => withdrawSuggestion(client, caller, params));
       reply.code(204);
     },
   });
@@ -88,7 +86,8 @@ export default async function registerSuggestionRoutes(app) {
       params: suggestionParamsSchema,
       response: { 200: applicationPreviewSchema },
     },
-    handler: (request) => runService(previewApplication, request),
+    handler: ({ caller, params }) =>
+      runTransaction(app.pool, (client) => previewApplication(client, caller, params)),
   });
 
   app.post('/v1/suggestions/:suggestionId/apply', {
@@ -98,7 +97,8 @@ export default async function registerSuggestionRoutes(app) {
       body: applicationSchema,
       response: { 200: suggestionSchema },
     },
-    handler: (request) => runService(applySuggestion, request),
+    handler: ({ caller, params, body }) =>
+      runTransaction(app.pool, (client) => applySuggestion(client, caller, { ...params, ...body })),
   });
 
   app.post('/v1/suggestions/:suggestionId/decline', {
@@ -108,7 +108,10 @@ export default async function registerSuggestionRoutes(app) {
       body: declineSchema,
       response: { 200: suggestionSchema },
     },
-    handler: (request) => runService(declineSuggestion, request),
+    handler: ({ caller, params, body }) =>
+      runTransaction(app.pool, (client) =>
+        declineSuggestion(client, caller, { ...params, ...body }),
+      ),
   });
 
   app.post('/v1/suggestions/:suggestionId/rediff', {
@@ -117,6 +120,7 @@ export default async function registerSuggestionRoutes(app) {
       params: suggestionParamsSchema,
       response: { 200: suggestionSchema },
     },
-    handler: (request) => runService(rediffSuggestion, request),
+    handler: ({ caller, params }) =>
+      runTransaction(app.pool, (client) => rediffSuggestion(client, caller, params)),
   });
 }

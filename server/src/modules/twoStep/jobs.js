@@ -1,6 +1,6 @@
 import { rethrowUnlessPermanent } from '../../adapters/deliveryError.js';
 import { runTransaction } from '../../database/transaction.js';
-import { isOptedOut } from '../smsReplies/repository.js';
+import { isOptedOut } from '../smsOptOuts/repository.js';
 import { applyDueTwoStepResets } from './service.js';
 
 async function sendTwoStepResetText({ config, pool, adapters }, { phone, actionPath }) {

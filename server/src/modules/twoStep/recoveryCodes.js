@@ -1,5 +1,5 @@
-import { randomInt } from 'node:crypto';
 import { genSalt, getSalt, hash } from 'bcryptjs';
+import { generateRandomCode } from '../../lib/secrets.js';
 import { deleteRecoveryCodeHash, findAnyRecoveryCodeHash } from './repository.js';
 
 const RECOVERY_CODE_COUNT = 10;
@@ -7,14 +7,11 @@ const RECOVERY_CODE_LENGTH = 10;
 // Without the look-alike characters 0, O, 1, I and L.
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-function createRecoveryCode() {
-  const pickCharacter = () => ALPHABET[randomInt(ALPHABET.length)];
-  return Array.from({ length: RECOVERY_CODE_LENGTH }, pickCharacter).join('');
-}
+const generateRecoveryCode = () => generateRandomCode(ALPHABET, RECOVERY_CODE_LENGTH);
 
 /** The codes of a set share a salt, so that checking one costs one bcrypt hash instead of ten. */
 export async function createRecoveryCodeSet() {
-  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, createRecoveryCode);
+  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, generateRecoveryCode);
   const salt = await genSalt();
   const codeHashes = [];
   // bcryptjs runs on the event loop; hashing in sequence lets other requests run in between.

@@ -3,11 +3,11 @@ import { enqueueJob } from '../../jobs/queue.js';
 import { ConflictError } from '../../lib/errors.js';
 import { addMilliseconds, HOUR_MS } from '../../lib/time.js';
 import { enqueueAccountNotice } from '../accountNotices/service.js';
-import { deleteUserFlows } from '../auth/flowRepository.js';
+import { deleteUserFlows } from '../authFlows/repository.js';
 import { requireSmsSender } from '../challenges/service.js';
 import { findCredentials, lockCredentials } from '../credentials/repository.js';
 import { notifyTwoStepReset } from '../notifications/notices.js';
-import { isOptedOut } from '../smsReplies/repository.js';
+import { isOptedOut } from '../smsOptOuts/repository.js';
 import { createRecoveryCodeSet } from './recoveryCodes.js';
 import {
   insertTwoStepReset,

@@ -2,7 +2,3 @@ import { BadRequestError } from '../../../lib/errors.js';
 
 /** An entry that cannot become an event. `code` is the `reason` of a SkippedEntry. */
 export class EntryError extends BadRequestError {}
-
-export function createFileError(code, message, details) {
-  return new BadRequestError(code, message, { field: 'file', ...details });
-}

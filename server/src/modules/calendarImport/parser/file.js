@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { createFileError } from './errors.js';
+import { createFileError } from '../../../lib/uploads.js';
 
 // Accepts a date without VALUE=DATE, as older Apple exports write it.
 ICAL.design.strict = false;

@@ -1,11 +1,11 @@
 import { BadRequestError } from '../../../lib/errors.js';
 import { addDays } from '../../../lib/time.js';
+import { createFileError } from '../../../lib/uploads.js';
 import { MAX_BATCH_EVENT_COUNT, MAX_IMPORT_OCCURRENCE_COUNT } from '../../eventBatches/limits.js';
 import { truncateSourceText } from '../../eventBatches/sourceText.js';
 import { MAX_OCCURRENCE_DAY_COUNT } from '../../recurrence/schedule.js';
 import { createDraft } from './drafts.js';
 import { readEntry } from './entries.js';
-import { createFileError } from './errors.js';
 import { parseBlock, readCalendarFile } from './file.js';
 import { createSingleEvent, expandMaster, overlapsRange } from './series.js';
 import { createZoneResolver, findNamedZone } from './timeZones.js';

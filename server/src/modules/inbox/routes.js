@@ -27,7 +27,7 @@ export default async function registerNotificationRoutes(app) {
     },
     async handler({ caller, body }, reply) {
       await updateNotificationsToRead(app.pool, caller, body.createdUntil);
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 
@@ -39,7 +39,7 @@ export default async function registerNotificationRoutes(app) {
     },
     async handler({ caller, params }, reply) {
       await markNotificationRead(app.pool, caller, params.notificationId);
-      return reply.code(204).send();
+      reply.code(204);
     },
   });
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { runTransaction } from '../../database/transaction.js';
 import { noContentSchema } from '../../lib/schemas.js';
+import { baseVersionQuerySchema, baseVersionSchema } from '../../lib/versions.js';
 import { occurrenceParamsSchema, occurrenceSchema } from '../occurrences/schemas.js';
-import { baseVersionQuerySchema, baseVersionSchema } from './schemas.js';
-import { cancelOccurrence, deleteEvent, restoreOccurrence } from './service.js';
+import { cancelOccurrence, deleteEvent, restoreOccurrence } from '../events/service.js';
+import { getOccurrence } from '../occurrences/service.js';
 
 const STATUS_ACTIONS = { cancel: cancelOccurrence, restore: restoreOccurrence };
 
@@ -17,7 +18,10 @@ export default async function registerOccurrenceEditRoutes(app) {
         response: { 200: occurrenceSchema },
       },
       handler: ({ caller, params, body }) =>
-        runTransaction(app.pool, (client) => changeStatus(client, caller, { ...params, ...body })),
+        runTransaction(app.pool, async (client) => {
+          await changeStatus(client, caller, { ...params, ...body });
+          return getOccurrence(client, caller, params.occurrenceId);
+        }),
     });
   }
 

@@ -1,5 +1,5 @@
 import { TooManyRequestsError, UnauthorizedError } from '../../lib/errors.js';
-import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
+import { addMilliseconds, countSecondsUntil, MINUTE_MS } from '../../lib/time.js';
 import { deleteAttempts, incrementAttemptCount } from './repository.js';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -22,7 +22,7 @@ export async function runAttempt(pool, { kind, identifier, now }, checkSecret) {
     maxAttemptCount: MAX_ATTEMPT_COUNT,
   });
   const remainingAttemptCount = MAX_ATTEMPT_COUNT - attemptCount;
-  const lockDetails = { retryAfterSeconds: Math.ceil((Date.parse(expiresAt) - now) / 1000) };
+  const lockDetails = { retryAfterSeconds: countSecondsUntil(expiresAt, now) };
 
   if (remainingAttemptCount < 0) {
     const message = `${MAX_ATTEMPT_COUNT} ${kind} attempts failed; locked until ${expiresAt}`;
