@@ -91,3 +91,6 @@ export function buildOccurrence(overrides) {
     ...overrides,
   };
 }
+
+/** The only page of one of the API's lists. */
+export const buildPage = (items) => ({ items, nextCursor: null });

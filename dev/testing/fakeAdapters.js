@@ -28,7 +28,7 @@ function DateTimeInput({ label, onChange, children }) {
   );
 }
 
-export const createAsyncMock = (value) => jest.fn(async () => value);
+const createAsyncMock = (value) => jest.fn(async () => value);
 
 export function createFakeAdapters(api) {
   return {

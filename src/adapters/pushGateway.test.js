@@ -63,15 +63,27 @@ test('onReceive ignores reminders', () => {
   expect(handler).toHaveBeenCalledTimes(1);
 });
 
-test('a background push goes to the open app, or else to the background handler', async () => {
+function registerBothHandlers() {
   const gateway = createPushGateway();
   const handlerNames = [];
   gateway.onBackgroundReceive(() => handlerNames.push('background'));
   const unsubscribe = gateway.onReceive(() => handlerNames.push('app'));
+  return { handlerNames, unsubscribe };
+}
+
+test('a background push goes to the onReceive handler', async () => {
+  const { handlerNames } = registerBothHandlers();
 
   await runBackgroundTask();
+
+  expect(handlerNames).toEqual(['app']);
+});
+
+test('without an onReceive handler, a background push goes to the background handler', async () => {
+  const { handlerNames, unsubscribe } = registerBothHandlers();
   unsubscribe();
+
   await runBackgroundTask();
 
-  expect(handlerNames).toEqual(['app', 'background']);
+  expect(handlerNames).toEqual(['background']);
 });

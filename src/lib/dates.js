@@ -6,6 +6,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+export const MINUTE_MS = 60_000;
+
 // No zone changes its offset on this date, so every time exists on it.
 const TIME_REFERENCE_DATE = '2001-01-10';
 
@@ -22,6 +24,13 @@ export const formatTime = (time) => format(parseTime(time), 'h:mm a');
 export function formatDateWithYear(date, pattern) {
   const isCurrentYear = parseDate(date).getFullYear() === new Date().getFullYear();
   return formatDate(date, isCurrentYear ? pattern : `${pattern}, yyyy`);
+}
+
+/** "Jan 1 – Jun 30, 2027", or "Nov 15, 2026 – Mar 14, 2027". */
+export function formatPeriod(startDate, endDate) {
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const start = formatDate(startDate, isSameYear ? 'MMM d' : 'MMM d, yyyy');
+  return `${start} – ${formatDate(endDate, 'MMM d, yyyy')}`;
 }
 
 /** Formats an instant in the device's zone: "Mar 7, 4:12 PM". */

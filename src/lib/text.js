@@ -13,6 +13,15 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts that are present with commas, as in an accessibility label. */
+export function joinPhrases(parts) {
+  return parts.filter(Boolean).join(', ');
+}
+
+export function formatCity({ city, state }) {
+  return `${city}, ${state}`;
+}
+
 export function getFirstName(displayName) {
   return displayName.split(/\s+/)[0];
 }

@@ -5,3 +5,8 @@ import { formatLengthError } from './limits';
 export function createTextSchema(maxLength) {
   return z.string().trim().max(maxLength, formatLengthError(maxLength));
 }
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .pipe(z.email('Enter an email address like name@example.org.'));

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 
-export function useDebouncedValue(value, delayMs = 250) {
+const DEBOUNCE_MS = 250;
+
+export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timeout = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
     return () => clearTimeout(timeout);
-  }, [value, delayMs]);
+  }, [value]);
 
   return debouncedValue;
 }

@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { formatIsoDate } from './dates';
+import { formatIsoDate, MINUTE_MS } from './dates';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 5000;
 
 function subscribeToClock(listener) {

@@ -1,12 +1,10 @@
 import { Stack } from 'expo-router';
 import { useAccount } from '../../api/SessionProvider';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../components/ui/Screen';
-import { TopBar } from '../../components/ui/TopBar';
 import { useStackOptions } from '../../components/ui/useStackOptions';
 import { useProfile } from '../currentUser/api';
-import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 
 const REFUSAL = {
   icon: 'lock-closed',
@@ -19,11 +17,6 @@ export function AdminLayout() {
   const query = useProfile();
   const stackOptions = useStackOptions();
   if (query.data?.isAdmin) return <Stack screenOptions={stackOptions} />;
-  if (!isGuest && !query.data) return <QueryFallbackScreen query={query} />;
-
-  return (
-    <Screen topBar={<TopBar />}>
-      {isGuest ? <SignInPrompt {...REFUSAL} /> : <EmptyState {...REFUSAL} />}
-    </Screen>
-  );
+  if (isGuest) return <SignInPromptScreen {...REFUSAL} />;
+  return query.data ? <EmptyStateScreen {...REFUSAL} /> : <QueryFallbackScreen query={query} />;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildOccurrence, buildProfile, createId } from '../../../dev/testing/builders';
+import { buildOccurrence, buildPage, buildProfile, createId } from '../../../dev/testing/builders';
 import {
   createTestApp,
   fillField,
@@ -20,7 +20,7 @@ const target = { targetType: 'event', targetId: createId() };
 async function launchAdminRoute(path, itemsByOperationId = {}) {
   const app = createTestApp({ profile: buildProfile({ isAdmin: true }) });
   for (const [operationId, items] of Object.entries(itemsByOperationId)) {
-    app.api.setHandler(operationId, () => ({ items, nextCursor: null }));
+    app.api.setHandler(operationId, () => buildPage(items));
   }
   await app.launchApp(path);
   return app;

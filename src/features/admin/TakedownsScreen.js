@@ -12,14 +12,14 @@ import { useSubmission } from '../../components/ui/useSubmission';
 import { formatInstant } from '../../lib/dates';
 import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useRestoreTarget, useTakedowns } from './api';
-import { describeTarget, formatAdminError } from './messages';
+import { describeTarget, getAdminErrorMessage } from './messages';
 
 function TakedownRow({ takedown }) {
   const { id, title, targetType, createdAt } = takedown;
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
   const submission = useSubmission(useRestoreTarget({ targetType, targetId: id }), {
-    formatError: formatAdminError,
+    formatError: getAdminErrorMessage,
     hasErrorToast: true,
   });
 

@@ -1,5 +1,5 @@
 import { getErrorMessage } from '../../api/errors';
-import { joinDetails } from '../../lib/text';
+import { formatCity, joinDetails } from '../../lib/text';
 import { ORGANIZATIONS } from '../calendars/organizations';
 
 const ERROR_MESSAGES = {
@@ -9,13 +9,13 @@ const ERROR_MESSAGES = {
   NOT_FOUND: 'This was withdrawn, or another admin has already handled it.',
 };
 
-export function formatAdminError(error) {
+export function getAdminErrorMessage(error) {
   return getErrorMessage(error, ERROR_MESSAGES);
 }
 
 /** "DeMolay · Cedar Falls, IA", for a calendar or a request for one. */
-export function describeGroup({ organization, city, state }) {
-  return joinDetails(ORGANIZATIONS[organization].shortName, `${city}, ${state}`);
+export function describeGroup(group) {
+  return joinDetails(ORGANIZATIONS[group.organization].shortName, formatCity(group));
 }
 
 /** "Event · Cedar Falls Chapter", for a report or a takedown. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatLengthError, MAX_NAME_LENGTH } from '../../lib/limits';
-import { createTextSchema } from '../../lib/textSchema';
+import { createTextSchema, emailSchema } from '../../lib/textSchema';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -16,7 +16,7 @@ export const BIRTH_SCHEMAS = {
 // Each field pairs its validation with the props of its text input.
 
 export const EMAIL_FIELD = {
-  schema: z.string().trim().pipe(z.email('Enter an email address like name@example.org.')),
+  schema: emailSchema,
   inputProps: {
     name: 'email',
     label: 'Email',

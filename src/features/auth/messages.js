@@ -21,7 +21,7 @@ const MESSAGES = {
   RECENT_SIGN_IN_REQUIRED: 'We had to confirm it’s you first. Try again now.',
 };
 
-function formatWait(secondCount) {
+function formatRetryDelay(secondCount) {
   const minuteCount = Math.ceil(secondCount / 60);
   return minuteCount <= 90
     ? formatCount(minuteCount, 'minute')
@@ -36,5 +36,5 @@ export function getAuthErrorMessage(error) {
 
   const cause =
     error.code === 'SEND_LIMIT_REACHED' ? 'We’ve sent too many codes' : 'Too many tries';
-  return `${cause}. Try again in ${formatWait(retryAfterSeconds)}.`;
+  return `${cause}. Try again in ${formatRetryDelay(retryAfterSeconds)}.`;
 }

@@ -13,6 +13,7 @@ import { SectionTitle } from '../../components/ui/Section';
 import { SplitView, useDetailSelection } from '../../components/ui/SplitView';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import { formatCity } from '../../lib/text';
 import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
 import { CalendarRequestStatusRow } from '../calendarRequests/components/CalendarRequestStatusRow';
 import { useCalendars } from '../calendars/api';
@@ -30,7 +31,7 @@ const NO_FILTER = { search: '', scope: null };
 
 function getOverline({ point }) {
   if (!point) return 'Find your chapter';
-  return point.city ? `Near ${point.city}, ${point.state}` : 'Near you';
+  return point.city ? `Near ${formatCity(point)}` : 'Near you';
 }
 
 export function CalendarsScreen() {

@@ -3,6 +3,7 @@ import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildCalendar,
   buildOccurrence,
+  buildPage,
   buildProfile,
   createId,
 } from '../../../dev/testing/builders';
@@ -69,7 +70,7 @@ test('a blocked location permission links to Settings', async () => {
 
 test('a ZIP code becomes the origin', async () => {
   const { api } = await launchTestApp('/calendars', { session: 'guest', calendars });
-  api.setHandler('searchPlaces', () => ({ items: [WATERLOO], nextCursor: null }));
+  api.setHandler('searchPlaces', () => buildPage([WATERLOO]));
   await pressButton('Enter ZIP code');
 
   await fillField('ZIP code', ' 50701-1234 ');

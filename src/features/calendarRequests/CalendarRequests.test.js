@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { CALENDAR_ID } from '../../../dev/testing/builders';
+import { buildPage, CALENDAR_ID } from '../../../dev/testing/builders';
 import {
   createTestApp,
   fillField,
@@ -58,7 +58,7 @@ test('a similar calendar is offered while the form is filled', async () => {
   const items = [
     { id: CALENDAR_ID, name: 'Bluff City', organization: 'rainbow', city: 'Dubuque', state: 'IA' },
   ];
-  api.setHandler('listSimilarCalendars', () => ({ items, nextCursor: null }));
+  api.setHandler('listSimilarCalendars', () => buildPage(items));
 
   await fillRequestForm();
 
@@ -68,7 +68,7 @@ test('a similar calendar is offered while the form is filled', async () => {
 test('a declined request shows its reason until it is cleared', async () => {
   const { api, launchApp } = createTestApp();
   const items = [buildSample('CalendarRequest', { status: 'declined', reason: 'Already listed.' })];
-  api.setHandler('listCalendarRequests', () => ({ items, nextCursor: null }));
+  api.setHandler('listCalendarRequests', () => buildPage(items));
   api.setHandler('deleteCalendarRequest', () => void items.pop());
   await launchApp('/calendar-requests');
   expect(await screen.findByText('“Already listed.”')).toBeVisible();

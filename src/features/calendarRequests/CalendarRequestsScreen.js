@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { TopBar } from '../../components/ui/TopBar';
 import { useCalendarRequests } from './api';
 import { CalendarRequestCard } from './components/CalendarRequestCard';
-import { GuestScreen } from './components/GuestScreen';
+import { RequestSignInScreen } from './components/RequestSignInScreen';
 
 function RequestList({ requests }) {
   if (requests.length > 0) {
@@ -33,7 +33,7 @@ function RequestList({ requests }) {
 export function CalendarRequestsScreen() {
   const { isGuest } = useAccount();
   const query = useCalendarRequests();
-  if (isGuest) return <GuestScreen />;
+  if (isGuest) return <RequestSignInScreen />;
 
   return (
     <Screen topBar={<TopBar />} onRefresh={query.refetch}>

@@ -21,7 +21,7 @@ import { UNKNOWN_PLACE_MESSAGE } from '../places/components/AddressField';
 import { FormAddressField } from '../places/components/FormAddressField';
 import { useCreateCalendarRequest } from './api';
 import { FormChipField } from './components/FormChipField';
-import { GuestScreen } from './components/GuestScreen';
+import { RequestSignInScreen } from './components/RequestSignInScreen';
 import { SimilarCalendarsHint } from './components/SimilarCalendarsHint';
 import { CONTACT_ROLE_LABELS } from './labels';
 
@@ -128,5 +128,5 @@ function CalendarRequestForm() {
 }
 
 export function NewCalendarRequestScreen() {
-  return useAccount().isGuest ? <GuestScreen /> : <CalendarRequestForm />;
+  return useAccount().isGuest ? <RequestSignInScreen /> : <CalendarRequestForm />;
 }

@@ -1,3 +1,5 @@
+import { formatCity, joinDetails } from '../../lib/text';
+
 export const ORGANIZATIONS = {
   demolay: { name: 'DeMolay', shortName: 'DeMolay', tone: 'inverse' },
   jobsDaughters: { name: 'Job’s Daughters', shortName: 'Job’s Daughters', tone: 'muted' },
@@ -5,6 +7,6 @@ export const ORGANIZATIONS = {
 };
 
 /** "DeMolay · Cedar Falls, IA". */
-export function describeCalendar({ organization, city, state }) {
-  return `${ORGANIZATIONS[organization].name} · ${city}, ${state}`;
+export function describeCalendar(calendar) {
+  return joinDetails(ORGANIZATIONS[calendar.organization].name, formatCity(calendar));
 }

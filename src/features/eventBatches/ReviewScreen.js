@@ -1,26 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Screen } from '../../components/ui/Screen';
-import { TopBar } from '../../components/ui/TopBar';
+import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { EditorGate } from '../eventEditor/components/EditorGate';
 import { DraftReview } from './components/DraftReview';
 import { useStoredPreview } from './reviewStore';
 
 function EmptyReview({ calendarId }) {
   return (
-    <Screen topBar={<TopBar />}>
-      <EmptyState
-        icon="clipboard"
-        title="No drafts to review"
-        message="Paste a schedule, and its events show here."
-      >
-        <Button
-          label="Paste a schedule"
-          onPress={() => router.replace(`/calendars/${calendarId}/events/paste`)}
-        />
-      </EmptyState>
-    </Screen>
+    <EmptyStateScreen
+      icon="clipboard"
+      title="No drafts to review"
+      message="Paste a schedule, and its events show here."
+    >
+      <Button
+        label="Paste a schedule"
+        onPress={() => router.replace(`/calendars/${calendarId}/events/paste`)}
+      />
+    </EmptyStateScreen>
   );
 }
 

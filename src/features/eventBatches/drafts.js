@@ -1,5 +1,5 @@
 import { addDaysToDate } from '../../lib/dates';
-import { extractFields, getLengthMs, moveStart } from '../eventEditor/eventFields';
+import { extractFields, getDurationMs, moveStart } from '../eventEditor/eventFields';
 import { validateFields, validateVenue } from '../eventEditor/validation';
 import { moveRuleStart } from '../recurrence/repeat';
 
@@ -42,7 +42,7 @@ export function moveDraftStart(fields, startChanges) {
 
 function validateDraft(fields) {
   const { title, description } = validateFields(fields);
-  const isEndBeforeStart = getLengthMs(completeSchedule(fields)) < 0;
+  const isEndBeforeStart = getDurationMs(completeSchedule(fields)) < 0;
   return {
     startDate: fields.startDate ? undefined : 'No date found',
     title,

@@ -1,7 +1,7 @@
 /** Sets `isFirst` and `isLast`. Closed rows share a card, and an open one has its own. */
 function markCardEdges(rows) {
-  const isJoined = (row, neighbour) =>
-    Boolean(neighbour) && !row.isExpanded && !neighbour.isExpanded;
+  const isJoined = (row, adjacentRow) =>
+    Boolean(adjacentRow) && !row.isExpanded && !adjacentRow.isExpanded;
   return rows.map((row, index) => ({
     ...row,
     isFirst: !isJoined(row, rows[index - 1]),

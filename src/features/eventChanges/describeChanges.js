@@ -25,7 +25,7 @@ function listScheduleLines(schedule) {
 
 const listVenueLines = (venue) => [venue?.name, venue?.address];
 
-const SESSION_FORMAT = {
+const AGENDA_SESSION_FORMAT = {
   listLines: (session) => [
     session.title,
     formatDates(session),
@@ -67,7 +67,7 @@ export function describeChanges(changes) {
       label = `Session: ${(to ?? from).title}`,
       listLines = (text) => [text],
       emptyText = 'None',
-    } = FIELD_FORMATS[field] ?? SESSION_FORMAT;
+    } = FIELD_FORMATS[field] ?? AGENDA_SESSION_FORMAT;
 
     function formatValue(value, other) {
       if (!value) return emptyText;

@@ -4,6 +4,7 @@ import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildMembership,
   buildOccurrence,
+  buildPage,
   buildProfile,
   createId,
   USER_ID,
@@ -173,7 +174,7 @@ test('a member can open the list of who is going', async () => {
   const profile = buildProfile({ memberships: [buildMembership()] });
   const { api, launchApp } = createTestApp({ profile, occurrences: [occurrence] });
   const rsvp = { userId: createId(), displayName: 'Jonah Okafor', answer: 'going', guestCount: 0 };
-  api.setHandler('listRsvps', () => ({ items: [rsvp], nextCursor: null }));
+  api.setHandler('listRsvps', () => buildPage([rsvp]));
   await launchApp(`/occurrences/${occurrence.id}`);
 
   await pressButton('Who’s going, Jonah');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildAdvisorProfile, buildEvent, CALENDAR_ID } from '../../../dev/testing/builders';
+import {
+  buildAdvisorProfile,
+  buildEvent,
+  buildPage,
+  CALENDAR_ID,
+} from '../../../dev/testing/builders';
 import {
   fillField,
   launchTestApp,
@@ -81,7 +86,7 @@ test('a draft and its undo history survive a relaunch', async () => {
 test('an earlier venue fills the name and the address', async () => {
   const venue = { name: 'Masonic Center', address: '410 Alder St' };
   const { api } = await launchNewEvent();
-  api.setHandler('listVenues', () => ({ items: [venue], nextCursor: null }));
+  api.setHandler('listVenues', () => buildPage([venue]));
   await fillField('Title', 'Car Wash');
 
   await pressButton('Add a venue');

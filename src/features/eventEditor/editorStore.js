@@ -7,7 +7,7 @@ import { convertRequestError, findFirstError, validateFields } from './validatio
 
 const MAX_UNDO_STEP_COUNT = 50;
 // A longer pause between two keystrokes starts a new undo step.
-const PHRASE_TIMEOUT_MS = 2000;
+const UNDO_GROUP_TIMEOUT_MS = 2000;
 
 export const EditorStoreContext = createContext(null);
 
@@ -29,15 +29,15 @@ function createActions(setState, getState, store) {
   /** Like changeFields, but consecutive keystrokes in the input `inputKey` share an undo step. */
   function typeText(changes, errorKey, inputKey = errorKey) {
     const history = store.temporal.getState();
-    const continuesPhrase =
+    const continuesUndoGroup =
       lastKeystroke?.inputKey === inputKey &&
       lastKeystroke.fields === getState().fields &&
       history.futureStates.length === 0 &&
-      Date.now() - lastKeystroke.time < PHRASE_TIMEOUT_MS;
+      Date.now() - lastKeystroke.time < UNDO_GROUP_TIMEOUT_MS;
 
-    if (continuesPhrase) history.pause();
+    if (continuesUndoGroup) history.pause();
     changeFields(changes, errorKey);
-    if (continuesPhrase) history.resume();
+    if (continuesUndoGroup) history.resume();
     lastKeystroke = { inputKey, fields: getState().fields, time: Date.now() };
   }
 

@@ -1,5 +1,5 @@
 import { createEditorStore } from './editorStore';
-import { createBlankFields, moveSessions } from './eventFields';
+import { createBlankFields, moveAgendaSessions } from './eventFields';
 
 function createEditor() {
   const baseFields = createBlankFields({ timeZone: 'America/Chicago' }, '2027-03-01');
@@ -72,7 +72,7 @@ test('moving the first day of an itinerary keeps the days between its sessions',
     { startDate: '2027-03-13', endDate: '2027-03-14' },
   ];
 
-  expect(moveSessions(sessions, '2027-04-30')[1]).toEqual({
+  expect(moveAgendaSessions(sessions, '2027-04-30')[1]).toEqual({
     startDate: '2027-05-01',
     endDate: '2027-05-02',
   });

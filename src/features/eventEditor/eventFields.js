@@ -3,11 +3,11 @@ import { deduplicateById } from '../../lib/collections';
 import { addDaysToDate, countDaysBetween } from '../../lib/dates';
 
 const DEFAULT_TIMES = { startTime: '19:00', endTime: '20:30' };
-const DEFAULT_SESSION_LENGTH_MS = 60 * 60 * 1000;
+const DEFAULT_AGENDA_SESSION_MS = 60 * 60 * 1000;
 
 const extractVenue = (venue) => ({ name: venue?.name ?? '', address: venue?.address ?? '' });
 
-function extractSession({ id, title, startDate, startTime, endDate, endTime, venue }) {
+function extractAgendaSession({ id, title, startDate, startTime, endDate, endTime, venue }) {
   return { id, title, startDate, startTime, endDate, endTime, venue: extractVenue(venue) };
 }
 
@@ -15,11 +15,12 @@ function extractSession({ id, title, startDate, startTime, endDate, endTime, ven
 const parseWallClock = (date, time) => Date.parse(`${date}T${time ?? '00:00'}:00Z`);
 const parseStart = ({ startDate, startTime }) => parseWallClock(startDate, startTime);
 
-export function getLengthMs(schedule) {
+export function getDurationMs(schedule) {
   return parseWallClock(schedule.endDate, schedule.endTime) - parseStart(schedule);
 }
 
-const sortSessions = (sessions) => [...sessions].sort((a, b) => parseStart(a) - parseStart(b));
+const sortAgendaSessions = (sessions) =>
+  [...sessions].sort((a, b) => parseStart(a) - parseStart(b));
 
 /** Returns the form's fields for an event or an occurrence. */
 export function extractFields(event) {
@@ -38,7 +39,7 @@ export function extractFields(event) {
     visibility: event.visibility,
     posterUrl: event.posterUrl ?? null,
     posterDescription: event.posterDescription ?? '',
-    agendaSessions: sortSessions(event.agendaSessions ?? []).map(extractSession),
+    agendaSessions: sortAgendaSessions(event.agendaSessions ?? []).map(extractAgendaSession),
   };
 }
 
@@ -56,8 +57,8 @@ export function createBlankFields({ timeZone }, today) {
   });
 }
 
-function createTimes({ startDate, startTime }, lengthMs) {
-  const end = new Date(parseWallClock(startDate, startTime) + lengthMs).toISOString();
+function createTimes({ startDate, startTime }, durationMs) {
+  const end = new Date(parseWallClock(startDate, startTime) + durationMs).toISOString();
   return {
     startDate,
     startTime,
@@ -68,7 +69,7 @@ function createTimes({ startDate, startTime }, lengthMs) {
 
 /** Returns the changes that move the start and keep the event's length. */
 export function moveStart(schedule, startChanges) {
-  return createTimes({ ...schedule, ...startChanges }, Math.max(0, getLengthMs(schedule)));
+  return createTimes({ ...schedule, ...startChanges }, Math.max(0, getDurationMs(schedule)));
 }
 
 /** Returns the changes that turn all-day on or off. Times are kept, for turning it off again. */
@@ -77,24 +78,24 @@ export function switchAllDay(schedule, allDay) {
 }
 
 /** A new session starts when the last one ends, or else with the event. */
-export function createSession(fields, id) {
+export function createAgendaSession(fields, id) {
   const lastSession = fields.agendaSessions.at(-1);
   const start = lastSession
     ? { startDate: lastSession.endDate, startTime: lastSession.endTime }
     : { startDate: fields.startDate, startTime: fields.startTime ?? DEFAULT_TIMES.startTime };
-  return extractSession({ id, title: '', ...createTimes(start, DEFAULT_SESSION_LENGTH_MS) });
+  return extractAgendaSession({ id, title: '', ...createTimes(start, DEFAULT_AGENDA_SESSION_MS) });
 }
 
-export function removeSession(sessions, sessionId) {
+export function removeAgendaSession(sessions, sessionId) {
   return sessions.filter(({ id }) => id !== sessionId);
 }
 
-export function upsertSession(sessions, session) {
-  return sortSessions(deduplicateById([...sessions, session]));
+export function upsertAgendaSession(sessions, session) {
+  return sortAgendaSessions(deduplicateById([...sessions, session]));
 }
 
 /** Moves every session by the same number of days, so that the first is on `firstDate`. */
-export function moveSessions(sessions, firstDate) {
+export function moveAgendaSessions(sessions, firstDate) {
   const dayCount = countDaysBetween(sessions[0].startDate, firstDate);
   return sessions.map((session) => ({
     ...session,

@@ -9,10 +9,10 @@ import {
 } from '../../lib/limits';
 import { MISSING_POSTER_MESSAGE } from '../posters/messages';
 import { RULE_ERROR_MESSAGES } from '../recurrence/useRulePreview';
-import { getLengthMs } from './eventFields';
+import { getDurationMs } from './eventFields';
 
-export const MAX_SESSION_COUNT = 100;
-export const SESSION_LIMIT_MESSAGE = `An itinerary can have up to ${MAX_SESSION_COUNT} sessions.`;
+export const MAX_AGENDA_SESSION_COUNT = 100;
+export const AGENDA_LIMIT_MESSAGE = `An itinerary can have up to ${MAX_AGENDA_SESSION_COUNT} sessions.`;
 
 const SCHEDULE_ERROR_MESSAGES = {
   ...RULE_ERROR_MESSAGES,
@@ -51,17 +51,17 @@ export function validateVenue({ name, address }) {
   };
 }
 
-export function validateSession(session) {
+export function validateAgendaSession(session) {
   return {
     title: checkTitle(session.title, 'Give the session a title.'),
-    schedule: getLengthMs(session) < 0 ? 'The session can’t end before it starts.' : undefined,
+    schedule: getDurationMs(session) < 0 ? 'The session can’t end before it starts.' : undefined,
     venue: findFirstError(validateVenue(session.venue)),
   };
 }
 
-function checkSessions(sessions) {
-  if (sessions.length > MAX_SESSION_COUNT) return SESSION_LIMIT_MESSAGE;
-  return sessions.map((session) => findFirstError(validateSession(session))).find(Boolean);
+function checkAgendaSessions(sessions) {
+  if (sessions.length > MAX_AGENDA_SESSION_COUNT) return AGENDA_LIMIT_MESSAGE;
+  return sessions.map((session) => findFirstError(validateAgendaSession(session))).find(Boolean);
 }
 
 /** Returns a message per invalid field. The server checks the event's schedule. */
@@ -69,7 +69,7 @@ export function validateFields(fields) {
   return {
     title: checkTitle(fields.title, 'Give the event a title.'),
     venue: findFirstError(validateVenue(fields.venue)),
-    agendaSessions: checkSessions(fields.agendaSessions),
+    agendaSessions: checkAgendaSessions(fields.agendaSessions),
     description: checkLength(fields.description, MAX_DESCRIPTION_LENGTH),
     posterDescription: checkLength(fields.posterDescription, MAX_NOTE_LENGTH),
   };

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildOccurrence, buildProfile } from '../../../dev/testing/builders';
+import { buildOccurrence, buildPage, buildProfile } from '../../../dev/testing/builders';
 import {
   createTestApp,
   fillField,
@@ -89,7 +89,7 @@ test('Retry loads the feed after a server error', async () => {
   api.setHandler('listOccurrences', () => createErrorResponse(500, 'INTERNAL_ERROR'));
   await launchApp();
   await screen.findByText('This didn’t load');
-  api.setHandler('listOccurrences', () => ({ items: occurrences, nextCursor: null }));
+  api.setHandler('listOccurrences', () => buildPage(occurrences));
 
   await pressButton('Retry');
 

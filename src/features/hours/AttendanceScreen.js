@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useAccount } from '../../api/SessionProvider';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../components/ui/Screen';
-import { TopBar } from '../../components/ui/TopBar';
 import { useNow } from '../../lib/useNow';
-import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 import { useOccurrence } from '../occurrences/api';
 import { useAttendance } from './attendanceApi';
 import { Roster } from './components/Roster';
@@ -37,20 +35,14 @@ export function AttendanceScreen() {
 
   if (isGuest) {
     return (
-      <Screen topBar={<TopBar />}>
-        <SignInPrompt
-          icon="people"
-          title="Sign in to take attendance"
-          message="Attendance is for the people who record a chapter’s hours."
-        />
-      </Screen>
+      <SignInPromptScreen
+        icon="people"
+        title="Sign in to take attendance"
+        message="Attendance is for the people who record a chapter’s hours."
+      />
     );
   }
   if (!occurrence) return <QueryFallbackScreen query={query} />;
   if (isAttendanceOpen(occurrence, now)) return <OpenAttendance occurrence={occurrence} />;
-  return (
-    <Screen topBar={<TopBar />}>
-      <EmptyState {...CLOSED_STATES[occurrence.status]} />
-    </Screen>
-  );
+  return <EmptyStateScreen {...CLOSED_STATES[occurrence.status]} />;
 }

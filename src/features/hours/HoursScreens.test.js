@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildAdvisorProfile, CALENDAR_ID, createId, USER_ID } from '../../../dev/testing/builders';
+import {
+  buildAdvisorProfile,
+  buildPage,
+  CALENDAR_ID,
+  createId,
+  USER_ID,
+} from '../../../dev/testing/builders';
 import { buildHourEntry } from '../../../dev/testing/hourBuilders';
 import {
   createTestApp,
@@ -15,8 +21,6 @@ import {
 const SAM = { userId: createId(), displayName: 'Sam Ruiz' };
 const ENTRY = buildHourEntry(SAM);
 
-const createPage = (items) => ({ items, nextCursor: null });
-
 describe('managing hours', () => {
   async function launchManageHours() {
     const app = createTestApp({ profile: buildAdvisorProfile() });
@@ -26,8 +30,8 @@ describe('managing hours', () => {
       totalHours: 3,
       members: [{ ...SAM, isActive: true, hours: 3, attendanceCount: 1 }],
     }));
-    app.api.setHandler('listCalendarHourEntries', () => createPage([ENTRY]));
-    app.api.setHandler('listMembers', () => createPage([buildSample('Member', SAM)]));
+    app.api.setHandler('listCalendarHourEntries', () => buildPage([ENTRY]));
+    app.api.setHandler('listMembers', () => buildPage([buildSample('Member', SAM)]));
     await app.launchApp(`/calendars/${CALENDAR_ID}/manage/hours`);
     await screen.findByRole('button', { name: 'Sam Ruiz, 3 hours, 1 event attended' });
     return app;
@@ -147,7 +151,7 @@ describe('own hours', () => {
     const app = createTestApp();
     app.api.setHandler('getFamilyHourTotals', () => ({ people }));
     app.api.setHandler('listUserHourEntries', ({ params }) =>
-      createPage(params.userId === SAM.userId ? [ENTRY] : []),
+      buildPage(params.userId === SAM.userId ? [ENTRY] : []),
     );
     await app.launchApp('/hours');
   }

@@ -5,13 +5,11 @@ import { useAccount } from '../../api/SessionProvider';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionTitle } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
-import { TopBar } from '../../components/ui/TopBar';
 import { getFirstName, joinDetails } from '../../lib/text';
-import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 import { useFamilyHourTotals, useUserEntries } from './api';
 import { EntryListScreen } from './components/EntryListScreen';
 import { TotalCard } from './components/TotalCard';
@@ -91,12 +89,10 @@ function FamilyHours() {
 export function OwnHoursScreen() {
   if (!useAccount().isGuest) return <FamilyHours />;
   return (
-    <Screen topBar={<TopBar />}>
-      <SignInPrompt
-        icon="time"
-        title="Sign in to see your hours"
-        message="Trestle adds up the service hours that your chapter records for you."
-      />
-    </Screen>
+    <SignInPromptScreen
+      icon="time"
+      title="Sign in to see your hours"
+      message="Trestle adds up the service hours that your chapter records for you."
+    />
   );
 }

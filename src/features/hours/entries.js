@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { getErrorMessage } from '../../api/errors';
-import { formatLengthError, MAX_NAME_LENGTH } from '../../lib/limits';
+import { MAX_NAME_LENGTH } from '../../lib/limits';
 import { formatCount } from '../../lib/text';
+import { createTextSchema } from '../../lib/textSchema';
 
 export const HOURS_STEP = 0.25;
 export const MAX_ENTRY_HOURS = 200;
@@ -28,11 +29,7 @@ const hoursSchema = z
   .multipleOf(HOURS_STEP, 'Use quarter hours, like 2.25, 2.5 or 2.75.');
 
 export const entryFormSchema = z.object({
-  title: z
-    .string()
-    .trim()
-    .min(1, 'Say what the hours were for.')
-    .max(MAX_NAME_LENGTH, formatLengthError(MAX_NAME_LENGTH)),
+  title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Say what the hours were for.'),
   date: z.string(),
   hours: z.string().transform(parseHours).pipe(hoursSchema),
 });
@@ -57,4 +54,17 @@ export function showEntryError(setError, error) {
   setError(error.code === 'FUTURE_DATE' ? 'date' : 'root', {
     message: getEntryErrorMessage(error),
   });
+}
+
+export function createRemovalConfirmation({ displayName, title, hours, source }) {
+  const consequences = [
+    hours > 0 && `lose ${formatHours(hours)}`,
+    source === 'attendance' && 'no longer be marked present',
+  ];
+  return {
+    title: 'Remove this entry?',
+    message: `${displayName} will ${consequences.filter(Boolean).join(' and ')} for ${title}.`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  };
 }

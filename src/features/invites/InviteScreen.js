@@ -2,7 +2,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAccount } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -47,15 +47,14 @@ function ValidInvite({ invite, isFocused }) {
 
 function InvalidInvite() {
   return (
-    <Screen topBar={<TopBar hasCloseIcon />}>
-      <EmptyState
-        icon="qr-code"
-        title="Invite not valid"
-        message="It may have expired or been turned off. Ask an advisor for a new one."
-      >
-        <Button label="Try another code" onPress={() => router.replace('/scan')} />
-      </EmptyState>
-    </Screen>
+    <EmptyStateScreen
+      hasCloseIcon
+      icon="qr-code"
+      title="Invite not valid"
+      message="It may have expired or been turned off. Ask an advisor for a new one."
+    >
+      <Button label="Try another code" onPress={() => router.replace('/scan')} />
+    </EmptyStateScreen>
   );
 }
 

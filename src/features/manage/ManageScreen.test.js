@@ -6,6 +6,7 @@ import {
   buildAdvisorProfile,
   buildCalendar,
   buildMembership,
+  buildPage,
   buildProfile,
   CALENDAR_ID,
   createId,
@@ -34,7 +35,7 @@ const LISTS = {
 async function launchManage(path, options) {
   const app = createTestApp({ profile: buildAdvisorProfile(), ...options });
   for (const [operationId, items] of Object.entries(LISTS)) {
-    app.api.setHandler(operationId, () => ({ items, nextCursor: null }));
+    app.api.setHandler(operationId, () => buildPage(items));
   }
   app.api.setHandler('getManageSummary', () => ({
     requestCount: 2,
@@ -159,7 +160,7 @@ describe('Members', () => {
     expect(screen.queryByText('Theo Bell')).toBeNull();
   });
 
-  test('a switch assigns a role, but not the advisor role to a youth', async () => {
+  test('a switch assigns a role', async () => {
     const { api } = await launchManage('/members');
     await pressButton('André Muñoz');
 
@@ -169,7 +170,14 @@ describe('Members', () => {
       userId: MEMBER.userId,
       roleId: ROLE.id,
     });
-    expect(screen.getByRole('switch', { name: 'Advisor, Adults only' })).toBeDisabled();
+  });
+
+  test('the advisor switch is disabled for a youth', async () => {
+    await launchManage('/members');
+
+    await pressButton('André Muñoz');
+
+    expect(await screen.findByRole('switch', { name: 'Advisor, Adults only' })).toBeDisabled();
   });
 
   test('removes and blocks after a confirmation', async () => {
@@ -248,7 +256,7 @@ describe('Info', () => {
     const { api } = await launchManage('/info');
     const place = buildSample('Place', { timeZone: 'America/Denver' });
     const items = [{ address: '1 Main St, El Paso, TX', locality: 'El Paso, TX', place }];
-    api.setHandler('suggestAddresses', () => ({ items, nextCursor: null }));
+    api.setHandler('suggestAddresses', () => buildPage(items));
 
     await fillField('Address', '1 Main St, el pa');
     await pressButton(/^El Paso, TX/);

@@ -6,7 +6,7 @@ import { VISIBILITIES } from '../calendarInfo/infoFields';
  * The screens under Manage, by path segment. A section without a `permission` is for advisors.
  * `formatStatus` words the value `summaryField` of the manage summary.
  */
-export const SECTIONS = {
+const SECTIONS = {
   requests: {
     title: 'Requests',
     icon: 'person-add-outline',

@@ -6,14 +6,13 @@ import { RowGroupItem } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { QueryFallback } from '../../components/ui/QueryFallback';
-import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
 import { filterBySearch } from '../../lib/search';
 import { ManageHeader } from '../calendars/components/ManageHeader';
 import { useHasPermission, useIsAdvisor } from '../currentUser/api';
-import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 import { useMembers } from './api';
 import { BlockedUsersButton } from './components/BlockedUsersButton';
 import { MemberRow } from './components/MemberRow';
@@ -93,12 +92,10 @@ export function MembersScreen() {
   const { calendarId } = useLocalSearchParams();
   if (!useAccount().isGuest) return <MemberList calendarId={calendarId} />;
   return (
-    <Screen topBar={<TopBar />}>
-      <SignInPrompt
-        icon="people"
-        title="Sign in to see members"
-        message="Only a chapter’s members can see who belongs to it."
-      />
-    </Screen>
+    <SignInPromptScreen
+      icon="people"
+      title="Sign in to see members"
+      message="Only a chapter’s members can see who belongs to it."
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useCalendarList, useCalendarMutation } from '../calendars/api';
 
-export function useMembers(calendarId, options) {
-  return useCalendarList(calendarId, '/v1/calendars/{calendarId}/members', options);
+export function useMembers(calendarId) {
+  return useCalendarList(calendarId, '/v1/calendars/{calendarId}/members');
 }
 
 export function useBlockedUsers(calendarId) {

@@ -7,14 +7,13 @@ import { RowGroupItem } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { PagedListScreen } from '../../components/ui/PagedListScreen';
-import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { countDaysBetween, formatDateWithYear, formatIsoDate } from '../../lib/dates';
 import { useToday } from '../../lib/useNow';
-import { SignInPrompt } from '../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 import { useInbox, useMarkAllRead, useOpenNotification } from './api';
 import { NotificationRow } from './components/NotificationRow';
 import { PermissionNotice } from './components/PermissionNotice';
@@ -118,12 +117,10 @@ export function InboxScreen() {
   if (!useAccount().isGuest) return <Inbox />;
 
   return (
-    <Screen topBar={<TopBar />}>
-      <SignInPrompt
-        icon="notifications"
-        title="Sign in for notifications"
-        message="Hear when your chapters add, move or cancel an event."
-      />
-    </Screen>
+    <SignInPromptScreen
+      icon="notifications"
+      title="Sign in for notifications"
+      message="Hear when your chapters add, move or cancel an event."
+    />
   );
 }

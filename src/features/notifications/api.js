@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { readBody } from '../../api/client';
 import { PERSISTED_QUERY } from '../../api/queryClient';
 import { useAccount, useApi } from '../../api/SessionProvider';
+import { CURSOR_PAGING } from '../../api/usePagedQuery';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
 
 const INBOX_KEY = ['notifications'];
@@ -12,11 +13,10 @@ export function useInbox() {
   const { api, isGuest } = useAccount();
   const query = useInfiniteQuery({
     ...PERSISTED_QUERY,
+    ...CURSOR_PAGING,
     queryKey: INBOX_KEY,
     queryFn: ({ pageParam: cursor }) =>
       readBody(api.GET('/v1/me/notifications', { params: { query: { cursor } } })),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
     enabled: !isGuest,
     staleTime: 0,
   });

@@ -4,6 +4,7 @@ import { isAccessError } from '../../api/errors';
 import { PERSISTED_QUERY } from '../../api/queryClient';
 import { OCCURRENCES_KEY } from '../../api/queryKeys';
 import { useAccount } from '../../api/SessionProvider';
+import { CURSOR_PAGING } from '../../api/usePagedQuery';
 import { deduplicateById } from '../../lib/collections';
 import { addMonthsToDate, getMonthEnd, getMonthStart } from '../../lib/dates';
 import { getToday } from '../../lib/useNow';
@@ -18,8 +19,6 @@ import {
 const UPCOMING_KEY = [...OCCURRENCES_KEY, 'upcoming'];
 const PREFETCHED_MONTH_COUNT = 3;
 const CALENDAR_PAGE_SIZE = 10;
-
-const CURSOR_PAGING = { initialPageParam: null, getNextPageParam: (page) => page.nextCursor };
 
 /** The server knows a user's follows; a guest sends theirs. */
 function requestFollowedPage(account, query) {

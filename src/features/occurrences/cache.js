@@ -32,7 +32,7 @@ export function indexCachedOccurrences(account) {
 }
 
 /** Applies `updateItems` to each cached list, without changing when the list counts as fetched. */
-export function updateCachedItems(queryClient, queryKey, updateItems) {
+function updateCachedItems(queryClient, queryKey, updateItems) {
   const updatePage = (page) => ({ ...page, items: updateItems(page.items) });
 
   for (const query of listLoadedQueries(queryClient, queryKey)) {

@@ -22,9 +22,9 @@ export function countGuests(rsvps) {
 
 /** Returns the queue writes that add `difference` to the guests of the family with `rsvps`. */
 export function listGuestWrites(rsvps, difference) {
-  const host = findGuestHost(rsvps);
-  if (!host || difference === 0) return [];
-  return [createWrite(host, Math.min(host.guestCount + difference, MAX_GUEST_COUNT))];
+  const guestRsvp = findGuestHost(rsvps);
+  if (!guestRsvp || difference === 0) return [];
+  return [createWrite(guestRsvp, Math.min(guestRsvp.guestCount + difference, MAX_GUEST_COUNT))];
 }
 
 /**

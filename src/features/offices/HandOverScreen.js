@@ -16,7 +16,7 @@ import { useOfficeRoster, usePreviewHandOver } from './api';
 import { SlatePreview } from './components/SlatePreview';
 import { SlateRows } from './components/SlateRows';
 import { TermFields } from './components/TermFields';
-import { formatOfficeError } from './messages';
+import { getOfficeErrorMessage } from './messages';
 import {
   findInstallation,
   findOutgoingSlateEnd,
@@ -51,7 +51,7 @@ function HandOverForm({ calendarId, roster }) {
   const [membersByOfficeId, setMembersByOfficeId] = useState({});
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const previewMutation = usePreviewHandOver(calendarId);
-  const preview = useSubmission(previewMutation, { formatError: formatOfficeError });
+  const preview = useSubmission(previewMutation, { formatError: getOfficeErrorMessage });
 
   const assignments = offices
     .filter((office) => membersByOfficeId[office.id])

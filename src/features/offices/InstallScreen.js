@@ -17,7 +17,7 @@ import { useInstallMember } from './api';
 import { MemberPicker } from './components/MemberPicker';
 import { OfficeLoader } from './components/OfficeLoader';
 import { TermFields } from './components/TermFields';
-import { formatOfficeError } from './messages';
+import { getOfficeErrorMessage } from './messages';
 import {
   findOutgoingInstallation,
   formatTermDate,
@@ -65,7 +65,7 @@ function InstallForm({ calendarId, roster, office }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const disableGuard = useUnsavedChangesGuard(member !== null);
   const submission = useSubmission(useInstallMember({ calendarId, officeId: office.id }), {
-    formatError: formatOfficeError,
+    formatError: getOfficeErrorMessage,
   });
 
   function selectMember(selectedMember) {

@@ -14,7 +14,7 @@ import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGua
 import { navigateBack } from '../../lib/navigation';
 import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useOfficeRoster, useReorderOffices } from './api';
-import { formatOfficeError } from './messages';
+import { getOfficeErrorMessage } from './messages';
 
 /** An office that another advisor adds in the meantime sorts last. */
 function sortOffices(offices, officeIds) {
@@ -52,7 +52,7 @@ function OfficeOrderForm({ calendarId, storedOffices }) {
   const hasChanges = offices.some((office, index) => office !== storedOffices[index]);
   const disableGuard = useUnsavedChangesGuard(hasChanges);
   const submission = useSubmission(useReorderOffices(calendarId), {
-    formatError: formatOfficeError,
+    formatError: getOfficeErrorMessage,
   });
 
   function moveOffice(office, targetIndex) {
@@ -81,7 +81,7 @@ function OfficeOrderForm({ calendarId, storedOffices }) {
   );
   return (
     <Screen topBar={<TopBar hasCloseIcon />} footer={footer}>
-      <ScreenHeader overline="Offices" title="Reorder" subtitle="highest first" />
+      <ScreenHeader overline="Offices" title="Reorder" subtitle="Highest office first" />
       <OfflineChangesBar />
       <RowGroup>
         {offices.map((office, index) => (

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useIsOffline } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
-import { useConfirmation } from '../../components/ui/ConfirmDialog';
+import { ConfirmedSubmitButton } from '../../components/ui/ConfirmedSubmitButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Sheet } from '../../components/ui/Sheet';
-import { SubmitButton } from '../../components/ui/SubmitButton';
 import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
 import { useSubmission } from '../../components/ui/useSubmission';
@@ -16,33 +15,28 @@ import { OfficeLoader } from './components/OfficeLoader';
 import { OfficeSettings } from './components/OfficeSettings';
 import { OfficeTerms } from './components/OfficeTerms';
 import { TermForm } from './components/TermForm';
-import { formatOfficeError } from './messages';
+import { getOfficeErrorMessage } from './messages';
 
 function RemoveOfficeButton({ calendarId, office }) {
-  const requestConfirmation = useConfirmation();
   const submission = useSubmission(useRemoveOffice({ calendarId, officeId: office.id }), {
-    formatError: formatOfficeError,
+    formatError: getOfficeErrorMessage,
   });
 
-  async function removeOffice() {
-    const isConfirmed = await requestConfirmation({
-      title: `Remove ${office.title}?`,
-      message:
-        'Its holder loses its permissions, and its past and future terms are deleted. You can’t undo this.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await submission.submit(undefined, 'Office removed'))) navigateBack();
-  }
-
   return (
-    <SubmitButton
+    <ConfirmedSubmitButton
       label="Remove office"
       icon="trash-outline"
       tone="danger"
       className="mt-3"
       submission={submission}
-      onPress={removeOffice}
+      confirmation={{
+        title: `Remove ${office.title}?`,
+        message:
+          'Its holder loses its permissions, and its past and future terms are deleted. You can’t undo this.',
+        confirmLabel: 'Remove',
+      }}
+      successMessage="Office removed"
+      onSuccess={navigateBack}
     />
   );
 }

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildAdvisorProfile, CALENDAR_ID, createId } from '../../../dev/testing/builders';
+import {
+  buildAdvisorProfile,
+  buildPage,
+  CALENDAR_ID,
+  createId,
+} from '../../../dev/testing/builders';
 import {
   createTestApp,
   fillField,
@@ -27,13 +32,11 @@ const members = Array.from({ length: 200 }, (_, index) =>
   buildSample('Member', { userId: createId(), displayName: `Member ${index}` }),
 );
 
-const createPage = (items) => ({ items, nextCursor: null });
-
 async function launchCalendarRoute(path, handlers = {}) {
   const app = createTestApp({ profile: buildAdvisorProfile() });
   const allHandlers = {
     getOfficeRoster: () => ({ today: '2027-03-01', offices: [councilorOffice, scribeOffice] }),
-    listMembers: () => createPage(members.slice(0, 2)),
+    listMembers: () => buildPage(members.slice(0, 2)),
     ...handlers,
   };
   for (const entry of Object.entries(allHandlers)) app.api.setHandler(...entry);
@@ -49,7 +52,7 @@ test('the calendar page lists holders first, and every office on request', async
     { officeId: createId(), title: 'Marshal', holderName: null, termEnd: null },
     { officeId: createId(), title: 'Scribe', holderName: 'Eli B.', termEnd: '2027-06-30' },
   ];
-  await launchCalendarRoute('', { listOfficers: () => createPage(officers) });
+  await launchCalendarRoute('', { listOfficers: () => buildPage(officers) });
   expect(await screen.findByText('Officers · through June 30')).toBeVisible();
   expect(screen.queryByText('Marshal')).toBeNull();
 
@@ -97,7 +100,7 @@ test('an office links to any role but the advisor role', async () => {
     buildSample('Role', { id: createId(), name: `The ${preset} role`, preset }),
   );
   const { api } = await launchOffices(`/${scribeOffice.id}`, {
-    listRoles: () => createPage(roles),
+    listRoles: () => buildPage(roles),
   });
   await pressButton(/^Role/);
   await screen.findByText('The officer role');
@@ -122,7 +125,7 @@ test('a current term ends after a confirmation', async () => {
 
 test('the last of 200 members is found by search and installed', async () => {
   const { api } = await launchOffices(`/${scribeOffice.id}/install`, {
-    listMembers: () => createPage(members),
+    listMembers: () => buildPage(members),
   });
   await pressButton('Choose a member');
   await fillField('Search members', '199');

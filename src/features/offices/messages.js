@@ -7,7 +7,7 @@ const ERROR_MESSAGES = {
   NOT_FOUND: 'That member, office or role was just removed. Check your choices and try again.',
 };
 
-export function formatOfficeError(error) {
+export function getOfficeErrorMessage(error) {
   const { code, details } = error;
   if (code === 'TERM_OVERLAP') {
     return `${details.displayName} is already ${details.title} for ${formatTerm(details)}. Change that term, or pick other dates.`;

@@ -1,16 +1,11 @@
 import { groupBy } from '../../lib/collections';
-import { addDaysToDate, addMonthsToDate, formatDate, formatDateWithYear } from '../../lib/dates';
+import { addDaysToDate, addMonthsToDate, formatDateWithYear, formatPeriod } from '../../lib/dates';
 
 const DEFAULT_TERM_MONTHS = 6;
 
 export const formatTermDate = (date) => formatDateWithYear(date, 'MMMM\u00a0d');
 
-/** "Jan 1 – Jun 30, 2027", with both years when they differ. */
-export function formatTerm({ termStart, termEnd }) {
-  const isOneYear = termStart.slice(0, 4) === termEnd.slice(0, 4);
-  const startText = formatDate(termStart, isOneYear ? 'MMM d' : 'MMM d, yyyy');
-  return `${startText} – ${formatDate(termEnd, 'MMM d, yyyy')}`;
-}
+export const formatTerm = ({ termStart, termEnd }) => formatPeriod(termStart, termEnd);
 
 export const isValidTerm = ({ termStart, termEnd }) => termEnd >= termStart;
 

@@ -1,3 +1,5 @@
+import { joinPhrases } from '../../lib/text';
+
 // An entry is a CalendarEntry of the phoneCalendar adapter. The link that ends its notes names its
 // occurrence, so the calendar itself records what was exported, even after a kill or a reinstall.
 const LINK_PREFIX = 'trestle://occurrences/';
@@ -8,7 +10,7 @@ export function createEntry(occurrence) {
   const { id, title, status, venue, description, calendarName, allDay, timeZone } = occurrence;
   return {
     title: status === 'cancelled' ? `Cancelled: ${title}` : title,
-    location: [venue?.name, venue?.address].filter(Boolean).join(', '),
+    location: joinPhrases([venue?.name, venue?.address]),
     notes: `${description}\n\n${calendarName}\n${LINK_PREFIX}${id}`.trim(),
     allDay,
     start: allDay ? occurrence.startDate : occurrence.startsAt,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildOccurrence, CALENDAR_ID, createId } from '../../../dev/testing/builders';
+import { buildOccurrence, buildPage, CALENDAR_ID, createId } from '../../../dev/testing/builders';
 import {
   createTestApp,
   launchTestApp,
@@ -18,7 +18,7 @@ async function launchCalendarApp(url, { subscriptions = [], permissionAnswer = '
   const app = createTestApp({ occurrences });
   const { permission } = app.adapters.phoneCalendar;
   Object.assign(permission, { status: 'undetermined', answer: permissionAnswer });
-  app.api.setHandler('listSubscriptions', () => ({ items: subscriptions, nextCursor: null }));
+  app.api.setHandler('listSubscriptions', () => buildPage(subscriptions));
   app.api.setHandler('createSubscription', () => ({ ...SUBSCRIPTION, url: FEED_URL }));
   await app.launchApp(url);
   await screen.findByRole('button', { name: /^(Add to calendar|All my calendars)/ });

@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildAdvisorProfile,
+  buildPage,
   buildProfile,
   createId,
   USER_ID,
@@ -158,7 +159,7 @@ test('another device is signed out from the device list', async () => {
     lastUsedAt: '2027-02-20T18:00:00.000Z',
     isCurrent: false,
   };
-  api.setHandler('listAuthSessions', () => ({ items: [tablet], nextCursor: null }));
+  api.setHandler('listAuthSessions', () => buildPage([tablet]));
   await pressButton('Signed-in devices');
 
   await pressButton('Sign out iPad Air');

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchAllItems, readBody } from '../../api/client';
 import { PROFILE_KEY } from '../../api/queryKeys';
 import { useAccount, useApi, useSession } from '../../api/SessionProvider';
+import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { CURRENT_AUTH_SESSION_KEY } from '../auth/api';
 
@@ -10,15 +11,11 @@ const AUTH_SESSIONS_KEY = ['authSessions'];
 /** Runs `sendRequest(api, variables)`. If the sign-in is no longer recent, RecentSignInGate closes. */
 function useAccountMutation(sendRequest) {
   const { api, queryClient } = useAccount();
+  const refreshQueries = useRefreshQueries(PROFILE_KEY, AUTH_SESSIONS_KEY);
   const { reportFailure } = useFeedback();
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
-    onSuccess: () =>
-      Promise.all(
-        [PROFILE_KEY, AUTH_SESSIONS_KEY].map((queryKey) =>
-          queryClient.invalidateQueries({ queryKey }),
-        ),
-      ),
+    onSuccess: refreshQueries,
     onError({ code }) {
       reportFailure();
       if (code !== 'RECENT_SIGN_IN_REQUIRED') return;

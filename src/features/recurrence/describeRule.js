@@ -1,5 +1,5 @@
 import { formatDateWithYear } from '../../lib/dates';
-import { formatCount, formatList } from '../../lib/text';
+import { formatCount, formatList, joinPhrases } from '../../lib/text';
 import { FREQUENCY_UNITS, MONTH_NAMES, ORDINAL_NAMES, parseRule, WEEKDAY_NAMES } from './repeat';
 
 function describePattern({ frequency, interval, weekdays, ordinals }) {
@@ -32,5 +32,5 @@ export function describeRule(rrule) {
     untilDate && `until ${formatDateWithYear(untilDate, 'MMM d')}`,
     count && formatCount(count, 'time'),
   ];
-  return clauses.filter(Boolean).join(', ');
+  return joinPhrases(clauses);
 }

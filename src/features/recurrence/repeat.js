@@ -10,7 +10,7 @@ export const WEEKDAY_NAMES = {
   FR: 'Friday',
   SA: 'Saturday',
 };
-export const WEEKDAYS = Object.keys(WEEKDAY_NAMES);
+const WEEKDAYS = Object.keys(WEEKDAY_NAMES);
 export const ORDINAL_NAMES = new Map([
   [1, '1st'],
   [2, '2nd'],

@@ -5,7 +5,7 @@ export const MAX_OFFSET_COUNT = 3;
 export const DAY_MINUTES = 1440;
 export const MAX_OFFSET_MINUTES = 7 * DAY_MINUTES;
 
-export const UNIT_MINUTES = { week: MAX_OFFSET_MINUTES, day: DAY_MINUTES, hour: 60, minute: 1 };
+const UNIT_MINUTES = { week: MAX_OFFSET_MINUTES, day: DAY_MINUTES, hour: 60, minute: 1 };
 
 /** Longest first, without duplicates. An all-day occurrence counts whole days only. */
 export function normalizeOffsets(offsets, allDay) {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAdapters } from '../../adapters/context';
 import { useAccount } from '../../api/SessionProvider';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { useNotificationPermission } from '../notificationPermission/useNotificationPermission';
+import { openOccurrence } from '../occurrences/links';
 import { mutationQueue } from '../occurrences/mutationQueue/store';
 import { readExpectedReminders, reconcileReminders } from './reconcile';
 
@@ -57,11 +57,5 @@ export function useReminderEffects() {
     if (hasReminders && canPrompt) promptForPermission();
   }, [hasReminders, canPrompt]);
 
-  useEffect(
-    () =>
-      adapters.notifications.subscribeToReminderTaps((occurrenceId) =>
-        router.push(`/occurrences/${occurrenceId}`),
-      ),
-    [adapters],
-  );
+  useEffect(() => adapters.notifications.subscribeToReminderTaps(openOccurrence), [adapters]);
 }

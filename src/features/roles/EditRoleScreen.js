@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../components/ui/Screen';
-import { TopBar } from '../../components/ui/TopBar';
 import { useRoles } from './api';
 import { RoleForm } from './components/RoleForm';
 
@@ -14,12 +12,10 @@ export function EditRoleScreen() {
   const role = query.data.find(({ id, preset }) => id === roleId && preset !== 'advisor');
   if (role) return <RoleForm calendarId={calendarId} role={role} />;
   return (
-    <Screen topBar={<TopBar />}>
-      <EmptyState
-        icon="key"
-        title="This role was deleted"
-        message="Go back to see the chapter’s roles."
-      />
-    </Screen>
+    <EmptyStateScreen
+      icon="key"
+      title="This role was deleted"
+      message="Go back to see the chapter’s roles."
+    />
   );
 }

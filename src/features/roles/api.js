@@ -1,9 +1,8 @@
 import { useCalendarMutation, useCalendarResource } from '../calendars/api';
 
-export function useRoles(calendarId, options) {
+export function useRoles(calendarId) {
   return useCalendarResource(calendarId, '/v1/calendars/{calendarId}/roles', {
     select: (page) => page.items,
-    ...options,
   });
 }
 

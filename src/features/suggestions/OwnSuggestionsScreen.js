@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useOwnSuggestions } from './api';
-import { GuestScreen } from './components/GuestScreen';
+import { SuggestionSignInScreen } from './components/SuggestionSignInScreen';
 import { SuggestionListScreen } from './components/SuggestionListScreen';
 
 function OwnSuggestionList() {
@@ -34,5 +34,5 @@ function OwnSuggestionList() {
 }
 
 export function OwnSuggestionsScreen() {
-  return useAccount().isGuest ? <GuestScreen /> : <OwnSuggestionList />;
+  return useAccount().isGuest ? <SuggestionSignInScreen /> : <OwnSuggestionList />;
 }

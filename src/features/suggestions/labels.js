@@ -1,10 +1,8 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatDateWithYear } from '../../lib/dates';
+import { formatDateWithYear, MINUTE_MS } from '../../lib/dates';
 import { formatCount, joinDetails } from '../../lib/text';
 import { describeChanges } from '../eventChanges/describeChanges';
 import { convertRequestError, findFirstError } from '../eventEditor/validation';
-
-const MINUTE_MS = 60_000;
 
 const STATUS_BADGES = {
   open: { label: 'Waiting', icon: 'time-outline', tone: 'muted' },
@@ -27,11 +25,11 @@ const REVIEW_ERROR_MESSAGES = {
 };
 
 /** Applying can also fail for any reason that publishing can. */
-export function formatReviewError(error) {
+export function getReviewErrorMessage(error) {
   return findFirstError(convertRequestError(error, REVIEW_ERROR_MESSAGES));
 }
 
-const isSessionChange = ({ field }) => field.startsWith('agendaSessions.');
+const isAgendaSessionChange = ({ field }) => field.startsWith('agendaSessions.');
 
 export const isDateDeleted = ({ occurrenceDate, occurrenceId }) =>
   occurrenceDate !== null && occurrenceId === null;
@@ -40,12 +38,12 @@ export const isDateDeleted = ({ occurrenceDate, occurrenceId }) =>
 export function formatScope({ occurrenceDate, isSeries, changes = [] }) {
   if (occurrenceDate) return `${formatDateWithYear(occurrenceDate, 'MMMM d')} only`;
   if (isSeries) return 'All dates';
-  return changes.length > 0 && changes.every(isSessionChange) ? 'Agenda' : '';
+  return changes.length > 0 && changes.every(isAgendaSessionChange) ? 'Agenda' : '';
 }
 
 /** "Time change" for one change to a field of the event; otherwise "2 changes". */
 function formatChanges(changes) {
-  if (changes.length > 1 || isSessionChange(changes[0])) {
+  if (changes.length > 1 || isAgendaSessionChange(changes[0])) {
     return formatCount(changes.length, 'change');
   }
   return `${describeChanges(changes)[0].label} change`;

@@ -4,9 +4,10 @@ import { z } from 'zod';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
+import { emailSchema } from '../../../lib/textSchema';
 
 const advisorSchema = z.object({
-  email: z.string().trim().pipe(z.email('Enter an email address like name@example.org.')),
+  email: emailSchema,
 });
 
 /** Names an advisor by email, and calls `onSubmit(email)`. */

@@ -2,12 +2,12 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useAppointAdvisor } from '../api';
-import { describeGroup, formatAdminError } from '../messages';
+import { describeGroup, getAdminErrorMessage } from '../messages';
 import { AdvisorForm } from './AdvisorForm';
 
 function AppointmentForm({ calendar, onDone }) {
   const submission = useSubmission(useAppointAdvisor(calendar.id), {
-    formatError: formatAdminError,
+    formatError: getAdminErrorMessage,
   });
 
   async function appointAdvisor(email) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { RowGroup } from '../../../components/ui/Card';
-import { useConfirmation } from '../../../components/ui/ConfirmDialog';
+import { ConfirmedSubmitButton } from '../../../components/ui/ConfirmedSubmitButton';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -15,7 +15,7 @@ import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { PosterImage } from '../../occurrences/components/PosterImage';
 import { REPORT_CATEGORY_LABELS } from '../../reports/categories';
 import { useDismissReport, useTakeDownTarget } from '../api';
-import { describeTarget, formatAdminError } from '../messages';
+import { describeTarget, getAdminErrorMessage } from '../messages';
 
 const TAKEDOWN_CONSEQUENCES = {
   event: 'All of its dates will be hidden from everyone, the chapter’s advisors included.',
@@ -55,20 +55,15 @@ function ReportedContent({ report, onLeave }) {
 
 function ReportDecision({ report, onDone }) {
   const { id, title, targetType, targetId, isTargetDeleted } = report;
-  const requestConfirmation = useConfirmation();
-  const options = { formatError: formatAdminError };
+  const options = { formatError: getAdminErrorMessage };
   const takedown = useSubmission(useTakeDownTarget({ targetType, targetId }), options);
   const dismissal = useSubmission(useDismissReport(id), options);
 
-  async function takeDownTarget() {
-    const isConfirmed = await requestConfirmation({
-      title: `Take down ${title}?`,
-      message: `${TAKEDOWN_CONSEQUENCES[targetType]} You can restore it later.`,
-      confirmLabel: 'Take down',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await takedown.submit(undefined, `${title} taken down`))) onDone();
-  }
+  const takedownConfirmation = {
+    title: `Take down ${title}?`,
+    message: `${TAKEDOWN_CONSEQUENCES[targetType]} You can restore it later.`,
+    confirmLabel: 'Take down',
+  };
 
   async function dismissReport() {
     if (await dismissal.submit(undefined, 'Report dismissed')) onDone();
@@ -79,12 +74,14 @@ function ReportDecision({ report, onDone }) {
       {isTargetDeleted ? (
         <Banner icon="trash-outline" tone="muted" message="The chapter has deleted this event." />
       ) : (
-        <SubmitButton
+        <ConfirmedSubmitButton
           label={`Take down ${targetType}`}
           icon="eye-off-outline"
           tone="danger"
           submission={takedown}
-          onPress={takeDownTarget}
+          confirmation={takedownConfirmation}
+          successMessage={`${title} taken down`}
+          onSuccess={onDone}
         />
       )}
       <SubmitButton

@@ -1,31 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
-import { FormTextField } from '../../../components/ui/FormTextField';
+import { DeclineForm, useDeclineForm } from '../../../components/ui/DeclineForm';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
-import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { Text } from '../../../components/ui/Text';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
-import { MAX_NOTE_LENGTH } from '../../../lib/limits';
 import { joinDetails } from '../../../lib/text';
-import { createTextSchema } from '../../../lib/textSchema';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { SimilarCalendarsHint } from '../../calendarRequests/components/SimilarCalendarsHint';
 import { CONTACT_ROLE_LABELS } from '../../calendarRequests/labels';
 import { useApproveRequest, useDeclineRequest } from '../api';
-import { describeGroup, formatAdminError } from '../messages';
+import { describeGroup, getAdminErrorMessage } from '../messages';
 import { AdvisorForm } from './AdvisorForm';
-
-const declineSchema = z.object({
-  reason: createTextSchema(MAX_NOTE_LENGTH).min(1, 'Say why, so they know what to do next.'),
-});
 
 function RequestDetails({ request: { requester, contactRole, address, note } }) {
   return (
@@ -46,7 +36,7 @@ function RequestDetails({ request: { requester, contactRole, address, note } }) 
 }
 
 function ApprovalForm({ request: { id, requester }, onDone }) {
-  const submission = useSubmission(useApproveRequest(id), { formatError: formatAdminError });
+  const submission = useSubmission(useApproveRequest(id), { formatError: getAdminErrorMessage });
 
   async function approveRequest(advisorEmail) {
     if (await submission.submit({ advisorEmail }, 'Calendar created')) onDone();
@@ -67,41 +57,29 @@ function ApprovalForm({ request: { id, requester }, onDone }) {
   );
 }
 
-function DeclineForm({ request: { id, requester }, onDone }) {
-  const submission = useSubmission(useDeclineRequest(id), { formatError: formatAdminError });
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(declineSchema),
-    defaultValues: { reason: '' },
-  });
-  useSheetCloseGuard(formState.isDirty);
+function RequestDeclineForm({ request: { id, requester }, onDone }) {
+  const submission = useSubmission(useDeclineRequest(id), { formatError: getAdminErrorMessage });
+  const form = useDeclineForm('Say why, so they know what to do next.');
+  useSheetCloseGuard(form.formState.isDirty);
 
   async function declineRequest(body) {
     if (await submission.submit(body, 'Request declined')) onDone();
   }
 
   return (
-    <>
-      <FormTextField
-        control={control}
-        name="reason"
-        label="Reason"
-        hint={`${requester.displayName} will see this.`}
-        multiline
-        characterLimit={MAX_NOTE_LENGTH}
-      />
-      <SubmitButton
-        label="Decline request"
-        tone="danger"
-        submission={submission}
-        onPress={handleSubmit(declineRequest)}
-      />
-    </>
+    <DeclineForm
+      form={form}
+      hint={`${requester.displayName} will see this.`}
+      submitLabel="Decline request"
+      submission={submission}
+      onSubmit={declineRequest}
+    />
   );
 }
 
 function RequestDecision({ request, onDone }) {
   const [isDeclining, setIsDeclining] = useState(false);
-  const DecisionForm = isDeclining ? DeclineForm : ApprovalForm;
+  const DecisionForm = isDeclining ? RequestDeclineForm : ApprovalForm;
   return (
     <>
       <DecisionForm request={request} onDone={onDone} />

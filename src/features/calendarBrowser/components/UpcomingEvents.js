@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -8,9 +7,8 @@ import { useNow } from '../../../lib/useNow';
 import { useCalendarOccurrences } from '../../occurrences/api';
 import { listQueryOccurrences } from '../../occurrences/cache';
 import { OccurrenceCard } from '../../occurrences/components/OccurrenceCard';
+import { openOccurrence } from '../../occurrences/links';
 import { hasEnded } from '../../occurrences/schedule';
-
-const openOccurrence = (occurrenceId) => router.push(`/occurrences/${occurrenceId}`);
 
 export function UpcomingEvents({ calendarId }) {
   const query = useCalendarOccurrences(calendarId);

@@ -10,8 +10,7 @@ import { useConfirmation } from '../../../components/ui/ConfirmDialog';
 import { Text } from '../../../components/ui/Text';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { formatInstant } from '../../../lib/dates';
-import { joinDetails } from '../../../lib/text';
-import { ORGANIZATIONS } from '../../calendars/organizations';
+import { describeCalendar } from '../../calendars/organizations';
 import { useDeleteCalendarRequest } from '../api';
 import { STATUS_BADGES } from '../labels';
 
@@ -54,7 +53,7 @@ function DeleteRequestButton({ request }) {
 }
 
 export function CalendarRequestCard({ request }) {
-  const { name, organization, city, state, status, reason, calendarId } = request;
+  const { name, status, reason, calendarId } = request;
   const refreshQueries = useRefreshQueries(CALENDARS_KEY, PROFILE_KEY);
 
   // The cached profile and calendar list predate the approval.
@@ -76,7 +75,7 @@ export function CalendarRequestCard({ request }) {
           {name}
         </Text>
         <Text variant="caption" color="text-muted">
-          {joinDetails(ORGANIZATIONS[organization].name, `${city}, ${state}`)}
+          {describeCalendar(request)}
         </Text>
       </View>
       <Text>{reason ? `“${reason}”` : STATUS_MESSAGES[status]}</Text>

@@ -1,6 +1,7 @@
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { formatCity, joinDetails } from '../../../lib/text';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { useSimilarCalendars } from '../api';
 
@@ -17,14 +18,14 @@ export function SimilarCalendarsHint({ request, message, onOpen }) {
 
   return (
     <Banner icon="information-circle" title={TITLE} message={message}>
-      {calendars.map(({ id, name, city, state }) => (
+      {calendars.map((calendar) => (
         <Button
-          key={id}
-          label={`${name} · ${city}, ${state}`}
+          key={calendar.id}
+          label={joinDetails(calendar.name, formatCity(calendar))}
           size="small"
           tone="surface"
           className="max-w-full"
-          onPress={() => onOpen(`/calendars/${id}`)}
+          onPress={() => onOpen(`/calendars/${calendar.id}`)}
         />
       ))}
     </Banner>

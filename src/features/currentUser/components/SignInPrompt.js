@@ -1,17 +1,31 @@
 import { router } from 'expo-router';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
 
 /** Opens sign-in above the current screen, which shows again afterwards. */
 export function openSignIn() {
   router.push('/sign-in');
 }
 
-/** The guest state of a screen that needs an account. */
+function SignInButton() {
+  return <Button label="Sign in" icon="log-in-outline" onPress={openSignIn} />;
+}
+
+/** The guest state below the header of a screen that needs an account. */
 export function SignInPrompt(props) {
   return (
     <EmptyState {...props}>
-      <Button label="Sign in" icon="log-in-outline" onPress={openSignIn} />
+      <SignInButton />
     </EmptyState>
+  );
+}
+
+/** The guest state in place of a whole screen. */
+export function SignInPromptScreen(props) {
+  return (
+    <EmptyStateScreen {...props}>
+      <SignInButton />
+    </EmptyStateScreen>
   );
 }

@@ -6,6 +6,7 @@ import { ChoiceIndicator } from '../../../components/ui/ChoiceRow';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { joinPhrases } from '../../../lib/text';
 import { describeRequirement, listWarningBadges, summarizeDraft } from '../labels';
 import { DraftForm } from './DraftForm';
 
@@ -14,9 +15,7 @@ function DraftHeading({ title, summary, draft, isExpanded, onPress }) {
   const badges = listWarningBadges(draft);
   return (
     <Touchable
-      label={[title, requirement, summary, ...badges.map(({ label }) => label)]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinPhrases([title, requirement, summary, ...badges.map(({ label }) => label)])}
       aria-expanded={isExpanded}
       className="min-h-[52px] flex-1 flex-row items-center gap-1 py-3.5 pr-3"
       onPress={onPress}

@@ -7,6 +7,7 @@ import { Cover } from '../../../components/ui/Cover';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from '../../../components/ui/screenInsets';
 import { DetailPaneContext } from '../../../components/ui/SplitView';
 import { Touchable } from '../../../components/ui/Touchable';
+import { joinPhrases } from '../../../lib/text';
 import { FLOATING_SHADOW } from '../../../theme/tokens';
 import { useLayout } from '../../../theme/useLayout';
 import { PosterImage } from '../../occurrences/components/PosterImage';
@@ -27,7 +28,7 @@ function PosterHero({ occurrence, topInset }) {
 
   return (
     <Touchable
-      label={['View poster', occurrence.posterDescription].filter(Boolean).join(', ')}
+      label={joinPhrases(['View poster', occurrence.posterDescription])}
       className="items-center justify-end bg-surface-muted p-4"
       style={{ height: heroHeight }}
       onPress={() => router.push(`/occurrences/${id}/poster`)}

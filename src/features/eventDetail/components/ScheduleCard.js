@@ -1,5 +1,6 @@
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { getVenueName } from '../../occurrences/agenda';
 import { formatFullSchedule } from '../../occurrences/schedule';
 import { AddressRow } from '../../places/components/AddressRow';
 import { describeRule } from '../../recurrence/describeRule';
@@ -21,7 +22,7 @@ export function ScheduleCard({ occurrence }) {
       )}
       {venue && (
         <AddressRow
-          title={venue.name || venue.address}
+          title={getVenueName(venue)}
           address={venue.name && venue.address}
           mapQuery={venue.address || venue.name}
         />

@@ -11,24 +11,25 @@ import { Text } from '../../../components/ui/Text';
 import { groupBy } from '../../../lib/collections';
 import { formatDateWithYear } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
+import { getVenueName } from '../../occurrences/agenda';
 import { formatTimeSummary } from '../../occurrences/schedule';
 import { EditorStoreContext, useEditorActions, useEditorState } from '../editorStore';
-import { createSession, removeSession, upsertSession } from '../eventFields';
+import { createAgendaSession, removeAgendaSession, upsertAgendaSession } from '../eventFields';
 import {
+  AGENDA_LIMIT_MESSAGE,
   findFirstError,
-  MAX_SESSION_COUNT,
-  SESSION_LIMIT_MESSAGE,
-  validateSession,
+  MAX_AGENDA_SESSION_COUNT,
+  validateAgendaSession,
 } from '../validation';
-import { SessionForm } from './SessionForm';
+import { AgendaSessionForm } from './AgendaSessionForm';
 
 function SessionRow({ session, onPress }) {
   const { title, venue } = session;
-  const isInvalid = Boolean(findFirstError(validateSession(session)));
+  const isInvalid = Boolean(findFirstError(validateAgendaSession(session)));
   return (
     <ListRow
       title={title.trim() || 'Untitled session'}
-      subtitle={joinDetails(formatTimeSummary(session), venue.name || venue.address)}
+      subtitle={joinDetails(formatTimeSummary(session), getVenueName(venue))}
       trailing={isInvalid ? <Badge label="Fix" icon="alert-circle" tone="danger" /> : undefined}
       onPress={onPress}
     />
@@ -51,14 +52,14 @@ function AgendaDay({ date, sessions, onOpen }) {
 }
 
 function AddSessionRow({ sessionCount, onPress }) {
-  const isFull = sessionCount >= MAX_SESSION_COUNT;
+  const isFull = sessionCount >= MAX_AGENDA_SESSION_COUNT;
   const hint = sessionCount === 0 ? 'For an event with several parts' : undefined;
   return (
     <RowGroup>
       <ListRow
         icon="add"
         title="Add a session"
-        subtitle={isFull ? SESSION_LIMIT_MESSAGE : hint}
+        subtitle={isFull ? AGENDA_LIMIT_MESSAGE : hint}
         isDisabled={isFull}
         onPress={onPress}
       />
@@ -84,15 +85,22 @@ export function AgendaSection() {
   const closeSheet = () => setSheet({ ...sheet, isOpen: false });
 
   function addSession() {
-    openSheet('New session', createSession(store.getState().fields, device.createUuid()));
+    openSheet('New session', createAgendaSession(store.getState().fields, device.createUuid()));
   }
 
   function changeSession(session, inputKey) {
-    typeText({ agendaSessions: upsertSession(sessions, session) }, 'agendaSessions', inputKey);
+    typeText(
+      { agendaSessions: upsertAgendaSession(sessions, session) },
+      'agendaSessions',
+      inputKey,
+    );
   }
 
   function removeOpenSession() {
-    changeFields({ agendaSessions: removeSession(sessions, sheet.session.id) }, 'agendaSessions');
+    changeFields(
+      { agendaSessions: removeAgendaSession(sessions, sheet.session.id) },
+      'agendaSessions',
+    );
     closeSheet();
   }
 
@@ -109,7 +117,7 @@ export function AgendaSection() {
       <FieldError message={error} />
       <AddSessionRow sessionCount={sessions.length} onPress={addSession} />
       <Sheet title={sheet.title} isOpen={sheet.isOpen} onClose={closeSheet}>
-        <SessionForm
+        <AgendaSessionForm
           key={sheet.session?.id}
           calendarId={calendarId}
           initialSession={sheet.session}

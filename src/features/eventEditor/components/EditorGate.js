@@ -1,11 +1,9 @@
 import { useAccount } from '../../../api/SessionProvider';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
 import { useCalendar } from '../../calendars/api';
 import { useHasPermission, useProfile } from '../../currentUser/api';
-import { SignInPrompt } from '../../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
 
 /** Renders `children(calendar)` for a user who may edit the calendar's events. */
 export function EditorGate({ calendarId, children }) {
@@ -16,13 +14,12 @@ export function EditorGate({ calendarId, children }) {
 
   if (isGuest) {
     return (
-      <Screen topBar={<TopBar hasCloseIcon />}>
-        <SignInPrompt
-          icon="create"
-          title="Sign in to edit events"
-          message="Advisors and officers publish their chapter’s events here."
-        />
-      </Screen>
+      <SignInPromptScreen
+        hasCloseIcon
+        icon="create"
+        title="Sign in to edit events"
+        message="Advisors and officers publish their chapter’s events here."
+      />
     );
   }
 
@@ -31,12 +28,11 @@ export function EditorGate({ calendarId, children }) {
   if (canEditEvents) return children(calendarQuery.data);
 
   return (
-    <Screen topBar={<TopBar hasCloseIcon />}>
-      <EmptyState
-        icon="lock-closed"
-        title="Editing isn’t available"
-        message={`Only advisors and current officers of ${calendarQuery.data.name} can edit its events. Members can suggest a change from an event’s page.`}
-      />
-    </Screen>
+    <EmptyStateScreen
+      hasCloseIcon
+      icon="lock-closed"
+      title="Editing isn’t available"
+      message={`Only advisors and current officers of ${calendarQuery.data.name} can edit its events. Members can suggest a change from an event’s page.`}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { getTimeZoneName, US_TIME_ZONE_NAMES } from '../../../lib/timeZones';
 import { RepeatRow } from '../../recurrence/components/RepeatRow';
 import { moveRuleStart } from '../../recurrence/repeat';
 import { useEditorActions, useEditorState } from '../editorStore';
-import { moveSessions, switchAllDay } from '../eventFields';
+import { moveAgendaSessions, switchAllDay } from '../eventFields';
 import { TimeRangeRows } from './TimeRangeRows';
 
 function selectSchedule({
@@ -53,7 +53,7 @@ function FirstDayRow({ sessions, onChange }) {
           mode="date"
           label="First day"
           value={sessions[0].startDate}
-          onChange={(date) => onChange({ agendaSessions: moveSessions(sessions, date) })}
+          onChange={(date) => onChange({ agendaSessions: moveAgendaSessions(sessions, date) })}
         />
       }
     />

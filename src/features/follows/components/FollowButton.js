@@ -2,7 +2,7 @@ import { useAdapters } from '../../../adapters/context';
 import { Button } from '../../../components/ui/Button';
 import { useFollowedCalendarIds, useSetFollow } from '../api';
 
-export function FollowButton({ calendar, size = 'small', followedTone = 'muted' }) {
+export function FollowButton({ calendar, followedTone = 'muted' }) {
   const { haptics } = useAdapters();
   const setFollow = useSetFollow();
   const isFollowed = useFollowedCalendarIds()?.includes(calendar.id) ?? false;
@@ -15,7 +15,7 @@ export function FollowButton({ calendar, size = 'small', followedTone = 'muted' 
 
   return (
     <Button
-      size={size}
+      size="small"
       label={label}
       accessibilityLabel={`${label} ${calendar.name}`}
       icon={isFollowed ? undefined : 'add'}

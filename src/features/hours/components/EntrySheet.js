@@ -11,21 +11,13 @@ import { Text } from '../../../components/ui/Text';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useDeleteEntry, useUpdateEntry } from '../api';
-import { describeRecorder, entryFormSchema, formatHours, showEntryError } from '../entries';
+import {
+  createRemovalConfirmation,
+  describeRecorder,
+  entryFormSchema,
+  showEntryError,
+} from '../entries';
 import { ActivityFields, HoursField } from './EntryFields';
-
-export function createRemovalConfirmation({ displayName, title, hours, source }) {
-  const consequences = [
-    hours > 0 && `lose ${formatHours(hours)}`,
-    source === 'attendance' && 'no longer be marked present',
-  ];
-  return {
-    title: 'Remove this entry?',
-    message: `${displayName} will ${consequences.filter(Boolean).join(' and ')} for ${title}.`,
-    confirmLabel: 'Remove',
-    isDestructive: true,
-  };
-}
 
 function EntryForm({ entry, onClose }) {
   const [baseVersion, setBaseVersion] = useState(entry.version);

@@ -16,9 +16,9 @@ import { formatDateWithYear } from '../../../lib/dates';
 import { filterBySearch } from '../../../lib/search';
 import { joinDetails } from '../../../lib/text';
 import { useAttendanceMarks } from '../attendanceApi';
-import { HOURS_STEP, MAX_ENTRY_HOURS } from '../entries';
+import { createRemovalConfirmation, HOURS_STEP, MAX_ENTRY_HOURS } from '../entries';
 import { applyPendingMarks, createRosterRows } from '../roster';
-import { createRemovalConfirmation, EntrySheet } from './EntrySheet';
+import { EntrySheet } from './EntrySheet';
 import { RosterRow } from './RosterRow';
 
 function HoursPerMarkCard({ hours, onChange }) {

@@ -5,7 +5,7 @@ import { useLeaveCalendar } from '../api';
 const CONSEQUENCES =
   'roles, offices and RSVPs to members-only events end now. To come back, you’ll have to ask again.';
 
-function getWording(calendar, { isDependent, displayName }) {
+function getLeaveTexts(calendar, { isDependent, displayName }) {
   if (!isDependent) {
     return {
       label: 'Leave chapter',
@@ -40,7 +40,7 @@ export function LeaveButton({ calendar, person }) {
       tone="plain"
       mutation={leaveCalendar}
       variables={{ userId: person.id, expectedStatus: 'active' }}
-      {...getWording(calendar, person)}
+      {...getLeaveTexts(calendar, person)}
     />
   );
 }

@@ -1,10 +1,8 @@
 import { useAccount } from '../../../api/SessionProvider';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
 import { useMembership, useProfile } from '../../currentUser/api';
-import { SignInPrompt } from '../../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
 import { canManage } from '../sections';
 
 /** Shows `children` to a user who can open the section, or any section without `sectionName`. */
@@ -14,23 +12,23 @@ export function ManageGate({ calendarId, sectionName, children }) {
   const membership = useMembership(calendarId);
 
   if (canManage(membership, sectionName)) return children;
-  if (!isGuest && !profileQuery.data) return <QueryFallbackScreen query={profileQuery} />;
+  if (isGuest) {
+    return (
+      <SignInPromptScreen
+        icon="key"
+        title="Sign in to manage this chapter"
+        message="Advisors and officers run their chapter from here."
+      />
+    );
+  }
+  if (!profileQuery.data) return <QueryFallbackScreen query={profileQuery} />;
 
   return (
-    <Screen topBar={<TopBar />} onRefresh={isGuest ? undefined : profileQuery.refetch}>
-      {isGuest ? (
-        <SignInPrompt
-          icon="key"
-          title="Sign in to manage this chapter"
-          message="Advisors and officers run their chapter from here."
-        />
-      ) : (
-        <EmptyState
-          icon="lock-closed"
-          title="You don’t have access to this"
-          message="If you need it, ask one of the chapter’s advisors."
-        />
-      )}
-    </Screen>
+    <EmptyStateScreen
+      icon="lock-closed"
+      title="You don’t have access to this"
+      message="If you need it, ask one of the chapter’s advisors."
+      onRefresh={profileQuery.refetch}
+    />
   );
 }

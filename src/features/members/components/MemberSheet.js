@@ -12,7 +12,7 @@ import { MemberRoles } from './MemberRoles';
 
 function RemoveMemberButton({ calendarId, member, isBlocked, onRemoved }) {
   const removeMember = useRemoveMember(calendarId);
-  const outlook = isBlocked
+  const rejoinNote = isBlocked
     ? 'They can’t ask to join again until you unblock them.'
     : 'They can ask to join again.';
   return (
@@ -21,7 +21,7 @@ function RemoveMemberButton({ calendarId, member, isBlocked, onRemoved }) {
       tone={isBlocked ? 'plain' : 'danger'}
       confirmation={{
         title: `${isBlocked ? 'Remove and block' : 'Remove'} ${member.displayName}?`,
-        message: `Their roles, offices and RSVPs to members-only events end now. ${outlook}`,
+        message: `Their roles, offices and RSVPs to members-only events end now. ${rejoinNote}`,
         confirmLabel: isBlocked ? 'Block' : 'Remove',
       }}
       mutation={removeMember}

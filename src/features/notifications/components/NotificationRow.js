@@ -3,7 +3,7 @@ import { IconCircle } from '../../../components/ui/IconCircle';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { formatIsoTime, formatTime } from '../../../lib/dates';
-import { joinDetails } from '../../../lib/text';
+import { joinDetails, joinPhrases } from '../../../lib/text';
 
 const NO_BREAK_SPACE = '\u00A0';
 const DEFAULT_ICON = { icon: 'notifications-outline' };
@@ -38,7 +38,7 @@ export function NotificationRow({ notification, onPress }) {
 
   return (
     <Touchable
-      label={[title, !isRead && 'unread', body, details].filter(Boolean).join(', ')}
+      label={joinPhrases([title, !isRead && 'unread', body, details])}
       className="flex-row items-start gap-3 px-4 py-3.5"
       onPress={onPress}
     >

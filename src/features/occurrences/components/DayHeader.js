@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { formatDate, formatDateWithYear } from '../../../lib/dates';
+import { joinPhrases } from '../../../lib/text';
 
 export function DayHeader({ date, note }) {
-  const label = [formatDateWithYear(date, 'EEEE, MMMM d'), note].filter(Boolean).join(', ');
+  const label = joinPhrases([formatDateWithYear(date, 'EEEE, MMMM d'), note]);
   return (
     <View
       accessible

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
 import { navigateBack } from '../../../lib/navigation';
 import { useOfficeRoster } from '../api';
 
@@ -17,14 +15,12 @@ export function OfficeLoader({ screen: LoadedScreen }) {
   if (office) return <LoadedScreen calendarId={calendarId} roster={query.data} office={office} />;
 
   return (
-    <Screen topBar={<TopBar />}>
-      <EmptyState
-        icon="ribbon"
-        title="This office was removed"
-        message="It’s no longer one of the chapter’s offices."
-      >
-        <Button label="Go back" onPress={navigateBack} />
-      </EmptyState>
-    </Screen>
+    <EmptyStateScreen
+      icon="ribbon"
+      title="This office was removed"
+      message="It’s no longer one of the chapter’s offices."
+    >
+      <Button label="Go back" onPress={navigateBack} />
+    </EmptyStateScreen>
   );
 }

@@ -11,7 +11,7 @@ import { useSubmission } from '../../../components/ui/useSubmission';
 import { useRoles } from '../../roles/api';
 import { describePermissions } from '../../roles/permissions';
 import { useUpdateOffice } from '../api';
-import { formatOfficeError } from '../messages';
+import { getOfficeErrorMessage } from '../messages';
 import { OfficeTitleForm } from './OfficeTitleForm';
 
 function RoleChoices({ calendarId, roleId, onSelect }) {
@@ -50,7 +50,10 @@ export function OfficeSettings({ calendarId, office }) {
   const isOffline = useIsOffline();
   const [openSheetName, setOpenSheetName] = useState(null);
   const mutation = useUpdateOffice(path);
-  const update = useSubmission(mutation, { formatError: formatOfficeError, hasErrorToast: true });
+  const update = useSubmission(mutation, {
+    formatError: getOfficeErrorMessage,
+    hasErrorToast: true,
+  });
   const pendingChanges = mutation.isPending ? mutation.variables : {};
   const closeSheet = () => setOpenSheetName(null);
 

@@ -8,7 +8,7 @@ import { useSubmission } from '../../../components/ui/useSubmission';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
 import { createTextSchema } from '../../../lib/textSchema';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
-import { formatOfficeError } from '../messages';
+import { getOfficeErrorMessage } from '../messages';
 
 const titleSchema = z.object({
   title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Give the office a title.'),
@@ -16,7 +16,7 @@ const titleSchema = z.object({
 
 /** Sends `{ title }` with `mutation`, to add an office or to rename one. */
 export function OfficeTitleForm({ title = '', mutation, successMessage, onSaved }) {
-  const submission = useSubmission(mutation, { formatError: formatOfficeError });
+  const submission = useSubmission(mutation, { formatError: getOfficeErrorMessage });
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(titleSchema),
     defaultValues: { title },

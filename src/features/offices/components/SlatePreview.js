@@ -8,7 +8,7 @@ import { addDaysToDate } from '../../../lib/dates';
 import { formatCount, formatList, joinDetails } from '../../../lib/text';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useHandOverSlate } from '../api';
-import { formatOfficeError } from '../messages';
+import { getOfficeErrorMessage } from '../messages';
 import { formatTermDate } from '../terms';
 
 function SlateOutcomes({ changes, membersByOfficeId }) {
@@ -66,7 +66,7 @@ function ShortenedTerms({ changes, termStart }) {
 /** Shows the `changes` that the server reported for `slate`, and sends it once confirmed. */
 export function SlatePreview({ calendarId, slate, changes, membersByOfficeId, onInstalled }) {
   const submission = useSubmission(useHandOverSlate(calendarId), {
-    formatError: formatOfficeError,
+    formatError: getOfficeErrorMessage,
   });
 
   async function confirmSlate() {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useConfirmation } from '../../../components/ui/ConfirmDialog';
+import { ConfirmedSubmitButton } from '../../../components/ui/ConfirmedSubmitButton';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useDeleteTerm, useEndTerm, useUpdateTerm } from '../api';
-import { formatOfficeError } from '../messages';
+import { getOfficeErrorMessage } from '../messages';
 import { isValidTerm } from '../terms';
 import { TermFields } from './TermFields';
 
@@ -35,31 +35,33 @@ const REMOVAL_TEXTS = {
 
 function RemoveTermButton({ path, installation: { status, displayName }, onRemoved }) {
   const { label, consequence, successMessage, ...dialogTexts } = REMOVAL_TEXTS[status];
-  const requestConfirmation = useConfirmation();
   const endTerm = useEndTerm(path);
   const deleteTerm = useDeleteTerm(path);
   const submission = useSubmission(status === 'current' ? endTerm : deleteTerm, {
-    formatError: formatOfficeError,
+    formatError: getOfficeErrorMessage,
   });
 
-  async function removeTerm() {
-    const isConfirmed = await requestConfirmation({
-      ...dialogTexts,
-      message: `${displayName} ${consequence}`,
-      cancelLabel: 'Keep term',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await submission.submit(undefined, successMessage))) onRemoved();
-  }
-
-  return <SubmitButton label={label} tone="danger" submission={submission} onPress={removeTerm} />;
+  return (
+    <ConfirmedSubmitButton
+      label={label}
+      tone="danger"
+      submission={submission}
+      confirmation={{
+        ...dialogTexts,
+        message: `${displayName} ${consequence}`,
+        cancelLabel: 'Keep term',
+      }}
+      successMessage={successMessage}
+      onSuccess={onRemoved}
+    />
+  );
 }
 
 export function TermForm({ calendarId, installation, onDone }) {
   const path = { calendarId, installationId: installation.id };
   const { termStart, termEnd } = installation;
   const [term, setTerm] = useState({ termStart, termEnd });
-  const submission = useSubmission(useUpdateTerm(path), { formatError: formatOfficeError });
+  const submission = useSubmission(useUpdateTerm(path), { formatError: getOfficeErrorMessage });
   const hasChanges = term.termStart !== termStart || term.termEnd !== termEnd;
   useSheetCloseGuard(hasChanges);
 

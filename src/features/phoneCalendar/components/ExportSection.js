@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDevicePermission } from '../../../adapters/useDevicePermission';
 import { RowGroup } from '../../../components/ui/Card';
@@ -9,13 +8,12 @@ import { formatCount } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
 import { OccurrenceCard } from '../../occurrences/components/OccurrenceCard';
 import { sortOccurrences } from '../../occurrences/dayRows';
+import { openOccurrence } from '../../occurrences/links';
 import { hasEnded } from '../../occurrences/schedule';
 import { useExportQuery, useExportSelection } from '../api';
 import { hasExports } from '../selection';
 import { useExportActions } from '../useExportActions';
 import { CalendarAccessBanner } from './CalendarAccessBanner';
-
-const openOccurrence = (occurrenceId) => router.push(`/occurrences/${occurrenceId}`);
 
 function describeExport({ isExportingAll, isDenied, query, upcomingCount }) {
   if (!isExportingAll) return 'Every event from the calendars you follow';

@@ -7,6 +7,7 @@ import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Section } from '../../../components/ui/Section';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { formatCity } from '../../../lib/text';
 import { useCalendars } from '../../calendars/api';
 import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
 import { useFollowedCalendarIds } from '../../follows/api';
@@ -56,7 +57,7 @@ function SubscriptionRows({ subscriptions, followedIds }) {
           calendarId={calendar.id}
           hasLink={linkedIds.includes(calendar.id)}
           title={calendar.name}
-          subtitle={`${calendar.city}, ${calendar.state}`}
+          subtitle={formatCity(calendar)}
           leading={<CalendarAvatar calendar={calendar} />}
         />
       ))}

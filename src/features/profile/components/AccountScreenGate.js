@@ -1,10 +1,8 @@
 import { useAccount } from '../../../api/SessionProvider';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
-import { Screen } from '../../../components/ui/Screen';
-import { TopBar } from '../../../components/ui/TopBar';
 import { RecentSignInGate } from '../../auth/components/RecentSignInGate';
 import { useProfile } from '../../currentUser/api';
-import { SignInPrompt } from '../../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
 
 /** Renders `<Content profile />` once there is a profile and, if required, a recent sign-in. */
 export function AccountScreenGate({ Content, requiresRecentSignIn = false, ...contentProps }) {
@@ -13,13 +11,11 @@ export function AccountScreenGate({ Content, requiresRecentSignIn = false, ...co
 
   if (isGuest) {
     return (
-      <Screen topBar={<TopBar />}>
-        <SignInPrompt
-          icon="person"
-          title="Sign in first"
-          message="These settings belong to your account."
-        />
-      </Screen>
+      <SignInPromptScreen
+        icon="person"
+        title="Sign in first"
+        message="These settings belong to your account."
+      />
     );
   }
   if (!query.data) return <QueryFallbackScreen query={query} />;

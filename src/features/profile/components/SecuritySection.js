@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { formatPhoneNumber } from '../../../lib/phone';
-import { formatList } from '../../../lib/text';
+import { formatList, joinPhrases } from '../../../lib/text';
 import { useSignInMethods } from '../../auth/api';
 import { PROVIDER_NAMES } from '../providers';
 
@@ -23,7 +23,7 @@ function PhoneRow({ profile: { phone, smsOptOut } }) {
     <ListRow
       title={title}
       subtitle={subtitle}
-      label={[title, badge.label, subtitle].filter(Boolean).join(', ')}
+      label={joinPhrases([title, badge.label, subtitle])}
       trailing={<Badge {...badge} />}
       onPress={openPhoneScreen}
     />

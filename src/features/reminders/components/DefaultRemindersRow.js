@@ -5,7 +5,7 @@ import { formatOffsets, normalizeOffsets } from '../offsets';
 import { OffsetsForm } from './OffsetsForm';
 
 /** A controlled row of a RowGroup. `value` holds the default offsets in minutes. */
-export function DefaultRemindersRow({ value, onChange, ...rowProps }) {
+export function DefaultRemindersRow({ value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const offsets = normalizeOffsets(value);
 
@@ -20,7 +20,6 @@ export function DefaultRemindersRow({ value, onChange, ...rowProps }) {
         title="Default reminders"
         value={formatOffsets(offsets)}
         onPress={() => setIsOpen(true)}
-        {...rowProps}
       />
       <Sheet
         isOpen={isOpen}

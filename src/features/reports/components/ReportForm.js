@@ -21,7 +21,7 @@ const reportSchema = z.object({
   note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
-function formatReportError(error) {
+function getReportErrorMessage(error) {
   return getErrorMessage(error, {
     REPORT_LIMIT_REACHED: 'You have 20 reports waiting. Try again once an admin has read them.',
   });
@@ -50,7 +50,7 @@ function CategoryField({ control }) {
 }
 
 export function ReportForm({ target, onSent }) {
-  const submission = useSubmission(useSendReport(target), { formatError: formatReportError });
+  const submission = useSubmission(useSendReport(target), { formatError: getReportErrorMessage });
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: { category: '', note: '' },

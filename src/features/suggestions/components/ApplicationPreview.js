@@ -7,7 +7,7 @@ import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../lib/text';
 import { createDropConfirmation } from '../../eventEditor/dropConfirmation';
 import { useApplicationPreview } from '../api';
-import { formatReviewError } from '../labels';
+import { getReviewErrorMessage } from '../labels';
 
 function formatRecipients(recipientCount) {
   if (recipientCount === 0) return 'Applying this won’t notify anyone.';
@@ -21,7 +21,8 @@ function DroppedDatesBanner({ droppedDates }) {
 
 export function ApplicationPreview({ suggestion }) {
   const { data: preview, error } = useApplicationPreview(suggestion);
-  if (error && !isTransientError(error)) return <FieldError message={formatReviewError(error)} />;
+  if (error && !isTransientError(error))
+    return <FieldError message={getReviewErrorMessage(error)} />;
   if (!preview) return null;
 
   const { droppedDates, recipientCount } = preview;

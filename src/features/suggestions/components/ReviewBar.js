@@ -5,11 +5,11 @@ import { useSubmission } from '../../../components/ui/useSubmission';
 import { ButtonRow } from '../../eventEditor/components/ButtonRow';
 import { TimeChangeSheet } from '../../eventEditor/components/TimeChangeSheet';
 import { useApplicationPreview, useReviewSuggestion } from '../api';
-import { formatReviewError, isDateDeleted } from '../labels';
+import { getReviewErrorMessage, isDateDeleted } from '../labels';
 import { DeclineButton } from './DeclineButton';
 
 // A refusal can replace the button, so its message is a toast.
-const SUBMISSION_OPTIONS = { formatError: formatReviewError, hasErrorToast: true };
+const SUBMISSION_OPTIONS = { formatError: getReviewErrorMessage, hasErrorToast: true };
 
 function ApplyButton({ suggestion }) {
   const previewQuery = useApplicationPreview(suggestion);

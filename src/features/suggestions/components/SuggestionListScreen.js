@@ -8,7 +8,7 @@ import { PagedListScreen } from '../../../components/ui/PagedListScreen';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { Touchable } from '../../../components/ui/Touchable';
-import { joinDetails } from '../../../lib/text';
+import { joinDetails, joinPhrases } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
 import { formatAge, formatSummary, getStatusBadge } from '../labels';
 
@@ -20,7 +20,7 @@ function SuggestionRow({ suggestion, isOwnList }) {
 
   return (
     <Touchable
-      label={[eventTitle, summary, byline, badge?.label].filter(Boolean).join(', ')}
+      label={joinPhrases([eventTitle, summary, byline, badge?.label])}
       className="flex-row items-center gap-3 px-4 py-3.5"
       onPress={() => router.push(`/suggestions/${suggestion.id}`)}
     >

@@ -5,17 +5,17 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { TextField } from '../../../components/ui/TextField';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
-import { findFirstError, validateSession } from '../validation';
+import { findFirstError, validateAgendaSession } from '../validation';
 import { ButtonRow } from './ButtonRow';
 import { TimeRangeRows } from './TimeRangeRows';
 import { VenueInputs } from './VenueInputs';
 
 /** Reports each change at once with `onChange(session, inputKey)`, so closing loses nothing. */
-export function SessionForm({ calendarId, initialSession, onChange, onRemove, onDone }) {
+export function AgendaSessionForm({ calendarId, initialSession, onChange, onRemove, onDone }) {
   const [session, setSession] = useState(initialSession);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { reportFailure } = useFeedback();
-  const errors = validateSession(session);
+  const errors = validateAgendaSession(session);
 
   function changeSession(changes, inputKey) {
     const changedSession = { ...session, ...changes };

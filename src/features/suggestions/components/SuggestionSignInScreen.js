@@ -1,0 +1,11 @@
+import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
+
+export function SuggestionSignInScreen() {
+  return (
+    <SignInPromptScreen
+      icon="git-compare"
+      title="Sign in for suggestions"
+      message="Members can suggest changes to their chapter’s events."
+    />
+  );
+}
