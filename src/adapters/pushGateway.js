@@ -23,7 +23,7 @@ async function getToken() {
 }
 
 /** Tells the platform as well, which stops pushes even if the server cannot be reached. */
-function unregister(token, api) {
+function unregisterToken(token, api) {
   return Promise.all([
     Notifications.unregisterForNotificationsAsync(),
     pushRegistration.unregister(token, api),
@@ -49,7 +49,7 @@ export function createPushGateway() {
   return {
     getToken,
     register: pushRegistration.register,
-    unregister,
+    unregister: unregisterToken,
     onTap,
 
     /** Calls `handler()` for each alert or background push. There is one handler at a time. */

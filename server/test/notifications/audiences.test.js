@@ -273,3 +273,20 @@ test('leaving a calendar hides the notifications of its members-only events', as
 
   assert.deepEqual(await listTitles(server, fixture.member), []);
 });
+
+for (const [visibility, expectedTitles] of Object.entries({
+  members: [],
+  public: [CANCELLED_TITLE],
+})) {
+  test(`a deleted event's visibility "${visibility}" still applies after leaving`, async () => {
+    const { calendarId, member, occurrence, deleteDates } = await createGoingFixture({
+      visibility,
+    });
+    await deleteDates(occurrence, 'all');
+    await server.runQueuedJobs();
+
+    await fetchBody(server, member, 'DELETE', getMembershipUrl(calendarId, member));
+
+    assert.deepEqual(await listTitles(server, member), expectedTitles);
+  });
+}

@@ -1,9 +1,13 @@
 import { MAX_PUSH_BATCH_SIZE } from '../../adapters/pushSender.js';
-import { runTransaction } from '../../database/transaction.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { sendMailBatch } from './mails.js';
 import { sendPushBatch } from './pushes.js';
-import { claimDeliveries, deleteDeliveries, deleteDeliveriesBefore } from './repository.js';
+import {
+  analyzeDeliveries,
+  claimDeliveries,
+  deleteDeliveries,
+  deleteDeliveriesBefore,
+} from './repository.js';
 
 const RETRY_PERIOD_MS = 4 * DAY_MS;
 const PUSH_CHANNEL = { channel: 'push', limit: MAX_PUSH_BATCH_SIZE, sendBatch: sendPushBatch };
@@ -13,11 +17,15 @@ const MAIL_CHANNEL = { channel: 'mail', limit: 4, sendBatch: sendMailBatch };
 /** Sends until nothing is due or a whole batch fails. The next scheduled run continues. */
 async function drainOutbox(context, { channel, limit, sendBatch }) {
   const { pool, adapters, logger } = context;
+  await analyzeDeliveries(pool);
+
   let finishedDeliveries;
   do {
-    const deliveries = await runTransaction(pool, (client) =>
-      claimDeliveries(client, { channel, limit, now: adapters.clock.getTime() }),
-    );
+    const deliveries = await claimDeliveries(pool, {
+      channel,
+      limit,
+      now: adapters.clock.getTime(),
+    });
     finishedDeliveries = await sendBatch(context, deliveries);
     await deleteDeliveries(pool, finishedDeliveries);
 

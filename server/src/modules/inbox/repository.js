@@ -21,7 +21,17 @@ export const VISIBLE_NOTIFICATION_SQL = `
         -- Keeps the planner from hashing the whole view.
         offset 0
       )
-      or (n.type = 'cancelled' and not exists (select from events where id = n.event_id))
+      or (n.type = 'cancelled' and not exists (select from events where id = n.event_id) and (
+        exists (
+          select from member_viewers m where m.calendar_id = c.id and m.user_id = n.user_id offset 0
+        )
+        or c.visibility = 'public' and exists (
+          select from event_changes deletion
+          where deletion.occurrence_id = n.occurrence_id and deletion.type = 'deleted'
+            and deletion.old_value ->> 'visibility' = 'public'
+          offset 0
+        )
+      ))
     )`;
 
 export async function listNotificationRows(client, { userId, afterKey, limit }) {

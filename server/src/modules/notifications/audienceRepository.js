@@ -6,7 +6,7 @@ const CAN_SEE_EVENT = `
       select from event_viewers v where v.event_id = i."eventId" and v.user_id = u.id offset 0
     )
     else i.is_public or exists (
-      select from member_viewers m where m.calendar_id = i."calendarId" and m.user_id = u.id
+      select from member_viewers m where m.calendar_id = i."calendarId" and m.user_id = u.id offset 0
     )
   end`;
 
@@ -60,9 +60,13 @@ export async function listInterestGroups(client, changes) {
        ) as interest
        from interests i
        left join guardianships g on g.dependent_id = i.user_id
-       join users u on u.id = coalesce(g.guardian_id, i.user_id) and u.deleted_at is null
+       cross join lateral (
+         select * from users where id = coalesce(g.guardian_id, i.user_id) and deleted_at is null
+         -- Keeps the planner from hashing the whole table.
+         offset 0
+       ) u
        where ${CAN_SEE_EVENT}
-       group by u.id
+       group by u.id, u.notify_new, u.notify_changes, u.time_zone
      )
      select interest, json_agg(id) as "userIds" from recipients group by interest`,
     [JSON.stringify(targets)],
