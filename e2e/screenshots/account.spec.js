@@ -38,7 +38,12 @@ test('sign-up by phone', async ({ device, server }) => {
   await device.pressButton('Continue with phone');
   await device.fillField('Mobile number', '(319) 555-0190');
   await captureScreen(device, 'sign-in-phone');
+  const pendingRoute = new Promise((resolve) => {
+    device.page.route(`${server.url}/v1/auth/phone`, resolve, { times: 1 });
+  });
   await device.pressButton('Text me a code');
+  await captureScreen(device, 'sign-in-saving', { isLoading: true });
+  await (await pendingRoute).continue();
   await captureWhenVisible(device, 'Enter your code', 'sign-in-code');
   await enterLastCode(device, server, '+13195550190');
   await captureWhenVisible(device, 'Add your email', 'sign-up-email');
@@ -48,6 +53,9 @@ test('sign-up by phone', async ({ device, server }) => {
   await captureScreen(device, 'sign-up');
   await device.pressButton('Create account');
   await captureScreen(device, 'sign-up-errors');
+  await device.pressButton(/^Birth month/);
+  await captureWhenVisible(device, 'January', 'sign-up-birth-month');
+  await device.pressButton('Close');
   await submitSignUp(device, { birthYear: '2017' });
   await captureWhenVisible(device, 'Ask a parent to add you', 'sign-up-under-13');
 });
@@ -68,6 +76,7 @@ test('second step', async ({ device, server }) => {
   await device.launchApp();
   await openPasswordSignIn(device);
   await captureScreen(device, 'sign-in-password');
+  await captureSubscreen(device, 'Forgot your password?', 'Email me a code', 'sign-in-reset');
   await enterPassword(device, user.email);
 
   for (const text of [
@@ -164,21 +173,14 @@ test('guest profile', async ({ device }) => {
   await captureWhenVisible(device, 'You’re browsing as a guest', 'profile-guest');
 });
 
-test('account pages and mail', async ({ device, server }) => {
+test('the sign-in mail and the page of its link', async ({ device, server }) => {
   const email = 'ruby@example.org';
   await postAuth(server, 'email', { email });
-  const pages = {
-    'web-sign-in-link': getLastLink(server, email),
-    'web-delete-account': '/delete-account',
-    'web-privacy': '/privacy',
-  };
 
   const [mail] = listMessages(server, email);
   await device.page.setContent(mail.html.replaceAll(server.config.PUBLIC_URL, server.url));
   await captureScreen(device, 'mail-sign-in');
 
-  for (const [name, path] of Object.entries(pages)) {
-    await device.page.goto(server.url + path);
-    await captureScreen(device, name);
-  }
+  await device.page.goto(server.url + getLastLink(server, email));
+  await captureScreen(device, 'web-sign-in-link');
 });

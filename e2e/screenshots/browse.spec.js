@@ -17,6 +17,9 @@ test('feed, event detail, month and bookmarks', async ({ device, server }) => {
   await device.pressButton('Back');
 
   await device.pressButton('Search');
+  await device.getControl('searchbox', 'Search events').fill('skydiving');
+  await expect(device.getText('No events match')).toBeVisible();
+  await captureScreen(device, 'feed-no-match');
   await device.getControl('searchbox', 'Search events').fill('night');
   await captureScreen(device, 'feed-search');
   await device.pressButton(/^Bowling Night/);
@@ -48,7 +51,7 @@ test('loading and error states', async ({ device, server }) => {
   await device.page.route(`${server.url}/**`, () => {});
   await device.launchAppAs(await signInDemoUser(server, 'member'));
   await expect(device.getControl('progressbar', 'Loading')).toBeVisible();
-  await captureScreen(device, 'feed-loading');
+  await captureScreen(device, 'feed-loading', { isLoading: true });
 
   await device.disconnectApi();
   await device.launchApp();

@@ -12,6 +12,10 @@ test('the calendar list and page', async ({ device, server }) => {
   await device.pressButton('Close');
   await device.pressButton(/^Cedar Falls Chapter/);
   await captureScreen(device, 'calendar-page');
+  await device.getControl('button', /^Leave/).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'calendar-page-end');
+  await device.pressButton(/^Member list/);
+  await captureScreen(device, 'calendar-members');
 });
 
 test('the calendar list without a location', async ({ device }) => {

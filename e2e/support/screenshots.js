@@ -13,10 +13,11 @@ const variantNames = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(
 
 /**
  * Writes the current screen to screenshots/<variant>/<name>.png for each variant. Its axe
- * violations fail the test when it ends.
+ * violations fail the test when it ends. Unless `isLoading`, it waits for skeletons and busy buttons.
  */
-export async function captureScreen({ page, applyVariant, accessibilityViolations }, name) {
-  await waitForStableDocument(page, LOADING_SELECTOR);
+export async function captureScreen(device, name, { isLoading = false } = {}) {
+  const { page, applyVariant, accessibilityViolations } = device;
+  await waitForStableDocument(page, isLoading ? null : LOADING_SELECTOR);
   for (const variantName of variantNames) {
     await applyVariant(variantName);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });

@@ -15,7 +15,7 @@ const SIZES = {
   },
   medium: { sizeClass: 'min-h-[44px] gap-1.5 px-4', variant: 'body', weight: 'bold', iconSize: 17 },
   small: {
-    sizeClass: 'min-h-[36px] min-w-[44px] gap-1.5 px-3.5',
+    sizeClass: 'min-h-[36px] min-w-[44px] gap-1 px-3.5',
     variant: 'caption',
     weight: 'semibold',
     iconSize: 15,
@@ -45,7 +45,7 @@ export function Button({
       aria-busy={isLoading}
       hitSlop={hitSlop}
       onPress={isLoading ? undefined : onPress}
-      className={`flex-row items-center justify-center rounded-full py-1.5 ${sizeClass} ${backgroundClass} ${className}`}
+      className={`max-w-full flex-row items-center justify-center rounded-full py-1.5 ${sizeClass} ${backgroundClass} ${className}`}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
+import { ListCell } from './ListCell';
 import { ScreenFrame } from './ScreenFrame';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
 import { useRefreshControl } from './useRefreshControl';
@@ -37,6 +38,7 @@ export function ListScreen({
       <FlashList
         ref={listRef}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={<View className={`gap-3 pb-3 ${CONTENT_COLUMN_CLASS}`}>{header}</View>}
         ListEmptyComponent={<View className={CONTENT_COLUMN_CLASS}>{emptyState}</View>}
         ListFooterComponent={

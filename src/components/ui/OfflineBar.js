@@ -19,7 +19,6 @@ export function OfflineBar({ updatedAt, message }) {
     <View
       accessible
       role="status"
-      aria-live="polite"
       className="min-h-[36px] flex-row items-center justify-center gap-1.5 rounded-card bg-accent-container px-4 py-2"
     >
       <Icon name="cloud-offline-outline" size={17} color="on-accent-container" />

@@ -62,8 +62,8 @@ function SheetContent({ title, subtitle, onClose, children }) {
       className="gap-3 px-4"
       style={{ paddingBottom: bottom }}
     >
-      <View className="flex-row items-center gap-3 pl-1">
-        <View className="flex-1">
+      <View className="flex-row items-start gap-3 pl-1">
+        <View className="min-h-[44px] flex-1 justify-center">
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
@@ -91,16 +91,19 @@ function SheetScrollView({ children }) {
   );
 }
 
-/** The library misplaces an open sheet whose `topInset` changes, as it would on rotation. */
+/**
+ * On rotation, the library misplaces an open sheet whose `topInset` changes or whose new position
+ * is exactly 0. TOP_MARGIN therefore limits the height instead of adding to `topInset`.
+ */
 function useSheetBounds(isOpen) {
   const { width, height } = useWindowDimensions();
-  const currentInset = useSafeAreaInsets().top + TOP_MARGIN;
+  const currentInset = useSafeAreaInsets().top;
   const [topInset, setTopInset] = useState(currentInset);
   if (!isOpen && topInset !== currentInset) setTopInset(currentInset);
 
   return {
     topInset,
-    maxDynamicContentSize: height - Math.max(topInset, currentInset),
+    maxDynamicContentSize: height - Math.max(topInset, currentInset) - TOP_MARGIN,
     style: { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) },
   };
 }

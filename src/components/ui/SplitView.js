@@ -24,7 +24,11 @@ export function useDetailSelection(basePath, defaultId, resetKey) {
   );
 
   const currentId = selection && selection.resetKey === resetKey ? selection.id : defaultId;
-  return { selectedId: isSplit ? currentId : undefined, openDetail };
+  return {
+    selectedId: isSplit ? currentId : undefined,
+    openDetail,
+    resetSelection: () => setSelection(null),
+  };
 }
 
 function EmptyDetail() {
@@ -36,17 +40,22 @@ function EmptyDetail() {
   );
 }
 
-/** Shows `detail` beside `children` on a wide window. `children` stays mounted across rotation. */
+/**
+ * Shows `detail` beside `children` on a wide window. After a rotation to a narrow one, the last
+ * detail stays mounted but hidden, so a sheet that it opened keeps what was typed.
+ */
 export function SplitView({ detail, children }) {
   const { isSplit } = useLayout();
+  const [mountedDetail, setMountedDetail] = useState(detail);
+  if (isSplit && detail !== mountedDetail) setMountedDetail(detail);
   return (
     <View className="flex-1 flex-row bg-background">
       <View className={isSplit ? 'w-[424px]' : 'flex-1'}>{children}</View>
-      {isSplit && (
-        <DetailPaneContext value={true}>
-          <View className="flex-1">{detail || <EmptyDetail />}</View>
-        </DetailPaneContext>
-      )}
+      <DetailPaneContext value={true}>
+        <View aria-hidden={!isSplit} className={isSplit ? 'flex-1' : 'hidden'}>
+          {mountedDetail || (isSplit && <EmptyDetail />)}
+        </View>
+      </DetailPaneContext>
     </View>
   );
 }

@@ -1,8 +1,12 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export function Stepper({ value, min, max, step = 1, decreaseLabel, increaseLabel, onChange }) {
+  function changeValue(newValue) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
   return (
     <View className="flex-row items-center gap-1">
       <IconButton
@@ -10,9 +14,9 @@ export function Stepper({ value, min, max, step = 1, decreaseLabel, increaseLabe
         tone="muted"
         label={decreaseLabel}
         isDisabled={value <= min}
-        onPress={() => onChange(value - step)}
+        onPress={() => changeValue(value - step)}
       />
-      <Text variant="title" aria-live="polite" className="min-w-[32px] text-center">
+      <Text variant="title" className="min-w-[32px] text-center">
         {value}
       </Text>
       <IconButton
@@ -20,7 +24,7 @@ export function Stepper({ value, min, max, step = 1, decreaseLabel, increaseLabe
         tone="muted"
         label={increaseLabel}
         isDisabled={value >= max}
-        onPress={() => onChange(value + step)}
+        onPress={() => changeValue(value + step)}
       />
     </View>
   );

@@ -16,8 +16,12 @@ export function TopBar({ hasCloseIcon = false, onBack = navigateBack, children }
           onPress={() => onBack()}
         />
       )}
-      <View className="flex-1" pointerEvents="none" />
-      {children}
+      <View
+        className="flex-1 flex-row flex-wrap items-center justify-end gap-1.5"
+        pointerEvents="box-none"
+      >
+        {children}
+      </View>
     </View>
   );
 }

@@ -35,7 +35,7 @@ function BookmarkList() {
     <EmptyState
       icon="bookmark"
       title="Nothing saved yet"
-      message="Tap the bookmark on any event to keep it here."
+      message="Tap an event’s bookmark to keep it here."
     >
       <Button label="Browse events" icon="home-outline" onPress={() => router.navigate('/')} />
     </EmptyState>

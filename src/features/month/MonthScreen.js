@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { OfflineBar } from '../../components/ui/OfflineBar';
@@ -24,7 +24,7 @@ function EmptyDay({ query, hasNoFollows }) {
     return <QueryFallback query={query} skeleton={<SkeletonRows hasThumbnail rowCount={2} />} />;
 
   return (
-    <>
+    <View className="-mt-3 gap-3">
       <RowGroup>
         <ListRow
           icon="sunny-outline"
@@ -35,7 +35,7 @@ function EmptyDay({ query, hasNoFollows }) {
         />
       </RowGroup>
       {hasNoFollows && <FindCalendarsButton />}
-    </>
+    </View>
   );
 }
 

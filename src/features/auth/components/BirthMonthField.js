@@ -13,13 +13,13 @@ const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
   label: format(new Date(2000, index), 'MMMM'),
 }));
 
-export function BirthMonthField({ control, className }) {
+export function BirthMonthField({ control }) {
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({ control, name: 'birthMonth' });
   const text = field.value ? MONTH_OPTIONS[field.value - 1].label : 'Choose';
 
   return (
-    <Field label={LABEL} error={fieldState.error?.message} className={className}>
+    <Field label={LABEL} error={fieldState.error?.message}>
       <Touchable label={`${LABEL}, ${text}`} onPress={() => setIsOpen(true)}>
         <FieldBox hasError={fieldState.invalid} className="gap-1 px-3.5 py-2">
           <Text color={field.value ? 'text' : 'text-muted'} className="flex-1">

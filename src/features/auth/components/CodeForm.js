@@ -71,6 +71,7 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
     <>
       <TextInputBox
         label="Code"
+        placeholder="••••••"
         value={text}
         hasError={Boolean(failure) || isLocked}
         style={{ ...CODE_STYLE, letterSpacing: text.length > 6 ? 1 : 8 }}
@@ -85,7 +86,7 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
         onSubmitEditing={submitCode}
       />
       {failure && (
-        <View className="flex-row justify-between gap-3 pr-1">
+        <View className="flex-row flex-wrap justify-between gap-x-3 pr-1">
           <FieldError message={failure.message} />
           {failure.remainingAttemptCount > 0 && (
             <Text variant="caption" color="text-muted">

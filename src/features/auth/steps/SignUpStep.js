@@ -80,7 +80,7 @@ export function SignUpStep({ result, flow }) {
       description="Your chapter sees your name. Your birthday stays private."
     >
       <FormTextField control={control} returnKeyType="done" {...NAME_FIELD.inputProps} />
-      <BirthFields control={control} autoComplete="birthdate-year" />
+      <BirthFields control={control} autoComplete="bday-year" />
       <FormPasswordField
         control={control}
         {...NEW_PASSWORD_FIELD.inputProps}

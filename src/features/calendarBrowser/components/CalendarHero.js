@@ -18,11 +18,14 @@ export function CalendarHero({ calendar, isMember, canViewDetails }) {
 
   return (
     <HeroCard>
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row gap-2">
         <CalendarAvatar calendar={calendar} tone="accent" />
-        <View className="grow" />
-        {isMember && <MembershipBadge status="active" />}
-        {(canViewDetails || isFollowed) && <FollowButton calendar={calendar} followedTone="hero" />}
+        <View className="flex-1 flex-row flex-wrap content-center items-center justify-end gap-2">
+          {isMember && <MembershipBadge status="active" />}
+          {(canViewDetails || isFollowed) && (
+            <FollowButton calendar={calendar} followedTone="hero" />
+          )}
+        </View>
       </View>
       <View>
         <Text role="heading" aria-level={1} variant="display" color="on-hero">

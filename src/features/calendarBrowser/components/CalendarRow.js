@@ -15,6 +15,7 @@ export const CalendarRow = memo(function CalendarRow({
   distanceMiles,
   isFirst,
   isLast,
+  isSelected,
   onOpen,
 }) {
   const { isCompact } = useLayout();
@@ -29,8 +30,11 @@ export const CalendarRow = memo(function CalendarRow({
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
-      <View className={isCompact ? '' : 'flex-row items-center'}>
+      <View
+        className={`${isCompact ? '' : 'flex-row items-center'} ${isSelected ? 'bg-accent-container' : 'bg-surface'}`}
+      >
         <Touchable
+          accessibilityState={{ selected: isSelected }}
           label={`${calendar.name}, ${category}, ${location}`}
           className="shrink grow flex-row items-center gap-3 py-3 pl-4 pr-2"
           onPress={() => onOpen(calendar.id)}

@@ -30,11 +30,16 @@ function SessionText({ isEnded, children }) {
 
 function SessionTimes({ session: { startDate, startTime, endDate, endTime }, isEnded }) {
   const { fontScale } = useWindowDimensions();
+  const { isCompact } = useLayout();
   const endDay = endDate === startDate ? '' : `${formatDate(endDate, 'EEE')} `;
   return (
-    <View style={{ width: TIME_COLUMN_WIDTH * fontScale }}>
+    <View
+      className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-1' : 'flex-col'}
+      style={{ width: isCompact ? 'auto' : TIME_COLUMN_WIDTH * fontScale }}
+    >
       <SessionText isEnded={isEnded}>{formatTime(startTime)}</SessionText>
       <Text variant="caption" color="text-muted">
+        {isCompact && '– '}
         {endDay + formatTime(endTime)}
       </Text>
     </View>
@@ -58,7 +63,9 @@ function SessionContent({ session, status }) {
   const backgroundClass = status === 'current' ? 'bg-accent-container' : 'bg-surface';
 
   return (
-    <View className={`flex-row gap-3 px-4 py-3.5 ${backgroundClass}`}>
+    <View
+      className={`px-4 py-3.5 ${isCompact ? 'flex-col gap-0.5' : 'flex-row gap-3'} ${backgroundClass}`}
+    >
       <SessionTimes session={session} isEnded={isEnded} />
       <View className={`flex-1 gap-1.5 ${isCompact ? 'items-start' : 'flex-row items-center'}`}>
         <View className="max-w-full shrink grow self-start">

@@ -1,7 +1,6 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { DetailPaneContext } from '../../../components/ui/SplitView';
 import { navigateBack } from '../../../lib/navigation';
 import { useHasPermission } from '../../currentUser/api';
 import { OccurrenceActionsSheet } from '../../eventEditor/components/OccurrenceActionsSheet';
@@ -10,8 +9,7 @@ import { AddToCalendarButton } from '../../phoneCalendar/components/AddToCalenda
 import { ReminderButton } from '../../reminders/components/ReminderButton';
 import { useShareLink } from '../../sharing/ShareButton';
 
-function ManageButton({ occurrence }) {
-  const isInDetailPane = useContext(DetailPaneContext);
+function ManageButton({ occurrence, onDeleted }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -27,13 +25,13 @@ function ManageButton({ occurrence }) {
         occurrence={occurrence}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onDeleted={isInDetailPane ? undefined : navigateBack}
+        onDeleted={onDeleted}
       />
     </>
   );
 }
 
-export function EventActions({ occurrence }) {
+export function EventActions({ occurrence, onDeleted = navigateBack }) {
   const canEditEvents = useHasPermission(occurrence.calendarId, 'editEvents');
   const shareLink = useShareLink(`/occurrences/${occurrence.id}`);
   return (
@@ -41,7 +39,7 @@ export function EventActions({ occurrence }) {
       <ReminderButton occurrence={occurrence} />
       <AddToCalendarButton occurrence={occurrence} />
       <Button label="Share" icon="share-outline" size="small" tone="surface" onPress={shareLink} />
-      {canEditEvents && <ManageButton occurrence={occurrence} />}
+      {canEditEvents && <ManageButton occurrence={occurrence} onDeleted={onDeleted} />}
       <AttendanceButton occurrence={occurrence} />
     </View>
   );

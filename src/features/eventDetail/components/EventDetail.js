@@ -60,7 +60,7 @@ function ChapterCards({ occurrence }) {
   );
 }
 
-export function EventDetail({ occurrenceId }) {
+export function EventDetail({ occurrenceId, onDeleted }) {
   const { query, occurrence } = useOccurrence(occurrenceId);
   const [isScrolled, setIsScrolled] = useState(false);
   if (!occurrence) return <QueryFallbackScreen query={query} skeleton={SKELETON} />;
@@ -79,7 +79,7 @@ export function EventDetail({ occurrenceId }) {
         <EventHeading occurrence={occurrence} />
         <ScheduleCard occurrence={occurrence} />
         {occurrence.agendaSessions && <Agenda occurrence={occurrence} />}
-        <EventActions occurrence={occurrence} />
+        <EventActions occurrence={occurrence} onDeleted={onDeleted} />
         {occurrence.description !== '' && (
           <Section title="About">
             <LinkedText text={occurrence.description} className="px-1 pb-2" />

@@ -16,7 +16,11 @@ const getRowType = (row) => row.type;
  * Day-grouped cards, with the selected event beside them on a wide window. `selection` comes from
  * `useDetailSelection`; other props go to ListScreen.
  */
-export function OccurrenceListScreen({ rows, selection: { selectedId, openDetail }, ...props }) {
+export function OccurrenceListScreen({
+  rows,
+  selection: { selectedId, openDetail, resetSelection },
+  ...props
+}) {
   const refreshQueries = useRefreshQueries(OCCURRENCES_KEY, PROFILE_KEY);
 
   const renderRow = useCallback(
@@ -38,7 +42,13 @@ export function OccurrenceListScreen({ rows, selection: { selectedId, openDetail
   );
 
   return (
-    <SplitView detail={selectedId && <EventDetail key={selectedId} occurrenceId={selectedId} />}>
+    <SplitView
+      detail={
+        selectedId && (
+          <EventDetail key={selectedId} occurrenceId={selectedId} onDeleted={resetSelection} />
+        )
+      }
+    >
       <ListScreen
         data={rows}
         renderItem={renderRow}

@@ -17,7 +17,12 @@ export function FeedEmptyState({ feed: { upcomingQuery, laterQuery }, isFiltered
 
   if (isFiltered) {
     return (
-      <EmptyState icon="search" title="No events match" message="Try other words or another type.">
+      <EmptyState
+        isAnnounced
+        icon="search"
+        title="No events match"
+        message="Try other words or another type."
+      >
         <Button label="Show all events" onPress={onClearFilter} />
       </EmptyState>
     );

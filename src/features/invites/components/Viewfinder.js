@@ -41,22 +41,19 @@ export function Viewfinder({ isBusy, onScan }) {
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label="Camera. Point it at the invite’s QR code."
-      className="h-[260px] items-center justify-center overflow-hidden rounded-hero bg-hero"
-    >
+    <View className="h-[260px] items-center justify-center overflow-hidden rounded-hero bg-hero">
       {status === 'granted' && <ScannerView onScan={onScan} />}
-      <Svg width={190} height={190} viewBox="0 0 100 100">
-        <Path
-          d={CORNER_MARKS}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={2}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <View accessible role="img" aria-label="Camera. Point it at the invite’s QR code.">
+        <Svg width={190} height={190} viewBox="0 0 100 100">
+          <Path
+            d={CORNER_MARKS}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
       {isBusy && (
         <View className="absolute">
           <ActivityIndicator size="large" color={colors.accent} />

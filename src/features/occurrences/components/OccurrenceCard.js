@@ -18,12 +18,13 @@ export const OccurrenceCard = memo(function OccurrenceCard({
   occurrence: storedOccurrence,
   hasDate = false,
   hasVenue = false,
+  hasGoingCount = false,
   isSelected = false,
   onOpen,
 }) {
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const { title, status, isBookmarked } = occurrence;
-  const badges = listBadges(occurrence, useFamily());
+  const badges = listBadges(occurrence, useFamily(), { hasGoingCount });
   const venueSummary = formatVenueSummary(occurrence);
   const time = joinDetails(
     hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeSummary(occurrence),
@@ -41,6 +42,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
   return (
     <Touchable
       label={labelParts.filter(Boolean).join(', ')}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onOpen(occurrence.id)}
       className={`flex-row gap-3 p-3 ${isSelected ? 'bg-accent-container' : 'bg-surface'}`}
     >
@@ -59,7 +61,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
         </View>
         <Text variant="caption">{time}</Text>
         <View className="min-h-[24px] flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink grow">
+          <Text variant="caption" color="text-muted" numberOfLines={2} className="shrink grow">
             {caption}
           </Text>
           <View className="max-w-full flex-row flex-wrap gap-1.5">

@@ -73,7 +73,9 @@ function FloatingBar({ children }) {
 
 /** `guard` is set while the current tab has unsaved changes. */
 export function TabBar({ state, navigation, guard }) {
-  const { hasRail } = useLayout();
+  const { hasRail, isCompact } = useLayout();
+  // Equal widths would truncate the longest label in the compact layout.
+  const barTabClass = isCompact ? 'min-w-[44px] grow' : 'flex-1';
   const Container = hasRail ? Rail : FloatingBar;
 
   async function selectTab(route) {
@@ -90,7 +92,7 @@ export function TabBar({ state, navigation, guard }) {
           key={route.key}
           {...TABS[route.name]}
           isSelected={index === state.index}
-          className={hasRail ? 'h-16 w-[74px] shrink' : 'min-w-[44px] grow'}
+          className={hasRail ? 'h-16 w-[74px] shrink' : barTabClass}
           onPress={() => selectTab(route)}
         />
       ))}

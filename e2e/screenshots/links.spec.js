@@ -1,0 +1,24 @@
+import { GUEST } from '../../server/test/support/fixtures.js';
+import { captureScreen } from '../support/screenshots.js';
+import { expect, test } from '../support/test.js';
+
+const WEB_PAGES = {
+  'web-terms': '/terms',
+  'web-privacy': '/privacy',
+  'web-delete-account': '/delete-account',
+  'web-delete-account-confirm': '/delete-account/confirm?token=example',
+  'web-two-step-reset': '/two-step-reset/example',
+};
+
+test('a link to an unknown route', async ({ device }) => {
+  await device.launchAppAs(GUEST, '/unknown');
+  await expect(device.getControl('button', 'Go to Feed')).toBeVisible();
+  await captureScreen(device, 'not-found');
+});
+
+test('legal and account pages', async ({ device, server }) => {
+  for (const [name, path] of Object.entries(WEB_PAGES)) {
+    await device.page.goto(server.url + path);
+    await captureScreen(device, name);
+  }
+});
