@@ -54,6 +54,7 @@ function MarkAllReadButton({ newestNotification }) {
   return (
     <Button
       label="Mark all as read"
+      className="shrink"
       icon="checkmark-done"
       tone="surface"
       size="medium"
