@@ -47,7 +47,7 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/*.test.js', 'dev/testing/**/*.js'],
+    files: ['**/*.test.js', 'dev/{bench,testing}/**/*.js'],
     languageOptions: { globals: globals.jest },
   },
 ];
