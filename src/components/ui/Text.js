@@ -1,9 +1,6 @@
 import { Text as NativeText } from 'react-native';
-import { FONT_FAMILIES, TEXT_STYLES } from '../../theme/tokens';
+import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-
-// Large styles grow less, as in the platforms' own type scales.
-const MAX_FONT_SCALES = { display: 1.5, title: 1.8, tab: 1.2 };
 
 /** `variant`, `weight` and `color` are token names. */
 export function Text({ variant = 'body', weight, color = 'text', style, ...props }) {

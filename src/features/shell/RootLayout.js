@@ -10,6 +10,7 @@ import { AccountBoundary, SessionProvider } from '../../api/SessionProvider';
 import { ConfirmDialogHost } from '../../components/ui/ConfirmDialog';
 import { SheetHost } from '../../components/ui/SheetHost';
 import { ToastHost } from '../../components/ui/ToastHost';
+import { useStackOptions } from '../../components/ui/useStackOptions';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { useAppFonts } from '../../theme/useAppFonts';
 import { useColors } from '../../theme/useColors';
@@ -23,6 +24,7 @@ function renderScreenLayout({ route, children }) {
 
 function RootNavigator() {
   const { background } = useColors();
+  const stackOptions = useStackOptions();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   useEffect(() => {
@@ -36,7 +38,7 @@ function RootNavigator() {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      <Stack screenOptions={stackOptions} screenLayout={renderScreenLayout} />
       <AccountBoundary>
         <AccountEffects />
       </AccountBoundary>
