@@ -2,7 +2,7 @@ import { createEditor } from '../../server/test/support/eventEdits.js';
 import { createEventFixture, createMember } from '../../server/test/support/fixtures.js';
 import { expect, test } from '../support/test.js';
 
-test('check 6: the second save of version 4 gets the merge view and loses nothing', async ({
+test('the second save of version 4 gets the merge view and loses nothing', async ({
   addDevice,
   server,
 }) => {
@@ -44,7 +44,7 @@ test('check 6: the second save of version 4 gets the merge view and loses nothin
   });
 });
 
-test('check 11: a second time change asks to correct or move, and leaves one card', async ({
+test('a second time change asks to correct or move, and leaves one card', async ({
   device,
   server,
 }) => {

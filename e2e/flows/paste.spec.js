@@ -1,6 +1,6 @@
 import { buildCalendarFile, SERIES_LINES } from '../../server/test/support/calendarFiles.js';
 import { createCalendarFixture, listOccurrences } from '../../server/test/support/fixtures.js';
-import { chooseCalendarFile } from '../support/calendarImport.js';
+import { chooseCalendarFile } from '../support/files.js';
 import { expect, test } from '../support/test.js';
 
 const THREE_LINES = [
@@ -9,7 +9,7 @@ const THREE_LINES = [
   'May 8 - Spring Formal, 7pm at Grand Hall',
 ].join('\n');
 
-test('acceptance check 9: three pasted lines give three drafts, and nothing exists until Create', async ({
+test('three pasted lines give three drafts, and nothing exists until Create', async ({
   device,
   server,
 }) => {

@@ -5,7 +5,7 @@ import {
   SERIES_LINES,
 } from '../../server/test/support/calendarFiles.js';
 import { createEventFixture } from '../../server/test/support/fixtures.js';
-import { chooseCalendarFile } from '../support/calendarImport.js';
+import { chooseCalendarFile } from '../support/files.js';
 import { captureScreen } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 

@@ -4,3 +4,9 @@ export async function chooseFile(device, name, file) {
   await device.pressButton(name);
   await (await fileChooser).setFiles(file);
 }
+
+/** Picks a file with the content `text` on the import screen. */
+export function chooseCalendarFile(device, text) {
+  const file = { name: 'spring-term.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) };
+  return chooseFile(device, /choose (a|another) file/i, file);
+}

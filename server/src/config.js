@@ -63,7 +63,7 @@ function hasConsistentAppleKey({ APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY 
 }
 
 /** Parses environment variables with `schema`; the error names each invalid variable. */
-export function parseEnvironment(schema, environment) {
+function parseEnvironment(schema, environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!result.success) {

@@ -1,7 +1,7 @@
 import { addMilliseconds, HOUR_MS } from '../../src/lib/time.js';
 import { fanOutPendingBatches } from '../../src/modules/notifications/fanOut.js';
 
-/** Runs the fan-outs that the other seeders queued, and makes news of new events old and read. */
+/** Runs the queued fan-outs, backdates the results and marks those of new events read. */
 export async function seedNotifications(client, { calendars, now }) {
   await client.query(`update users set time_zone = 'America/Chicago'`);
   for (const { id } of calendars) await fanOutPendingBatches(client, id);

@@ -12,7 +12,7 @@ import {
   verifyEmail,
   verifyPhone,
 } from '../support/accounts.js';
-import { fetchBody } from '../support/fixtures.js';
+import { fetchBody, getProfile } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const SMS_WEBHOOK_SECRET = crypto.randomUUID();
@@ -32,7 +32,7 @@ function postReply({ phone }, text, headers = createBasicHeaders(SMS_WEBHOOK_SEC
 }
 
 async function getTextSettings(user) {
-  const { smsOptOut, twoStep } = await fetchBody(server, user, 'GET', '/v1/me');
+  const { smsOptOut, twoStep } = await getProfile(server, user);
   return { smsOptOut, twoStep };
 }
 

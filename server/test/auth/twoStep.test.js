@@ -13,7 +13,7 @@ import {
   verifyEmail,
   verifyPhone,
 } from '../support/accounts.js';
-import { createUser, fetchBody, GUEST } from '../support/fixtures.js';
+import { createUser, fetchBody, getProfile, GUEST } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -26,7 +26,7 @@ async function signInWithRecoveryCode(user, code) {
 async function getTwoStepAt(user, instant) {
   server.clock.setTime(instant);
   await server.runJob('applyTwoStepResets');
-  return (await fetchBody(server, user, 'GET', '/v1/me')).twoStep;
+  return (await getProfile(server, user)).twoStep;
 }
 
 const FIRST_STEPS = {

@@ -27,7 +27,7 @@ async function createNonMember({ server, calendarId }) {
   return user;
 }
 
-/** Not a member. Their `dependent` is a sitting officer, whose permissions they must not get. */
+/** Not a member. Their `dependent` is a current officer, whose permissions they must not get. */
 async function createGuardian({ server, calendarId }) {
   const guardian = await createUser(server);
   const dependent = await addDependent(server, guardian, TEEN_FIELDS);

@@ -15,7 +15,7 @@ export function publishScenarioEvent(scenario, overrides) {
   return publishEvent(scenario.server, scenario, { title: scenario.privateText, ...overrides });
 }
 
-export async function publishPosterEvent(scenario) {
+async function publishPosterEvent(scenario) {
   const { posterUrl } = await uploadPoster(scenario.server, scenario.advisor, scenario.calendarId);
   return publishScenarioEvent(scenario, { posterUrl });
 }

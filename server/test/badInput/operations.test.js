@@ -8,7 +8,7 @@ import {
   startServerWithWebhook,
 } from '../authorization/operations.js';
 import { createRequest, createScenario } from '../authorization/scenario.js';
-import { createPicker } from '../support/picker.js';
+import { createRandomPicker } from '../support/picker.js';
 import { combineMutations, listMutations } from './mutations.js';
 
 const SEED = process.env.BAD_INPUT_SEED ?? '1';
@@ -75,7 +75,7 @@ async function sendMutations(operation, mutations) {
 
 /** Pairs mutations that the schema lets through, since any other would hide its partner. */
 function pickPairs({ operationId }, results) {
-  const pickItem = createPicker(`${SEED}/${operationId}`);
+  const pickItem = createRandomPicker(`${SEED}/${operationId}`);
   const handledResults = results.filter(({ response }) => !isRefusedBySchema(response));
   const pickMutation = () => pickItem(handledResults).mutation;
   const length = Math.min(PAIR_COUNT, handledResults.length ** 2);

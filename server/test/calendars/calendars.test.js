@@ -1,13 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createCalendarFixture, createUser, fetchBody, GUEST } from '../support/fixtures.js';
+import {
+  createCalendarFixture,
+  createUser,
+  fetchBody,
+  getProfile,
+  GUEST,
+} from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
 const getCalendar = (user, calendarId) =>
   fetchBody(server, user, 'GET', `/v1/calendars/${calendarId}`);
-const getProfile = (user) => fetchBody(server, user, 'GET', '/v1/me');
 
 test('the calendar list shows only the name, organization and city of a calendar', async () => {
   const { calendarId } = await createCalendarFixture(server, { visibility: 'members' });
@@ -69,7 +74,7 @@ test('following twice stores one follow', async () => {
   await fetchBody(server, user, 'PUT', `/v1/me/follows/${calendarId}`);
   await fetchBody(server, user, 'PUT', `/v1/me/follows/${calendarId}`);
 
-  assert.deepEqual((await getProfile(user)).followedCalendarIds, [calendarId]);
+  assert.deepEqual((await getProfile(server, user)).followedCalendarIds, [calendarId]);
 });
 
 test('unfollowing keeps the membership', async () => {
@@ -77,7 +82,7 @@ test('unfollowing keeps the membership', async () => {
 
   await fetchBody(server, member, 'DELETE', `/v1/me/follows/${calendarId}`);
 
-  const { followedCalendarIds, memberships } = await getProfile(member);
+  const { followedCalendarIds, memberships } = await getProfile(server, member);
   assert.deepEqual([followedCalendarIds, memberships[0].status], [[], 'active']);
 });
 

@@ -6,8 +6,9 @@ import {
   createEventFixture,
   createMember,
   fetchBody,
+  getErrorResult,
 } from '../support/fixtures.js';
-import { createRequester, getErrorResult } from '../support/membershipFixtures.js';
+import { createRequester } from '../support/membershipFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

@@ -5,6 +5,7 @@ import {
   createEventFixture,
   createUser,
   EVENT_FIELDS,
+  getErrorResult,
   GUEST,
   listOccurrences,
 } from '../support/fixtures.js';
@@ -81,7 +82,7 @@ for (const [description, overrides, expectedCode] of [
 
     const response = await postEvent(advisor, calendarId, overrides);
 
-    assert.deepEqual([response.statusCode, response.body.code], [400, expectedCode]);
+    assert.deepEqual(getErrorResult(response), [400, expectedCode]);
   });
 }
 

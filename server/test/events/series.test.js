@@ -165,7 +165,7 @@ test('extending the earlier part of a split series into the later one responds 4
   assert.deepEqual([body.code, body.details.date], ['SERIES_PARTS_OVERLAP', '2027-03-16']);
 });
 
-test('deleting "following" ends an open series for good', async () => {
+test('deleting "following" ends an open series permanently', async () => {
   const { editor, dates } = await createSeries({ rrule: 'FREQ=WEEKLY' });
 
   await editor.deleteDates(dates[2], 'following');

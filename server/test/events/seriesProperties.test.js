@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addDays, addMilliseconds, DAY_MS } from '../../src/lib/time.js';
 import { createDateFields, createEditor, TUESDAY_SERIES } from '../support/eventEdits.js';
 import { createEventFixture } from '../support/fixtures.js';
-import { createPicker } from '../support/picker.js';
+import { createRandomPicker } from '../support/picker.js';
 import { startTestServer } from '../support/testServer.js';
 
 const SEED_COUNT = Number(process.env.SERIES_SEED_COUNT ?? 12);
@@ -56,7 +56,7 @@ function assertInvariants(occurrences, { answeredIds, cancelledIds, trace }) {
 
 for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
   test(`random edits with seed ${seed} duplicate no occurrence and lose no RSVP`, async () => {
-    const pickItem = createPicker(seed);
+    const pickItem = createRandomPicker(seed);
     const fixture = await createEventFixture(server, { ...TUESDAY_SERIES, rrule: RULES[0] });
     const editor = createEditor(server, fixture);
     const operations = createOperations(editor, pickItem);

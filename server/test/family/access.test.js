@@ -13,20 +13,19 @@ import {
   createMember,
   createUser,
   fetchBody,
+  getErrorResult,
   getOccurrence,
+  getProfile,
   listOccurrences,
 } from '../support/fixtures.js';
 import {
   createInvite,
-  getErrorResult,
   getMembershipUrl,
   listCalendarItems,
 } from '../support/membershipFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-
-const getProfile = (user) => fetchBody(server, user, 'GET', '/v1/me');
 
 function answerGoing({ guardian, occurrence }, user, guestCount) {
   const body = { answer: 'going', guestCount };
@@ -99,7 +98,7 @@ test('a guardian answers a public event for a dependent who is not a member', as
   assert.deepEqual(body.rsvps, [{ userId: dependent.id, answer: 'going', guestCount: 0 }]);
 });
 
-test('a guardian is told when an event that their dependent answered is cancelled', async () => {
+test('a guardian is notified when an event that their dependent answered is cancelled', async () => {
   const fixture = await createFamilyFixture(server);
   const { guardian, dependent, advisor, occurrence, calendarId } = fixture;
   await fetchBody(server, guardian, 'DELETE', `/v1/me/follows/${calendarId}`);
@@ -119,7 +118,7 @@ test('removing a dependent ends the access, follow and RSVP of their guardian', 
 
   await removeMember(fixture, fixture.dependent);
 
-  const { memberCalendarIds, followedCalendarIds } = await getProfile(fixture.guardian);
+  const { memberCalendarIds, followedCalendarIds } = await getProfile(server, fixture.guardian);
   const { goingCount } = await getOccurrence(server, fixture.advisor, fixture.occurrence.id);
   assert.deepEqual([memberCalendarIds, followedCalendarIds, goingCount], [[], [], 0]);
 });

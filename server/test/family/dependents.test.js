@@ -8,14 +8,17 @@ import {
   getRsvpUrl,
   TEEN_FIELDS,
 } from '../support/familyFixtures.js';
-import { createUser, fetchBody, getOccurrence } from '../support/fixtures.js';
+import {
+  createUser,
+  fetchBody,
+  getErrorResult,
+  getOccurrence,
+  getProfile,
+} from '../support/fixtures.js';
 import { addManualHours, listOwnEntries } from '../support/hourFixtures.js';
-import { getErrorResult } from '../support/membershipFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-
-const getProfile = (user) => fetchBody(server, user, 'GET', '/v1/me');
 
 function postDependent(user, overrides) {
   return server.request(user, 'POST', '/v1/me/dependents', { ...DEPENDENT_FIELDS, ...overrides });
@@ -100,7 +103,7 @@ test('deleting a dependent removes their RSVP and the access of their guardian',
 
   await fetchBody(server, guardian, 'DELETE', dependent.url);
 
-  const { dependents, memberCalendarIds, followedCalendarIds } = await getProfile(guardian);
+  const { dependents, memberCalendarIds, followedCalendarIds } = await getProfile(server, guardian);
   assert.deepEqual([dependents, memberCalendarIds, followedCalendarIds], [[], [], []]);
   assert.equal((await getOccurrence(server, advisor, occurrence.id)).goingCount, 0);
 });
@@ -135,7 +138,7 @@ test('conversion ends the guardianship and its access', async () => {
 
   await convertDependent(fixture);
 
-  const { dependents, memberCalendarIds } = await getProfile(fixture.guardian);
+  const { dependents, memberCalendarIds } = await getProfile(server, fixture.guardian);
   assert.deepEqual([dependents, memberCalendarIds], [[], []]);
 });
 
@@ -167,7 +170,7 @@ test('the address of another account leaves the dependent unchanged', async () =
   const response = await convertDependent(fixture, fixture.guardian.email);
 
   assert.deepEqual(getErrorResult(response), [409, 'CONTACT_IN_USE']);
-  assert.equal((await getProfile(fixture.guardian)).dependents.length, 1);
+  assert.equal((await getProfile(server, fixture.guardian)).dependents.length, 1);
 });
 
 test('a conversion code does not convert a sibling', async () => {

@@ -6,8 +6,14 @@ import {
   createFamilyFixture,
   createGuardianCode,
 } from '../support/familyFixtures.js';
-import { createUser, fetchBody, listOccurrences } from '../support/fixtures.js';
-import { getErrorResult, getMembershipUrl } from '../support/membershipFixtures.js';
+import {
+  createUser,
+  fetchBody,
+  getErrorResult,
+  getProfile,
+  listOccurrences,
+} from '../support/fixtures.js';
+import { getMembershipUrl } from '../support/membershipFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -49,7 +55,7 @@ test('using a code grants nothing before confirmation', async () => {
   );
 });
 
-test('the guardian is told who used the code, and sees their address', async () => {
+test('the guardian is notified of a claimant, and sees their address', async () => {
   const fixture = await createFamilyFixture(server);
 
   const claimant = await createClaimant(server, fixture);
@@ -66,7 +72,7 @@ test('a confirmed guardian has the events of the dependent in their feed', async
   assert.equal((await listOccurrences(server, secondGuardian)).length, 1);
 });
 
-test('advisors are told of a second guardian, and members are not', async () => {
+test('advisors are notified of a second guardian, and members are not', async () => {
   const fixture = await createFamilyFixture(server);
 
   await addSecondGuardian(server, fixture);
@@ -151,16 +157,22 @@ test('a removed guardian loses the dependent and their calendars', async () => {
 
   await removeGuardian(fixture, secondGuardian);
 
-  const profile = await fetchBody(server, secondGuardian, 'GET', '/v1/me');
+  const profile = await getProfile(server, secondGuardian);
   const { dependents, memberCalendarIds, followedCalendarIds } = profile;
   assert.deepEqual([dependents, memberCalendarIds, followedCalendarIds], [[], [], []]);
 });
 
-test('the second guardian can remove themselves but not the first', async () => {
+test('the second guardian cannot remove the first', async () => {
   const { guardian: firstGuardian, dependent } = await createFamilyFixture(server);
   const guardian = await addSecondGuardian(server, { guardian: firstGuardian, dependent });
 
   assert.equal((await removeGuardian({ guardian, dependent }, firstGuardian)).statusCode, 403);
+});
+
+test('the second guardian can remove themselves', async () => {
+  const { guardian: firstGuardian, dependent } = await createFamilyFixture(server);
+  const guardian = await addSecondGuardian(server, { guardian: firstGuardian, dependent });
+
   assert.equal((await removeGuardian({ guardian, dependent }, guardian)).statusCode, 204);
 });
 

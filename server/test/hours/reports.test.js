@@ -74,7 +74,7 @@ test('the term is the half year when no officer is installed', async () => {
   assert.deepEqual([body.fromDate, body.toDate], ['2027-01-01', '2027-06-30']);
 });
 
-test('the term has the dates that most sitting officers share', async () => {
+test('the term has the dates that most current officers share', async () => {
   const fixture = await createServiceFixture(server);
   const { calendarId, member } = fixture;
   const slate = { calendarId, userId: member.id, termStart: '2026-11-15', termEnd: '2027-03-14' };

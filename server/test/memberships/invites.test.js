@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createCalendarFixture, createUser, fetchBody, GUEST } from '../support/fixtures.js';
+import {
+  createCalendarFixture,
+  createUser,
+  fetchBody,
+  getErrorResult,
+  GUEST,
+} from '../support/fixtures.js';
 import {
   createInvite,
   createRequester,
   findOwnMembership,
-  getErrorResult,
   getMembershipUrl,
   grantMemberPermissions,
   listCalendarItems,
@@ -127,13 +132,19 @@ test('revoking the invite of another calendar responds 404', async () => {
   assert.equal(response.statusCode, 404);
 });
 
-test('a reviewer who is not an advisor neither sees nor creates an instant invite', async () => {
+test('a reviewer who is not an advisor cannot create an instant invite', async () => {
   const { calendarId, url, member } = await createInviteFixture('instant');
   await grantMemberPermissions(server, calendarId, ['reviewRequests']);
 
   const response = await server.request(member, 'POST', `${url}/invites`, { kind: 'instant' });
 
   assert.equal(response.statusCode, 403);
+});
+
+test('a reviewer who is not an advisor sees no instant invite', async () => {
+  const { calendarId, member } = await createInviteFixture('instant');
+  await grantMemberPermissions(server, calendarId, ['reviewRequests']);
+
   assert.deepEqual(await listCalendarItems(server, member, calendarId, 'invites'), []);
 });
 

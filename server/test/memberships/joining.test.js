@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createCalendarFixture, createMember, createUser, fetchBody } from '../support/fixtures.js';
+import {
+  createCalendarFixture,
+  createMember,
+  createUser,
+  fetchBody,
+  getErrorResult,
+  getProfile,
+} from '../support/fixtures.js';
 import {
   createRequester,
   findOwnMembership,
-  getErrorResult,
   getMembershipUrl,
   grantMemberPermissions,
   listCalendarItems,
@@ -51,7 +57,7 @@ test('approval makes a member who follows the calendar and has the default role'
 
   await approveRequest();
 
-  const profile = await fetchBody(server, requester, 'GET', '/v1/me');
+  const profile = await getProfile(server, requester);
   const members = await listCalendarItems(server, requester, calendarId, 'members');
   assert.deepEqual(profile.followedCalendarIds, [calendarId]);
   assert.equal(members.find(({ userId }) => userId === requester.id).roles[0].name, 'Member');

@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createPermissionFlags, PERMISSION_NAMES } from '../../src/modules/permissions/schemas.js';
-import { createCalendarFixture, createMember, fetchBody } from '../support/fixtures.js';
+import {
+  createCalendarFixture,
+  createMember,
+  fetchBody,
+  getErrorResult,
+} from '../support/fixtures.js';
 import {
   findOwnMembership,
   findPresetRole,
-  getErrorResult,
   grantMemberPermissions,
 } from '../support/membershipFixtures.js';
 import { startTestServer } from '../support/testServer.js';

@@ -10,6 +10,7 @@ import {
   createUser,
   EVENT_FIELDS,
   fetchBody,
+  getProfile,
   GUEST,
   listOccurrences,
   publishEvent,
@@ -174,7 +175,7 @@ for (const targetType of ['calendar', 'event']) {
   });
 }
 
-test('a takedown of an unknown id answers 404', async () => {
+test('a takedown of an unknown id responds 404', async () => {
   assert.equal((await sendTakedown('PUT', 'event', crypto.randomUUID())).statusCode, 404);
 });
 
@@ -201,7 +202,7 @@ test('an admin can appoint a second advisor', async () => {
 
   await appointAdvisor(calendarId, adult.email);
 
-  assert.equal((await fetchBody(server, adult, 'GET', '/v1/me')).memberships[0].isAdvisor, true);
+  assert.equal((await getProfile(server, adult)).memberships[0].isAdvisor, true);
 });
 
 test('an email without an account cannot be appointed', async () => {
@@ -217,7 +218,7 @@ test('grant-admin makes the account with that email an admin', async () => {
 
   await runGrantAdmin(user.email.toUpperCase());
 
-  assert.equal((await fetchBody(server, user, 'GET', '/v1/me')).isAdmin, true);
+  assert.equal((await getProfile(server, user)).isAdmin, true);
 });
 
 test('grant-admin fails for an email without an account', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createCalendarFixture, createUser, fetchBody } from '../support/fixtures.js';
+import { createCalendarFixture, createUser, fetchBody, getProfile } from '../support/fixtures.js';
 import {
   CALENDAR_REQUEST_FIELDS,
   createAdmin,
@@ -34,7 +34,7 @@ async function findQueuedRequest({ id }) {
 }
 
 async function getMembership(user) {
-  return (await fetchBody(server, user, 'GET', '/v1/me')).memberships[0];
+  return (await getProfile(server, user)).memberships[0];
 }
 
 async function listSimilarNames(query) {

@@ -61,7 +61,7 @@ test('a new event reaches only followers with notifyNew', async () => {
   assert.deepEqual(await listTitles(server, mutedFollower), []);
 });
 
-test('a follower who is not a member hears nothing of a members-only event', async () => {
+test('a follower who is not a member is not notified of a members-only event', async () => {
   const fixture = await createCalendarFixture(server);
   const follower = await createFollower(server, fixture);
   const token = await registerPushToken(server, follower);
@@ -186,7 +186,7 @@ for (const [fields, expectedBody] of EDIT_BODIES) {
   });
 }
 
-test('a time names its zone for a reader in another one', async () => {
+test('a time names its zone for a recipient in another one', async () => {
   const fixture = await createGoingFixture();
   await reportTimeZone(server, fixture.member, 'America/Denver');
 
@@ -207,7 +207,7 @@ test('a correction sends a background push and no notice', async () => {
   assert.deepEqual(await listTitles(server, member), ['Moved: Pancake Breakfast']);
 });
 
-test('a series edit sends one notification, which leads with the reader’s own date', async () => {
+test('a series edit sends one notification, which leads with the recipient’s own date', async () => {
   const { member, occurrence, saveEdit } = await createGoingFixture(TUESDAY_SERIES);
   await updateSettings(server, member, { notifyChanges: true });
 

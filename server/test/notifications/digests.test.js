@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listMessages, postForm } from '../support/accounts.js';
 import { createDateFields, createEditor } from '../support/eventEdits.js';
-import { createEventFixture, fetchBody, publishEvent } from '../support/fixtures.js';
+import { createEventFixture, getProfile, publishEvent } from '../support/fixtures.js';
 import { createFollower, reportTimeZone } from '../support/notificationFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -28,11 +28,11 @@ async function createUnsubscribeFixture() {
   return {
     headers,
     url: new URL(headers['List-Unsubscribe'].slice(1, -1)).pathname,
-    getDigestSetting: async () => (await fetchBody(server, reader, 'GET', '/v1/me')).digest,
+    getDigestSetting: async () => (await getProfile(server, reader)).digest,
   };
 }
 
-test('a weekly digest is sent once, on Monday morning in the reader’s zone', async () => {
+test('a weekly digest is sent once, on Monday morning in the recipient’s zone', async () => {
   const { reader } = await createReaderFixture();
   await reportTimeZone(server, reader, 'America/Los_Angeles');
 
@@ -53,7 +53,7 @@ test('a monthly digest waits for the first of the month', async () => {
   assert.equal(subject, 'Your month ahead: April 1 – April 30');
 });
 
-test('a digest is skipped if the reader can see no event in its week', async () => {
+test('a digest is skipped if the recipient can see no event in its week', async () => {
   const { reader } = await createReaderFixture({ visibility: 'members' });
 
   assert.deepEqual(await listDigestsAt(reader), []);

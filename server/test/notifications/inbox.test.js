@@ -67,7 +67,7 @@ test('a calendar request notifies the admins', async () => {
 });
 
 for (const [action, body] of Object.entries({ approve: {}, decline: REFUSAL })) {
-  test(`the author of a join request hears that it was ${action}d`, async () => {
+  test(`the author of a join request is notified that it was ${action}d`, async () => {
     const { calendarId, advisor } = await createCalendarFixture(server);
     const requester = await createRequester(server, calendarId);
 
@@ -77,7 +77,7 @@ for (const [action, body] of Object.entries({ approve: {}, decline: REFUSAL })) 
     assert.deepEqual(await listTitles(server, requester), [`Your request to join was ${action}d`]);
   });
 
-  test(`the author of a calendar request hears that it was ${action}d`, async () => {
+  test(`the author of a calendar request is notified that it was ${action}d`, async () => {
     const requester = await createUser(server);
     const { id } = await requestCalendar(server, requester);
 
@@ -101,7 +101,7 @@ for (const [action, body, status] of [
   ['apply', { baseVersion: 1 }, 'applied'],
   ['decline', REFUSAL, 'declined'],
 ]) {
-  test(`the author of a suggestion hears that it was ${status}`, async () => {
+  test(`the author of a suggestion is notified that it was ${status}`, async () => {
     const { advisor, member, url } = await createSuggestionFixture(server, {
       changes: { title: 'Waffles' },
     });
@@ -115,7 +115,7 @@ for (const [action, body, status] of [
 
 const TERMS = { begun: { termStart: '2027-03-01', termEnd: '2027-08-31' }, ended: EXPIRED_TERM };
 for (const [transition, term] of Object.entries(TERMS)) {
-  test(`a holder hears once that a term has ${transition}`, async () => {
+  test(`a holder is notified once that a term has ${transition}`, async () => {
     const { officer } = await createOfficeFixture(server, term);
 
     await server.runJob('evaluateTerms');

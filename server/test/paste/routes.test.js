@@ -88,18 +88,21 @@ test('a draft that resembles an event on its date is flagged', async () => {
   );
 });
 
-test('200 drafts are accepted and 201 are refused', async () => {
-  const fixture = await createCalendarFixture(server);
-  const lines = Array.from({ length: 201 }, (_, index) => `Meeting #${index}, April 24, 7pm`);
+async function postMeetingLines(lineCount) {
+  const lines = Array.from({ length: lineCount }, (_, index) => `Meeting #${index}, April 24, 7pm`);
+  return postText(await createCalendarFixture(server), lines.join('\n'));
+}
 
-  const accepted = await postText(fixture, lines.slice(1).join('\n'));
-  const refused = await postText(fixture, lines.join('\n'));
+test('200 drafts are accepted', async () => {
+  const { body } = await postMeetingLines(200);
 
-  assert.equal(accepted.body.drafts.length, 200);
-  assert.deepEqual(
-    [refused.statusCode, refused.body.details],
-    [400, { field: 'text', limit: 200 }],
-  );
+  assert.equal(body.drafts.length, 200);
+});
+
+test('201 drafts are refused', async () => {
+  const { statusCode, body } = await postMeetingLines(201);
+
+  assert.deepEqual([statusCode, body.details], [400, { field: 'text', limit: 200 }]);
 });
 
 test('text past 50,000 characters is refused', async () => {

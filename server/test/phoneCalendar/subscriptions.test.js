@@ -195,7 +195,7 @@ test('a removed member’s feed loses the members-only events', async () => {
   assert.deepEqual(await fetchFeedTitles(fixture.subscription), ['Pancake Breakfast']);
 });
 
-test('a deleted account’s feed answers 404', async () => {
+test('a deleted account’s feed responds 404', async () => {
   const { member, subscription } = await createFeedFixture();
 
   await server.pool.query('update users set deleted_at = now() where id = $1', [member.id]);
@@ -210,7 +210,7 @@ test('a user gets the same url again, and another user a different one', async (
   assert.notEqual((await createSubscription(advisor, {})).url, subscription.url);
 });
 
-test('a revoked url answers 404, also after subscribing again', async () => {
+test('a revoked url responds 404, also after subscribing again', async () => {
   const { member, subscription } = await createFeedFixture();
 
   await fetchBody(server, member, 'DELETE', `/v1/me/subscriptions/${subscription.id}`);
@@ -236,7 +236,7 @@ test('the list holds the caller’s own subscriptions, without their tokens', as
   assert.deepEqual(items, [{ id: subscription.id, calendarId: null }]);
 });
 
-test('subscribing to an unknown calendar answers 404', async () => {
+test('subscribing to an unknown calendar responds 404', async () => {
   const { member } = await createEventFixture(server);
 
   const body = { calendarId: crypto.randomUUID() };

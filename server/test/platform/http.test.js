@@ -4,7 +4,7 @@ import { createDevConfig } from '../../dev/config.js';
 import { createApiServer } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
-import { GUEST } from '../support/fixtures.js';
+import { getErrorResult, GUEST } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -49,13 +49,13 @@ test('GET /health responds 503 when the database refuses connections', async () 
 test('a route that is not public rejects a guest', async () => {
   const response = await server.request(GUEST, 'GET', '/v1/me');
 
-  assert.deepEqual([response.statusCode, response.body.code], [401, 'UNAUTHENTICATED']);
+  assert.deepEqual(getErrorResult(response), [401, 'UNAUTHENTICATED']);
 });
 
 test('an unknown path responds 404 in the error format', async () => {
   const response = await server.request(GUEST, 'GET', '/v1/unknown');
 
-  assert.deepEqual([response.statusCode, response.body.code], [404, 'NOT_FOUND']);
+  assert.deepEqual(getErrorResult(response), [404, 'NOT_FOUND']);
 });
 
 test('malformed JSON responds 400', async () => {

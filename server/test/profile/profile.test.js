@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createCalendarFixture, createMember, createUser } from '../support/fixtures.js';
+import {
+  createCalendarFixture,
+  createMember,
+  createUser,
+  getErrorResult,
+} from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -33,7 +38,7 @@ test('an unassigned homeZipCode responds 400', async () => {
 
   const response = await server.request(user, 'PATCH', '/v1/me', { homeZipCode: '00000' });
 
-  assert.deepEqual([response.statusCode, response.body.code], [400, 'UNKNOWN_ZIP_CODE']);
+  assert.deepEqual(getErrorResult(response), [400, 'UNKNOWN_ZIP_CODE']);
 });
 
 test('a change of some settings keeps the others', async () => {

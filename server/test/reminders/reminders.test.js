@@ -44,14 +44,14 @@ test('DELETE removes the reminder', async () => {
 });
 
 for (const offsets of [[-1], [10_081], [1.5], [1, 2, 3, 4], null]) {
-  test(`the offsets ${JSON.stringify(offsets)} answer 400`, async () => {
+  test(`the offsets ${JSON.stringify(offsets)} respond 400`, async () => {
     const { member, occurrence } = await createEventFixture(server);
 
     assert.equal((await putReminder(member, occurrence, offsets)).statusCode, 400);
   });
 }
 
-test('a reminder on a hidden occurrence answers 404', async () => {
+test('a reminder on a hidden occurrence responds 404', async () => {
   const { occurrence } = await createEventFixture(server, { visibility: 'members' });
 
   assert.equal((await putReminder(await createUser(server), occurrence, [60])).statusCode, 404);

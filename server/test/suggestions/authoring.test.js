@@ -44,7 +44,7 @@ test('a suggestion for a whole event links to its first date', async () => {
   assert.equal(suggestion.firstOccurrenceId, occurrence.id);
 });
 
-test('an edit saved while the author typed is not suggested away', async () => {
+test('an edit saved while the author typed is not reverted by the suggestion', async () => {
   const fixture = await createEventFixture(server);
   const { member, event } = fixture;
   await editEvent(server, fixture, { title: 'Waffle Breakfast' });

@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import {
   createEventFixture,
   createMember,
-  createUser,
   fetchBody,
   getOccurrence,
   listOccurrences,
 } from '../support/fixtures.js';
+import { createFollower } from '../support/notificationFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   createSuggestionFixture,
@@ -25,13 +25,6 @@ function applySuggestion({ advisor, url }, baseVersion = 1) {
 
 async function listStartTimes({ member }) {
   return (await listOccurrences(server, member)).map(({ startTime }) => startTime);
-}
-
-async function createFollower(calendarId, notifyChanges) {
-  const user = await createUser(server);
-  await fetchBody(server, user, 'PUT', `/v1/me/follows/${calendarId}`);
-  await fetchBody(server, user, 'PATCH', '/v1/me', { notifyChanges });
-  return user;
 }
 
 async function getRecipientCount({ advisor, url }) {
@@ -195,8 +188,8 @@ test('a suggestion for a deleted date cannot be re-diffed onto the series', asyn
 
 test('recipientCount covers participants and followers with notifyChanges, but not the reviewer', async () => {
   const fixture = await createSuggestionFixture(server);
-  await createFollower(fixture.calendarId, false);
-  const attendee = await createFollower(fixture.calendarId, false);
+  await createFollower(server, fixture, { notifyChanges: false });
+  const attendee = await createFollower(server, fixture, { notifyChanges: false });
   const rsvpUrl = `/v1/occurrences/${fixture.occurrence.id}/rsvps/${attendee.id}`;
   await fetchBody(server, attendee, 'PUT', rsvpUrl, { answer: 'going' });
 
@@ -205,7 +198,7 @@ test('recipientCount covers participants and followers with notifyChanges, but n
 
 test('recipientCount omits followers who cannot see the event', async () => {
   const fixture = await createSuggestionFixture(server, { eventFields: { visibility: 'members' } });
-  await createFollower(fixture.calendarId, true);
+  await createFollower(server, fixture, { notifyChanges: true });
 
   assert.equal(await getRecipientCount(fixture), 1);
 });

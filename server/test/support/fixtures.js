@@ -35,6 +35,8 @@ export async function fetchBody(server, user, method, url, body) {
   return response.body;
 }
 
+export const getErrorResult = ({ statusCode, body }) => [statusCode, body.code];
+
 /** Returns a signed-in adult: `{ id, token, email, displayName }`. */
 export async function createUser({ app, pool, adapters }, overrides = {}) {
   const now = adapters.clock.getTime();
@@ -46,6 +48,10 @@ export async function createUser({ app, pool, adapters }, overrides = {}) {
     id,
     token: await createAuthSession(pool, app.tokenSigner, { userId: id, now }),
   };
+}
+
+export function getProfile(server, user) {
+  return fetchBody(server, user, 'GET', '/v1/me');
 }
 
 export async function createMember(server, calendarId, { preset, status, ...overrides } = {}) {

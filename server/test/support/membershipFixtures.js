@@ -1,4 +1,4 @@
-import { createUser, fetchBody } from './fixtures.js';
+import { createUser, fetchBody, getProfile } from './fixtures.js';
 
 export function getMembershipUrl(calendarId, user) {
   return `/v1/calendars/${calendarId}/memberships/${user.id}`;
@@ -28,11 +28,9 @@ export async function findPresetRole(server, { calendarId, advisor }, preset) {
 
 /** Returns the only membership of `user`, if any. */
 export async function findOwnMembership(server, user) {
-  const { memberships } = await fetchBody(server, user, 'GET', '/v1/me');
+  const { memberships } = await getProfile(server, user);
   return memberships[0];
 }
-
-export const getErrorResult = ({ statusCode, body }) => [statusCode, body.code];
 
 /** Sets the permissions of the calendar's default role, which the fixture's `member` has. */
 export async function grantMemberPermissions({ pool }, calendarId, permissions) {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 /** Returns a function that picks an item of a list. Equal seeds give equal picks. */
-export function createPicker(seed) {
+export function createRandomPicker(seed) {
   let drawCount = 0;
   return (items) => {
     drawCount += 1;

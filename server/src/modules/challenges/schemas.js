@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const channelSchema = z.enum(['email', 'sms']);
+const channelSchema = z.enum(['email', 'sms']);
 export const phoneSchema = z.string().max(40);
 
 /** A one-time code or a recovery code, without regard to case, spaces and hyphens. */

@@ -26,7 +26,7 @@ export const officeOrderSchema = z.object({
     .refine(hasDistinctValues, 'Expected each officeId once'),
 });
 
-export const termSchema = z
+const termSchema = z
   .object({ termStart: dateSchema, termEnd: dateSchema.describe('Inclusive.') })
   .refine(({ termStart, termEnd }) => termEnd >= termStart, {
     path: ['termEnd'],
