@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { parsePermissionResponse } from './permissionStatus';
+import { createAndroidChannel, subscribeToTaps } from './systemNotifications';
 
 const REMINDER_CHANNEL_ID = 'reminders';
 const REMINDER_ID_PREFIX = 'reminder/';
@@ -8,13 +8,7 @@ const REMINDER_ID_PREFIX = 'reminder/';
 const isReminderRequest = ({ identifier }) => identifier.startsWith(REMINDER_ID_PREFIX);
 
 /** Android 13 shows no permission prompt until the app has a channel. */
-async function createReminderChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-    name: 'Event reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
+const createReminderChannel = () => createAndroidChannel(REMINDER_CHANNEL_ID, 'Event reminders');
 
 async function requestPermission() {
   await createReminderChannel();
@@ -47,15 +41,10 @@ async function scheduleReminder({ id, occurrenceId, title, body, fireAt }) {
 
 /** Calls `listener(occurrenceId)` for each tap, including the one that launched the app. */
 function subscribeToReminderTaps(listener) {
-  function handleResponse(response) {
-    if (!response || !isReminderRequest(response.notification.request)) return;
-    Notifications.clearLastNotificationResponse();
-    listener(response.notification.request.content.data.occurrenceId);
-  }
-
-  handleResponse(Notifications.getLastNotificationResponse());
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  return () => subscription.remove();
+  return subscribeToTaps(
+    ({ request }) => isReminderRequest(request),
+    ({ request }) => listener(request.content.data.occurrenceId),
+  );
 }
 
 export function createNotifications() {

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
 import { pushRegistration } from './pushRegistration';
+import { createAndroidChannel, subscribeToTaps } from './systemNotifications';
 
 // Matches server/src/adapters/pushSender.js.
 const UPDATE_CHANNEL_ID = 'updates';
@@ -12,12 +12,7 @@ const readData = ({ request }) => request.content.data ?? {};
 
 /** Returns the device's own APNs or FCM token, which needs no notification permission. */
 async function getToken() {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(UPDATE_CHANNEL_ID, {
-      name: 'Chapter updates',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await createAndroidChannel(UPDATE_CHANNEL_ID, 'Chapter updates');
   const { data, type } = await Notifications.getDevicePushTokenAsync();
   return { value: data, platform: type };
 }
@@ -32,15 +27,7 @@ function unregisterToken(token, api) {
 
 /** Calls `handler(data)` for each tap on a push, including the one that launched the app. */
 function onTap(handler) {
-  function handleResponse(response) {
-    if (!response || !isPush(response.notification)) return;
-    Notifications.clearLastNotificationResponse();
-    handler(readData(response.notification));
-  }
-
-  handleResponse(Notifications.getLastNotificationResponse());
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  return () => subscription.remove();
+  return subscribeToTaps(isPush, (notification) => handler(readData(notification)));
 }
 
 export function createPushGateway() {

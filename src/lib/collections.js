@@ -17,3 +17,8 @@ export function deduplicateById(items) {
 export function toggleItem(items, item) {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+/** The `isFirst` and `isLast` props of the RowGroupItem at `index` of `items`. */
+export function getGroupEdges(items, index) {
+  return { isFirst: index === 0, isLast: index === items.length - 1 };
+}

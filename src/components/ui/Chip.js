@@ -48,3 +48,20 @@ export function ChipScroller({ label, role = 'radiogroup', children }) {
     </View>
   );
 }
+
+/** One choice among `labels`, which maps each value to its label. */
+export function ChipSelect({ label, labels, value, chipClassName, onChange }) {
+  return (
+    <ChipGroup label={label}>
+      {Object.entries(labels).map(([chipValue, chipLabel]) => (
+        <Chip
+          key={chipValue}
+          label={chipLabel}
+          className={chipClassName}
+          isSelected={chipValue === value}
+          onPress={() => onChange(chipValue)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

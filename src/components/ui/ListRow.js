@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { joinPhrases } from '../../lib/text';
 import { useLayout } from '../../theme/useLayout';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -76,7 +77,7 @@ export function ListRow({
       </View>
     );
 
-  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  const label = joinPhrases([title, subtitle, value]);
   return (
     <Touchable label={label} className={ROW_CLASS} onPress={onPress} {...props}>
       {content}

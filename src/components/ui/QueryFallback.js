@@ -1,21 +1,19 @@
-import { router } from 'expo-router';
 import { getErrorMessage } from '../../api/errors';
 import { useAccount } from '../../api/SessionProvider';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { SignInPrompt } from './SignInPrompt';
 import { SkeletonRows } from './Skeleton';
 
 const REFUSAL_STATUSES = [401, 403, 404];
 
 function GuestRefusal() {
   return (
-    <EmptyState
+    <SignInPrompt
       icon="lock-closed"
       title="Sign in to see this"
       message="It’s for a chapter’s members only, or it was removed."
-    >
-      <Button label="Sign in" icon="log-in-outline" onPress={() => router.push('/sign-in')} />
-    </EmptyState>
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { RowGroupItem } from './Card';
 import { Text } from './Text';
 
 export function SectionTitle({ children }) {
@@ -21,5 +22,21 @@ export function Section({ title, children }) {
       <SectionTitle>{title}</SectionTitle>
       {children}
     </View>
+  );
+}
+
+/** A RowGroupItem of a virtualized list. The first one of a section shows the section's `title`. */
+export function SectionItem({ title, isFirst, isLast, children }) {
+  return (
+    <>
+      {isFirst && (
+        <View className="pb-3 pt-1">
+          <SectionTitle>{title}</SectionTitle>
+        </View>
+      )}
+      <RowGroupItem isFirst={isFirst} isLast={isLast}>
+        {children}
+      </RowGroupItem>
+    </>
   );
 }

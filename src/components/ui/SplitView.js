@@ -1,35 +1,10 @@
-import { router } from 'expo-router';
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../theme/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export const DetailPaneContext = createContext(false);
-
-/**
- * `openDetail(id)` selects an item for the detail pane, or on a narrow window opens the route
- * `${basePath}/${id}`. The selection returns to `defaultId` when `resetKey` changes.
- */
-export function useDetailSelection(basePath, defaultId, resetKey) {
-  const { isSplit } = useLayout();
-  const [selection, setSelection] = useState(null);
-
-  const openDetail = useCallback(
-    (id) => {
-      setSelection({ id, resetKey });
-      if (!isSplit) router.push(`${basePath}/${id}`);
-    },
-    [basePath, isSplit, resetKey],
-  );
-
-  const currentId = selection && selection.resetKey === resetKey ? selection.id : defaultId;
-  return {
-    selectedId: isSplit ? currentId : undefined,
-    openDetail,
-    resetSelection: () => setSelection(null),
-  };
-}
 
 function EmptyDetail() {
   return (

@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import { useAccount } from '../../api/SessionProvider';
 import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
+import { SignInPromptScreen } from '../../components/ui/SignInPrompt';
 import { useStackOptions } from '../../components/ui/useStackOptions';
 import { useProfile } from '../currentUser/api';
-import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 
 const REFUSAL = {
   icon: 'lock-closed',

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
+import { getGroupEdges } from '../../lib/collections';
 import { filterBySearch } from '../../lib/search';
 import { useCalendars } from '../calendars/api';
 import { CalendarAvatar } from '../calendars/components/CalendarAvatar';
@@ -26,7 +27,7 @@ export function AppointAdvisorScreen() {
   );
 
   const renderCalendar = ({ item: calendar, index }) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === calendars.length - 1}>
+    <RowGroupItem {...getGroupEdges(calendars, index)}>
       <ListRow
         leading={<CalendarAvatar calendar={calendar} />}
         title={calendar.name}

@@ -8,7 +8,7 @@ const ADMIN_KEY = ['admin'];
 const REQUEST_PATH = '/v1/admin/calendar-requests/{calendarRequestId}';
 const TAKEDOWN_PATH = '/v1/admin/takedowns/{targetType}/{targetId}';
 
-function fetchList(api, apiPath) {
+function fetchAdminList(api, apiPath) {
   return fetchAllItems((query) => api.GET(apiPath, { params: { query } }));
 }
 
@@ -19,9 +19,9 @@ export function useAdminQueue() {
     queryKey: [...ADMIN_KEY, 'queue'],
     async queryFn() {
       const [requests, reports, calendarsWithoutAdvisor] = await Promise.all([
-        fetchList(api, '/v1/admin/calendar-requests'),
-        fetchList(api, '/v1/admin/reports'),
-        fetchList(api, '/v1/admin/calendars-without-advisor'),
+        fetchAdminList(api, '/v1/admin/calendar-requests'),
+        fetchAdminList(api, '/v1/admin/reports'),
+        fetchAdminList(api, '/v1/admin/calendars-without-advisor'),
       ]);
       return { requests, reports, calendarsWithoutAdvisor };
     },
@@ -33,7 +33,7 @@ export function useTakedowns() {
   const api = useApi();
   return useQuery({
     queryKey: [...ADMIN_KEY, 'takedowns'],
-    queryFn: async () => (await fetchList(api, '/v1/admin/takedowns')).reverse(),
+    queryFn: async () => (await fetchAdminList(api, '/v1/admin/takedowns')).reverse(),
     staleTime: 0,
   });
 }

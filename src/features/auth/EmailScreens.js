@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '../../components/ui/Button';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { useSignInStart } from './api';
-import { FormScreen } from './components/FormScreen';
 import { SingleFieldForm, useSingleFieldForm } from './components/SingleFieldForm';
 import { EMAIL_FIELD } from './fields';
 

@@ -38,3 +38,9 @@ export function getAuthErrorMessage(error) {
     error.code === 'SEND_LIMIT_REACHED' ? 'We’ve sent too many codes' : 'Too many tries';
   return `${cause}. Try again in ${formatRetryDelay(retryAfterSeconds)}.`;
 }
+
+export function describeChallenge({ channel, destinationHint }) {
+  return channel === 'sms'
+    ? `We texted 6 digits to the number ending in ${destinationHint}.`
+    : `We emailed 6 digits to ${destinationHint}.`;
+}

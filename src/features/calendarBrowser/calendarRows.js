@@ -1,4 +1,4 @@
-import { groupBy } from '../../lib/collections';
+import { getGroupEdges, groupBy } from '../../lib/collections';
 import { splitSearchWords } from '../../lib/search';
 import { getDistanceMiles } from '../places/distance';
 
@@ -56,8 +56,7 @@ export function createCalendarRows(entries, { search, ...scopeFilter }) {
       key: calendar.id,
       calendar,
       distanceMiles,
-      isFirst: index === 0,
-      isLast: index === group.length - 1,
+      ...getGroupEdges(group, index),
     })),
   ]);
 }

@@ -9,9 +9,9 @@ import { useCalendar, useUpdateCalendar } from '../calendars/api';
 import { ManageHeader } from '../calendars/components/ManageHeader';
 import { VersionedFormFooter } from '../concurrentEdits/components/VersionedFormFooter';
 import { useVersionedForm } from '../concurrentEdits/useVersionedForm';
-import { UNKNOWN_PLACE_MESSAGE } from '../places/components/AddressField';
 import { FormAddressField } from '../places/components/FormAddressField';
-import { TimeZoneRow } from './components/TimeZoneRow';
+import { UNKNOWN_PLACE_MESSAGE } from '../places/messages';
+import { TimeZoneField } from './components/TimeZoneField';
 import { VisibilityChoice } from './components/VisibilityChoice';
 import { getInfoValues, INFO_FIELDS, infoSchema } from './infoFields';
 
@@ -55,7 +55,7 @@ function CalendarInfoForm({ calendar }) {
           returnKeyType="done"
           characterLimit={MAX_NOTE_LENGTH}
         />
-        <TimeZoneRow control={form.control} />
+        <TimeZoneField control={form.control} />
       </Section>
       <VisibilityChoice control={form.control} />
     </Screen>

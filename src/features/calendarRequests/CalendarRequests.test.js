@@ -9,7 +9,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../dev/testing/testApp';
-import { UNKNOWN_PLACE_MESSAGE } from '../places/components/AddressField';
+import { UNKNOWN_PLACE_MESSAGE } from '../places/messages';
 
 const FORM_PATH = '/calendar-requests/new';
 

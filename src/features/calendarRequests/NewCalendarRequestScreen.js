@@ -17,8 +17,8 @@ import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGua
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../lib/limits';
 import { createTextSchema } from '../../lib/textSchema';
 import { ORGANIZATIONS } from '../calendars/organizations';
-import { UNKNOWN_PLACE_MESSAGE } from '../places/components/AddressField';
 import { FormAddressField } from '../places/components/FormAddressField';
+import { UNKNOWN_PLACE_MESSAGE } from '../places/messages';
 import { useCreateCalendarRequest } from './api';
 import { FormChipField } from './components/FormChipField';
 import { RequestSignInScreen } from './components/RequestSignInScreen';

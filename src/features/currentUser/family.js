@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../api/SessionProvider';
+import { getFirstName } from '../../lib/text';
 import { createProfileQuery } from './api';
 
 const NO_PEOPLE = [];
@@ -24,6 +25,11 @@ export function useFamily() {
 
 export function findPersonMembership(person, calendarId) {
   return person.memberships.find((membership) => membership.calendarId === calendarId);
+}
+
+/** "You" for the user, and the first name of a dependent. */
+export function getShortName({ isDependent, displayName }) {
+  return isDependent ? getFirstName(displayName) : 'You';
 }
 
 export function isActiveMember(person, calendarId) {

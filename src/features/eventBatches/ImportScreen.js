@@ -9,7 +9,7 @@ import { fetchImportPreview } from './api';
 import { CalendarFileField } from './components/CalendarFileField';
 import { ExportHelp } from './components/ExportHelp';
 import { SourceScreen } from './components/SourceScreen';
-import { MAX_FILE_BYTE_COUNT } from './messages';
+import { MAX_FILE_BYTE_COUNT } from './limits';
 import { useFindEvents } from './useFindEvents';
 
 const DEFAULT_RANGE_MONTH_COUNT = 12;

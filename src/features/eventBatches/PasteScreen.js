@@ -9,7 +9,7 @@ import { formatLengthError } from '../../lib/limits';
 import { EditorGate } from '../eventEditor/components/EditorGate';
 import { fetchPastePreview } from './api';
 import { SourceScreen } from './components/SourceScreen';
-import { MAX_PASTED_TEXT_LENGTH } from './messages';
+import { MAX_PASTED_TEXT_LENGTH } from './limits';
 import { usePastedText, useReviewActions } from './reviewStore';
 import { useFindEvents } from './useFindEvents';
 

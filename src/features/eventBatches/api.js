@@ -36,6 +36,8 @@ export function useCreateEventBatch(calendarId) {
           body,
         }),
       ),
-    onSuccess: () => void refreshEvents(),
+    onSuccess() {
+      refreshEvents();
+    },
   });
 }

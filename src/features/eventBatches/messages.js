@@ -1,6 +1,3 @@
-export const MAX_PASTED_TEXT_LENGTH = 50_000;
-export const MAX_FILE_BYTE_COUNT = 5 * 1024 * 1024;
-
 export const ERROR_MESSAGES = {
   TOO_MANY_DRAFTS: 'That’s more than 200 events. Paste them in smaller parts.',
   TOO_MANY_EVENTS: 'That’s more than 2,000 events. Choose a shorter date range.',

@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { Avatar } from '../../components/ui/Avatar';
-import { RowGroupItem } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SectionTitle } from '../../components/ui/Section';
+import { SectionItem } from '../../components/ui/Section';
 import { TopBar } from '../../components/ui/TopBar';
+import { getGroupEdges } from '../../lib/collections';
 import { formatCount } from '../../lib/text';
 import { useOccurrence } from '../occurrences/api';
 import { useNamedRsvps } from './api';
@@ -23,28 +22,20 @@ function createRows(rsvps) {
     return group.map((rsvp, index) => ({
       ...rsvp,
       sectionTitle,
-      isFirst: index === 0,
-      isLast: index === group.length - 1,
+      ...getGroupEdges(group, index),
     }));
   });
 }
 
 function renderRow({ item: { displayName, guestCount, sectionTitle, isFirst, isLast } }) {
   return (
-    <>
-      {isFirst && (
-        <View className="pb-3 pt-1">
-          <SectionTitle>{sectionTitle}</SectionTitle>
-        </View>
-      )}
-      <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        <ListRow
-          title={displayName}
-          leading={<Avatar name={displayName} />}
-          value={guestCount > 0 && `+${formatCount(guestCount, 'guest')}`}
-        />
-      </RowGroupItem>
-    </>
+    <SectionItem title={sectionTitle} isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        title={displayName}
+        leading={<Avatar name={displayName} />}
+        value={guestCount > 0 && `+${formatCount(guestCount, 'guest')}`}
+      />
+    </SectionItem>
   );
 }
 

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildAdvisorProfile, buildOccurrence, CALENDAR_ID } from '../../../dev/testing/builders';
+import {
+  buildAdvisorProfile,
+  buildOccurrence,
+  buildPage,
+  CALENDAR_ID,
+} from '../../../dev/testing/builders';
 import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 
 const OCCURRENCES_BY_PERIOD = {
@@ -9,10 +14,9 @@ const OCCURRENCES_BY_PERIOD = {
 
 async function launchManageEvents() {
   const app = createTestApp({ profile: buildAdvisorProfile() });
-  app.api.setHandler('listManagedOccurrences', ({ params }) => ({
-    items: OCCURRENCES_BY_PERIOD[params.period],
-    nextCursor: null,
-  }));
+  app.api.setHandler('listManagedOccurrences', ({ params }) =>
+    buildPage(OCCURRENCES_BY_PERIOD[params.period]),
+  );
   await app.launchApp(`/calendars/${CALENDAR_ID}/manage/events`);
   return app;
 }

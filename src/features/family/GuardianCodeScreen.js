@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FormScreen } from '../auth/components/FormScreen';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { SingleFieldForm, useSingleFieldForm } from '../auth/components/SingleFieldForm';
 import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { parseInviteCode } from '../invites/inviteCodes';

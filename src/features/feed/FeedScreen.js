@@ -4,7 +4,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
-import { useDetailSelection } from '../../components/ui/SplitView';
+import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { addDaysToDate } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { useToday } from '../../lib/useNow';

@@ -9,6 +9,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SectionTitle } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
+import { getGroupEdges } from '../../lib/collections';
 import { formatCount } from '../../lib/text';
 import { ManageHeader } from '../calendars/components/ManageHeader';
 import { useCalendarHourTotals } from './api';
@@ -57,7 +58,7 @@ export function ManageHoursScreen() {
   }
 
   const renderMember = ({ item: member, index }) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === members.length - 1}>
+    <RowGroupItem {...getGroupEdges(members, index)}>
       <MemberTotalRow
         member={member}
         maxHours={members[0].hours}

@@ -68,7 +68,9 @@ function useEntryMutation(calendarId, sendRequest) {
   const refreshHours = useRefreshHours(calendarId, ATTENDANCE_KEY);
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
-    onSettled: () => void refreshHours(),
+    onSettled() {
+      refreshHours();
+    },
   });
 }
 

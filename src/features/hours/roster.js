@@ -1,4 +1,4 @@
-import { groupBy } from '../../lib/collections';
+import { getGroupEdges, groupBy } from '../../lib/collections';
 
 export function isAttendanceOpen({ status, startsAt }, now) {
   return status !== 'cancelled' && Date.parse(startsAt) <= now;
@@ -13,8 +13,7 @@ export function createRosterRows(roster) {
     members.map((member, index) => ({
       member,
       sectionTitle: `${isGoing ? 'Said they’re going' : othersTitle} · ${members.length}`,
-      isFirst: index === 0,
-      isLast: index === members.length - 1,
+      ...getGroupEdges(members, index),
     })),
   );
 }

@@ -7,12 +7,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SearchField } from '../../components/ui/SearchField';
+import { SignInPromptScreen } from '../../components/ui/SignInPrompt';
 import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
+import { getGroupEdges } from '../../lib/collections';
 import { filterBySearch } from '../../lib/search';
 import { ManageHeader } from '../calendars/components/ManageHeader';
 import { useHasPermission, useIsAdvisor } from '../currentUser/api';
-import { SignInPromptScreen } from '../currentUser/components/SignInPrompt';
 import { useMembers } from './api';
 import { BlockedUsersButton } from './components/BlockedUsersButton';
 import { MemberRow } from './components/MemberRow';
@@ -57,7 +58,7 @@ function MemberList({ calendarId }) {
   );
 
   const renderRow = ({ item: member, index }) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === members.length - 1}>
+    <RowGroupItem {...getGroupEdges(members, index)}>
       <MemberRow
         member={member}
         onPress={canManageMembers ? () => memberSheet.open(member) : undefined}

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { useDetailSelection } from '../../components/ui/SplitView';
+import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { addMonthsToDate, formatDate, getMonthStart } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { useToday } from '../../lib/useNow';

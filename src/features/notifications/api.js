@@ -52,7 +52,7 @@ function useMarkRead() {
 }
 
 /** A notification can concern any server data, except what is declared never to go stale. */
-export function refreshQueries({ queryClient }) {
+export function refreshServerData({ queryClient }) {
   return queryClient.invalidateQueries({
     predicate: ({ options }) => options.staleTime !== Infinity,
   });
@@ -65,7 +65,7 @@ export function useOpenNotification() {
 
   return function openNotification({ id, path, isRead = false }) {
     if (!isRead) {
-      refreshQueries(account);
+      refreshServerData(account);
       markRead.mutate(id);
     }
     router.navigate(path);

@@ -25,8 +25,11 @@ async function registerToken(
 }
 
 async function movePushToken(account, adapters) {
-  const runWhileOpen = (task, token) =>
-    runTask(() => account.isClosed || task(account, adapters, token));
+  function runWhileOpen(task, token) {
+    return runTask(async () => {
+      if (!account.isClosed) await task(account, adapters, token);
+    });
+  }
 
   await runWhileOpen(unregisterPreviousAccount);
   // getToken can stay pending while the device is offline, so it runs outside the queue.

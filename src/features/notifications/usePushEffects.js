@@ -1,10 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '../../adapters/context';
+import { subscribeToForeground } from '../../api/foreground';
 import { useAccount, useSession } from '../../api/SessionProvider';
 import { useNotificationPermission } from '../notificationPermission/useNotificationPermission';
 import { syncAccount } from '../sync/syncAccount';
-import { refreshQueries, useOpenNotification } from './api';
+import { refreshServerData, useOpenNotification } from './api';
 import { registerDevice } from './deviceRegistration';
 
 /** Repeating the registration retries a failure, and picks up a new token, zone or permission. */
@@ -18,9 +18,7 @@ function useDeviceRegistration() {
     const runRegistration = () => registerDevice(account, adapters);
     runRegistration();
     const unsubscribeFromReconnect = connection.subscribeToReconnect(runRegistration);
-    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
-      if (isFocused) runRegistration();
-    });
+    const unsubscribeFromFocus = subscribeToForeground(runRegistration);
     return () => {
       unsubscribeFromReconnect();
       unsubscribeFromFocus();
@@ -38,7 +36,7 @@ export function usePushEffects() {
   useEffect(
     () =>
       adapters.pushGateway.onReceive(() =>
-        Promise.allSettled([refreshQueries(account), syncAccount(account, adapters)]),
+        Promise.allSettled([refreshServerData(account), syncAccount(account, adapters)]),
       ),
     [account, adapters],
   );

@@ -1,16 +1,12 @@
-import {
-  formatAgendaSummary,
-  formatVenueSummary,
-  getSessionStatus,
-  groupSessionsByDay,
-} from './agenda';
+import { formatAgendaSummary, getAgendaSessionStatus, groupAgendaSessionsByDay } from './agenda';
+import { formatVenueSummary } from './venues';
 
 const buildSession = (startDate, name) => ({ startDate, venue: name && { name, address: '' } });
 
 test('a day without sessions still counts in the day numbers', () => {
   const sessions = ['2027-03-19', '2027-03-19', '2027-03-21'].map((date) => buildSession(date));
 
-  expect(groupSessionsByDay(sessions).map(({ dayNumber }) => dayNumber)).toEqual([1, 3]);
+  expect(groupAgendaSessionsByDay(sessions).map(({ dayNumber }) => dayNumber)).toEqual([1, 3]);
 });
 
 test('a venue counts once, whatever its letter case', () => {
@@ -37,5 +33,5 @@ test.each([
 ])('at %s a session from 14:00 to 15:00 UTC is %s', (now, expected) => {
   const session = { startsAt: '2027-03-20T14:00:00Z', endsAt: '2027-03-20T15:00:00Z' };
 
-  expect(getSessionStatus(session, Date.parse(now))).toBe(expected);
+  expect(getAgendaSessionStatus(session, Date.parse(now))).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { groupBy } from '../../lib/collections';
+import { getGroupEdges, groupBy } from '../../lib/collections';
 import { countDaysBetween } from '../../lib/dates';
 
 const getSortKey = ({ startDate, allDay, startsAt, id }) =>
@@ -28,8 +28,7 @@ export function createDayRows({ date, note, occurrences }) {
       type: 'occurrence',
       key: occurrence.id,
       occurrence,
-      isFirst: index === 0,
-      isLast: index === occurrences.length - 1,
+      ...getGroupEdges(occurrences, index),
     })),
   ];
 }

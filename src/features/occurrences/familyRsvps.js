@@ -8,7 +8,7 @@ const createWrite = ({ userId, answer }, guestCount) => ({
 });
 
 /** A family's guests are stored on one of its RSVPs, so that they count once. */
-export function findGuestHost(rsvps) {
+export function findGuestCountRsvp(rsvps) {
   return (
     rsvps.find(({ guestCount }) => guestCount > 0) ??
     rsvps.find(({ answer }) => answer === 'going') ??
@@ -22,7 +22,7 @@ export function countGuests(rsvps) {
 
 /** Returns the queue writes that add `difference` to the guests of the family with `rsvps`. */
 export function listGuestWrites(rsvps, difference) {
-  const guestRsvp = findGuestHost(rsvps);
+  const guestRsvp = findGuestCountRsvp(rsvps);
   if (!guestRsvp || difference === 0) return [];
   return [createWrite(guestRsvp, Math.min(guestRsvp.guestCount + difference, MAX_GUEST_COUNT))];
 }

@@ -7,7 +7,6 @@ import { Sheet } from '../../components/ui/Sheet';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
-import { useSubmission } from '../../components/ui/useSubmission';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../lib/navigation';
 import { formatCount } from '../../lib/text';
@@ -16,7 +15,6 @@ import { useOfficeRoster, usePreviewHandOver } from './api';
 import { SlatePreview } from './components/SlatePreview';
 import { SlateRows } from './components/SlateRows';
 import { TermFields } from './components/TermFields';
-import { getOfficeErrorMessage } from './messages';
 import {
   findInstallation,
   findOutgoingSlateEnd,
@@ -25,6 +23,7 @@ import {
   getNextSlateTerm,
   isValidTerm,
 } from './terms';
+import { useOfficeSubmission } from './useOfficeSubmission';
 
 function HandOverHeader({ offices }) {
   return offices.some((office) => findInstallation(office, 'current')) ? (
@@ -51,7 +50,7 @@ function HandOverForm({ calendarId, roster }) {
   const [membersByOfficeId, setMembersByOfficeId] = useState({});
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const previewMutation = usePreviewHandOver(calendarId);
-  const preview = useSubmission(previewMutation, { formatError: getOfficeErrorMessage });
+  const preview = useOfficeSubmission(previewMutation);
 
   const assignments = offices
     .filter((office) => membersByOfficeId[office.id])

@@ -9,7 +9,6 @@ import { Section } from '../../components/ui/Section';
 import { Sheet } from '../../components/ui/Sheet';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { TopBar } from '../../components/ui/TopBar';
-import { useSubmission } from '../../components/ui/useSubmission';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../lib/navigation';
 import { OfflineChangesBar } from '../calendars/components/ManageHeader';
@@ -17,7 +16,6 @@ import { useInstallMember } from './api';
 import { MemberPicker } from './components/MemberPicker';
 import { OfficeLoader } from './components/OfficeLoader';
 import { TermFields } from './components/TermFields';
-import { getOfficeErrorMessage } from './messages';
 import {
   findOutgoingInstallation,
   formatTermDate,
@@ -25,6 +23,7 @@ import {
   getOutgoingTermEnd,
   isValidTerm,
 } from './terms';
+import { useOfficeSubmission } from './useOfficeSubmission';
 
 function OutgoingRow({ outgoing, termStart }) {
   const termEnd = getOutgoingTermEnd(outgoing, termStart);
@@ -64,9 +63,7 @@ function InstallForm({ calendarId, roster, office }) {
   const [term, setTerm] = useState(() => getNextOfficeTerm(roster, office));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const disableGuard = useUnsavedChangesGuard(member !== null);
-  const submission = useSubmission(useInstallMember({ calendarId, officeId: office.id }), {
-    formatError: getOfficeErrorMessage,
-  });
+  const submission = useOfficeSubmission(useInstallMember({ calendarId, officeId: office.id }));
 
   function selectMember(selectedMember) {
     setMember(selectedMember);

@@ -9,12 +9,12 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
-import { useSubmission } from '../../components/ui/useSubmission';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
+import { getGroupEdges } from '../../lib/collections';
 import { navigateBack } from '../../lib/navigation';
 import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useOfficeRoster, useReorderOffices } from './api';
-import { getOfficeErrorMessage } from './messages';
+import { useOfficeSubmission } from './useOfficeSubmission';
 
 /** An office that another advisor adds in the meantime sorts last. */
 function sortOffices(offices, officeIds) {
@@ -51,9 +51,7 @@ function OfficeOrderForm({ calendarId, storedOffices }) {
   const offices = sortOffices(storedOffices, officeIds);
   const hasChanges = offices.some((office, index) => office !== storedOffices[index]);
   const disableGuard = useUnsavedChangesGuard(hasChanges);
-  const submission = useSubmission(useReorderOffices(calendarId), {
-    formatError: getOfficeErrorMessage,
-  });
+  const submission = useOfficeSubmission(useReorderOffices(calendarId));
 
   function moveOffice(office, targetIndex) {
     const reorderedIds = offices.map(({ id }) => id).filter((id) => id !== office.id);
@@ -88,8 +86,7 @@ function OfficeOrderForm({ calendarId, storedOffices }) {
           <OrderRow
             key={office.id}
             title={office.title}
-            isFirst={index === 0}
-            isLast={index === offices.length - 1}
+            {...getGroupEdges(offices, index)}
             onMove={(offset) => moveOffice(office, index + offset)}
           />
         ))}

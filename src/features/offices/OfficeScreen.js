@@ -7,7 +7,6 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Sheet } from '../../components/ui/Sheet';
 import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
-import { useSubmission } from '../../components/ui/useSubmission';
 import { navigateBack } from '../../lib/navigation';
 import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useRemoveOffice } from './api';
@@ -15,12 +14,10 @@ import { OfficeLoader } from './components/OfficeLoader';
 import { OfficeSettings } from './components/OfficeSettings';
 import { OfficeTerms } from './components/OfficeTerms';
 import { TermForm } from './components/TermForm';
-import { getOfficeErrorMessage } from './messages';
+import { useOfficeSubmission } from './useOfficeSubmission';
 
 function RemoveOfficeButton({ calendarId, office }) {
-  const submission = useSubmission(useRemoveOffice({ calendarId, officeId: office.id }), {
-    formatError: getOfficeErrorMessage,
-  });
+  const submission = useOfficeSubmission(useRemoveOffice({ calendarId, officeId: office.id }));
 
   return (
     <ConfirmedSubmitButton

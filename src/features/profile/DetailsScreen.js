@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { RowGroup } from '../../components/ui/Card';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { ListRow } from '../../components/ui/ListRow';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { Section } from '../../components/ui/Section';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
-import { FormScreen } from '../auth/components/FormScreen';
 import { SingleFieldForm, useSingleFieldForm } from '../auth/components/SingleFieldForm';
 import { NAME_FIELD } from '../auth/fields';
 import { useUpdateProfile } from '../currentUser/api';

@@ -1,4 +1,4 @@
-import { FormScreen } from '../auth/components/FormScreen';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { SingleFieldForm, useSingleFieldForm } from '../auth/components/SingleFieldForm';
 import { NEW_PASSWORD_FIELD } from '../auth/fields';
 import { useChangePassword } from './api';

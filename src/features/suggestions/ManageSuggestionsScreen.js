@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { ChipSelect } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -8,16 +8,16 @@ import { useCalendar } from '../calendars/api';
 import { useCalendarSuggestions } from './api';
 import { SuggestionListScreen } from './components/SuggestionListScreen';
 
-const FILTERS = {
+const STATE_LABELS = { open: 'To review', reviewed: 'Reviewed' };
+
+const EMPTY_STATES = {
   open: {
-    label: 'To review',
-    emptyTitle: 'All caught up',
-    emptyMessage: 'When a member suggests a change to an event, it shows up here.',
+    title: 'All caught up',
+    message: 'When a member suggests a change to an event, it shows up here.',
   },
   reviewed: {
-    label: 'Reviewed',
-    emptyTitle: 'Nothing reviewed yet',
-    emptyMessage: 'Applied and declined suggestions are kept here.',
+    title: 'Nothing reviewed yet',
+    message: 'Applied and declined suggestions are kept here.',
   },
 };
 
@@ -26,7 +26,6 @@ export function ManageSuggestionsScreen() {
   const [state, setState] = useState('open');
   const { data: calendar } = useCalendar(calendarId);
   const list = useCalendarSuggestions(calendarId, state);
-  const { emptyTitle, emptyMessage } = FILTERS[state];
 
   return (
     <SuggestionListScreen
@@ -35,19 +34,10 @@ export function ManageSuggestionsScreen() {
         <>
           <ScreenHeader overline={calendar?.name} title="Suggestions" />
           <OfflineBar updatedAt={list.query.dataUpdatedAt} />
-          <ChipGroup label="Show">
-            {Object.entries(FILTERS).map(([value, { label }]) => (
-              <Chip
-                key={value}
-                label={label}
-                isSelected={value === state}
-                onPress={() => setState(value)}
-              />
-            ))}
-          </ChipGroup>
+          <ChipSelect label="Show" labels={STATE_LABELS} value={state} onChange={setState} />
         </>
       }
-      emptyState={<EmptyState icon="git-compare" title={emptyTitle} message={emptyMessage} />}
+      emptyState={<EmptyState icon="git-compare" {...EMPTY_STATES[state]} />}
     />
   );
 }

@@ -49,7 +49,7 @@ function formatChanges(changes) {
   return `${describeChanges(changes)[0].label} change`;
 }
 
-export function formatSummary(suggestion) {
+export function formatSuggestionSummary(suggestion) {
   return joinDetails(formatScope(suggestion), formatChanges(suggestion.changes));
 }
 

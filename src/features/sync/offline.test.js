@@ -105,7 +105,7 @@ test('the poster of an event that was never opened is downloaded with the token'
   );
 });
 
-test('an event that answers 404 leaves the cache and loses its reminder', async () => {
+test('an event that responds 404 leaves the cache and loses its reminder', async () => {
   const app = await launchSyncedApp('/');
   app.api.setHandler('getOccurrence', () => createErrorResponse(404, 'NOT_FOUND'));
 

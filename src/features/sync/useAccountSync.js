@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAdapters } from '../../adapters/context';
+import { subscribeToForeground } from '../../api/foreground';
 import { useAccount } from '../../api/SessionProvider';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { useProfile } from '../currentUser/api';
@@ -23,9 +23,7 @@ export function useAccountSync() {
       );
     }
     runSync();
-    return focusManager.subscribe((isFocused) => {
-      if (isFocused) runSync();
-    });
+    return subscribeToForeground(runSync);
   }, [account, adapters, reportFailure]);
 
   useEffect(() => {

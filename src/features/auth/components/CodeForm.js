@@ -11,7 +11,6 @@ import { FONT_FAMILIES } from '../../../theme/tokens';
 import { getAuthErrorMessage } from '../messages';
 import { formatCountdown, useCountdown } from '../useCountdown';
 
-const RESEND_DELAY_SECONDS = 30;
 const CODE_STYLE = {
   minHeight: 70,
   fontFamily: FONT_FAMILIES.bold,
@@ -28,12 +27,6 @@ const SECOND_STEP_FORMAT = {
   message: 'Enter 6 digits, or a 10-character recovery code.',
   inputMode: 'text',
 };
-
-export function describeChallenge({ channel, destinationHint }) {
-  return channel === 'sms'
-    ? `We texted 6 digits to the number ending in ${destinationHint}.`
-    : `We emailed 6 digits to ${destinationHint}.`;
-}
 
 /** Calls `onSubmit({ code })`, and shows its rejection: the tries left, or the lock's countdown. */
 export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit }) {
@@ -107,41 +100,6 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
         </>
       )}
       <Button label="Verify" isDisabled={isLocked} isLoading={isSubmitting} onPress={submitCode} />
-    </>
-  );
-}
-
-/** `mutation` sends a new code when it is called with `variables`. */
-export function ResendButton({ channel, isCodeSent = true, mutation, variables }) {
-  const [waitSeconds, startWait] = useCountdown(isCodeSent ? RESEND_DELAY_SECONDS : 0);
-  const { reportSuccess } = useFeedback();
-
-  function confirmSend() {
-    startWait(RESEND_DELAY_SECONDS);
-    reportSuccess('New code sent');
-  }
-
-  if (waitSeconds > 0) {
-    return (
-      <Text variant="headline" weight="bold" color="text-muted" className="py-4 text-center">
-        Send a new code in {formatCountdown(waitSeconds)}
-      </Text>
-    );
-  }
-  return (
-    <>
-      <Button
-        label="Send a new code"
-        tone="plain"
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(variables, { onSuccess: confirmSend })}
-      />
-      <FieldError message={getAuthErrorMessage(mutation.error)} />
-      <Text variant="caption" color="text-muted" className="px-4 text-center">
-        {channel === 'sms'
-          ? 'No text? If you ever replied STOP to us, reply START first.'
-          : 'No email? Check your spam folder.'}
-      </Text>
     </>
   );
 }

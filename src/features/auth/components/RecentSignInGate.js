@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { FieldError } from '../../../components/ui/FieldError';
+import { FormScreen } from '../../../components/ui/FormScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { useCurrentAuthSession, useSignInMethods, useSignInStart } from '../api';
 import { PASSWORD_FIELD } from '../fields';
 import { getAuthErrorMessage } from '../messages';
-import { FormScreen } from './FormScreen';
 import { SingleFieldForm, useSingleFieldForm } from './SingleFieldForm';
 
 function SendCodeButton({ path, fields, ...buttonProps }) {

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { Button } from '../../../components/ui/Button';
+import { FormScreen } from '../../../components/ui/FormScreen';
 import { useResendCode, useSignInStep } from '../api';
-import { CodeForm, describeChallenge, ResendButton } from '../components/CodeForm';
-import { FormScreen } from '../components/FormScreen';
+import { CodeForm } from '../components/CodeForm';
+import { ResendButton } from '../components/ResendButton';
+import { describeChallenge } from '../messages';
 
 function describeStep({ challenge, isSecondStep, isCodeSent }) {
   if (!isCodeSent) return 'We couldn’t send a code just now. Use a recovery code, or ask again.';

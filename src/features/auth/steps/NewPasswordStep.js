@@ -1,5 +1,5 @@
+import { FormScreen } from '../../../components/ui/FormScreen';
 import { useSignInStep } from '../api';
-import { FormScreen } from '../components/FormScreen';
 import { SingleFieldForm, useSingleFieldForm } from '../components/SingleFieldForm';
 import { NEW_PASSWORD_FIELD } from '../fields';
 

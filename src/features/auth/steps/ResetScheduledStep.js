@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useAccount } from '../../../api/SessionProvider';
+import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { formatInstant } from '../../../lib/dates';
-import { NoticeScreen } from '../components/NoticeScreen';
 
 export function ResetScheduledStep({ result, flow }) {
   const { isGuest } = useAccount();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RowGroupItem } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { joinDetails } from '../../../lib/text';
+import { formatCity, joinDetails } from '../../../lib/text';
 import { useLayout } from '../../../theme/useLayout';
 import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
 import { ORGANIZATIONS } from '../../calendars/organizations';
@@ -24,7 +24,7 @@ export const CalendarRow = memo(function CalendarRow({
     calendar.visibility === 'members' && 'Private',
   );
   const location = joinDetails(
-    `${calendar.city}, ${calendar.state}`,
+    formatCity(calendar),
     distanceMiles !== null && formatDistance(distanceMiles),
   );
 

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { Divider, RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { TimeZoneRow } from '../../../components/ui/TimeZoneRow';
 import { formatDateWithYear } from '../../../lib/dates';
-import { TimeZoneRow } from '../../eventEditor/components/ScheduleFields';
 import { switchAllDay } from '../../eventEditor/eventFields';
 import { RepeatRow } from '../../recurrence/components/RepeatRow';
 
@@ -61,7 +61,11 @@ export function DraftOptions({ draft, onChange }) {
         )}
         {Boolean(exceptions) && <ListRow title="Exceptions" subtitle={exceptions} />}
         {!fields.allDay && (
-          <TimeZoneRow timeZone={fields.timeZone} onChange={(timeZone) => onChange({ timeZone })} />
+          <TimeZoneRow
+            hint="Where the event takes place"
+            timeZone={fields.timeZone}
+            onChange={(timeZone) => onChange({ timeZone })}
+          />
         )}
         <SwitchRow
           title="Members only"

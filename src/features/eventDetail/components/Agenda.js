@@ -8,15 +8,16 @@ import { formatDate, formatTime } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { useNow, useToday } from '../../../lib/useNow';
 import { useLayout } from '../../../theme/useLayout';
-import { getSessionStatus, getVenueName, groupSessionsByDay } from '../../occurrences/agenda';
+import { getAgendaSessionStatus, groupAgendaSessionsByDay } from '../../occurrences/agenda';
 import { DayHeader } from '../../occurrences/components/DayHeader';
 import { formatTimeRange, getZoneLabel } from '../../occurrences/schedule';
+import { getVenueName } from '../../occurrences/venues';
 import { useOpenAddress } from '../../places/useOpenAddress';
 
 const TIME_COLUMN_WIDTH = 76;
 const STATUS_LABELS = { current: 'Now', ended: 'Ended' };
 
-function SessionText({ isEnded, children }) {
+function AgendaSessionText({ isEnded, children }) {
   return (
     <Text
       weight="semibold"
@@ -28,7 +29,7 @@ function SessionText({ isEnded, children }) {
   );
 }
 
-function SessionTimes({ session: { startDate, startTime, endDate, endTime }, isEnded }) {
+function AgendaSessionTimes({ session: { startDate, startTime, endDate, endTime }, isEnded }) {
   const { fontScale } = useWindowDimensions();
   const { isCompact } = useLayout();
   const endDay = endDate === startDate ? '' : `${formatDate(endDate, 'EEE')} `;
@@ -37,7 +38,7 @@ function SessionTimes({ session: { startDate, startTime, endDate, endTime }, isE
       className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-1' : 'flex-col'}
       style={{ width: isCompact ? 'auto' : TIME_COLUMN_WIDTH * fontScale }}
     >
-      <SessionText isEnded={isEnded}>{formatTime(startTime)}</SessionText>
+      <AgendaSessionText isEnded={isEnded}>{formatTime(startTime)}</AgendaSessionText>
       <Text variant="caption" color="text-muted">
         {isCompact && '– '}
         {endDay + formatTime(endTime)}
@@ -46,7 +47,7 @@ function SessionTimes({ session: { startDate, startTime, endDate, endTime }, isE
   );
 }
 
-function SessionStatus({ status }) {
+function AgendaSessionStatus({ status }) {
   if (status === 'current')
     return <Badge label={STATUS_LABELS.current} icon="radio-button-on" tone="accent" />;
   if (status !== 'ended') return null;
@@ -57,7 +58,7 @@ function SessionStatus({ status }) {
   );
 }
 
-function SessionContent({ session, status }) {
+function AgendaSessionContent({ session, status }) {
   const { isCompact } = useLayout();
   const isEnded = status === 'ended';
   const backgroundClass = status === 'current' ? 'bg-accent-container' : 'bg-surface';
@@ -66,10 +67,10 @@ function SessionContent({ session, status }) {
     <View
       className={`px-4 py-3.5 ${isCompact ? 'flex-col gap-0.5' : 'flex-row gap-3'} ${backgroundClass}`}
     >
-      <SessionTimes session={session} isEnded={isEnded} />
+      <AgendaSessionTimes session={session} isEnded={isEnded} />
       <View className={`flex-1 gap-1.5 ${isCompact ? 'items-start' : 'flex-row items-center'}`}>
         <View className="max-w-full shrink grow self-start">
-          <SessionText isEnded={isEnded}>{session.title}</SessionText>
+          <AgendaSessionText isEnded={isEnded}>{session.title}</AgendaSessionText>
           {session.venue && (
             <View className="flex-row items-center gap-0.5">
               <Icon name="location-outline" size={14} color="text-muted" />
@@ -79,17 +80,17 @@ function SessionContent({ session, status }) {
             </View>
           )}
         </View>
-        <SessionStatus status={status} />
+        <AgendaSessionStatus status={status} />
       </View>
     </View>
   );
 }
 
 /** The whole row opens the venue, because its name alone is too small a touch target. */
-function SessionRow({ session, status }) {
+function AgendaSessionRow({ session, status }) {
   const openAddress = useOpenAddress();
   const { title, venue } = session;
-  const content = <SessionContent session={session} status={status} />;
+  const content = <AgendaSessionContent session={session} status={status} />;
   const label = [formatTimeRange(session), title, getVenueName(venue), STATUS_LABELS[status]]
     .filter(Boolean)
     .join(', ');
@@ -118,19 +119,21 @@ export function Agenda({ occurrence }) {
   const today = useToday();
   const zoneLabel = getZoneLabel(occurrence);
   const getStatus = (session) =>
-    occurrence.status === 'cancelled' ? 'cancelled' : getSessionStatus(session, now);
+    occurrence.status === 'cancelled' ? 'cancelled' : getAgendaSessionStatus(session, now);
 
-  return groupSessionsByDay(occurrence.agendaSessions).map(({ date, dayNumber, sessions }) => (
-    <View key={date} className="gap-3 pt-2">
-      <DayHeader
-        date={date}
-        note={joinDetails(`Day ${dayNumber}`, date === today && 'Today', zoneLabel)}
-      />
-      <RowGroup>
-        {sessions.map((session) => (
-          <SessionRow key={session.id} session={session} status={getStatus(session)} />
-        ))}
-      </RowGroup>
-    </View>
-  ));
+  return groupAgendaSessionsByDay(occurrence.agendaSessions).map(
+    ({ date, dayNumber, sessions }) => (
+      <View key={date} className="gap-3 pt-2">
+        <DayHeader
+          date={date}
+          note={joinDetails(`Day ${dayNumber}`, date === today && 'Today', zoneLabel)}
+        />
+        <RowGroup>
+          {sessions.map((session) => (
+            <AgendaSessionRow key={session.id} session={session} status={getStatus(session)} />
+          ))}
+        </RowGroup>
+      </View>
+    ),
+  );
 }

@@ -7,7 +7,7 @@ import { OccurrenceActionsSheet } from '../../eventEditor/components/OccurrenceA
 import { AttendanceButton } from '../../hours/components/AttendanceButton';
 import { AddToCalendarButton } from '../../phoneCalendar/components/AddToCalendarButton';
 import { ReminderButton } from '../../reminders/components/ReminderButton';
-import { useShareLink } from '../../sharing/ShareButton';
+import { useShareLink } from '../../sharing/useShare';
 
 function ManageButton({ occurrence, onDeleted }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

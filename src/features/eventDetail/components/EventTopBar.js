@@ -5,11 +5,11 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useAccount } from '../../../api/SessionProvider';
 import { IconButton } from '../../../components/ui/IconButton';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from '../../../components/ui/screenInsets';
+import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { DetailPaneContext } from '../../../components/ui/SplitView';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useColors } from '../../../theme/useColors';
-import { openSignIn } from '../../currentUser/components/SignInPrompt';
 import { useEnqueueWrite, useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
 
 function BookmarkButton({ occurrence }) {

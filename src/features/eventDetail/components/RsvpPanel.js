@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useAccount } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
+import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { Text } from '../../../components/ui/Text';
 import { useNow } from '../../../lib/useNow';
 import { useLayout } from '../../../theme/useLayout';
-import { openSignIn } from '../../currentUser/components/SignInPrompt';
 import { FamilyRsvpBadges } from '../../occurrences/components/FamilyRsvpBadges';
 import { FamilyRsvpButton } from '../../occurrences/components/FamilyRsvpButton';
 import { GoingCount, GuestCountRow } from '../../occurrences/components/GuestCountRow';

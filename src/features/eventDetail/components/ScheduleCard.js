@@ -1,7 +1,7 @@
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
-import { getVenueName } from '../../occurrences/agenda';
 import { formatFullSchedule } from '../../occurrences/schedule';
+import { getVenueName } from '../../occurrences/venues';
 import { AddressRow } from '../../places/components/AddressRow';
 import { describeRule } from '../../recurrence/describeRule';
 

@@ -11,8 +11,8 @@ import { Text } from '../../../components/ui/Text';
 import { groupBy } from '../../../lib/collections';
 import { formatDateWithYear } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
-import { getVenueName } from '../../occurrences/agenda';
 import { formatTimeSummary } from '../../occurrences/schedule';
+import { getVenueName } from '../../occurrences/venues';
 import { EditorStoreContext, useEditorActions, useEditorState } from '../editorStore';
 import { createAgendaSession, removeAgendaSession, upsertAgendaSession } from '../eventFields';
 import {
@@ -23,7 +23,7 @@ import {
 } from '../validation';
 import { AgendaSessionForm } from './AgendaSessionForm';
 
-function SessionRow({ session, onPress }) {
+function AgendaSessionRow({ session, onPress }) {
   const { title, venue } = session;
   const isInvalid = Boolean(findFirstError(validateAgendaSession(session)));
   return (
@@ -44,14 +44,14 @@ function AgendaDay({ date, sessions, onOpen }) {
       </Text>
       <RowGroup>
         {sessions.map((session) => (
-          <SessionRow key={session.id} session={session} onPress={() => onOpen(session)} />
+          <AgendaSessionRow key={session.id} session={session} onPress={() => onOpen(session)} />
         ))}
       </RowGroup>
     </View>
   );
 }
 
-function AddSessionRow({ sessionCount, onPress }) {
+function AddAgendaSessionRow({ sessionCount, onPress }) {
   const isFull = sessionCount >= MAX_AGENDA_SESSION_COUNT;
   const hint = sessionCount === 0 ? 'For an event with several parts' : undefined;
   return (
@@ -115,7 +115,7 @@ export function AgendaSection() {
         />
       ))}
       <FieldError message={error} />
-      <AddSessionRow sessionCount={sessions.length} onPress={addSession} />
+      <AddAgendaSessionRow sessionCount={sessions.length} onPress={addSession} />
       <Sheet title={sheet.title} isOpen={sheet.isOpen} onClose={closeSheet}>
         <AgendaSessionForm
           key={sheet.session?.id}

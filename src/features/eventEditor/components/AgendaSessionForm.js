@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { RowGroup } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
 import { TextField } from '../../../components/ui/TextField';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
 import { findFirstError, validateAgendaSession } from '../validation';
-import { ButtonRow } from './ButtonRow';
 import { TimeRangeRows } from './TimeRangeRows';
 import { VenueInputs } from './VenueInputs';
 

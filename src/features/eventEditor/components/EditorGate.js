@@ -1,9 +1,9 @@
 import { useAccount } from '../../../api/SessionProvider';
 import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { SignInPromptScreen } from '../../../components/ui/SignInPrompt';
 import { useCalendar } from '../../calendars/api';
 import { useHasPermission, useProfile } from '../../currentUser/api';
-import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
 
 /** Renders `children(calendar)` for a user who may edit the calendar's events. */
 export function EditorGate({ calendarId, children }) {

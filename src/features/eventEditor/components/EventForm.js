@@ -17,8 +17,10 @@ function HistoryButtons({ store }) {
   const canUndo = useStore(store.temporal, ({ pastStates }) => pastStates.length > 0);
   const canRedo = useStore(store.temporal, ({ futureStates }) => futureStates.length > 0);
 
-  function stepHistory(direction) {
-    store.temporal.getState()[direction]();
+  const { undo, redo } = store.temporal.getState();
+
+  function stepHistory(applyStep) {
+    applyStep();
     store.setState({ errors: {} });
   }
 
@@ -28,13 +30,13 @@ function HistoryButtons({ store }) {
         icon="arrow-undo-outline"
         label="Undo"
         isDisabled={!canUndo}
-        onPress={() => stepHistory('undo')}
+        onPress={() => stepHistory(undo)}
       />
       <IconButton
         icon="arrow-redo-outline"
         label="Redo"
         isDisabled={!canRedo}
-        onPress={() => stepHistory('redo')}
+        onPress={() => stepHistory(redo)}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { ChoiceIndicator } from '../../../components/ui/ChoiceRow';
 import { Columns } from '../../../components/ui/Columns';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
@@ -14,7 +15,6 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { formatCount } from '../../../lib/text';
 import { ChangeList, ChangeValue, VALUE_BOX_CLASS } from '../../eventChanges/components/ChangeList';
-import { ButtonRow } from './ButtonRow';
 import { FormErrorSummary } from './FormErrorSummary';
 
 function ConflictOption({ label, value, isSelected, onPress }) {

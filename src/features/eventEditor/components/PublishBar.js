@@ -1,7 +1,7 @@
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { useEditorState } from '../editorStore';
-import { ButtonRow } from './ButtonRow';
 import { FormErrorSummary } from './FormErrorSummary';
 
 export function PublishBar({ isPending, onDiscard, onPublish }) {

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { DateTimePill } from '../../../components/ui/DateTimeField';
 import { FieldError } from '../../../components/ui/FieldError';
 import { ListRow } from '../../../components/ui/ListRow';
-import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { getTimeZoneName, US_TIME_ZONE_NAMES } from '../../../lib/timeZones';
+import { TimeZoneRow } from '../../../components/ui/TimeZoneRow';
 import { RepeatRow } from '../../recurrence/components/RepeatRow';
 import { moveRuleStart } from '../../recurrence/repeat';
 import { useEditorActions, useEditorState } from '../editorStore';
@@ -16,31 +14,6 @@ function selectSchedule({
   fields: { allDay, startDate, startTime, endDate, endTime, timeZone, rrule },
 }) {
   return { allDay, startDate, startTime, endDate, endTime, timeZone, rrule };
-}
-
-export function TimeZoneRow({ timeZone, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const [initialTimeZone] = useState(timeZone);
-  const timeZones = new Set([...Object.keys(US_TIME_ZONE_NAMES), initialTimeZone, timeZone]);
-
-  return (
-    <>
-      <ListRow
-        title="Time zone"
-        value={getTimeZoneName(timeZone)}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        title="Time zone"
-        subtitle="Where the event takes place"
-        options={[...timeZones].map((value) => ({ value, label: getTimeZoneName(value) }))}
-        value={timeZone}
-        isOpen={isOpen}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
 }
 
 function FirstDayRow({ sessions, onChange }) {
@@ -97,6 +70,7 @@ export function ScheduleFields({ canRepeat }) {
         )}
         {(isItinerary || !allDay) && (
           <TimeZoneRow
+            hint="Where the event takes place"
             timeZone={timeZone}
             onChange={(value) => changeSchedule({ timeZone: value })}
           />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { RowGroup } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useEditorActions, useEditorState } from '../editorStore';
-import { ButtonRow } from './ButtonRow';
 import { describeVenue, VenueInputs } from './VenueInputs';
 
 const hasVenue = ({ name, address }) => name !== '' || address !== '';

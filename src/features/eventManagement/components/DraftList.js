@@ -8,6 +8,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFeedback } from '../../../components/ui/useFeedback';
+import { getGroupEdges } from '../../../lib/collections';
 import { formatInstant } from '../../../lib/dates';
 import { useCalendarDrafts, useRemoveDraft } from '../../eventEditor/drafts';
 import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
@@ -67,7 +68,7 @@ function DraftRow({ draft: { key, href, fields, baseEvent, savedAt } }) {
 export function DraftList({ calendarId, ...props }) {
   const drafts = useCalendarDrafts(calendarId);
   const renderRow = ({ item, index }) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === drafts.length - 1}>
+    <RowGroupItem {...getGroupEdges(drafts, index)}>
       <DraftRow draft={item} />
     </RowGroupItem>
   );

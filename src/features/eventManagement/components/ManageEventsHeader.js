@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
-import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { ChipSelect } from '../../../components/ui/Chip';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useCalendar } from '../../calendars/api';
@@ -43,16 +43,7 @@ export function ManageEventsHeader({ calendarId, tab, onTabChange }) {
         />
         <AddEventsButton method="import" label="Import" icon="download-outline" {...buttonProps} />
       </View>
-      <ChipGroup label="Show">
-        {Object.entries(tabLabels).map(([name, label]) => (
-          <Chip
-            key={name}
-            label={label}
-            isSelected={name === tab}
-            onPress={() => onTabChange(name)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipSelect label="Show" labels={tabLabels} value={tab} onChange={onTabChange} />
     </>
   );
 }

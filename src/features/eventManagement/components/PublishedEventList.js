@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { RowGroupItem } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -10,6 +9,7 @@ import { useItemSheet } from '../../../components/ui/useItemSheet';
 import { formatDate, getMonthStart } from '../../../lib/dates';
 import { OccurrenceActionsSheet } from '../../eventEditor/components/OccurrenceActionsSheet';
 import { OccurrenceCard } from '../../occurrences/components/OccurrenceCard';
+import { openOccurrence } from '../../occurrences/links';
 import { useManagedOccurrences } from '../api';
 
 const EMPTY_STATES = {
@@ -24,8 +24,6 @@ const EMPTY_STATES = {
     message: 'Events move here once they end, ready to duplicate for next time.',
   },
 };
-
-const openDetail = (occurrenceId) => router.push(`/occurrences/${occurrenceId}`);
 
 function isSameMonth(occurrence, other) {
   return Boolean(other) && getMonthStart(occurrence.startDate) === getMonthStart(other.startDate);
@@ -43,7 +41,7 @@ function OccurrenceRow({ occurrence, isFirst, isLast, onOpenActions }) {
               hasVenue
               hasGoingCount
               occurrence={occurrence}
-              onOpen={openDetail}
+              onOpen={openOccurrence}
             />
           </View>
           <IconButton

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { navigateBack } from '../../../lib/navigation';
-import { NoticeScreen } from '../../auth/components/NoticeScreen';
 import { useProfile } from '../../currentUser/api';
 import { AccountScreenGate } from '../../profile/components/AccountScreenGate';
 

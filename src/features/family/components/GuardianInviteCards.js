@@ -1,26 +1,24 @@
 import { View } from 'react-native';
-import { useAdapters } from '../../../adapters/context';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { HeroCard } from '../../../components/ui/Card';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { Text } from '../../../components/ui/Text';
-import { useFeedback } from '../../../components/ui/useFeedback';
 import { formatInstant } from '../../../lib/dates';
 import { getFirstName } from '../../../lib/text';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
 import { useCalendarSubmission } from '../../calendars/feedback';
 import { InviteCode } from '../../invites/components/InviteCode';
 import { formatInviteCode } from '../../invites/inviteCodes';
+import { useShareText } from '../../sharing/useShare';
 import { useConfirmGuardian, useRevokeGuardianInvite } from '../api';
 
 export function GuardianCodeCard({ dependent, invite: { code, expiresAt } }) {
-  const { sharing } = useAdapters();
-  const { reportFailure } = useFeedback();
+  const shareText = useShareText();
 
   function shareCode() {
     const message = `In Trestle, open Profile, then Family, and enter this guardian code: ${formatInviteCode(code)}`;
-    sharing.shareText(message).catch(() => reportFailure('Sharing didn’t open. Try again.'));
+    shareText(message);
   }
 
   return (

@@ -5,12 +5,11 @@ import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { HeroCard } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
+import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { joinDetails } from '../../../lib/text';
 import { useNow, useToday } from '../../../lib/useNow';
-import { openSignIn } from '../../currentUser/components/SignInPrompt';
-import { formatVenueSummary } from '../../occurrences/agenda';
 import { MOVED_BADGE } from '../../occurrences/badges';
 import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
 import { FamilyRsvpBadges } from '../../occurrences/components/FamilyRsvpBadges';
@@ -19,6 +18,7 @@ import { RsvpButtons } from '../../occurrences/components/RsvpButtons';
 import { useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
 import { formatStartSummary } from '../../occurrences/schedule';
 import { useEligiblePeople } from '../../occurrences/useEligiblePeople';
+import { formatVenueSummary } from '../../occurrences/venues';
 
 function RsvpControl({ occurrence, hasFamily }) {
   const { isGuest, userId } = useAccount();

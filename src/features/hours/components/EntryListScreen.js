@@ -4,6 +4,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useRefreshQueries } from '../../../api/useRefreshQueries';
+import { getGroupEdges } from '../../../lib/collections';
 import { HOURS_KEY } from '../api';
 import { EntryRow } from './EntryRow';
 
@@ -23,7 +24,7 @@ export function EntryListScreen({
   );
 
   const renderEntry = ({ item: entry, index }) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+    <RowGroupItem {...getGroupEdges(entries, index)}>
       <EntryRow entry={entry} hasCalendarName={hasCalendarNames} onSelect={onSelectEntry} />
     </RowGroupItem>
   );

@@ -8,8 +8,8 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
 import { toggleItem } from '../../../lib/collections';
-import { filterBySearch } from '../../../lib/search';
 import { formatList } from '../../../lib/text';
+import { filterMembersByName } from '../../members/search';
 
 export function MembersField({ control, members }) {
   const [search, setSearch] = useState('');
@@ -17,7 +17,7 @@ export function MembersField({ control, members }) {
   const selectedNames = members
     .filter(({ userId }) => userIds.includes(userId))
     .map(({ displayName }) => displayName);
-  const matches = filterBySearch(members, search, (member) => member.displayName);
+  const matches = filterMembersByName(members, search);
 
   return (
     <Section title={userIds.length > 0 ? `Who took part · ${userIds.length}` : 'Who took part'}>

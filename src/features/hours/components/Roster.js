@@ -13,8 +13,8 @@ import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { useItemSheet } from '../../../components/ui/useItemSheet';
 import { formatDateWithYear } from '../../../lib/dates';
-import { filterBySearch } from '../../../lib/search';
 import { joinDetails } from '../../../lib/text';
+import { filterMembersByName } from '../../members/search';
 import { useAttendanceMarks } from '../attendanceApi';
 import { createRemovalConfirmation, HOURS_STEP, MAX_ENTRY_HOURS } from '../entries';
 import { applyPendingMarks, createRosterRows } from '../roster';
@@ -89,7 +89,7 @@ export function Roster({ occurrence, attendance, onRefresh }) {
       <ListScreen
         topBar={<TopBar />}
         header={header}
-        data={createRosterRows(filterBySearch(members, search, (member) => member.displayName))}
+        data={createRosterRows(filterMembersByName(members, search))}
         renderItem={({ item }) => (
           <RosterRow
             row={item}

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
-import { RowGroupItem } from '../../../components/ui/Card';
 import { ChoiceIndicator, ChoiceRow } from '../../../components/ui/ChoiceRow';
-import { SectionTitle } from '../../../components/ui/Section';
+import { SectionItem } from '../../../components/ui/Section';
 import { describeRecorder, formatHours } from '../entries';
 
 const ANSWER_LABELS = { going: 'Not marked yet', maybe: 'Said maybe', no: 'Said no' };
@@ -21,39 +20,32 @@ export function RosterRow({ row, isServiceEvent, onToggle, onSelectEntry }) {
   const hasHoursButton = isPresent && entry !== null && (isServiceEvent || entry.hours > 0);
 
   return (
-    <>
-      {isFirst && (
-        <View className="pb-3 pt-1">
-          <SectionTitle>{sectionTitle}</SectionTitle>
+    <SectionItem title={sectionTitle} isFirst={isFirst} isLast={isLast}>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <ChoiceRow
+            role="checkbox"
+            title={displayName}
+            subtitle={describeStatus(member)}
+            isSelected={isPresent}
+            isDisabled={isOffline}
+            aria-busy={isSaving}
+            leading={<ChoiceIndicator isSelected={isPresent} />}
+            trailing={null}
+            onPress={() => onToggle(member)}
+          />
         </View>
-      )}
-      <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        <View className="flex-row items-center">
-          <View className="flex-1">
-            <ChoiceRow
-              role="checkbox"
-              title={displayName}
-              subtitle={describeStatus(member)}
-              isSelected={isPresent}
-              isDisabled={isOffline}
-              aria-busy={isSaving}
-              leading={<ChoiceIndicator isSelected={isPresent} />}
-              trailing={null}
-              onPress={() => onToggle(member)}
-            />
-          </View>
-          {hasHoursButton && (
-            <Button
-              label={`${entry.hours} h`}
-              accessibilityLabel={`${formatHours(entry.hours)} for ${displayName}`}
-              size="small"
-              tone="accentContainer"
-              className="-ml-2 mr-3"
-              onPress={() => onSelectEntry(entry)}
-            />
-          )}
-        </View>
-      </RowGroupItem>
-    </>
+        {hasHoursButton && (
+          <Button
+            label={`${entry.hours} h`}
+            accessibilityLabel={`${formatHours(entry.hours)} for ${displayName}`}
+            size="small"
+            tone="accentContainer"
+            className="-ml-2 mr-3"
+            onPress={() => onSelectEntry(entry)}
+          />
+        )}
+      </View>
+    </SectionItem>
   );
 }

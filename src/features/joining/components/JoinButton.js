@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAccount } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
-import { openSignIn } from '../../currentUser/components/SignInPrompt';
+import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { findPersonMembership, useFamily } from '../../currentUser/family';
 import { JoinSheet } from './JoinSheet';
 

@@ -10,10 +10,11 @@ import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { MAX_NOTE_LENGTH } from '../../../lib/limits';
-import { formatList, getFirstName } from '../../../lib/text';
+import { formatList } from '../../../lib/text';
 import { createTextSchema } from '../../../lib/textSchema';
 import { getCalendarErrorMessage } from '../../calendars/feedback';
 import { useProfile } from '../../currentUser/api';
+import { getShortName } from '../../currentUser/family';
 import { useJoinCalendar } from '../api';
 import { JoinerField } from './JoinerField';
 import { SharedDetails } from './SharedDetails';
@@ -22,14 +23,6 @@ const joinSchema = z.object({
   note: createTextSchema(MAX_NOTE_LENGTH),
   userIds: z.array(z.string()),
 });
-
-function formatJoiners(joiners) {
-  return formatList(
-    joiners.map(({ isDependent, displayName }) =>
-      isDependent ? getFirstName(displayName) : 'You',
-    ),
-  );
-}
 
 function JoinForm({ calendar, invite, profile, candidates, form, onJoined }) {
   const joinCalendar = useJoinCalendar(calendar.id);
@@ -54,7 +47,9 @@ function JoinForm({ calendar, invite, profile, candidates, form, onJoined }) {
       }
       const hasJoined = results.every(({ status }) => status === 'active');
       reportSuccess(
-        hasJoined ? `${formatJoiners(joiners)} joined ${calendar.name}` : 'Request sent',
+        hasJoined
+          ? `${formatList(joiners.map(getShortName))} joined ${calendar.name}`
+          : 'Request sent',
       );
       onJoined();
     } catch {

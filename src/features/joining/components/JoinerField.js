@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { Field } from '../../../components/ui/Field';
 import { toggleItem } from '../../../lib/collections';
-import { getFirstName } from '../../../lib/text';
+import { getShortName } from '../../currentUser/family';
 
 const LABEL = 'Who is joining?';
 
@@ -12,12 +12,12 @@ export function JoinerField({ control, candidates }) {
   return (
     <Field label={LABEL} error={fieldState.error?.message}>
       <ChipGroup role="group" label={LABEL}>
-        {candidates.map(({ id, displayName, isDependent }) => (
+        {candidates.map(({ id, ...person }) => (
           <Chip
             key={id}
             role="checkbox"
             size="medium"
-            label={isDependent ? getFirstName(displayName) : 'You'}
+            label={getShortName(person)}
             icon={field.value.includes(id) ? 'checkmark' : 'add'}
             isSelected={field.value.includes(id)}
             onPress={() => field.onChange(toggleItem(field.value, id))}

@@ -1,8 +1,8 @@
 import { useAccount } from '../../../api/SessionProvider';
 import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { SignInPromptScreen } from '../../../components/ui/SignInPrompt';
 import { useMembership, useProfile } from '../../currentUser/api';
-import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
 import { canManage } from '../sections';
 
 /** Shows `children` to a user who can open the section, or any section without `sectionName`. */

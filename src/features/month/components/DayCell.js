@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { formatDate } from '../../../lib/dates';
-import { formatCount } from '../../../lib/text';
+import { formatCount, joinPhrases } from '../../../lib/text';
 
 function getTextColor({ isSelected, isInMonth }) {
   if (isSelected) return 'on-accent';
@@ -23,7 +23,7 @@ export const DayCell = memo(function DayCell({ date, eventCount, isToday, isSele
 
   return (
     <Touchable
-      label={labelParts.filter(Boolean).join(', ')}
+      label={joinPhrases(labelParts)}
       className="h-12 flex-1 items-center justify-center"
       onPress={() => onSelect(date)}
     >

@@ -4,7 +4,7 @@ import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { joinDetails } from '../../../lib/text';
 import { useLayout } from '../../../theme/useLayout';
-import { countGuests, findGuestHost, listGuestWrites, MAX_GUEST_COUNT } from '../familyRsvps';
+import { countGuests, findGuestCountRsvp, listGuestWrites, MAX_GUEST_COUNT } from '../familyRsvps';
 import { useEnqueueWrite, useOccurrenceWithQueue } from '../mutationQueue/store';
 import { countGoing, findRsvp } from '../rsvps';
 
@@ -37,7 +37,8 @@ export function GuestCountRow({ occurrence, title }) {
   const { rsvps } = useOccurrenceWithQueue(occurrence);
   const enqueueWrite = useEnqueueWrite();
   const { isCompact } = useLayout();
-  if (!findGuestHost(rsvps)) return <GoingCount occurrence={occurrence} className="text-center" />;
+  if (!findGuestCountRsvp(rsvps))
+    return <GoingCount occurrence={occurrence} className="text-center" />;
 
   function setGuestCount(guestCount) {
     for (const write of listGuestWrites(rsvps, guestCount - countGuests(rsvps))) {

@@ -4,13 +4,13 @@ import { Badge } from '../../../components/ui/Badge';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { joinDetails } from '../../../lib/text';
+import { joinDetails, joinPhrases } from '../../../lib/text';
 import { getToday } from '../../../lib/useNow';
 import { useFamily } from '../../currentUser/family';
-import { formatVenueSummary } from '../agenda';
 import { listBadges } from '../badges';
 import { useOccurrenceWithQueue } from '../mutationQueue/store';
 import { formatStartSummary, formatTimeSummary } from '../schedule';
+import { formatVenueSummary } from '../venues';
 import { EventThumbnail } from './EventThumbnail';
 
 /** `hasDate` is for a card without a day header; `hasVenue` shows the venue, not the calendar. */
@@ -41,7 +41,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
 
   return (
     <Touchable
-      label={labelParts.filter(Boolean).join(', ')}
+      label={joinPhrases(labelParts)}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onOpen(occurrence.id)}
       className={`flex-row gap-3 p-3 ${isSelected ? 'bg-accent-container' : 'bg-surface'}`}

@@ -6,9 +6,9 @@ import { ChoiceRow } from '../../../components/ui/ChoiceRow';
 import { ListRow } from '../../../components/ui/ListRow';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { SearchField } from '../../../components/ui/SearchField';
-import { filterBySearch } from '../../../lib/search';
 import { formatList } from '../../../lib/text';
 import { useMembers } from '../../members/api';
+import { filterMembersByName } from '../../members/search';
 
 const PAGE_SIZE = 40;
 
@@ -32,7 +32,7 @@ export function MemberPicker({
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   if (!query.data) return <QueryFallback query={query} />;
 
-  const members = filterBySearch(query.data, search, (member) => member.displayName);
+  const members = filterMembersByName(query.data, search);
   return (
     <>
       <SearchField

@@ -7,11 +7,10 @@ import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Section } from '../../../components/ui/Section';
 import { Sheet } from '../../../components/ui/Sheet';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { useSubmission } from '../../../components/ui/useSubmission';
 import { useRoles } from '../../roles/api';
 import { describePermissions } from '../../roles/permissions';
 import { useUpdateOffice } from '../api';
-import { getOfficeErrorMessage } from '../messages';
+import { useOfficeSubmission } from '../useOfficeSubmission';
 import { OfficeTitleForm } from './OfficeTitleForm';
 
 function RoleChoices({ calendarId, roleId, onSelect }) {
@@ -50,10 +49,7 @@ export function OfficeSettings({ calendarId, office }) {
   const isOffline = useIsOffline();
   const [openSheetName, setOpenSheetName] = useState(null);
   const mutation = useUpdateOffice(path);
-  const update = useSubmission(mutation, {
-    formatError: getOfficeErrorMessage,
-    hasErrorToast: true,
-  });
+  const update = useOfficeSubmission(mutation, { hasErrorToast: true });
   const pendingChanges = mutation.isPending ? mutation.variables : {};
   const closeSheet = () => setOpenSheetName(null);
 

@@ -4,11 +4,10 @@ import { z } from 'zod';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
-import { useSubmission } from '../../../components/ui/useSubmission';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
 import { createTextSchema } from '../../../lib/textSchema';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
-import { getOfficeErrorMessage } from '../messages';
+import { useOfficeSubmission } from '../useOfficeSubmission';
 
 const titleSchema = z.object({
   title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Give the office a title.'),
@@ -16,7 +15,7 @@ const titleSchema = z.object({
 
 /** Sends `{ title }` with `mutation`, to add an office or to rename one. */
 export function OfficeTitleForm({ title = '', mutation, successMessage, onSaved }) {
-  const submission = useSubmission(mutation, { formatError: getOfficeErrorMessage });
+  const submission = useOfficeSubmission(mutation);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(titleSchema),
     defaultValues: { title },

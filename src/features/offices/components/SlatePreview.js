@@ -3,13 +3,12 @@ import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
-import { useSubmission } from '../../../components/ui/useSubmission';
 import { addDaysToDate } from '../../../lib/dates';
 import { formatCount, formatList, joinDetails } from '../../../lib/text';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useHandOverSlate } from '../api';
-import { getOfficeErrorMessage } from '../messages';
 import { formatTermDate } from '../terms';
+import { useOfficeSubmission } from '../useOfficeSubmission';
 
 function SlateOutcomes({ changes, membersByOfficeId }) {
   const listChanges = (outcome) => changes.filter((change) => change.outcome === outcome);
@@ -65,9 +64,7 @@ function ShortenedTerms({ changes, termStart }) {
 
 /** Shows the `changes` that the server reported for `slate`, and sends it once confirmed. */
 export function SlatePreview({ calendarId, slate, changes, membersByOfficeId, onInstalled }) {
-  const submission = useSubmission(useHandOverSlate(calendarId), {
-    formatError: getOfficeErrorMessage,
-  });
+  const submission = useOfficeSubmission(useHandOverSlate(calendarId));
 
   async function confirmSlate() {
     const successMessage = `${formatCount(slate.assignments.length, 'officer')} installed`;

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { ConfirmedSubmitButton } from '../../../components/ui/ConfirmedSubmitButton';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
-import { useSubmission } from '../../../components/ui/useSubmission';
 import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useDeleteTerm, useEndTerm, useUpdateTerm } from '../api';
-import { getOfficeErrorMessage } from '../messages';
 import { isValidTerm } from '../terms';
+import { useOfficeSubmission } from '../useOfficeSubmission';
 import { TermFields } from './TermFields';
 
 const REMOVAL_TEXTS = {
@@ -37,9 +36,7 @@ function RemoveTermButton({ path, installation: { status, displayName }, onRemov
   const { label, consequence, successMessage, ...dialogTexts } = REMOVAL_TEXTS[status];
   const endTerm = useEndTerm(path);
   const deleteTerm = useDeleteTerm(path);
-  const submission = useSubmission(status === 'current' ? endTerm : deleteTerm, {
-    formatError: getOfficeErrorMessage,
-  });
+  const submission = useOfficeSubmission(status === 'current' ? endTerm : deleteTerm);
 
   return (
     <ConfirmedSubmitButton
@@ -61,7 +58,7 @@ export function TermForm({ calendarId, installation, onDone }) {
   const path = { calendarId, installationId: installation.id };
   const { termStart, termEnd } = installation;
   const [term, setTerm] = useState({ termStart, termEnd });
-  const submission = useSubmission(useUpdateTerm(path), { formatError: getOfficeErrorMessage });
+  const submission = useOfficeSubmission(useUpdateTerm(path));
   const hasChanges = term.termStart !== termStart || term.termEnd !== termEnd;
   useSheetCloseGuard(hasChanges);
 

@@ -9,8 +9,6 @@ import { formatCount } from '../../../lib/text';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { useAddressSuggestions } from '../api';
 
-export const UNKNOWN_PLACE_MESSAGE = 'End the address with a US city and state, or a ZIP code.';
-
 /**
  * A one-line address whose city, state and ZIP code are completed as the user types. Choosing a
  * suggestion calls `onChangeText(address)` and then `onSelectPlace(place)`. Other props go to

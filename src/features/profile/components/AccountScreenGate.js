@@ -1,8 +1,8 @@
 import { useAccount } from '../../../api/SessionProvider';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
+import { SignInPromptScreen } from '../../../components/ui/SignInPrompt';
 import { RecentSignInGate } from '../../auth/components/RecentSignInGate';
 import { useProfile } from '../../currentUser/api';
-import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
 
 /** Renders `<Content profile />` once there is a profile and, if required, a recent sign-in. */
 export function AccountScreenGate({ Content, requiresRecentSignIn = false, ...contentProps }) {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { CodeForm, describeChallenge, ResendButton } from '../../auth/components/CodeForm';
-import { FormScreen } from '../../auth/components/FormScreen';
+import { FormScreen } from '../../../components/ui/FormScreen';
+import { CodeForm } from '../../auth/components/CodeForm';
+import { ResendButton } from '../../auth/components/ResendButton';
 import { SingleFieldForm, useSingleFieldForm } from '../../auth/components/SingleFieldForm';
+import { describeChallenge } from '../../auth/messages';
 import { useConfirmContactChange, useStartContactChange } from '../api';
 import { useFinishScreen } from '../useFinishScreen';
 

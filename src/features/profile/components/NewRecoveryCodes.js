@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { useAdapters } from '../../../adapters/context';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { FormScreen } from '../../../components/ui/FormScreen';
 import { Text } from '../../../components/ui/Text';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useUnsavedChangesGuard } from '../../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../../lib/navigation';
-import { FormScreen } from '../../auth/components/FormScreen';
 
 const LEAVE_CONFIRMATION = {
   title: 'Have you saved your codes?',

@@ -1,5 +1,5 @@
 import { Button } from '../../../components/ui/Button';
-import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { ChipSelect } from '../../../components/ui/Chip';
 import { TextField } from '../../../components/ui/TextField';
 
 const UNIT_LABELS = { minute: 'Minutes', hour: 'Hours', day: 'Days' };
@@ -9,17 +9,13 @@ export function CustomOffsetField({ value, allDay, error, onChange, onAdd }) {
   return (
     <>
       {!allDay && (
-        <ChipGroup label="Unit">
-          {Object.entries(UNIT_LABELS).map(([unit, label]) => (
-            <Chip
-              key={unit}
-              label={label}
-              className="grow"
-              isSelected={unit === value.unit}
-              onPress={() => onChange({ ...value, unit })}
-            />
-          ))}
-        </ChipGroup>
+        <ChipSelect
+          label="Unit"
+          labels={UNIT_LABELS}
+          value={value.unit}
+          chipClassName="grow"
+          onChange={(unit) => onChange({ ...value, unit })}
+        />
       )}
       <TextField
         autoFocus

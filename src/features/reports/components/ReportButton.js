@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAccount } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
-import { openSignIn } from '../../currentUser/components/SignInPrompt';
+import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { ReportForm } from './ReportForm';
 
 /** Pass `occurrenceId` to report an event, or `calendarId` to report a calendar. */

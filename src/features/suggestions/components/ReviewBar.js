@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { useSubmission } from '../../../components/ui/useSubmission';
-import { ButtonRow } from '../../eventEditor/components/ButtonRow';
 import { TimeChangeSheet } from '../../eventEditor/components/TimeChangeSheet';
 import { useApplicationPreview, useReviewSuggestion } from '../api';
 import { getReviewErrorMessage, isDateDeleted } from '../labels';

@@ -7,13 +7,13 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { ScopeList } from '../../eventEditor/components/ScopeList';
 import { useOwnSuggestions } from '../api';
-import { formatSummary, getStatusBadge } from '../labels';
+import { formatSuggestionSummary, getStatusBadge } from '../labels';
 
 const LISTED_SUGGESTION_COUNT = 3;
 
 function OwnSuggestionRow({ suggestion }) {
   const badge = getStatusBadge(suggestion, true);
-  const subtitle = formatSummary(suggestion);
+  const subtitle = formatSuggestionSummary(suggestion);
   return (
     <ListRow
       label={`Your suggestion, ${subtitle}, ${badge.label}`}

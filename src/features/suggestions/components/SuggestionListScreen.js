@@ -8,14 +8,15 @@ import { PagedListScreen } from '../../../components/ui/PagedListScreen';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { Touchable } from '../../../components/ui/Touchable';
+import { getGroupEdges } from '../../../lib/collections';
 import { joinDetails, joinPhrases } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
-import { formatAge, formatSummary, getStatusBadge } from '../labels';
+import { formatAge, formatSuggestionSummary, getStatusBadge } from '../labels';
 
 function SuggestionRow({ suggestion, isOwnList }) {
   const { eventTitle, authorName, calendarName, createdAt } = suggestion;
   const badge = getStatusBadge(suggestion, isOwnList);
-  const summary = formatSummary(suggestion);
+  const summary = formatSuggestionSummary(suggestion);
   const byline = joinDetails(isOwnList ? calendarName : authorName, formatAge(createdAt, useNow()));
 
   return (
@@ -45,7 +46,7 @@ function SuggestionRow({ suggestion, isOwnList }) {
 /** `list` is a `usePagedQuery` of suggestions. Other props go to the list screen. */
 export function SuggestionListScreen({ list: { query, items }, isOwnList = false, ...props }) {
   const renderRow = ({ item, index }) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+    <RowGroupItem {...getGroupEdges(items, index)}>
       <SuggestionRow suggestion={item} isOwnList={isOwnList} />
     </RowGroupItem>
   );

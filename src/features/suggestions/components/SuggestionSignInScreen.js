@@ -1,4 +1,4 @@
-import { SignInPromptScreen } from '../../currentUser/components/SignInPrompt';
+import { SignInPromptScreen } from '../../../components/ui/SignInPrompt';
 
 export function SuggestionSignInScreen() {
   return (

@@ -1,7 +1,7 @@
-import { Screen } from '../../../components/ui/Screen';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader';
-import { Text } from '../../../components/ui/Text';
-import { TopBar } from '../../../components/ui/TopBar';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { Text } from './Text';
+import { TopBar } from './TopBar';
 
 /** The frame of the sign-in and account screens: a way back, a heading and one explanation. */
 export function FormScreen({ overline, title, description, onBack, children, ...screenProps }) {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { EmptyStateScreen } from './EmptyStateScreen';
 
 /** Opens sign-in above the current screen, which shows again afterwards. */
 export function openSignIn() {

@@ -1,5 +1,5 @@
-import { Button } from '../../../components/ui/Button';
-import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
+import { Button } from './Button';
+import { EmptyStateScreen } from './EmptyStateScreen';
 
 export function NoticeScreen({ actionLabel, onAction, ...notice }) {
   return (
