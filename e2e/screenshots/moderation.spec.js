@@ -29,6 +29,12 @@ test('the admin queue', async ({ device, server }) => {
   await captureScreen(device, 'admin-appoint');
 });
 
+test('the admin queue without permission', async ({ device, server }) => {
+  await device.launchAppAs(await signInDemoUser(server, 'member'), '/admin');
+  await expect(device.getText('For Trestle’s admins')).toBeVisible();
+  await captureScreen(device, 'admin-no-permission');
+});
+
 test('a takedown', async ({ device, server }) => {
   const member = await signInDemoUser(server, 'member');
   const { id } = (await listOccurrences(server, member)).find(({ posterUrl }) => posterUrl);

@@ -17,7 +17,7 @@ import { useAdminQueue } from './api';
 import { AppointmentSheet } from './components/AppointmentSheet';
 import { ReportSheet } from './components/ReportSheet';
 import { RequestSheet } from './components/RequestSheet';
-import { describeGroup } from './messages';
+import { describeGroup, describeTarget } from './messages';
 
 const getGroupRowProps = (group) => ({
   leading: <CalendarAvatar calendar={group} />,
@@ -28,7 +28,7 @@ const getGroupRowProps = (group) => ({
 const getReportRowProps = (report) => ({
   leading: <IconCircle icon="flag" tone="danger" />,
   title: report.title,
-  subtitle: REPORT_CATEGORY_LABELS[report.category],
+  subtitle: `${describeTarget(report)}\n${REPORT_CATEGORY_LABELS[report.category]}`,
 });
 
 /** Rows that each open `sheet` for their item. */

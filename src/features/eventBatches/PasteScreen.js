@@ -82,6 +82,7 @@ function PasteForm({ calendar }) {
       canSubmit={text.trim() !== '' && !isTooLong}
       onSubmit={() => search.findEvents(text)}
     >
+      <TextActions text={text} onChange={changeText} />
       <TextField
         multiline
         label="Your schedule"
@@ -94,7 +95,6 @@ function PasteForm({ calendar }) {
         style={TEXT_AREA_STYLE}
         onChangeText={changeText}
       />
-      <TextActions text={text} onChange={changeText} />
     </SourceScreen>
   );
 }
