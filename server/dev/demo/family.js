@@ -1,8 +1,8 @@
 import { addDays } from '../../src/lib/time.js';
 import { createDependent } from '../../src/modules/dependents/service.js';
-import { insertGuardianship } from '../../src/modules/guardians/repository.js';
+import { insertGuardianship } from '../../src/modules/guardianships/repository.js';
 import { createEntries } from '../../src/modules/hours/service.js';
-import { activateMembership } from '../../src/modules/members/lifecycle.js';
+import { activateMembership } from '../../src/modules/memberships/lifecycle.js';
 import { insertUserRecord } from '../records.js';
 
 const DEPENDENTS = [

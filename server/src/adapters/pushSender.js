@@ -11,7 +11,7 @@ const MAX_BODY_LENGTH = 400;
 // Matches the app's src/adapters/pushGateway.js.
 const ANDROID_CHANNEL_ID = 'updates';
 // The relay passes on the reason of APNs or the message of FCM, and has no error codes.
-const DEAD_TOKEN_PATTERN =
+const INVALID_TOKEN_PATTERN =
   /unregistered|NotRegistered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i;
 
 function createIosFields({ collapseId, alert }) {
@@ -45,7 +45,7 @@ export function createPushSender({ PUSH_RELAY_URL, SEND_TIMEOUT_MS }) {
   return {
     /**
      * Sends `{ id, token, platform, collapseId, data, alert? }` objects; one without `alert` is a
-     * background push. Returns `{ id, isTokenDead }` for each that failed. Rejects with a
+     * background push. Returns `{ id, isTokenInvalid }` for each that failed. Rejects with a
      * DeliveryError if the relay does not take the request.
      */
     async sendPushes(pushes) {
@@ -65,7 +65,7 @@ export function createPushSender({ PUSH_RELAY_URL, SEND_TIMEOUT_MS }) {
         .filter(({ type }) => type === 'failed-push')
         .map((log) => ({
           id: Number(log.notif_id),
-          isTokenDead: DEAD_TOKEN_PATTERN.test(log.error),
+          isTokenInvalid: INVALID_TOKEN_PATTERN.test(log.error),
         }));
     },
   };

@@ -1,4 +1,16 @@
+import { z } from 'zod';
 import { BadRequestError } from './errors.js';
+import { idSchema, instantInputSchema, nameSchema } from './schemas.js';
+
+/** Sorts before every id, for the first page of a keyset. */
+export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+
+export const instantCursorSchema = z.tuple([instantInputSchema, idSchema]);
+export const nameCursorSchema = z.tuple([nameSchema, idSchema]);
+
+export const getStartKey = ({ startsAt, id }) => [startsAt, id];
+export const getCreationKey = ({ createdAt, id }) => [createdAt, id];
+export const getNameKey = ({ displayName, userId }) => [displayName, userId];
 
 /** Returns the keyset values of `cursor`, validated by `keySchema`, or null without a cursor. */
 export function decodeCursor(cursor, keySchema) {
@@ -23,4 +35,9 @@ export function createPage(rows, limit, getKey) {
 export function serializePage({ items, nextCursor }, serializeItem) {
   const itemsJson = items.map(serializeItem).join(',');
   return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
+/** The only page of a list whose length is bounded. */
+export function createSinglePage(items) {
+  return { items, nextCursor: null };
 }

@@ -2,22 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { decodeJwt } from 'jose';
 import { createTokenSigner } from '../../src/modules/authSessions/tokenSigner.js';
-import { PASSWORD, postAuth } from '../support/accounts.js';
+import { getProfileStatus, PASSWORD, postAuth } from '../support/accounts.js';
 import { createUser, fetchBody } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-
-async function getProfileStatus(user) {
-  return (await server.request(user, 'GET', '/v1/me')).statusCode;
-}
 
 test('a token fails as soon as its device signs out', async () => {
   const user = await createUser(server);
 
   await server.request(user, 'POST', '/v1/auth/sign-out');
 
-  assert.equal(await getProfileStatus(user), 401);
+  assert.equal(await getProfileStatus(server, user), 401);
 });
 
 test('a token signed with another secret is rejected', async () => {
@@ -26,7 +22,7 @@ test('a token signed with another secret is rejected', async () => {
 
   const token = otherSigner.signToken('authSession', decodeJwt(user.token));
 
-  assert.equal(await getProfileStatus({ token }), 401);
+  assert.equal(await getProfileStatus(server, { token }), 401);
 });
 
 test('an auth session expires after 180 idle days', async () => {
@@ -34,17 +30,17 @@ test('an auth session expires after 180 idle days', async () => {
 
   server.clock.setTime('2027-08-29T18:00:00Z');
 
-  assert.equal(await getProfileStatus(user), 401);
+  assert.equal(await getProfileStatus(server, user), 401);
 });
 
 test('use restarts the idle timeout', async () => {
   const user = await createUser(server);
   server.clock.setTime('2027-08-01T00:00:00Z');
-  await getProfileStatus(user);
+  await getProfileStatus(server, user);
 
   server.clock.setTime('2027-12-01T00:00:00Z');
 
-  assert.equal(await getProfileStatus(user), 200);
+  assert.equal(await getProfileStatus(server, user), 200);
 });
 
 async function createUserWithTablet() {
@@ -70,7 +66,7 @@ test('a user signs out one of their devices', async () => {
 
   await fetchBody(server, user, 'DELETE', tablet.url);
 
-  assert.equal(await getProfileStatus(tablet), 401);
+  assert.equal(await getProfileStatus(server, tablet), 401);
 });
 
 test('a user signs out all their other devices', async () => {
@@ -78,7 +74,10 @@ test('a user signs out all their other devices', async () => {
 
   await fetchBody(server, user, 'DELETE', '/v1/me/auth-sessions');
 
-  assert.deepEqual([await getProfileStatus(user), await getProfileStatus(tablet)], [200, 401]);
+  assert.deepEqual(
+    [await getProfileStatus(server, user), await getProfileStatus(server, tablet)],
+    [200, 401],
+  );
 });
 
 test('another user’s device responds 404 and stays signed in', async () => {
@@ -86,5 +85,5 @@ test('another user’s device responds 404 and stays signed in', async () => {
 
   const response = await server.request(await createUser(server), 'DELETE', tablet.url);
 
-  assert.deepEqual([response.statusCode, await getProfileStatus(tablet)], [404, 200]);
+  assert.deepEqual([response.statusCode, await getProfileStatus(server, tablet)], [404, 200]);
 });

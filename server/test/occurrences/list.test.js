@@ -6,6 +6,7 @@ import {
   createEventFixture,
   createUser,
   fetchBody,
+  getErrorResult,
   GUEST,
   listOccurrences,
   publishEvent,
@@ -96,7 +97,7 @@ test('search treats % as text', async () => {
 test('a malformed cursor responds 400', async () => {
   const response = await server.request(GUEST, 'GET', '/v1/occurrences?cursor=abc');
 
-  assert.deepEqual([response.statusCode, response.body.code], [400, 'INVALID_CURSOR']);
+  assert.deepEqual(getErrorResult(response), [400, 'INVALID_CURSOR']);
 });
 
 // PostgreSQL serializes a page, so no response schema checks it at run time.

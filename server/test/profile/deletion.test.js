@@ -5,6 +5,7 @@ import {
   createTwoStepUser,
   getLastLink,
   getLastLinkToken,
+  getProfileStatus,
   postForm,
   verifyEmail,
 } from '../support/accounts.js';
@@ -22,10 +23,6 @@ const server = await startTestServer();
 
 const deleteAccount = (user) => fetchBody(server, user, 'DELETE', '/v1/me');
 
-async function getProfileStatus(user) {
-  return (await server.request(user, 'GET', '/v1/me')).statusCode;
-}
-
 async function fetchJsonText(user, url) {
   return JSON.stringify(await fetchBody(server, user, 'GET', url));
 }
@@ -42,7 +39,7 @@ test('a deleted account’s token fails at once', async () => {
 
   await deleteAccount(user);
 
-  assert.equal(await getProfileStatus(user), 401);
+  assert.equal(await getProfileStatus(server, user), 401);
 });
 
 test('a deleted account’s address can sign up again at once', async () => {
@@ -126,7 +123,7 @@ test('the web page deletes an account through its emailed link', async () => {
   const page = await confirmOnWebPage(user);
 
   assert.match(page.body, /Your account is deleted/);
-  assert.equal(await getProfileStatus(user), 401);
+  assert.equal(await getProfileStatus(server, user), 401);
 });
 
 test('a GET of the deletion link deletes nothing', async () => {
@@ -135,7 +132,7 @@ test('a GET of the deletion link deletes nothing', async () => {
 
   await fetchBody(server, GUEST, 'GET', getLastLink(server, user.email));
 
-  assert.equal(await getProfileStatus(user), 200);
+  assert.equal(await getProfileStatus(server, user), 200);
 });
 
 test('the web page deletes a two-step account only after its second step', async () => {
@@ -144,10 +141,10 @@ test('the web page deletes a two-step account only after its second step', async
 
   const refusal = await postForm(server, '/delete-account/code', { flowToken, code: 'wrong' });
   assert.match(refusal.body, /Code not accepted/);
-  assert.equal(await getProfileStatus(user), 200);
+  assert.equal(await getProfileStatus(server, user), 200);
 
   await postForm(server, '/delete-account/code', { flowToken, code: user.recoveryCodes[0] });
-  assert.equal(await getProfileStatus(user), 401);
+  assert.equal(await getProfileStatus(server, user), 401);
 });
 
 test('the web page returns an invalid address escaped, in its form', async () => {

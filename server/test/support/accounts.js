@@ -98,3 +98,8 @@ export async function createTwoStepUser(server, overrides) {
   await replaceRecoveryCodeHashes(server.pool, user.id, codeHashes);
   return { ...user, recoveryCodes: RECOVERY_CODES };
 }
+
+/** 200 while the token of `user` is valid, and 401 afterwards. */
+export async function getProfileStatus(server, user) {
+  return (await server.request(user, 'GET', '/v1/me')).statusCode;
+}

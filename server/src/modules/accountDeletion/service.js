@@ -1,5 +1,5 @@
 import { enqueueJob } from '../../jobs/queue.js';
-import { lockFamily } from '../guardians/repository.js';
+import { lockFamily } from '../guardianships/repository.js';
 import { hideUsers, listSoleDependentIds } from './repository.js';
 
 /** The one path of deletion, from the app and from the web. A feature adds its cleanup here. */

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/transaction.js';
 import { createPageSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
+import { listQueuePage } from '../adminQueue/service.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
-import { listQueuePage } from './queue.js';
 import { listCalendarsWithoutAdvisor, listTakedowns } from './repository.js';
 import {
   appointedAdvisorSchema,

@@ -35,7 +35,7 @@ export async function updateAuthenticatedAt(client, authSessionId, now) {
   ]);
 }
 
-export async function selectAuthSessions(client, query) {
+export async function listAuthSessionRows(client, query) {
   const { userId, authSessionId, idleCutoff, afterId, limit } = query;
   const { rows } = await client.query(
     `select id, device_name as "deviceName", last_used_at as "lastUsedAt", id = $2 as "isCurrent"

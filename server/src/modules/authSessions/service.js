@@ -5,7 +5,7 @@ import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time.js';
 import {
   findAuthSession,
   insertAuthSession,
-  selectAuthSessions,
+  listAuthSessionRows,
   updateAuthenticatedAt,
   updateLastUsedAt,
 } from './repository.js';
@@ -42,7 +42,7 @@ export function getIdleCutoff(now) {
 }
 
 export async function listAuthSessions(client, caller, { cursor, limit }) {
-  const rows = await selectAuthSessions(client, {
+  const rows = await listAuthSessionRows(client, {
     ...caller,
     idleCutoff: getIdleCutoff(caller.now),
     afterId: decodeCursor(cursor, idSchema),

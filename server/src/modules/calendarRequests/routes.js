@@ -1,4 +1,5 @@
 import { runTransaction } from '../../database/transaction.js';
+import { createSinglePage } from '../../lib/pagination.js';
 import { createPageSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
 import { calendarLabelSchema } from '../admin/schemas.js';
 import { listUserCalendarRequests } from './repository.js';
@@ -35,10 +36,8 @@ export default async function registerCalendarRequestRoutes(app) {
       operationId: 'listCalendarRequests',
       response: { 200: createPageSchema(calendarRequestSchema) },
     },
-    handler: async ({ caller }) => ({
-      items: await listUserCalendarRequests(app.pool, caller.userId),
-      nextCursor: null,
-    }),
+    handler: async ({ caller }) =>
+      createSinglePage(await listUserCalendarRequests(app.pool, caller.userId)),
   });
 
   app.post('/v1/me/calendar-requests', {

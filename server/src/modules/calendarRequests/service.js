@@ -1,9 +1,9 @@
 import { isAdult } from '../../lib/age.js';
 import { BadRequestError, ConflictError, NotFoundError } from '../../lib/errors.js';
-import { listQueuePage } from '../admin/queue.js';
 import { appointAdvisorByEmail } from '../admin/service.js';
+import { listQueuePage } from '../adminQueue/service.js';
 import { createCalendar } from '../calendarCreation/service.js';
-import { activateMembership } from '../members/lifecycle.js';
+import { activateMembership } from '../memberships/lifecycle.js';
 import { notifyCalendarDecision, notifyCalendarRequest } from '../notifications/notices.js';
 import { requireAdmin } from '../permissions/service.js';
 import { getAddressCity } from '../places/service.js';

@@ -1,3 +1,4 @@
+import { createSinglePage } from '../../lib/pagination.js';
 import { normalizePlaceName, splitPlaceWords } from '../places/normalize.js';
 import { geocodeAddress } from '../places/service.js';
 import { listOrganizationCalendars } from './repository.js';
@@ -32,5 +33,5 @@ export async function listSimilarCalendars(client, { organization, name, address
     ...calendars.filter((calendar) => areNamesSimilar(calendar.name, name)),
     ...(place ? calendars.filter(isInCity) : []),
   ]);
-  return { items: [...matches].slice(0, MAX_RESULT_COUNT), nextCursor: null };
+  return createSinglePage([...matches].slice(0, MAX_RESULT_COUNT));
 }

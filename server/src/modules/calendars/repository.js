@@ -1,3 +1,5 @@
+import { MIN_UUID } from '../../lib/pagination.js';
+
 const SUMMARY_COLUMNS = `
   c.id, c.name, c.organization, c.city, c.state, c.visibility, c.time_zone as "timeZone",
   json_build_object('lat', c.lat, 'lng', c.lng) as geo`;
@@ -6,7 +8,7 @@ export async function listCalendarSummaries(client, { afterId, limit }) {
   const { rows } = await client.query({
     name: 'listCalendarSummaries',
     text: `select ${SUMMARY_COLUMNS} from calendars c
-           where c.id > coalesce($1::uuid, '00000000-0000-0000-0000-000000000000')
+           where c.id > coalesce($1::uuid, '${MIN_UUID}')
              and c.taken_down_at is null
            order by c.id limit $2`,
     values: [afterId, limit],

@@ -1,6 +1,6 @@
 import { runTransaction } from '../../database/transaction.js';
-import { deleteDeadTokens } from '../pushTokens/repository.js';
-import { enqueueChangeMails } from './service.js';
+import { enqueueChangeMails } from '../outbox/service.js';
+import { deleteInvalidTokens } from '../pushTokens/repository.js';
 
 const BACKGROUND_COLLAPSE_ID = 'sync';
 
@@ -26,16 +26,18 @@ export async function sendPushBatch({ pool, adapters, logger }, deliveries) {
 
   const failures = await adapters.pushSender.sendPushes(pushes).catch((error) => {
     logger.warn({ err: error }, 'Push batch failed');
-    return pushes.map(({ id }) => ({ id, isTokenDead: false }));
+    return pushes.map(({ id }) => ({ id, isTokenInvalid: false }));
   });
   const failuresById = new Map(failures.map((failure) => [failure.id, failure]));
-  const hasDeadToken = ({ id }) => failuresById.get(id)?.isTokenDead;
+  const hasInvalidToken = ({ id }) => failuresById.get(id)?.isTokenInvalid;
 
-  const deadTokens = pushes.filter(hasDeadToken).map(({ token }) => token);
-  if (deadTokens.length > 0) {
+  const invalidTokens = pushes.filter(hasInvalidToken).map(({ token }) => token);
+  if (invalidTokens.length > 0) {
     await runTransaction(pool, async (client) =>
-      enqueueChangeMails(client, await deleteDeadTokens(client, deadTokens)),
+      enqueueChangeMails(client, await deleteInvalidTokens(client, invalidTokens)),
     );
   }
-  return deliveries.filter((delivery) => !failuresById.has(delivery.id) || hasDeadToken(delivery));
+  return deliveries.filter(
+    (delivery) => !failuresById.has(delivery.id) || hasInvalidToken(delivery),
+  );
 }

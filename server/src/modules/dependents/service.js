@@ -1,8 +1,9 @@
 import { getAge, MIN_ACCOUNT_AGE, requirePastBirth } from '../../lib/age.js';
 import { ConflictError } from '../../lib/errors.js';
 import { deleteAccount } from '../accountDeletion/service.js';
-import { countPendingClaims, insertGuardianship } from '../guardians/repository.js';
+import { countPendingClaims } from '../guardians/repository.js';
 import { lockAdultCaller, lockOwnDependent, unlinkGuardians } from '../guardians/service.js';
+import { insertGuardianship } from '../guardianships/repository.js';
 import {
   insertDependent,
   listDependentRows,

@@ -1,7 +1,14 @@
+import { groupBy } from '../../lib/collections.js';
 import { html } from '../../lib/html.js';
 import { createParagraphBlock, renderMail } from '../../lib/mailLayout.js';
-import { formatShortDate, formatStart } from '../notifications/changeMessage.js';
-import { formatDate, formatTimes, isMultiDay } from '../sharePages/schedule.js';
+import {
+  formatDate,
+  formatShortDate,
+  formatStart,
+  formatTimes,
+  isMultiDay,
+} from '../../lib/scheduleText.js';
+import { joinDetails } from '../../lib/text.js';
 
 const STYLES = {
   day: 'margin:22px 0 8px;font-size:16px',
@@ -45,9 +52,12 @@ function createOccurrenceBlock(config, occurrence) {
   const url = `${config.PUBLIC_URL}/occurrences/${id}`;
   const marks = listMarks(occurrence);
   const details = [
-    [formatTimes(occurrence), isMultiDay(occurrence) && `Until ${formatShortDate(endDate)}`],
-    [calendarName, venue?.name],
-  ].map((parts) => parts.filter(Boolean).join(' · '));
+    joinDetails(
+      formatTimes(occurrence),
+      isMultiDay(occurrence) && `Until ${formatShortDate(endDate)}`,
+    ),
+    joinDetails(calendarName, venue?.name),
+  ];
   const textTitle = [title, ...marks.map(({ label }) => `[${label}]`)].join(' ');
 
   return {
@@ -67,14 +77,12 @@ function createDayBlock(date) {
 
 /** An event that is already under way is listed under `today`. */
 function listDayBlocks(config, occurrences, today) {
-  const getDate = ({ startDate }) => (startDate < today ? today : startDate);
-  return [...new Set(occurrences.map(getDate))]
+  const groups = groupBy(occurrences, ({ startDate }) => (startDate < today ? today : startDate));
+  return [...groups.keys()]
     .sort()
     .flatMap((date) => [
       createDayBlock(date),
-      ...occurrences
-        .filter((occurrence) => getDate(occurrence) === date)
-        .map((occurrence) => createOccurrenceBlock(config, occurrence)),
+      ...groups.get(date).map((occurrence) => createOccurrenceBlock(config, occurrence)),
     ]);
 }
 
@@ -85,9 +93,9 @@ function createUnsubscribeBlock(url) {
   };
 }
 
-export function renderDigestMail(config, { reader, period, occurrences, hasMore }) {
-  const unsubscribeUrl = `${config.PUBLIC_URL}/unsubscribe/${reader.unsubscribeToken}`;
-  const heading = reader.digest === 'weekly' ? 'Your week ahead' : 'Your month ahead';
+export function renderDigestMail(config, { recipient, period, occurrences, hasMore }) {
+  const unsubscribeUrl = `${config.PUBLIC_URL}/unsubscribe/${recipient.unsubscribeToken}`;
+  const heading = recipient.digest === 'weekly' ? 'Your week ahead' : 'Your month ahead';
   const dateRange = [period.today, period.endDate]
     .map((date) => formatDate(date, { month: 'long', day: 'numeric' }))
     .join(' – ');
@@ -103,7 +111,7 @@ export function renderDigestMail(config, { reader, period, occurrences, hasMore 
       ],
       footerBlocks: [
         createParagraphBlock(
-          `You chose a ${reader.digest} digest of the calendars you follow. You can change that in Profile.`,
+          `You chose a ${recipient.digest} digest of the calendars you follow. You can change that in Profile.`,
         ),
         createUnsubscribeBlock(unsubscribeUrl),
       ],

@@ -5,7 +5,7 @@ const MORNING_END_HOUR = 12;
 // The second morning makes up for a worker that was stopped during the first.
 const DUE_DAY_COUNT = 2;
 
-/** Returns the reader's current week (from Monday) or month, and whether its digest is due. */
+/** Returns the recipient's current week (from Monday) or month, and whether its digest is due. */
 export function getDigestPeriod({ digest, timeZone }, now) {
   const time = Temporal.Instant.fromEpochMilliseconds(now.getTime()).toZonedDateTimeISO(timeZone);
   const today = time.toPlainDate();

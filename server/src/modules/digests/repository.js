@@ -1,4 +1,4 @@
-// For a reader whose app has not reported a zone.
+// For a recipient whose app has not reported a zone.
 const TIME_ZONE = `coalesce(time_zone, 'America/Chicago')`;
 
 export async function updateTimeZone(client, userId, timeZone) {
@@ -8,7 +8,7 @@ export async function updateTimeZone(client, userId, timeZone) {
   );
 }
 
-/** Lists each combination of `digest` and `timeZone` that has a reader. */
+/** Lists each combination of `digest` and `timeZone` that has a recipient. */
 export async function listDigestSettings(client) {
   const { rows } = await client.query(
     `select distinct digest, ${TIME_ZONE} as "timeZone" from users where digest <> 'none'`,
@@ -16,23 +16,23 @@ export async function listDigestSettings(client) {
   return rows;
 }
 
-/** Queues one digest for each reader of `periods` who has had none since its `startDate`. */
+/** Queues one digest for each recipient of `periods` who has had none since its `startDate`. */
 export async function insertDigestMails(client, { periods, now }) {
   const { rowCount } = await client.query(
-    `with readers as (
+    `with recipients as (
        update users u set last_digest_date = p."startDate"
        from jsonb_to_recordset($1) as p (digest text, "timeZone" text, "startDate" date)
        where u.digest = p.digest and ${TIME_ZONE} = p."timeZone" and u.deleted_at is null
          and (u.last_digest_date is null or u.last_digest_date < p."startDate")
        returning u.id
      )
-     insert into deliveries (kind, user_id, created_at) select 'digestMail', id, $2 from readers`,
+     insert into deliveries (kind, user_id, created_at) select 'digestMail', id, $2 from recipients`,
     [JSON.stringify(periods), now],
   );
   return rowCount;
 }
 
-export async function findDigestReader(client, userId) {
+export async function findDigestRecipient(client, userId) {
   const { rows } = await client.query(
     `select digest, ${TIME_ZONE} as "timeZone", unsubscribe_token as "unsubscribeToken"
      from users where id = $1 and digest <> 'none'`,

@@ -4,7 +4,7 @@ import { listOccurrences } from '../occurrences/service.js';
 import { renderDigestMail } from './mail.js';
 import { getDigestPeriod } from './periods.js';
 import {
-  findDigestReader,
+  findDigestRecipient,
   findRecentChangeTypes,
   insertDigestMails,
   listDigestSettings,
@@ -21,13 +21,13 @@ export async function enqueueDueDigests(client, now) {
   if (mailCount > 0) await enqueueJob(client, 'sendMails', {});
 }
 
-/** Returns null if the reader has unsubscribed or the rest of the period has no event. */
+/** Returns null if the recipient has unsubscribed or the rest of the period has no event. */
 export async function createDigestMail({ config, pool, adapters }, { userId }) {
-  const reader = await findDigestReader(pool, userId);
-  if (!reader) return null;
+  const recipient = await findDigestRecipient(pool, userId);
+  if (!recipient) return null;
 
   const now = adapters.clock.getTime();
-  const period = getDigestPeriod(reader, now);
+  const period = getDigestPeriod(recipient, now);
   const query = { fromDate: period.today, toDate: period.endDate, limit: MAX_OCCURRENCE_COUNT };
   const { items, nextCursor } = await listOccurrences(pool, { userId, now }, query);
   if (items.length === 0) return null;
@@ -41,7 +41,7 @@ export async function createDigestMail({ config, pool, adapters }, { userId }) {
     recentChangeTypes: changeTypes.get(occurrence.id) ?? [],
   }));
   return {
-    ...renderDigestMail(config, { reader, period, occurrences, hasMore: nextCursor !== null }),
+    ...renderDigestMail(config, { recipient, period, occurrences, hasMore: nextCursor !== null }),
     key: `digest.${period.startDate}.${userId}`,
   };
 }

@@ -1,5 +1,9 @@
-import { createPage, decodeCursor } from '../../lib/pagination.js';
-import { occurrenceCursorSchema } from '../occurrences/schemas.js';
+import {
+  createPage,
+  decodeCursor,
+  getStartKey,
+  instantCursorSchema,
+} from '../../lib/pagination.js';
 import { requirePermission } from '../permissions/service.js';
 import { listPeriodOccurrences } from './repository.js';
 
@@ -12,8 +16,8 @@ export async function listManagedOccurrences(
   const rows = await listPeriodOccurrences(client, caller, {
     calendarId,
     period,
-    afterKey: decodeCursor(cursor, occurrenceCursorSchema),
+    afterKey: decodeCursor(cursor, instantCursorSchema),
     limit: limit + 1,
   });
-  return createPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
+  return createPage(rows, limit, getStartKey);
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { scheduleFanOut } from '../notifications/fanOut.js';
 import { insertEventChanges } from './changeRepository.js';
-import { diffEvents, isSessionField } from './diff.js';
+import { diffEvents, isAgendaSessionField } from './diff.js';
 import {
   applyRow,
   extractResolvedSchedule,
@@ -22,9 +22,9 @@ function createChange(type, row, values) {
 }
 
 /** True if a session that exists on both sides of `changes` differs in one of `properties`. */
-function hasSessionChange(changes, properties) {
+function hasAgendaSessionChange(changes, properties) {
   return changes
-    .filter(({ field, from, to }) => isSessionField(field) && from && to)
+    .filter(({ field, from, to }) => isAgendaSessionField(field) && from && to)
     .some(({ from, to }) => properties.some((name) => !isDeepStrictEqual(from[name], to[name])));
 }
 
@@ -33,9 +33,9 @@ function listChangeTypes(oldValue, newValue, isCorrection) {
   const changes = diffEvents(oldValue, newValue);
   const hasNewTimes =
     !hasSameTimes(oldValue, newValue) ||
-    hasSessionChange(changes, ['startDate', 'startTime', 'endDate', 'endTime']);
+    hasAgendaSessionChange(changes, ['startDate', 'startTime', 'endDate', 'endTime']);
   const hasNewVenue =
-    changes.some(({ field }) => field === 'venue') || hasSessionChange(changes, ['venue']);
+    changes.some(({ field }) => field === 'venue') || hasAgendaSessionChange(changes, ['venue']);
 
   return [
     oldValue.status === 'cancelled' && 'restored',

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 const PLAIN_FIELDS = ['title', 'type', 'rrule', 'visibility', 'posterUrl'];
-const SESSION_FIELD_PREFIX = 'agendaSessions.';
+const AGENDA_SESSION_FIELD_PREFIX = 'agendaSessions.';
 
 /**
  * @typedef {object} FieldChange
@@ -10,7 +10,7 @@ const SESSION_FIELD_PREFIX = 'agendaSessions.';
  * @property {unknown} to Null for a removed session.
  */
 
-export const isSessionField = (field) => field.startsWith(SESSION_FIELD_PREFIX);
+export const isAgendaSessionField = (field) => field.startsWith(AGENDA_SESSION_FIELD_PREFIX);
 
 function extractVenue(venue) {
   if (!venue?.name && !venue?.address) return null;
@@ -22,7 +22,15 @@ function extractSchedule({ allDay, startDate, startTime, endDate, endTime, timeZ
   return { allDay, startDate, endDate, ...times, timeZone };
 }
 
-function extractSession({ id, title, startDate, startTime, endDate = startDate, endTime, venue }) {
+function extractAgendaSession({
+  id,
+  title,
+  startDate,
+  startTime,
+  endDate = startDate,
+  endTime,
+  venue,
+}) {
   return { id, title, startDate, startTime, endDate, endTime, venue: extractVenue(venue) };
 }
 
@@ -36,7 +44,10 @@ function flattenEvent(event) {
     description: event.description ?? '',
     posterDescription: event.posterDescription ?? '',
     ...Object.fromEntries(
-      sessions.map((session) => [SESSION_FIELD_PREFIX + session.id, extractSession(session)]),
+      sessions.map((session) => [
+        AGENDA_SESSION_FIELD_PREFIX + session.id,
+        extractAgendaSession(session),
+      ]),
     ),
   };
 }
@@ -65,9 +76,11 @@ export function applyChanges(event, changes) {
     ...Object.fromEntries(changes.map(({ field, to }) => [field, to])),
   };
   const entries = Object.entries(values);
-  const sessions = entries.filter(([field, value]) => isSessionField(field) && value !== null);
+  const sessions = entries.filter(
+    ([field, value]) => isAgendaSessionField(field) && value !== null,
+  );
   return {
-    ...Object.fromEntries(entries.filter(([field]) => !isSessionField(field))),
+    ...Object.fromEntries(entries.filter(([field]) => !isAgendaSessionField(field))),
     ...schedule,
     agendaSessions: sessions.length > 0 ? sessions.map(([, session]) => session) : null,
   };

@@ -1,4 +1,5 @@
 import { ConflictError } from '../../lib/errors.js';
+import { createSinglePage } from '../../lib/pagination.js';
 import { requireMemberViewer, requirePermission } from '../permissions/service.js';
 import { requireCalendarPoster } from '../posters/service.js';
 import { describeDeletion, describeUpdate, recordChanges } from './changes.js';
@@ -170,5 +171,5 @@ export async function previewMerge(client, caller, { base, draft, resolutions, .
 export async function listVenues(client, caller, calendarId) {
   await requireMemberViewer(client, caller, calendarId);
   const items = await listCalendarVenues(client, { calendarId, userId: caller.userId });
-  return { items, nextCursor: null };
+  return createSinglePage(items);
 }

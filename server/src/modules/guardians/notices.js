@@ -1,22 +1,22 @@
 import { notifyUsers } from '../notifications/service.js';
-import { getLinkNames, listDependentCalendarAdvisors } from './repository.js';
+import { getGuardianshipNames, listDependentCalendarAdvisors } from './repository.js';
 
 /** Asks the dependent's guardian to confirm the user `guardianId`, who used their code. */
-export async function notifyGuardianClaim(client, caller, link) {
-  const { guardianName, dependentName } = await getLinkNames(client, link);
+export async function notifyGuardianClaim(client, caller, guardianship) {
+  const { guardianName, dependentName } = await getGuardianshipNames(client, guardianship);
   await notifyUsers(client, caller, {
-    userIds: [link.dependentId],
+    userIds: [guardianship.dependentId],
     type: 'guardianRequested',
     title: `${guardianName} used your guardian code`,
     body: `Confirm them as a guardian of ${dependentName}.`,
-    path: `/family/${link.dependentId}`,
-    subjectUserId: link.guardianId,
+    path: `/family/${guardianship.dependentId}`,
+    subjectUserId: guardianship.guardianId,
   });
 }
 
-export async function notifyAdvisorsOfGuardian(client, caller, link) {
-  const { guardianName, dependentName } = await getLinkNames(client, link);
-  const calendars = await listDependentCalendarAdvisors(client, link);
+export async function notifyAdvisorsOfGuardian(client, caller, guardianship) {
+  const { guardianName, dependentName } = await getGuardianshipNames(client, guardianship);
+  const calendars = await listDependentCalendarAdvisors(client, guardianship);
   const messages = calendars.map(({ calendarId, advisorIds }) => ({
     userIds: advisorIds,
     type: 'guardianAdded',
@@ -24,7 +24,7 @@ export async function notifyAdvisorsOfGuardian(client, caller, link) {
     body: `${guardianName} now sees the same events and can RSVP for them.`,
     path: `/calendars/${calendarId}/manage/members`,
     calendarId,
-    subjectUserId: link.dependentId,
+    subjectUserId: guardianship.dependentId,
   }));
   await notifyUsers(client, caller, messages);
 }

@@ -2,21 +2,23 @@ import { isAdult } from '../../lib/age.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../lib/errors.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { insertDependentCalendarFollows } from '../follows/repository.js';
+import {
+  deleteGuardianships,
+  insertGuardianship,
+  isGuardianOf,
+  listGuardianIds,
+  lockUser,
+} from '../guardianships/repository.js';
 import { generateInviteCode, normalizeInviteCode } from '../invites/codes.js';
 import { InvalidInviteError } from '../invites/service.js';
-import { deleteHiddenActivity } from '../members/lifecycle.js';
+import { deleteHiddenActivity } from '../memberships/lifecycle.js';
 import { listActiveCalendarIds } from '../memberships/repository.js';
 import { notifyAdvisorsOfGuardian, notifyGuardianClaim } from './notices.js';
 import {
   deleteClaimedInvite,
   deleteGuardianInvite,
-  deleteGuardianships,
   insertGuardianInvite,
-  insertGuardianship,
   isBlockedByDependentCalendar,
-  isGuardianOf,
-  listGuardianIds,
-  lockUser,
   updateInviteClaimant,
 } from './repository.js';
 
@@ -81,34 +83,34 @@ export async function claimGuardianInvite(client, caller, { code }) {
   });
   if (!dependentId) throw new InvalidInviteError();
 
-  const link = { dependentId, guardianId: userId };
-  if (await isGuardianOf(client, link)) {
+  const guardianship = { dependentId, guardianId: userId };
+  if (await isGuardianOf(client, guardianship)) {
     // The rollback leaves the code unused.
     throw new ConflictError('ALREADY_GUARDIAN', `Caller is a guardian of dependent ${dependentId}`);
   }
-  await notifyGuardianClaim(client, caller, link);
+  await notifyGuardianClaim(client, caller, guardianship);
 }
 
 export async function confirmGuardian(client, caller, { dependentId, guardianId }) {
-  const link = { dependentId, guardianId, now: caller.now };
+  const guardianship = { dependentId, guardianId, now: caller.now };
   const claimant = await lockUser(client, guardianId);
   await lockOwnDependent(client, caller, dependentId);
-  if (!claimant || !(await deleteClaimedInvite(client, link))) {
+  if (!claimant || !(await deleteClaimedInvite(client, guardianship))) {
     throw new ConflictError(
       'CLAIM_NOT_PENDING',
       `User ${guardianId} has no pending claim on dependent ${dependentId}`,
     );
   }
-  if (await isBlockedByDependentCalendar(client, link)) {
+  if (await isBlockedByDependentCalendar(client, guardianship)) {
     throw new ConflictError(
       'GUARDIAN_BLOCKED',
       `User ${guardianId} is blocked on a calendar of dependent ${dependentId}`,
     );
   }
 
-  await insertGuardianship(client, link);
-  await insertDependentCalendarFollows(client, link);
-  await notifyAdvisorsOfGuardian(client, caller, link);
+  await insertGuardianship(client, guardianship);
+  await insertDependentCalendarFollows(client, guardianship);
+  await notifyAdvisorsOfGuardian(client, caller, guardianship);
 }
 
 export async function removeGuardian(client, caller, { dependentId, guardianId }) {

@@ -3,7 +3,7 @@ import { createPage, decodeCursor } from '../../lib/pagination.js';
 import { getLocalDate, requireValidDateRange } from '../../lib/time.js';
 import { requireBaseVersion } from '../../lib/versions.js';
 import { findCalendar } from '../calendars/repository.js';
-import { lockActiveMemberIds } from '../offices/installationRepository.js';
+import { lockActiveMemberIds } from '../memberships/repository.js';
 import { findCalendarAccess } from '../permissions/repository.js';
 import { hasAuthorityOverUser, requirePermission } from '../permissions/service.js';
 import { CSV_REPORTS, writeCsv } from './csv.js';

@@ -1,4 +1,5 @@
 import { runTransaction } from '../../database/transaction.js';
+import { createSinglePage } from '../../lib/pagination.js';
 import { CODE_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { createPageSchema, noContentSchema } from '../../lib/schemas.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
@@ -22,7 +23,7 @@ export default async function registerInviteRoutes(app) {
     },
     async handler({ caller, params }) {
       const invites = await listInvites(app.pool, caller, params.calendarId);
-      return { items: invites.map(addUrl), nextCursor: null };
+      return createSinglePage(invites.map(addUrl));
     },
   });
 

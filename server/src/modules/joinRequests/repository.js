@@ -1,4 +1,4 @@
-import { GUARDIAN_CONTACTS_SQL } from '../guardians/repository.js';
+import { GUARDIAN_CONTACTS_SQL } from '../guardianships/repository.js';
 
 export async function listPendingRequests(client, { calendarId, afterKey, limit }) {
   const [afterRequestedAt, afterUserId] = afterKey ?? [null, null];

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/transaction.js';
 import { createPageSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
-import { memberParamsSchema } from '../members/schemas.js';
+import { memberParamsSchema } from '../memberships/schemas.js';
 import { declineSchema, joinRequestSchema } from './schemas.js';
 import { approveJoinRequest, declineJoinRequest, listJoinRequests } from './service.js';
 

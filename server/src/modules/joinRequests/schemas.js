@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../../lib/schemas.js';
+import { instantSchema, noteSchema } from '../../lib/schemas.js';
 import { contactSchema, removalSchema } from '../members/schemas.js';
 
 export const declineSchema = removalSchema.extend({ reason: noteSchema.min(1) });
-
-export const joinRequestCursorSchema = z.tuple([instantInputSchema, idSchema]);
 
 export const joinRequestSchema = contactSchema
   .extend({ note: z.string(), isInvited: z.boolean(), requestedAt: instantSchema })

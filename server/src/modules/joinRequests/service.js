@@ -1,8 +1,8 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { createPage, decodeCursor, instantCursorSchema } from '../../lib/pagination.js';
 import { lockCalendar } from '../calendars/repository.js';
-import { activateMembership } from '../members/lifecycle.js';
 import { redactPersonalDetails } from '../members/service.js';
+import { activateMembership } from '../memberships/lifecycle.js';
 import {
   findMembership,
   updateMembershipRejection,
@@ -11,11 +11,10 @@ import {
 import { notifyJoinDecision } from '../notifications/notices.js';
 import { requireAdvisor, requirePermission } from '../permissions/service.js';
 import { listPendingRequests } from './repository.js';
-import { joinRequestCursorSchema } from './schemas.js';
 
 export async function listJoinRequests(client, caller, { calendarId, cursor, limit }) {
   const access = await requirePermission(client, caller, calendarId, 'reviewRequests');
-  const afterKey = decodeCursor(cursor, joinRequestCursorSchema);
+  const afterKey = decodeCursor(cursor, instantCursorSchema);
   const rows = await listPendingRequests(client, { calendarId, afterKey, limit: limit + 1 });
   const requests = rows.map((row) => redactPersonalDetails(row, access));
   return createPage(requests, limit, (request) => [request.requestedAt, request.userId]);

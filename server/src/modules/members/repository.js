@@ -1,4 +1,4 @@
-import { GUARDIAN_CONTACTS_SQL } from '../guardians/repository.js';
+import { GUARDIAN_CONTACTS_SQL } from '../guardianships/repository.js';
 
 export async function listActiveMembers(client, { calendarId, now, afterKey, limit }) {
   const [afterName, afterUserId] = afterKey ?? [null, null];
@@ -48,20 +48,6 @@ export async function listBlockedUserNames(client, { calendarId, afterKey, limit
   return rows;
 }
 
-export async function listAdvisorIds(client, calendarId) {
-  const { rows } = await client.query(
-    `select mr.user_id as "userId"
-     from membership_roles mr
-     join memberships m on m.calendar_id = mr.calendar_id and m.user_id = mr.user_id
-     join roles r on r.id = mr.role_id
-     join users u on u.id = mr.user_id
-     where mr.calendar_id = $1 and r.preset = 'advisor' and m.status = 'active'
-       and u.deleted_at is null`,
-    [calendarId],
-  );
-  return rows.map((row) => row.userId);
-}
-
 export async function findAdvisorCandidate(client, userId) {
   const { rows } = await client.query(
     `select birth_year as "birthYear", birth_month as "birthMonth", is_dependent as "isDependent"
@@ -92,14 +78,5 @@ export async function deleteMemberRole(client, { calendarId, userId, roleId }) {
   await client.query(
     'delete from membership_roles where calendar_id = $1 and user_id = $2 and role_id = $3',
     [calendarId, userId, roleId],
-  );
-}
-
-export async function insertDefaultRole(client, { calendarId, userId }) {
-  await client.query(
-    `insert into membership_roles (calendar_id, user_id, role_id)
-     select $1, $2, id from roles where calendar_id = $1 and is_default
-     on conflict do nothing`,
-    [calendarId, userId],
   );
 }

@@ -1,9 +1,9 @@
 import { runTransaction } from '../../database/transaction.js';
 import { createPageSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
+import { memberParamsSchema } from '../memberships/schemas.js';
 import {
   blockedUserSchema,
-  memberParamsSchema,
   memberRoleParamsSchema,
   memberSchema,
   removalSchema,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, nameSchema } from '../../lib/schemas.js';
+import { idSchema, instantSchema } from '../../lib/schemas.js';
+import { memberParamsSchema } from '../memberships/schemas.js';
 
-export const memberParamsSchema = z.object({ calendarId: idSchema, userId: idSchema });
 export const memberRoleParamsSchema = memberParamsSchema.extend({ roleId: idSchema });
-export const nameCursorSchema = z.tuple([nameSchema, idSchema]);
 export const removalSchema = z.object({ isBlocked: z.boolean().default(false) });
 
 const namedUserSchema = z.object({ userId: idSchema, displayName: z.string() });

@@ -1,27 +1,29 @@
 import { isAdult } from '../../lib/age.js';
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { createPage, decodeCursor, getNameKey, nameCursorSchema } from '../../lib/pagination.js';
 import { lockCalendar } from '../calendars/repository.js';
+import {
+  activateMembership,
+  endMembership,
+  requireRemainingAdvisor,
+} from '../memberships/lifecycle.js';
 import {
   clearMembershipBlock,
   findMembership,
+  listAdvisorIds,
   updateMembershipRejection,
 } from '../memberships/repository.js';
 import { requireAdvisor, requireMemberViewer, requirePermission } from '../permissions/service.js';
 import { getRole } from '../roles/service.js';
-import { activateMembership, endMembership, requireRemainingAdvisor } from './lifecycle.js';
 import {
   deleteMemberRole,
   findAdvisorCandidate,
   insertAdvisorRole,
   insertMemberRole,
   listActiveMembers,
-  listAdvisorIds,
   listBlockedUserNames,
 } from './repository.js';
-import { nameCursorSchema } from './schemas.js';
 
-const getNameKey = (user) => [user.displayName, user.userId];
 const isAdultAccount = (user, now) => !user.isDependent && isAdult(user, now);
 
 /** Only an advisor sees the contact details, guardians and age group of a member or requester. */

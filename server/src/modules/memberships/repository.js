@@ -138,3 +138,39 @@ export async function deleteHiddenFutureRsvps(client, { calendarIds, userIds, no
     [calendarIds, userIds, now],
   );
 }
+
+export async function listAdvisorIds(client, calendarId) {
+  const { rows } = await client.query(
+    `select mr.user_id as "userId"
+     from membership_roles mr
+     join memberships m on m.calendar_id = mr.calendar_id and m.user_id = mr.user_id
+     join roles r on r.id = mr.role_id
+     join users u on u.id = mr.user_id
+     where mr.calendar_id = $1 and r.preset = 'advisor' and m.status = 'active'
+       and u.deleted_at is null`,
+    [calendarId],
+  );
+  return rows.map((row) => row.userId);
+}
+
+export async function insertDefaultRole(client, { calendarId, userId }) {
+  await client.query(
+    `insert into membership_roles (calendar_id, user_id, role_id)
+     select $1, $2, id from roles where calendar_id = $1 and is_default
+     on conflict do nothing`,
+    [calendarId, userId],
+  );
+}
+
+/** Returns the active members among `userIds`, and keeps them active until the commit. */
+export async function lockActiveMemberIds(client, { calendarId, userIds }) {
+  const { rows } = await client.query(
+    `select m.user_id as "userId"
+     from memberships m
+     join users u on u.id = m.user_id and u.deleted_at is null
+     where m.calendar_id = $1 and m.user_id = any ($2) and m.status = 'active'
+     for share of m`,
+    [calendarId, userIds],
+  );
+  return rows.map((row) => row.userId);
+}

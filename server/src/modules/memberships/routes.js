@@ -1,8 +1,12 @@
 import { runTransaction } from '../../database/transaction.js';
 import { CODE_RATE_LIMIT } from '../../lib/rateLimits.js';
 import { noContentSchema } from '../../lib/schemas.js';
-import { memberParamsSchema } from '../members/schemas.js';
-import { joinFieldsSchema, joinResultSchema, leaveQuerySchema } from './schemas.js';
+import {
+  joinFieldsSchema,
+  joinResultSchema,
+  leaveQuerySchema,
+  memberParamsSchema,
+} from './schemas.js';
 import { joinCalendar, leaveCalendar } from './service.js';
 
 export default async function registerMembershipRoutes(app) {

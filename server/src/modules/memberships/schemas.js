@@ -23,3 +23,5 @@ export const joinFieldsSchema = z.object({
 export const joinResultSchema = z.object({ status: statusSchema.exclude(['declined']) });
 
 export const leaveQuerySchema = z.object({ expectedStatus: statusSchema.optional() });
+
+export const memberParamsSchema = z.object({ calendarId: idSchema, userId: idSchema });

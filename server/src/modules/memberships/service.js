@@ -1,9 +1,9 @@
 import { ConflictError, ForbiddenError } from '../../lib/errors.js';
 import { lockCalendar } from '../calendars/repository.js';
 import { getValidInvite, InvalidInviteError } from '../invites/service.js';
-import { activateMembership, endMembership } from '../members/lifecycle.js';
 import { notifyJoinRequest } from '../notifications/notices.js';
 import { getCalendarAccess, requireAuthorityOverUser } from '../permissions/service.js';
+import { activateMembership, endMembership } from './lifecycle.js';
 import {
   findMembership,
   getFamilyRejection,

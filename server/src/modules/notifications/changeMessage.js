@@ -1,4 +1,5 @@
-import { formatDate } from '../sharePages/schedule.js';
+import { formatEnd, formatStart } from '../../lib/scheduleText.js';
+import { formatVenue } from '../../lib/text.js';
 
 // In order of importance.
 const TITLE_PREFIXES = {
@@ -12,27 +13,6 @@ const TITLE_PREFIXES = {
 const CHANGE_TYPES = Object.keys(TITLE_PREFIXES);
 const MAX_LISTED_TITLE_COUNT = 2;
 
-export const formatShortDate = (date) =>
-  formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
-
-/** Gives the event's own time, with its zone unless that is `readerTimeZone`. */
-function formatTime(instant, timeZone, readerTimeZone) {
-  const timeZoneName = timeZone === readerTimeZone ? undefined : 'short';
-  return new Date(instant)
-    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', timeZone, timeZoneName })
-    .replace(/\s/g, ' ');
-}
-
-export function formatStart({ allDay, startDate, startsAt, timeZone }, readerTimeZone) {
-  const date = formatShortDate(startDate);
-  return allDay ? date : `${date}, ${formatTime(startsAt, timeZone, readerTimeZone)}`;
-}
-
-function formatEnd(schedule, readerTimeZone) {
-  const { endDate: startDate, endsAt: startsAt } = schedule;
-  return formatStart({ ...schedule, startDate, startsAt }, readerTimeZone);
-}
-
 function describeMove({ oldValue, newValue }, timeZone) {
   const start = formatStart(newValue, timeZone);
   if (oldValue.startsAt !== newValue.startsAt) {
@@ -44,8 +24,6 @@ function describeMove({ oldValue, newValue }, timeZone) {
   return `Still starts ${start}, but times on the agenda changed`;
 }
 
-const formatVenue = (venue) => [venue?.name, venue?.address].filter(Boolean).join(', ');
-
 function describeVenueChange({ oldValue, newValue }) {
   const [oldVenue, newVenue] = [oldValue.venue, newValue.venue].map(formatVenue);
   if (oldVenue === newVenue) return 'A place on the agenda changed';
@@ -53,7 +31,7 @@ function describeVenueChange({ oldValue, newValue }) {
   return oldVenue ? `Now at ${newVenue}\nWas at ${oldVenue}` : `Now at ${newVenue}`;
 }
 
-const getValue = ({ oldValue, newValue }) => newValue ?? oldValue;
+const getLatestValue = ({ oldValue, newValue }) => newValue ?? oldValue;
 
 /** Describes the date of the first change in full, and counts the other dates. */
 function describeDates(changes, timeZone) {
@@ -66,7 +44,7 @@ function describeDates(changes, timeZone) {
   const otherDateCount = new Set(changes.map(({ occurrenceId }) => occurrenceId)).size - 1;
 
   const lines = [
-    move ? describeMove(move, timeZone) : formatStart(getValue(firstChange), timeZone),
+    move ? describeMove(move, timeZone) : formatStart(getLatestValue(firstChange), timeZone),
     venueChange && describeVenueChange(venueChange),
     otherDateCount > 0 &&
       `${otherDateCount} more ${otherDateCount === 1 ? 'date' : 'dates'} changed too`,
@@ -77,18 +55,18 @@ function describeDates(changes, timeZone) {
 function describeNewEvents(changes) {
   const titles = changes.slice(0, MAX_LISTED_TITLE_COUNT).map(({ newValue }) => newValue.title);
   const otherCount = changes.length - titles.length;
-  return otherCount > 0 ? `${titles.join(', ')} and ${otherCount} more` : `${titles.join(' and ')}`;
+  return otherCount > 0 ? `${titles.join(', ')} and ${otherCount} more` : titles.join(' and ');
 }
 
 /** Puts first what matters most to the group: its own dates, then by type, then the soonest. */
 function sortChanges({ changes, goingIds, savedIds }) {
-  const compareMembership = (ids, a, b) => ids.has(b.occurrenceId) - ids.has(a.occurrenceId);
+  const compareByInclusion = (ids, a, b) => ids.has(b.occurrenceId) - ids.has(a.occurrenceId);
   return changes.toSorted(
     (a, b) =>
-      compareMembership(goingIds, a, b) ||
-      compareMembership(savedIds, a, b) ||
+      compareByInclusion(goingIds, a, b) ||
+      compareByInclusion(savedIds, a, b) ||
       CHANGE_TYPES.indexOf(a.type) - CHANGE_TYPES.indexOf(b.type) ||
-      Date.parse(getValue(a).startsAt) - Date.parse(getValue(b).startsAt),
+      Date.parse(getLatestValue(a).startsAt) - Date.parse(getLatestValue(b).startsAt),
   );
 }
 
@@ -113,7 +91,7 @@ export function createChangeMessage(group) {
   }
   return {
     ...message,
-    title: `${TITLE_PREFIXES[type]}: ${getValue(changes[0]).title.replace(/\s+/g, ' ')}`,
+    title: `${TITLE_PREFIXES[type]}: ${getLatestValue(changes[0]).title.replace(/\s+/g, ' ')}`,
     body: describeDates(changes, group.timeZone),
     path: `/occurrences/${occurrenceId}`,
     occurrenceId,

@@ -1,5 +1,5 @@
 import { enqueueJob } from '../../jobs/queue.js';
-import { enqueueBackgroundPushes } from '../deliveries/service.js';
+import { enqueueBackgroundPushes } from '../outbox/service.js';
 import { getChangeAudience } from './audience.js';
 import {
   claimPendingBatches,

@@ -1,4 +1,4 @@
-import { enqueueNotificationDeliveries } from '../deliveries/service.js';
+import { enqueueNotificationDeliveries } from '../outbox/service.js';
 import { insertNotifications } from './repository.js';
 
 /**

@@ -12,16 +12,16 @@ export const IS_VISIBLE = `exists (
   select from event_viewers v where v.event_id = o.event_id and v.user_id = $1)`;
 
 /** The rows of `rsvps` that belong to the viewer or to their dependents. */
-export const HOUSEHOLD_RSVPS = `(
+export const FAMILY_RSVPS = `(
   select * from rsvps
   where user_id = any (array(select dependent_id from guardianships where guardian_id = $1) || $1)
-) household_rsvps`;
+) family_rsvps`;
 
 // The `in` test is hashed once per query, so only answered occurrences cost an index lookup.
 const RSVPS = `
-  case when o.id in (select occurrence_id from ${HOUSEHOLD_RSVPS}) then (
+  case when o.id in (select occurrence_id from ${FAMILY_RSVPS}) then (
     select json_agg(json_build_object('userId', user_id, 'answer', answer, 'guestCount', guest_count))
-    from ${HOUSEHOLD_RSVPS} where occurrence_id = o.id
+    from ${FAMILY_RSVPS} where occurrence_id = o.id
   ) else '[]' end`;
 
 const formatTime = (column) => `left(${column}::text, 5)`;

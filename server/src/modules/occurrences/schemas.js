@@ -4,7 +4,6 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  instantInputSchema,
   instantSchema,
   MAX_PAGE_SIZE,
   pageQuerySchema,
@@ -43,8 +42,6 @@ export const occurrenceSchema = eventSchema
   .meta({ id: 'Occurrence' });
 
 export const occurrencePageSchema = createPageSchema(occurrenceSchema);
-
-export const occurrenceCursorSchema = z.tuple([instantInputSchema, idSchema]);
 
 export const dateRangeQuerySchema = pageQuerySchema.extend({
   fromDate: dateSchema.optional().describe('Default: the earliest current date in the US.'),

@@ -1,6 +1,12 @@
-import { BadRequestError, NotFoundError } from '../../lib/errors.js';
-import { createPage, decodeCursor, serializePage } from '../../lib/pagination.js';
-import { getLocalDate } from '../../lib/time.js';
+import { NotFoundError } from '../../lib/errors.js';
+import {
+  createPage,
+  decodeCursor,
+  getStartKey,
+  instantCursorSchema,
+  serializePage,
+} from '../../lib/pagination.js';
+import { getLocalDate, requireValidDateRange } from '../../lib/time.js';
 import { serializeOccurrence } from './occurrenceSql.js';
 import {
   findVisibleOccurrence,
@@ -8,29 +14,23 @@ import {
   listCalendarOccurrences,
   lockOccurrenceRow,
 } from './repository.js';
-import { occurrenceCursorSchema } from './schemas.js';
 
 const WESTERNMOST_TIME_ZONE = 'Pacific/Honolulu';
 
 async function getOccurrencePageJson(client, caller, query, listRows) {
   const fromDate = query.fromDate ?? getLocalDate(caller.now, WESTERNMOST_TIME_ZONE);
   const { toDate } = query;
-  if (toDate && toDate < fromDate) {
-    throw new BadRequestError(
-      'INVALID_DATE_RANGE',
-      `toDate ${toDate} is before fromDate ${fromDate}`,
-    );
-  }
+  if (toDate) requireValidDateRange({ fromDate, toDate });
 
   const rows = await listRows(client, {
     ...query,
     userId: caller.userId,
     fromDate,
     toDate,
-    afterKey: decodeCursor(query.cursor, occurrenceCursorSchema),
+    afterKey: decodeCursor(query.cursor, instantCursorSchema),
     limit: query.limit + 1,
   });
-  const page = createPage(rows, query.limit, ({ startsAt, id }) => [startsAt, id]);
+  const page = createPage(rows, query.limit, getStartKey);
   return serializePage(page, serializeOccurrence);
 }
 

@@ -15,19 +15,6 @@ export async function listInstallations(client, calendarId) {
   return rows;
 }
 
-/** Returns the active members among `userIds`, and keeps them active until the commit. */
-export async function lockActiveMemberIds(client, { calendarId, userIds }) {
-  const { rows } = await client.query(
-    `select m.user_id as "userId"
-     from memberships m
-     join users u on u.id = m.user_id and u.deleted_at is null
-     where m.calendar_id = $1 and m.user_id = any ($2) and m.status = 'active'
-     for share of m`,
-    [calendarId, userIds],
-  );
-  return rows.map((row) => row.userId);
-}
-
 export async function insertSlate(client, { calendarId, termStart, termEnd, assignments }) {
   await client.query(
     `insert into installations (calendar_id, office_id, user_id, term_start, term_end, slate_id)

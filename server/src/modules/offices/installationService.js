@@ -1,9 +1,9 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
 import { addDays } from '../../lib/time.js';
+import { lockActiveMemberIds } from '../memberships/repository.js';
 import {
   deleteInstallation,
   insertSlate,
-  lockActiveMemberIds,
   shortenInstallations,
   updateInstallationTerm,
 } from './installationRepository.js';

@@ -1,4 +1,5 @@
 import { NotFoundError } from '../../lib/errors.js';
+import { createSinglePage } from '../../lib/pagination.js';
 import { getLocalDate } from '../../lib/time.js';
 import { findCalendar } from '../calendars/repository.js';
 import { getCalendarAccess } from '../permissions/service.js';
@@ -30,5 +31,5 @@ export async function listOfficers(client, caller, calendarId) {
 
   const date = getLocalDate(caller.now, timeZone);
   const officers = await listOfficeHolders(client, { calendarId, date });
-  return { items: isMemberViewer ? officers : officers.map(redactHolder), nextCursor: null };
+  return createSinglePage(isMemberViewer ? officers : officers.map(redactHolder));
 }

@@ -1,4 +1,5 @@
 import { runTransaction } from '../../database/transaction.js';
+import { createSinglePage } from '../../lib/pagination.js';
 import { createPageSchema } from '../../lib/schemas.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
 import {
@@ -131,7 +132,7 @@ export default async function registerOfficeRoutes(app) {
       const items = await runTransaction(app.pool, (client) =>
         planHandOver(client, caller, { ...body, ...params }),
       );
-      return { items, nextCursor: null };
+      return createSinglePage(items);
     },
   });
 

@@ -1,5 +1,5 @@
 import { ForbiddenError, NotFoundError } from '../../lib/errors.js';
-import { isGuardianOf } from '../guardians/repository.js';
+import { isGuardianOf } from '../guardianships/repository.js';
 import { findCalendarAccess } from './repository.js';
 
 /** Returns `{ isMember, isMemberViewer, isAdvisor, permissions }` at `caller.now`. */

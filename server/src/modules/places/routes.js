@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createSinglePage } from '../../lib/pagination.js';
 import { addressSchema, createPageSchema } from '../../lib/schemas.js';
 import { suggestAddresses } from './addressSuggestions.js';
 import { addressSuggestionSchema, placeSchema } from './schemas.js';
@@ -14,7 +15,7 @@ export default async function registerPlaceRoutes(app) {
       querystring: searchQuerySchema,
       response: { 200: createPageSchema(placeSchema) },
     },
-    handler: async ({ query }) => ({ items: searchPlaces(query.query), nextCursor: null }),
+    handler: async ({ query }) => createSinglePage(searchPlaces(query.query)),
   });
 
   app.get('/v1/address-suggestions', {
@@ -23,6 +24,6 @@ export default async function registerPlaceRoutes(app) {
       querystring: searchQuerySchema,
       response: { 200: createPageSchema(addressSuggestionSchema) },
     },
-    handler: async ({ query }) => ({ items: suggestAddresses(query.query), nextCursor: null }),
+    handler: async ({ query }) => createSinglePage(suggestAddresses(query.query)),
   });
 }

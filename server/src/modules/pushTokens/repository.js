@@ -20,7 +20,7 @@ export async function replacePushToken(client, authSessionId, { value, platform,
 }
 
 /** Returns the ids of the notifications that were waiting for the deleted `tokens`. */
-export async function deleteDeadTokens(client, tokens) {
+export async function deleteInvalidTokens(client, tokens) {
   const { rows } = await client.query(
     `with deleted as (delete from push_tokens where token = any ($1) returning auth_session_id)
      select notification_id as id from deliveries join deleted using (auth_session_id)

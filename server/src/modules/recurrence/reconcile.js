@@ -1,3 +1,4 @@
+import { groupBy } from '../../lib/collections.js';
 import { addDays, getLocalDate } from '../../lib/time.js';
 
 const getDateKey = (date) => date;
@@ -7,13 +8,7 @@ const getConstantKey = () => 'any';
 const compareDates = (a, b) => a.recurrenceDate.localeCompare(b.recurrenceDate);
 
 function groupByKey(items, getKey) {
-  const groups = new Map();
-  for (const item of items.toSorted(compareDates)) {
-    const key = getKey(item.recurrenceDate);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
+  return groupBy(items.toSorted(compareDates), (item) => getKey(item.recurrenceDate));
 }
 
 /** Pairs stored rows with expected schedules, in order, where `getKey` maps their dates alike. */

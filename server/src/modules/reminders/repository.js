@@ -1,4 +1,4 @@
-import { createOccurrenceSql, HOUSEHOLD_RSVPS, IS_VISIBLE } from '../occurrences/occurrenceSql.js';
+import { createOccurrenceSql, FAMILY_RSVPS, IS_VISIBLE } from '../occurrences/occurrenceSql.js';
 
 // An all-day occurrence lasts through its last date in the device's zone, hence the extra day.
 const SAVED_ROW_SQL = `
@@ -8,7 +8,7 @@ const SAVED_ROW_SQL = `
       union all
       select occurrence_id from reminders where user_id = $1
       union all
-      select occurrence_id from ${HOUSEHOLD_RSVPS}
+      select occurrence_id from ${FAMILY_RSVPS}
     )
     and o.ends_at > $2::timestamptz - interval '1 day'
     and ($3::timestamptz is null or (o.starts_at, o.id) > ($3, $4::uuid))

@@ -1,12 +1,16 @@
-import { createPage, decodeCursor } from '../../lib/pagination.js';
-import { occurrenceCursorSchema } from '../occurrences/schemas.js';
+import {
+  createPage,
+  decodeCursor,
+  getStartKey,
+  instantCursorSchema,
+} from '../../lib/pagination.js';
 import { getOccurrence, lockOccurrence } from '../occurrences/service.js';
 import { deleteReminder, listSavedOccurrenceRows, upsertReminder } from './repository.js';
 
 export async function listSavedOccurrences(client, { userId, now }, { cursor, limit }) {
-  const afterKey = decodeCursor(cursor, occurrenceCursorSchema);
+  const afterKey = decodeCursor(cursor, instantCursorSchema);
   const rows = await listSavedOccurrenceRows(client, { userId, now, afterKey, limit: limit + 1 });
-  return createPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
+  return createPage(rows, limit, getStartKey);
 }
 
 export async function saveReminder(client, caller, { occurrenceId, offsets }) {

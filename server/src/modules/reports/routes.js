@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { runTransaction } from '../../database/transaction.js';
 import { createPageSchema, noContentSchema, pageQuerySchema } from '../../lib/schemas.js';
-import { listQueuePage } from '../admin/queue.js';
+import { listQueuePage } from '../adminQueue/service.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
 import { occurrenceParamsSchema } from '../occurrences/schemas.js';
 import { listOpenReports } from './repository.js';

@@ -12,7 +12,7 @@ import {
 
 const MAX_OPEN_REPORT_COUNT = 20;
 
-async function fileReport(client, caller, { contentLines, ...report }) {
+async function saveReport(client, caller, { contentLines, ...report }) {
   if ((await countOpenReports(client, caller.userId)) >= MAX_OPEN_REPORT_COUNT) {
     throw new ConflictError(
       'REPORT_LIMIT_REACHED',
@@ -25,7 +25,7 @@ async function fileReport(client, caller, { contentLines, ...report }) {
 
 export async function reportCalendar(client, caller, report) {
   const calendar = await getCalendar(client, caller, report.calendarId);
-  await fileReport(client, caller, {
+  await saveReport(client, caller, {
     ...report,
     title: calendar.name,
     contentLines: [calendar.description, calendar.meetingSchedule, calendar.address],
@@ -36,7 +36,7 @@ export async function reportEvent(client, caller, report) {
   const occurrence = await lockOccurrence(client, caller, report.occurrenceId);
   const listVenueLines = ({ venue }) => [venue?.name, venue?.address];
 
-  await fileReport(client, caller, {
+  await saveReport(client, caller, {
     ...report,
     calendarId: occurrence.calendarId,
     eventId: occurrence.eventId,

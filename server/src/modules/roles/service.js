@@ -1,4 +1,5 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
+import { createSinglePage } from '../../lib/pagination.js';
 import { requireBaseVersion } from '../../lib/versions.js';
 import { lockCalendar } from '../calendars/repository.js';
 import { createPermissionFlags, listGrantedNames } from '../permissions/schemas.js';
@@ -14,7 +15,7 @@ async function readRoles(client, calendarId) {
 
 export async function listRoles(client, caller, calendarId) {
   await requireAdvisor(client, caller, calendarId);
-  return { items: await readRoles(client, calendarId), nextCursor: null };
+  return createSinglePage(await readRoles(client, calendarId));
 }
 
 /** Rejects a `roleId` of another calendar. The caller checks who may read the role. */

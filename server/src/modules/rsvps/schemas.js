@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema } from '../../lib/schemas.js';
+import { idSchema } from '../../lib/schemas.js';
 import { rsvpSchema } from '../occurrences/schemas.js';
 
 export const rsvpParamsSchema = z.object({ occurrenceId: idSchema, userId: idSchema });
@@ -12,5 +12,3 @@ export const rsvpFieldsSchema = z.object({
 export const namedRsvpSchema = rsvpSchema
   .extend({ displayName: z.string() })
   .meta({ id: 'NamedRsvp' });
-
-export const rsvpCursorSchema = z.tuple([nameSchema, idSchema]);

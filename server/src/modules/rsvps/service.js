@@ -1,10 +1,9 @@
 import { ConflictError, ForbiddenError } from '../../lib/errors.js';
-import { createPage, decodeCursor } from '../../lib/pagination.js';
+import { createPage, decodeCursor, getNameKey, nameCursorSchema } from '../../lib/pagination.js';
 import { findVisibleOccurrence } from '../occurrences/repository.js';
 import { getOccurrence, lockOccurrence } from '../occurrences/service.js';
 import { requireAuthorityOverUser, requireMemberViewer } from '../permissions/service.js';
 import { deleteRsvp, listNamedRsvps, upsertRsvp } from './repository.js';
-import { rsvpCursorSchema } from './schemas.js';
 
 async function requireAnswerableOccurrence(client, caller, { occurrenceId, userId }) {
   const occurrence = await lockOccurrence(client, caller, occurrenceId);
@@ -44,7 +43,7 @@ export async function listRsvps(client, caller, { occurrenceId, cursor, limit })
   const { calendarId } = await getOccurrence(client, caller, occurrenceId);
   await requireMemberViewer(client, caller, calendarId);
 
-  const afterKey = decodeCursor(cursor, rsvpCursorSchema);
+  const afterKey = decodeCursor(cursor, nameCursorSchema);
   const rsvps = await listNamedRsvps(client, { occurrenceId, afterKey, limit: limit + 1 });
-  return createPage(rsvps, limit, (rsvp) => [rsvp.displayName, rsvp.userId]);
+  return createPage(rsvps, limit, getNameKey);
 }

@@ -1,6 +1,7 @@
 import { html } from '../../lib/html.js';
+import { formatDate, formatDates, formatTimes, isMultiDay } from '../../lib/scheduleText.js';
+import { joinDetails } from '../../lib/text.js';
 import {
-  joinDetails,
   renderAppButton,
   renderDateTile,
   renderDescription,
@@ -9,7 +10,6 @@ import {
   renderRow,
   renderRowText,
 } from './parts.js';
-import { formatDate, formatDates, formatTimes, isMultiDay } from './schedule.js';
 
 const ORGANIZATION_NAMES = {
   demolay: 'DeMolay',

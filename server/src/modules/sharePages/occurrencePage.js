@@ -1,6 +1,8 @@
+import { groupBy } from '../../lib/collections.js';
 import { html } from '../../lib/html.js';
+import { formatDate, formatDates, formatTimes } from '../../lib/scheduleText.js';
+import { joinDetails } from '../../lib/text.js';
 import {
-  joinDetails,
   renderAppButton,
   renderDateTile,
   renderDescription,
@@ -9,7 +11,6 @@ import {
   renderRow,
   renderRowText,
 } from './parts.js';
-import { formatDate, formatDates, formatTimes } from './schedule.js';
 
 function renderPoster({ posterUrl, posterDescription, posterAspectRatio, title }) {
   return html`<img
@@ -31,21 +32,19 @@ function renderNotice({ status, rescheduledFromDate, startDate }) {
 }
 
 function renderAgenda({ agendaSessions, timeZone }) {
-  const renderSession = (session) =>
+  const renderAgendaSession = (session) =>
     renderRow(
       session.title,
       formatTimes({ ...session, timeZone }),
       joinDetails(session.venue?.name, session.venue?.address),
     );
-  const renderDay = (date) => html`
+  const renderDay = ([date, daySessions]) => html`
     <h2 class="section-title">
       ${formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' })}
     </h2>
-    <div class="rows">
-      ${agendaSessions.filter(({ startDate }) => startDate === date).map(renderSession)}
-    </div>
+    <div class="rows">${daySessions.map(renderAgendaSession)}</div>
   `;
-  return [...new Set(agendaSessions.map(({ startDate }) => startDate))].map(renderDay);
+  return [...groupBy(agendaSessions, ({ startDate }) => startDate)].map(renderDay);
 }
 
 export function createOccurrencePage(occurrence, publicUrl) {

@@ -1,11 +1,9 @@
 import { html } from '../../lib/html.js';
+import { formatDate } from '../../lib/scheduleText.js';
 import { createAppUrl } from '../../lib/webPage.js';
-import { formatDate } from './schedule.js';
 
 // The group keeps each match in the result of `split`. Closing punctuation belongs to the sentence.
 const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/;
-
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** The Open Graph tags from which messaging apps build a link preview. */
 export function renderPreviewTags({ title, description, path, posterUrl, publicUrl }) {

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { formatVenue } from '../../lib/text.js';
 import { addDays } from '../../lib/time.js';
 
 export const CALENDAR_CONTENT_TYPE = 'text/calendar; charset=utf-8';
@@ -44,7 +45,7 @@ function createEventComponent(occurrence, publicUrl) {
     createInstantProperty('dtstamp', updatedAt),
     ...listScheduleProperties(occurrence),
     createTextProperty('summary', isCancelled ? `Cancelled: ${title}` : title),
-    createTextProperty('location', [venue?.name, venue?.address].filter(Boolean).join(', ')),
+    createTextProperty('location', formatVenue(venue)),
     createTextProperty('description', description),
     ['url', {}, 'uri', `${publicUrl}/occurrences/${id}`],
     isCancelled && ['transp', {}, 'text', 'TRANSPARENT'],

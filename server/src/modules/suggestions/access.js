@@ -1,7 +1,11 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { createPage, decodeCursor } from '../../lib/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  getCreationKey,
+  instantCursorSchema,
+} from '../../lib/pagination.js';
 import { lockEvent } from '../events/repository.js';
-import { occurrenceCursorSchema } from '../occurrences/schemas.js';
 import { getCalendarAccess } from '../permissions/service.js';
 import { findVisibleSuggestion, lockSuggestionRow } from './repository.js';
 
@@ -26,10 +30,10 @@ export async function getSuggestionPage(client, caller, query, listRows) {
   const rows = await listRows(client, {
     ...query,
     userId: caller.userId,
-    afterKey: decodeCursor(query.cursor, occurrenceCursorSchema),
+    afterKey: decodeCursor(query.cursor, instantCursorSchema),
     limit: query.limit + 1,
   });
-  return createPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
+  return createPage(rows, query.limit, getCreationKey);
 }
 
 export async function lockOpenSuggestion(client, caller, suggestionId) {

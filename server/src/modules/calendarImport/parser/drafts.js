@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { formatVenue } from '../../../lib/text.js';
 import { guessEventType } from '../../paste/parser/vocabulary.js';
 import { resolveSchedule } from '../../recurrence/schedule.js';
 
@@ -26,9 +27,7 @@ export function createDraft(event) {
     ...fields,
     ...schedule,
     sourceKey: createHash('sha256').update(uid).digest('base64url'),
-    sourceText: [fields.title, fields.venue?.name, fields.venue?.address]
-      .filter(Boolean)
-      .join(', '),
+    sourceText: [fields.title, formatVenue(fields.venue)].filter(Boolean).join(', '),
     type: guessEventType(fields.title ?? '') ?? 'other',
     // Visibility belongs to the whole series, so one private date makes all of it private.
     visibility: entries.some(({ isPrivate }) => isPrivate) ? 'members' : 'public',

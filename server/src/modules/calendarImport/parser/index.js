@@ -1,3 +1,4 @@
+import { groupBy } from '../../../lib/collections.js';
 import { BadRequestError } from '../../../lib/errors.js';
 import { addDays } from '../../../lib/time.js';
 import { createFileError } from '../../../lib/uploads.js';
@@ -16,10 +17,7 @@ const RANGE_MARGIN_DAY_COUNT = 2;
 const isZoneDefinition = ({ name }) => name === 'VTIMEZONE';
 
 function groupBlocksByUid(blocks) {
-  const getKey = (block) => block.uid ?? block;
-  const groups = new Map(blocks.map((block) => [getKey(block), []]));
-  for (const block of blocks) groups.get(getKey(block)).push(block);
-  return [...groups.values()];
+  return [...groupBy(blocks, (block) => block.uid ?? block).values()];
 }
 
 /** Most of an export is past one-off events, which need no parsing. */

@@ -15,7 +15,8 @@ function findTimeTexts({ anchor, fragments, defaults }, rangeIndex) {
     .filter(({ label }) => label !== 'end')
     .flatMap((fragment) => fragment.times);
   const time =
-    times.find(({ start, isPrelude }) => start && !isPrelude) ?? times.find(({ start }) => start);
+    times.find(({ start, isArrivalTime }) => start && !isArrivalTime) ??
+    times.find(({ start }) => start);
   const labelledEnd = fragments.find(({ label }) => label === 'end')?.times[0]?.start;
   return { ...time, end: time?.end ?? labelledEnd ?? times.find(({ start }) => !start)?.end };
 }

@@ -21,7 +21,7 @@ const TIME_FOLLOWER_PATTERN = createPattern`^ ?(?:$|[^\w ]|(?:at|in|on|for|and|t
 const SCHEDULE_PRECEDES_PATTERN = createPattern`(?:^|[${MARKS}])[ ,|(:-]*$`;
 const END_CUE_PATTERN = createPattern`\b(?:until|till?|(?:end(?:s|ing)?|done|over|finish(?:es|ed)?|wraps? up|pick-? ?up(?: is)?
   |return(?:s|ing)?|back|home)(?: ${DATE_MARK})?(?: at| by| around)?) ?$|${TIME_MARK}[ ,${DATE_MARK}]*(?:on ${DATE_MARK} )?(?:${RANGE_WORD}|\|)[ ,|${DATE_MARK}]*(?:at|@)? ?$`;
-const PRELUDE_CUE_PATTERN =
+const ARRIVAL_CUE_PATTERN =
   /\b(?:doors?|set-? ?up|arrive|check-? ?in|line-? ?up|registration|call time)\b[a-z ]*$/i;
 const CUE_LENGTH = 30;
 
@@ -60,7 +60,7 @@ export function extractTimes(text) {
   mentions.forEach(({ lead = '', start, end, zone }, index) => {
     const cue = `${index > 0 ? TIME_MARK : ''}${gaps[index]}${lead}`.slice(-CUE_LENGTH);
     const isEnd = !end && END_CUE_PATTERN.test(cue) && (times.length > 0 || !/pick/i.test(cue));
-    if (!isEnd) times.push({ start, end, zone, isPrelude: PRELUDE_CUE_PATTERN.test(cue) });
+    if (!isEnd) times.push({ start, end, zone, isArrivalTime: ARRIVAL_CUE_PATTERN.test(cue) });
     else if (times.length > 0) times.at(-1).end ??= start;
     else times.push({ end: start });
   });

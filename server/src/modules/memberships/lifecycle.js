@@ -3,15 +3,16 @@ import { ConflictError } from '../../lib/errors.js';
 import { getLocalDate } from '../../lib/time.js';
 import { findCalendar } from '../calendars/repository.js';
 import { deleteHiddenFollows, insertFollow, insertGuardianFollows } from '../follows/repository.js';
-import { listGuardianIds } from '../guardians/repository.js';
+import { listGuardianIds } from '../guardianships/repository.js';
 import {
   deleteHiddenFutureRsvps,
   deleteMembershipRoles,
   endMemberInstallations,
+  insertDefaultRole,
+  listAdvisorIds,
   updateMembershipToRemoved,
   upsertActiveMembership,
-} from '../memberships/repository.js';
-import { insertDefaultRole, listAdvisorIds } from './repository.js';
+} from './repository.js';
 
 export async function activateMembership(client, { calendarId, userId, now }) {
   await upsertActiveMembership(client, { calendarId, userId, now });

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../lib/time.js';
+import { DAY_MS } from './time.js';
 
 const FULL_DATE = { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' };
 const SHORT_DATE = { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' };
@@ -40,4 +40,25 @@ export function formatTimes({ allDay, startDate, endDate, startsAt, endsAt, time
   // The narrow spaces that Intl inserts almost vanish in Manrope.
   if (startDate === endDate) return timeFormat.formatRange(start, end).replace(/\s/g, ' ');
   return `Starts ${timeFormat.format(start)}, ends ${timeFormat.format(end)}`;
+}
+
+export const formatShortDate = (date) =>
+  formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
+
+/** Gives the event's own time, with its zone unless that is `recipientTimeZone`. */
+function formatTime(instant, timeZone, recipientTimeZone) {
+  const timeZoneName = timeZone === recipientTimeZone ? undefined : 'short';
+  return new Date(instant)
+    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', timeZone, timeZoneName })
+    .replace(/\s/g, ' ');
+}
+
+export function formatStart({ allDay, startDate, startsAt, timeZone }, recipientTimeZone) {
+  const date = formatShortDate(startDate);
+  return allDay ? date : `${date}, ${formatTime(startsAt, timeZone, recipientTimeZone)}`;
+}
+
+export function formatEnd(schedule, recipientTimeZone) {
+  const { endDate: startDate, endsAt: startsAt } = schedule;
+  return formatStart({ ...schedule, startDate, startsAt }, recipientTimeZone);
 }
