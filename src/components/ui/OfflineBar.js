@@ -28,3 +28,8 @@ export function OfflineBar({ updatedAt, message }) {
     </View>
   );
 }
+
+/** Says why a manager's actions are disabled. */
+export function OfflineChangesBar() {
+  return <OfflineBar message="Offline. Changes need a connection." />;
+}

@@ -3,6 +3,7 @@ import { RowGroupItem } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { ListScreen } from '../../components/ui/ListScreen';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
@@ -12,7 +13,6 @@ import { getGroupEdges } from '../../lib/collections';
 import { filterBySearch } from '../../lib/search';
 import { useCalendars } from '../calendars/api';
 import { CalendarAvatar } from '../calendars/components/CalendarAvatar';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { AppointmentSheet } from './components/AppointmentSheet';
 import { describeGroup } from './messages';
 

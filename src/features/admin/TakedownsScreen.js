@@ -4,13 +4,13 @@ import { RowGroup } from '../../components/ui/Card';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { TopBar } from '../../components/ui/TopBar';
 import { useSubmission } from '../../components/ui/useSubmission';
 import { formatInstant } from '../../lib/dates';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useRestoreTarget, useTakedowns } from './api';
 import { describeTarget, getAdminErrorMessage } from './messages';
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { getErrorMessage } from '../../api/errors';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useSubmission } from '../../components/ui/useSubmission';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
@@ -14,7 +15,6 @@ import { createTextSchema } from '../../lib/textSchema';
 import { BirthFields } from '../auth/components/BirthFields';
 import { LegalLinks } from '../auth/components/LegalLinks';
 import { BIRTH_SCHEMAS, NAME_FIELD } from '../auth/fields';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useSaveDependent } from './api';
 import { DependentGate, FamilyGate } from './components/FamilyGate';
 

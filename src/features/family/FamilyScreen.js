@@ -8,8 +8,8 @@ import { RowGroup } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { ListRow } from '../../components/ui/ListRow';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { joinDetails } from '../../lib/text';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { findGuardianInvite, useGuardianInvites, useRefreshFamily } from './api';
 import { FamilyGate } from './components/FamilyGate';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FormScreen } from '../../components/ui/FormScreen';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { SingleFieldForm, useSingleFieldForm } from '../auth/components/SingleFieldForm';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { parseInviteCode } from '../invites/inviteCodes';
 import { useFinishScreen } from '../profile/useFinishScreen';
 import { useClaimGuardianInvite } from './api';

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useIsOffline } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useItemSheet } from '../../components/ui/useItemSheet';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useCalendarEntries, useCalendarHourTotals } from './api';
 import { EntryListScreen } from './components/EntryListScreen';
 import { EntrySheet } from './components/EntrySheet';

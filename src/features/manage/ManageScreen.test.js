@@ -3,49 +3,17 @@ import { Dimensions } from 'react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
-  buildAdvisorProfile,
   buildCalendar,
   buildMembership,
   buildPage,
   buildProfile,
-  CALENDAR_ID,
-  createId,
 } from '../../../dev/testing/builders';
-import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
+import { launchManage, MEMBER, ROLE } from '../../../dev/testing/manageApp';
+import { fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 
 const OFFICER_PROFILE = buildProfile({
   memberships: [buildMembership({ permissions: ['editEvents'] })],
 });
-const MEMBER = buildSample('Member', {
-  userId: createId(),
-  displayName: 'André Muñoz',
-  isAdult: false,
-});
-const ROLE = buildSample('Role', { id: createId(), name: 'Greeter', version: 1 });
-const LISTS = {
-  listMembers: [MEMBER, buildSample('Member', { displayName: 'Theo Bell' })],
-  listRoles: [ROLE, buildSample('Role', { name: 'Advisor', preset: 'advisor' })],
-  listJoinRequests: [buildSample('JoinRequest', { displayName: 'Tyler Novak' })],
-  listBlockedUsers: [buildSample('BlockedUser', { displayName: 'Pat Doyle' })],
-  listInvites: [
-    buildSample('Invite', { code: 'K7M4QX9D', url: 'https://example.org/invite/K7M4QX9D' }),
-  ],
-};
-
-async function launchManage(path, options) {
-  const app = createTestApp({ profile: buildAdvisorProfile(), ...options });
-  for (const [operationId, items] of Object.entries(LISTS)) {
-    app.api.setHandler(operationId, () => buildPage(items));
-  }
-  app.api.setHandler('getManageSummary', () => ({
-    requestCount: 2,
-    suggestionCount: 1,
-    upcomingEventCount: 12,
-  }));
-  app.api.setHandler('updateCalendar', () => buildCalendar());
-  await app.launchApp(`/calendars/${CALENDAR_ID}/manage${path}`);
-  return app;
-}
 
 describe('the hub', () => {
   test('adds up what is waiting', async () => {

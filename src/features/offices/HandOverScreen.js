@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -10,7 +11,6 @@ import { TopBar } from '../../components/ui/TopBar';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../lib/navigation';
 import { formatCount } from '../../lib/text';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useOfficeRoster, usePreviewHandOver } from './api';
 import { SlatePreview } from './components/SlatePreview';
 import { SlateRows } from './components/SlateRows';

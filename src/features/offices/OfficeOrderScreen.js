@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { RowGroup } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
+import { OfflineChangesBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -12,7 +13,6 @@ import { TopBar } from '../../components/ui/TopBar';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
 import { getGroupEdges } from '../../lib/collections';
 import { navigateBack } from '../../lib/navigation';
-import { OfflineChangesBar } from '../calendars/components/ManageHeader';
 import { useOfficeRoster, useReorderOffices } from './api';
 import { useOfficeSubmission } from './useOfficeSubmission';
 

@@ -1,6 +1,6 @@
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useSubmission } from '../../../components/ui/useSubmission';
-import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useAppointAdvisor } from '../api';
 import { describeGroup, getAdminErrorMessage } from '../messages';
 import { AdvisorForm } from './AdvisorForm';

@@ -5,8 +5,8 @@ import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
 import { ListRow } from '../../../components/ui/ListRow';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
-import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useCalendarSubmission } from '../../calendars/feedback';
 import { useBlockedUsers, useUnblockUser } from '../api';
 

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { useAccount } from '../../../api/SessionProvider';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { joinDetails } from '../../../lib/text';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
-import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useIsAdvisor } from '../../currentUser/api';
 import { useRemoveMember } from '../api';
 import { ContactRows } from './ContactRows';

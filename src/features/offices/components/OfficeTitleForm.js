@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../../components/ui/FormTextField';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
 import { createTextSchema } from '../../../lib/textSchema';
-import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useOfficeSubmission } from '../useOfficeSubmission';
 
 const titleSchema = z.object({

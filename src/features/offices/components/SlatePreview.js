@@ -1,11 +1,11 @@
 import { Badge } from '../../../components/ui/Badge';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Section } from '../../../components/ui/Section';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { addDaysToDate } from '../../../lib/dates';
 import { formatCount, formatList, joinDetails } from '../../../lib/text';
-import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useHandOverSlate } from '../api';
 import { formatTermDate } from '../terms';
 import { useOfficeSubmission } from '../useOfficeSubmission';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ConfirmedSubmitButton } from '../../../components/ui/ConfirmedSubmitButton';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
-import { OfflineChangesBar } from '../../calendars/components/ManageHeader';
 import { useDeleteTerm, useEndTerm, useUpdateTerm } from '../api';
 import { isValidTerm } from '../terms';
 import { useOfficeSubmission } from '../useOfficeSubmission';
