@@ -8,7 +8,7 @@ import {
   postAuth,
   verifyEmail,
 } from '../../server/test/support/accounts.js';
-import { captureScreen } from '../support/screenshots.js';
+import { captureScreen, captureWhenVisible } from '../support/screenshots.js';
 import {
   enterCode,
   enterLastCode,
@@ -18,11 +18,6 @@ import {
   submitSignUp,
 } from '../support/signIn.js';
 import { expect, test } from '../support/test.js';
-
-async function captureWhenVisible(device, text, name) {
-  await expect(device.getText(text)).toBeVisible();
-  await captureScreen(device, name);
-}
 
 /** Opens a screen from a button, captures it once `text` shows, and goes back. */
 async function captureSubscreen(device, buttonName, text, name) {

@@ -1,7 +1,7 @@
 import { createEditor } from '../../server/test/support/eventEdits.js';
 import { createEventFixture, createMember } from '../../server/test/support/fixtures.js';
-import { captureScreen, signInDemoUser } from '../support/screenshots.js';
-import { expect, test } from '../support/test.js';
+import { captureScreen, captureWhenVisible, signInDemoUser } from '../support/screenshots.js';
+import { test } from '../support/test.js';
 
 const MEETING_FIELDS = {
   title: 'Stated Meeting',
@@ -19,11 +19,6 @@ const MEETING_FIELDS = {
 async function createMeeting(server) {
   const fixture = await createEventFixture(server, MEETING_FIELDS, { name: 'Black Hawk Chapter' });
   return { ...fixture, editor: createEditor(server, fixture) };
-}
-
-async function captureWhenVisible(device, text, name) {
-  await expect(device.getText(text)).toBeVisible();
-  await captureScreen(device, name);
 }
 
 test('a new event', async ({ device, server }) => {

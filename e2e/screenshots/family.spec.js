@@ -24,6 +24,9 @@ test('the family, a dependent and their forms', async ({ device, server }) => {
   await device.pressButton('Back');
   await device.pressButton(/^Eli Brandt/);
   await captureScreen(device, 'family-dependent');
+  await device.pressButton('Edit');
+  await captureScreen(device, 'family-edit');
+  await device.pressButton('Back');
   await device.pressButton('Delete Eli’s profile');
   await captureScreen(device, 'family-delete-dependent');
 

@@ -27,6 +27,11 @@ export async function captureScreen(device, name, { isLoading = false } = {}) {
   await applyVariant('light');
 }
 
+export async function captureWhenVisible(device, text, name) {
+  await device.getText(text).waitFor();
+  await captureScreen(device, name);
+}
+
 /** Signs in with a test login; returns its profile with `token`. */
 export async function signInDemoUser(server, login) {
   const { token, user } = await fetchBody(

@@ -1,9 +1,11 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/SessionProvider';
 import { formatInstant } from '../../lib/dates';
 import { Icon } from './Icon';
+import { DetailPaneContext } from './SplitView';
 import { Text } from './Text';
 
 function formatMessage(updatedAt) {
@@ -13,7 +15,9 @@ function formatMessage(updatedAt) {
 
 /** Shows while offline. `updatedAt` is a query's `dataUpdatedAt`; `message` replaces the wording. */
 export function OfflineBar({ updatedAt, message }) {
-  if (!useIsOffline()) return null;
+  // The list beside a detail pane already shows the plain bar.
+  const isRedundant = useContext(DetailPaneContext) && !message;
+  if (!useIsOffline() || isRedundant) return null;
 
   return (
     <View

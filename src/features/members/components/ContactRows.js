@@ -20,7 +20,7 @@ function ContactRow({ icon, text, url }) {
       onPress={openUrl}
     >
       <Icon name={icon} size={18} color="text-muted" />
-      <Text className="flex-1">{text}</Text>
+      <Text className="min-w-0 flex-1">{text}</Text>
     </Touchable>
   );
 }
