@@ -29,7 +29,7 @@ const SECTIONS = {
     icon: 'calendar-outline',
     permission: 'editEvents',
     summaryField: 'upcomingEventCount',
-    formatStatus: (count) => (count > 0 ? `${count} ahead` : 'None planned'),
+    formatStatus: (count) => (count > 0 ? `${count} ahead` : 'None ahead'),
   },
   members: {
     title: 'Members',

@@ -7,6 +7,7 @@ export function InviteCode({ code, variant }) {
     <Text
       variant={variant}
       color="on-hero"
+      className={variant === 'display' ? 'text-center' : 'text-left'}
       style={{ letterSpacing: 2 }}
       accessibilityHint={[...code].join(' ')}
     >
