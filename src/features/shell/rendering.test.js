@@ -20,7 +20,13 @@ import { syncAccount } from '../sync/syncAccount';
 const ANDROID_ENTRY_LIMIT_BYTES = 2_000_000;
 const largeAccount = buildLargeAccount();
 
-afterEach(() => jest.restoreAllMocks());
+const pendingReads = [];
+
+afterEach(() => {
+  // Settling a request clears its timeout.
+  for (const { reject } of pendingReads.splice(0)) reject(new Error('Test has ended'));
+  jest.restoreAllMocks();
+});
 
 async function createCachedApp() {
   const app = createTestApp(largeAccount);
@@ -36,7 +42,9 @@ async function createCachedApp() {
 async function launchFromCache(url) {
   const app = await createCachedApp();
   app.adapters.network.fetch = (request) =>
-    request.method === 'GET' ? new Promise(() => {}) : app.api.fetch(request);
+    request.method === 'GET'
+      ? new Promise((resolve, reject) => pendingReads.push({ reject }))
+      : app.api.fetch(request);
   await app.launchApp(url);
   return app;
 }
