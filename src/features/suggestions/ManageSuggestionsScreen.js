@@ -33,7 +33,7 @@ export function ManageSuggestionsScreen() {
       header={
         <>
           <ScreenHeader overline={calendar?.name} title="Suggestions" />
-          <OfflineBar updatedAt={list.query.dataUpdatedAt} />
+          <OfflineBar message="You’re offline. Review suggestions once you’re back online." />
           <ChipSelect label="Show" labels={STATE_LABELS} value={state} onChange={setState} />
         </>
       }

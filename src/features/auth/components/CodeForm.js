@@ -64,7 +64,7 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
     <>
       <TextInputBox
         label="Code"
-        placeholder="••••••"
+        placeholder="––––––"
         value={text}
         hasError={Boolean(failure) || isLocked}
         style={{ ...CODE_STYLE, letterSpacing: text.length > 6 ? 1 : 8 }}
