@@ -1,4 +1,7 @@
 import { insertInstallationRecord, insertMemberRecord } from '../../dev/records.js';
+import { insertBookmark } from '../../src/modules/bookmarks/repository.js';
+import { insertFollow } from '../../src/modules/follows/repository.js';
+import { upsertRsvp } from '../../src/modules/rsvps/repository.js';
 import { addDependent, TEEN_FIELDS } from '../support/familyFixtures.js';
 import { createCalendarFixture, createMember, createUser, fetchBody } from '../support/fixtures.js';
 import {
@@ -11,9 +14,9 @@ import {
 /** A former officer, who answered and bookmarked the scenario's event before being removed. */
 async function createRemovedMember({ server, calendarId, advisor, occurrence }) {
   const user = await createOfficer(server, calendarId, { ...CURRENT_TERM, sortOrder: 3 });
-  const rsvpUrl = `/v1/occurrences/${occurrence.id}/rsvps/${user.id}`;
-  await fetchBody(server, user, 'PUT', rsvpUrl, { answer: 'going' });
-  await fetchBody(server, user, 'PUT', `/v1/me/bookmarks/${occurrence.id}`);
+  const participation = { userId: user.id, occurrenceId: occurrence.id };
+  await upsertRsvp(server.pool, { ...participation, answer: 'going', guestCount: 0 });
+  await insertBookmark(server.pool, participation);
 
   const removalUrl = `/v1/calendars/${calendarId}/members/${user.id}/remove`;
   await fetchBody(server, advisor, 'POST', removalUrl, {});
@@ -23,7 +26,7 @@ async function createRemovedMember({ server, calendarId, advisor, occurrence }) 
 /** Follows the calendar and has a pending join request, neither of which grants access. */
 async function createNonMember({ server, calendarId }) {
   const user = await createMember(server, calendarId, { status: 'requested' });
-  await fetchBody(server, user, 'PUT', `/v1/me/follows/${calendarId}`);
+  await insertFollow(server.pool, { userId: user.id, calendarId });
   return user;
 }
 

@@ -32,7 +32,7 @@ function createSubscription({ server, member }) {
   return fetchBody(server, member, 'POST', '/v1/me/subscriptions', {});
 }
 
-/** The default value of each path parameter. What an operation can change is new for each caller. */
+/** Creates the resource that each path parameter names by default, and returns its value. */
 export const PATH_PARAMETERS = {
   calendarId: ({ calendarId }) => calendarId,
   eventId: async (scenario) => (await publishScenarioEvent(scenario)).event.id,

@@ -22,7 +22,12 @@ export async function createScenario(server, visibility, callerNames = Object.ke
         groups: visibility === 'public' ? [...groups, 'viewer'] : groups,
       })),
   );
-  return { server, ...fixture, privateText, callers };
+  return { server, ...fixture, privateText, callers, defaultParams: {} };
+}
+
+async function getDefaultParameter(scenario, name) {
+  scenario.defaultParams[name] ??= await PATH_PARAMETERS[name](scenario);
+  return scenario.defaultParams[name];
 }
 
 /** Returns the `{ params, query, body, headers }` of `entry` for `caller`. */
@@ -30,10 +35,11 @@ export async function createRequest({ path }, entry, scenario, caller) {
   const context = { ...scenario, user: caller.token ? caller : await createUser(scenario.server) };
   const resolveValue = (value) => (typeof value === 'function' ? value(context) : value);
 
-  const sources = { ...PATH_PARAMETERS, ...(await resolveValue(entry.params)) };
+  const overrides = (await resolveValue(entry.params)) ?? {};
   const params = {};
   for (const [, name] of path.matchAll(PATH_PLACEHOLDER)) {
-    params[name] = await resolveValue(sources[name]);
+    params[name] =
+      (await resolveValue(overrides[name])) ?? (await getDefaultParameter(scenario, name));
   }
 
   return {
@@ -48,5 +54,9 @@ export async function createRequest({ path }, entry, scenario, caller) {
 export async function callOperation(operation, entry, scenario, caller) {
   const { params, ...request } = await createRequest(operation, entry, scenario, caller);
   const url = operation.path.replace(PATH_PLACEHOLDER, (_, name) => params[name]);
-  return scenario.server.app.inject({ ...request, method: operation.method, url });
+  const response = await scenario.server.app.inject({ ...request, method: operation.method, url });
+
+  // Only a successful write can change a resource, after which the next caller needs a new one.
+  if (operation.method !== 'get' && response.statusCode < 300) scenario.defaultParams = {};
+  return response;
 }
