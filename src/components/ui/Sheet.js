@@ -1,5 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../theme/tokens';
@@ -16,6 +24,15 @@ const TOP_MARGIN = 12;
 const ANIMATION_CONFIG = { duration: 250 };
 
 export const InsideSheetContext = createContext(false);
+
+// A render at the end of the closing animation makes the library keep the sheet mounted for good,
+// just below the window, where a rotation reveals it. So a closed sheet skips its renders.
+const SheetModal = memo(
+  function SheetModal({ isOpen, ...props }) {
+    return <BottomSheetModal {...props} />;
+  },
+  (previousProps, { isOpen }) => !isOpen,
+);
 
 function Backdrop({ style, ...props }) {
   const { scrim } = useColors();
@@ -153,8 +170,9 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
   }
 
   return (
-    <BottomSheetModal
+    <SheetModal
       ref={modalRef}
+      isOpen={isOpen}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -176,6 +194,6 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
           <SheetContent onClose={requestClose} {...contentProps} />
         </SetSheetGuardContext>
       </SheetScrollView>
-    </BottomSheetModal>
+    </SheetModal>
   );
 }
