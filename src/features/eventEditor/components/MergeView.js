@@ -82,6 +82,7 @@ export function MergeView({ merge, isPending, onApply, onBack }) {
       <ButtonRow>
         <Button
           label="Edit more"
+          className="grow"
           tone="muted"
           isDisabled={isDisabled || isPending}
           onPress={() => onApply({ resolutions, shouldPublish: false })}

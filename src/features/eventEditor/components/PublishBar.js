@@ -12,10 +12,16 @@ export function PublishBar({ isPending, onDiscard, onPublish }) {
     <>
       <FormErrorSummary />
       <ButtonRow>
-        <Button label="Discard" tone="muted" isDisabled={isPending} onPress={onDiscard} />
+        <Button
+          label="Discard"
+          tone="muted"
+          className="grow"
+          isDisabled={isPending}
+          onPress={onDiscard}
+        />
         <Button
           label={isUploading ? 'Uploading…' : 'Publish'}
-          className="grow"
+          className="grow-[9]"
           isDisabled={isOffline || isUploading}
           isLoading={isPending}
           onPress={onPublish}

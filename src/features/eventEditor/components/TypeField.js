@@ -1,13 +1,11 @@
-import { Chip, ChipGroup, ChipScroller } from '../../../components/ui/Chip';
-import { useLayout } from '../../../theme/useLayout';
+import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { EVENT_TYPES } from '../../occurrences/eventTypes';
 import { useEditorActions, useEditorState } from '../editorStore';
 
 export function TypeChips({ value, onChange }) {
-  // In the compact layout a scrolling row can end between two chips, and so look complete.
-  const Container = useLayout().isCompact ? ChipGroup : ChipScroller;
   return (
-    <Container label="Event type">
+    <ChipRow label="Event type">
       {Object.entries(EVENT_TYPES).map(([type, { label, icon }]) => (
         <Chip
           key={type}
@@ -17,7 +15,7 @@ export function TypeChips({ value, onChange }) {
           onPress={() => onChange(type)}
         />
       ))}
-    </Container>
+    </ChipRow>
   );
 }
 

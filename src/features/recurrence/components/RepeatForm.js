@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { describeRule } from '../describeRule';
 import { createRepeat, formatRule, parseRule } from '../repeat';
 import { useRulePreview } from '../useRulePreview';
@@ -39,7 +40,7 @@ export function RepeatForm({ initialRule, startDate, timeZone, onChange, onDone 
 
   return (
     <>
-      <ChipGroup label="Repeats">
+      <ChipRow label="Repeats">
         <Chip label="Once" isSelected={rrule === null} onPress={() => setRepeat(null)} />
         {Object.entries(FREQUENCY_LABELS).map(([frequency, label]) => (
           <Chip
@@ -49,7 +50,7 @@ export function RepeatForm({ initialRule, startDate, timeZone, onChange, onDone 
             onPress={() => selectFrequency(frequency)}
           />
         ))}
-      </ChipGroup>
+      </ChipRow>
       {repeat && (
         <>
           <IntervalOption {...optionProps} />
