@@ -5,15 +5,13 @@ import {
 } from '../../server/test/support/fixtures.js';
 import { expect, test } from '../support/test.js';
 
+const LATER_EVENT = { title: 'Car Wash', startDate: '2027-03-27', endDate: '2027-03-27' };
+
 test.use({ initialVariant: 'tablet-landscape' });
 
 test('rotating keeps the selected event and the search text', async ({ device, server }) => {
   const fixture = await createEventFixture(server);
-  await publishEvent(server, fixture, {
-    title: 'Car Wash',
-    startDate: '2027-03-27',
-    endDate: '2027-03-27',
-  });
+  await publishEvent(server, fixture, LATER_EVENT);
   await device.launchAppAs(fixture.member);
   await device.pressButton('Search');
   await device.getControl('searchbox', 'Search events').fill('wash');
@@ -57,4 +55,21 @@ test('a sheet that fills the window stays inside it when the window shrinks', as
 
   await expect(device.getControl('button', 'Close')).toBeInViewport({ ratio: 1 });
   await expect(device.getControl('radio', 'July')).toBeInViewport({ ratio: 1 });
+});
+
+test('deleting the selected event shows the next one', async ({ device, server }) => {
+  const fixture = await createEventFixture(server);
+  await publishEvent(server, fixture, LATER_EVENT);
+  await device.launchAppAs(fixture.advisor);
+  await device.pressButton(/^Car Wash/);
+  await expect(device.getControl('heading', 'Car Wash')).toBeVisible();
+
+  await device.pressButton('Manage event');
+  await device.pressButton('Delete');
+  await device
+    .getControl('dialog', /^Delete/)
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+
+  await expect(device.getControl('heading', 'Pancake Breakfast')).toBeVisible();
 });
