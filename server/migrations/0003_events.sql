@@ -57,7 +57,7 @@ create table occurrences (
   ends_at timestamptz not null check (ends_at >= starts_at),
   -- Cancelled by an editor.
   is_cancelled boolean not null default false,
-  -- No longer produced by the rule, and retained for its RSVPs or bookmarks.
+  -- No longer produced by the rule, and retained for its participants or its cancellation.
   is_dropped boolean not null default false,
   status text not null generated always as (
     case when is_cancelled or is_dropped then 'cancelled' else 'scheduled' end

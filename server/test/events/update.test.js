@@ -193,3 +193,18 @@ test('venue suggestions are refused to a non-member', async () => {
 
   assert.equal(statusCode, 403);
 });
+
+test('a cancelled date stays cancelled when its series is shortened and extended again', async () => {
+  const fixture = await createEventFixture(server, { rrule: 'FREQ=WEEKLY;COUNT=2' });
+  const cancelUrl = `/v1/occurrences/${fixture.occurrences[1].id}/cancel`;
+  await fetchBody(server, fixture.advisor, 'POST', cancelUrl, { baseVersion: 1 });
+
+  await putEvent(server, fixture, { baseVersion: 2, rrule: 'FREQ=WEEKLY;COUNT=1' });
+  await putEvent(server, fixture, { baseVersion: 3, rrule: 'FREQ=WEEKLY;COUNT=3' });
+
+  const occurrences = await listOccurrences(server, fixture.member);
+  assert.deepEqual(
+    occurrences.map(({ status }) => status),
+    ['scheduled', 'cancelled', 'scheduled'],
+  );
+});

@@ -41,7 +41,9 @@ function planEventUpdate({ oldEvent, event, rows, now }) {
     expected: expandEvent(event, event.expandedUntil),
     now,
   });
-  const droppedRows = unpairedRows.filter((row) => row.participantIds.length > 0);
+  const droppedRows = unpairedRows.filter(
+    (row) => row.isCancelled || row.participantIds.length > 0,
+  );
   const updates = [
     ...pairs.map(({ row, schedule }) => [row, assignSchedule(event, row, schedule)]),
     ...droppedRows.map((row) => [row, { ...row, isDropped: true }]),
