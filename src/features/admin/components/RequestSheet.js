@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
@@ -79,10 +80,15 @@ function RequestDeclineForm({ request: { id, requester }, onDone }) {
 
 function RequestDecision({ request, onDone }) {
   const [isDeclining, setIsDeclining] = useState(false);
-  const DecisionForm = isDeclining ? RequestDeclineForm : ApprovalForm;
+  // Both forms stay mounted, so that switching keeps what was typed.
   return (
     <>
-      <DecisionForm request={request} onDone={onDone} />
+      <View className="gap-3" style={{ display: isDeclining ? 'none' : 'flex' }}>
+        <ApprovalForm request={request} onDone={onDone} />
+      </View>
+      <View className="gap-3" style={{ display: isDeclining ? 'flex' : 'none' }}>
+        <RequestDeclineForm request={request} onDone={onDone} />
+      </View>
       <Button
         label={isDeclining ? 'Don’t decline' : 'Decline'}
         tone="muted"
