@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -35,15 +35,16 @@ function BookmarkButton({ occurrence }) {
 /** Keeps the status bar legible over any poster. */
 function StatusBarScrim({ height }) {
   const { background } = useColors();
+  const gradientId = useId();
   return (
     <Svg width="100%" height={height}>
       <Defs>
-        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={background} stopOpacity={0.7} />
           <Stop offset="1" stopColor={background} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
 }
