@@ -15,4 +15,6 @@ export async function seedNotifications(client, { calendars, now }) {
      where occurrence_id is not null`,
     [addMilliseconds(now, -HOUR_MS)],
   );
+  // The fake senders would print these over the test logins.
+  await client.query('delete from deliveries');
 }
