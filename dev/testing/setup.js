@@ -41,7 +41,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // With an empty cache, opening a screen also transforms its modules.
-configure({ asyncUtilTimeout: process.env.CI ? 30_000 : 10_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // The timers of a query cache outlive the app that a test unmounts.
 const queryTimeouts = [];
