@@ -1,9 +1,17 @@
+import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 
-/** `variant`, `weight` and `color` are token names. */
-export function Text({ variant = 'body', weight, color = 'text', style, ...props }) {
+const NUMBER_WITH_UNIT = /(\d) (AM|PM|mi)\b/g;
+
+/** Keeps "7:00 PM" and "0.4 mi" on one line. */
+function insertNoBreakSpaces(child) {
+  return typeof child === 'string' ? child.replace(NUMBER_WITH_UNIT, '$1\u00a0$2') : child;
+}
+
+/** `variant`, `weight` and `color` are token names. `selectable` text is copied, so it stays as is. */
+export function Text({ variant = 'body', weight, color = 'text', style, children, ...props }) {
   const colors = useColors();
   const textStyle = { ...TEXT_STYLES[variant], color: colors[color], ...style };
   if (weight) textStyle.fontFamily = FONT_FAMILIES[weight];
@@ -15,6 +23,8 @@ export function Text({ variant = 'body', weight, color = 'text', style, ...props
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={textStyle}
       {...props}
-    />
+    >
+      {props.selectable ? children : Children.map(children, insertNoBreakSpaces)}
+    </NativeText>
   );
 }

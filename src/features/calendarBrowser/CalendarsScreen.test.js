@@ -37,7 +37,7 @@ const WATERLOO = {
 };
 
 const listRegionHeaders = () =>
-  screen.getAllByText(/^\w+ · \d+$/).map((header) => header.props.children);
+  screen.getAllByText(/^\w+ · \d+$/).flatMap((header) => header.props.children);
 
 test('with location allowed, the nearest region comes first', async () => {
   const { adapters, launchApp } = createTestApp({ session: 'guest', calendars });
