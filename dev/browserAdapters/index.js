@@ -27,6 +27,7 @@ export function createDevAdapters({ apiPort }) {
     secureStorage: AsyncStorage,
     imageCache: { prefetch: async () => true, clear: ignoreCall },
     haptics: { playSuccess: ignoreCall, playFailure: ignoreCall, playSelection: ignoreCall },
+    screenReader: { announceMessage: ignoreCall, focusElement: ignoreCall },
     links: {
       openUrl: async (url) => window.open(url, '_blank', 'noopener'),
       openSettings: ignoreCall,

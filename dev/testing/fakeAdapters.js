@@ -41,6 +41,7 @@ export function createFakeAdapters(api) {
     secureStorage: createMemoryStorage(),
     imageCache: { prefetch: createAsyncMock(true), clear: createAsyncMock() },
     haptics: { playSuccess: jest.fn(), playFailure: jest.fn(), playSelection: jest.fn() },
+    screenReader: { announceMessage: jest.fn(), focusElement: jest.fn() },
     links: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
     location: {
       getPermissionStatus: createAsyncMock('undetermined'),

@@ -15,6 +15,7 @@ import { platformSignIn } from './platformSignIn';
 import { posterPicker } from './posterPicker';
 import { createPushGateway } from './pushGateway';
 import { qrScanner } from './qrScanner';
+import { screenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -25,6 +26,7 @@ export function createNativeAdapters({ apiUrl }) {
     secureStorage,
     imageCache,
     haptics,
+    screenReader,
     links,
     location,
     maps,

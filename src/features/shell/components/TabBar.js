@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Logo } from '../../../components/ui/Logo';
 import { useScreenInsets } from '../../../components/ui/screenInsets';
@@ -8,6 +8,10 @@ import { FLOATING_SHADOW } from '../../../theme/tokens';
 import { useLayout } from '../../../theme/useLayout';
 
 export const TAB_BAR_HEIGHT = 64;
+
+// iOS has no trait for "tablist". Within a "tabbar", VoiceOver speaks each child as a tab.
+const TAB_LIST_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export const TABS = {
   index: { label: 'Feed', icon: 'home' },
@@ -45,7 +49,7 @@ function Rail({ children }) {
       style={{ paddingTop: top, paddingLeft: left + 12 }}
     >
       <Logo />
-      <View role="tablist" className="shrink rounded-[32px] bg-surface p-1.5">
+      <View {...TAB_LIST_PROPS} className="shrink rounded-[32px] bg-surface p-1.5">
         {children}
       </View>
     </View>
@@ -61,7 +65,7 @@ function FloatingBar({ children }) {
       style={{ bottom }}
     >
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
         className="w-full max-w-[440px] flex-row rounded-full bg-surface-floating p-1.5"
         style={{ ...FLOATING_SHADOW, height: TAB_BAR_HEIGHT }}
       >
