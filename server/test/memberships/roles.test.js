@@ -12,6 +12,7 @@ import {
   findPresetRole,
   grantMemberPermissions,
 } from '../support/membershipFixtures.js';
+import { listTitles } from '../support/notificationFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -121,6 +122,15 @@ test('a youth cannot become an advisor', async () => {
   const response = await server.request(advisor, 'PUT', getAssignmentUrl(member));
 
   assert.deepEqual(getErrorResult(response), [409, 'ADVISOR_NOT_ADULT']);
+});
+
+test('a member who is given the advisor role is notified', async () => {
+  const { calendarId, advisor, getAssignmentUrl } = await createRoleFixture('advisor');
+  const adult = await createMember(server, calendarId);
+
+  await fetchBody(server, advisor, 'PUT', getAssignmentUrl(adult));
+
+  assert.deepEqual(await listTitles(server, adult), ['You’re now an advisor']);
 });
 
 test('the last advisor cannot step down', async () => {

@@ -15,6 +15,7 @@ import {
   listOccurrences,
   publishEvent,
 } from '../support/fixtures.js';
+import { listNotifications, listTitles } from '../support/notificationFixtures.js';
 import { createAdmin } from '../support/officeFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -43,6 +44,13 @@ function sendTakedown(method, targetType, targetId) {
 
 function appointAdvisor(calendarId, email) {
   return server.request(admin, 'POST', `/v1/admin/calendars/${calendarId}/advisors`, { email });
+}
+
+async function createSplitSeriesFixture(calendarOverrides) {
+  const fixture = await createEventFixture(server, TUESDAY_SERIES, calendarOverrides);
+  const changes = { startTime: '09:00' };
+  await createEditor(server, fixture).saveEdit(fixture.occurrences[2], 'following', changes);
+  return fixture;
 }
 
 function markDeleted(user) {
@@ -129,12 +137,81 @@ test('a dismissed report leaves the queue and its event stays visible', async ()
   assert.equal((await server.request(GUEST, 'GET', `/v1/events/${event.id}`)).statusCode, 200);
 });
 
+test('an admin is notified of a report once, without its text', async () => {
+  const newAdmin = await createAdmin(server);
+  const { member, occurrence } = await createEventFixture(server);
+
+  await reportEvent(member, occurrence, { category: 'privacy', note: 'It names my son.' });
+  await reportEvent(member, occurrence);
+
+  const notifications = await listNotifications(server, newAdmin);
+  assert.deepEqual(
+    notifications.map(({ title, body, path }) => ({ title, body, path })),
+    [{ title: 'New report', body: 'An event is waiting for review.', path: '/admin' }],
+  );
+});
+
+for (const [description, isDismissed, runTime, expectedCount] of [
+  ['keeps a closed report for 90 days', true, '2027-05-30T18:00:00Z', 1],
+  ['deletes a closed report after 90 days', true, '2027-05-30T18:00:01Z', 0],
+  ['keeps an open report of any age', false, '2028-03-01T18:00:00Z', 1],
+]) {
+  test(`pruneReports ${description}`, async () => {
+    const { member, event, occurrence } = await createEventFixture(server);
+    await reportEvent(member, occurrence);
+    const [{ id }] = await listReports(event.id);
+    if (isDismissed) await fetchBody(server, admin, 'POST', `/v1/admin/reports/${id}/dismiss`);
+    server.clock.setTime(runTime);
+
+    await server.runJob('pruneReports');
+
+    const { rowCount } = await server.pool.query('select from reports where id = $1', [id]);
+    assert.equal(rowCount, expectedCount);
+  });
+}
+
+for (const [targetType, expected] of [
+  ['calendar', 'Test Chapter was taken down'],
+  ['event', 'Pancake Breakfast was taken down'],
+]) {
+  test(`an advisor is notified once of the takedown of their ${targetType}`, async () => {
+    const { calendarId, advisor, event } = await createEventFixture(server);
+    const targetId = targetType === 'event' ? event.id : calendarId;
+
+    await sendTakedown('PUT', targetType, targetId);
+    await sendTakedown('PUT', targetType, targetId);
+
+    assert.deepEqual(await listTitles(server, advisor), [expected]);
+  });
+}
+
 test('a takedown hides an event even from its advisor', async () => {
   const { advisor, event } = await createEventFixture(server);
 
   await sendTakedown('PUT', 'event', event.id);
 
   assert.deepEqual(await listOccurrences(server, advisor), []);
+});
+
+test('a takedown hides every part of a split series', async () => {
+  const { member, event } = await createSplitSeriesFixture();
+
+  await sendTakedown('PUT', 'event', event.id);
+
+  assert.deepEqual(await listOccurrences(server, member), []);
+});
+
+test('a split series is listed as one takedown, which restores every part', async () => {
+  const { member, event } = await createSplitSeriesFixture({ name: 'Split Rock Chapter' });
+  await sendTakedown('PUT', 'event', event.id);
+  const takedowns = (await listQueueItems('takedowns')).filter(
+    ({ calendarName }) => calendarName === 'Split Rock Chapter',
+  );
+  assert.equal(takedowns.length, 1);
+
+  await sendTakedown('DELETE', 'event', takedowns[0].id);
+
+  assert.equal((await listOccurrences(server, member)).length, 4);
 });
 
 test('a takedown closes every report of its target', async () => {
@@ -203,6 +280,16 @@ test('an admin can appoint a second advisor', async () => {
   await appointAdvisor(calendarId, adult.email);
 
   assert.equal((await getProfile(server, adult)).memberships[0].isAdvisor, true);
+});
+
+test('an appointed advisor is notified once', async () => {
+  const { calendarId } = await createCalendarFixture(server);
+  const adult = await createUser(server);
+
+  await appointAdvisor(calendarId, adult.email);
+  await appointAdvisor(calendarId, adult.email);
+
+  assert.deepEqual(await listTitles(server, adult), ['You’re now an advisor']);
 });
 
 test('an email without an account cannot be appointed', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCalendarFixture, createUser, fetchBody, getProfile } from '../support/fixtures.js';
+import { listTitles } from '../support/notificationFixtures.js';
 import {
   CALENDAR_REQUEST_FIELDS,
   createAdmin,
@@ -144,6 +145,23 @@ test('for a youth, the named adult becomes the advisor and the youth a member', 
   const { status, isAdvisor } = await getMembership(requester);
   assert.deepEqual({ status, isAdvisor }, { status: 'active', isAdvisor: false });
   assert.equal((await getMembership(adult)).isAdvisor, true);
+});
+
+test('the adult who is named as the advisor is notified', async () => {
+  const { request } = await createRequestFixture({ age: 15 });
+  const adult = await createUser(server);
+
+  await decideRequest(request, 'approve', { advisorEmail: adult.email });
+
+  assert.deepEqual(await listTitles(server, adult), ['You’re now an advisor']);
+});
+
+test('a requester who becomes the advisor gets one notification', async () => {
+  const { requester, request } = await createRequestFixture();
+
+  await decideRequest(request, 'approve', { advisorEmail: requester.email });
+
+  assert.deepEqual(await listTitles(server, requester), ['Your calendar request was approved']);
 });
 
 test('naming a youth as the advisor creates nothing', async () => {

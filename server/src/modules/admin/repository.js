@@ -1,4 +1,13 @@
 const TAKEDOWN_TABLES = { calendar: 'calendars', event: 'events' };
+const TAKEDOWN_ROWS_SQL = {
+  calendar: `
+    select id, id as "calendarId", name as title, taken_down_at is not null as "isTakenDown"
+    from calendars where id = $1`,
+  // "This and following" edits divide a series into several events.
+  event: `
+    select id, calendar_id as "calendarId", title, taken_down_at is not null as "isTakenDown"
+    from events where id = $1 or series_id = (select series_id from events where id = $1)`,
+};
 
 export async function findAccountByEmail(client, email) {
   const { rows } = await client.query(
@@ -36,6 +45,7 @@ export async function listCalendarsWithoutAdvisor(client, { afterKey, limit }) {
   return rows;
 }
 
+/** A divided series is listed once. */
 export async function listTakedowns(client, { afterKey, limit }) {
   const { rows } = await client.query(
     `select * from (
@@ -46,7 +56,10 @@ export async function listTakedowns(client, { afterKey, limit }) {
        select 'event', e.id, e.title, c.name, e.taken_down_at
        from events e
        join calendars c on c.id = e.calendar_id
-       where e.taken_down_at is not null
+       where e.taken_down_at is not null and not exists (
+         select from events part
+         where part.series_id = e.series_id and part.taken_down_at is not null and part.id < e.id
+       )
      ) takedown
      where ("createdAt", id) > ($1, $2)
      order by "createdAt", id limit $3`,
@@ -55,11 +68,19 @@ export async function listTakedowns(client, { afterKey, limit }) {
   return rows;
 }
 
-/** A null `takenDownAt` restores the target. Returns whether the target exists. */
-export async function updateTakedown(client, { targetType, targetId }, takenDownAt) {
-  const { rowCount } = await client.query(
-    `update ${TAKEDOWN_TABLES[targetType]} set taken_down_at = $2 where id = $1`,
-    [targetId, takenDownAt],
+/** Returns `{ id, calendarId, title, isTakenDown }` of each row that a takedown applies to. */
+export async function lockTakedownRows(client, { targetType, targetId }) {
+  const { rows } = await client.query(
+    `${TAKEDOWN_ROWS_SQL[targetType]} order by id for no key update`,
+    [targetId],
   );
-  return rowCount > 0;
+  return rows;
+}
+
+/** A null `takenDownAt` restores the rows. */
+export async function updateTakedown(client, { targetType, ids, takenDownAt }) {
+  await client.query(
+    `update ${TAKEDOWN_TABLES[targetType]} set taken_down_at = $2 where id = any ($1)`,
+    [ids, takenDownAt],
+  );
 }

@@ -58,7 +58,7 @@ export default async function registerAdminRoutes(app) {
   app.delete('/v1/admin/takedowns/:targetType/:targetId', {
     schema: { operationId: 'restoreTarget', ...takedownRouteSchema },
     async handler({ caller, params }, reply) {
-      await restoreTarget(app.pool, caller, params);
+      await runTransaction(app.pool, (client) => restoreTarget(client, caller, params));
       reply.code(204);
     },
   });

@@ -1,8 +1,10 @@
 import { isAdult } from '../../lib/age.js';
 import { BadRequestError, ConflictError, NotFoundError } from '../../lib/errors.js';
-import { appointAdvisorByEmail } from '../admin/service.js';
+import { getAccountByEmail } from '../admin/service.js';
 import { listQueuePage } from '../adminQueue/service.js';
 import { createCalendar } from '../calendarCreation/service.js';
+import { notifyNewAdvisor } from '../members/notices.js';
+import { appointAdvisor } from '../members/service.js';
 import { activateMembership } from '../memberships/lifecycle.js';
 import { notifyCalendarDecision, notifyCalendarRequest } from '../notifications/notices.js';
 import { requireAdmin } from '../permissions/service.js';
@@ -81,10 +83,9 @@ export async function approveCalendarRequest(client, caller, { calendarRequestId
 
   const calendarId = await createCalendar(client, { ...request, now });
   await activateMembership(client, { calendarId, userId: requester.id, now });
-  await appointAdvisorByEmail(client, caller, {
-    calendarId,
-    email: advisorEmail ?? requester.email,
-  });
+  const { userId } = await getAccountByEmail(client, advisorEmail ?? requester.email);
+  await appointAdvisor(client, { calendarId, userId, now });
+  if (userId !== requester.id) await notifyNewAdvisor(client, caller, { calendarId, userId });
   await notifyCalendarDecision(client, caller, {
     userId: requester.id,
     name: request.name,

@@ -65,13 +65,15 @@ export async function insertMemberRole(client, { calendarId, userId, roleId }) {
   );
 }
 
+/** Returns false if the member already has the role. */
 export async function insertAdvisorRole(client, { calendarId, userId }) {
-  await client.query(
+  const { rowCount } = await client.query(
     `insert into membership_roles (calendar_id, user_id, role_id)
      select $1, $2, id from roles where calendar_id = $1 and preset = 'advisor'
      on conflict do nothing`,
     [calendarId, userId],
   );
+  return rowCount > 0;
 }
 
 export async function deleteMemberRole(client, { calendarId, userId, roleId }) {

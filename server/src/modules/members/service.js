@@ -15,6 +15,7 @@ import {
 } from '../memberships/repository.js';
 import { requireAdvisor, requireMemberViewer, requirePermission } from '../permissions/service.js';
 import { getRole } from '../roles/service.js';
+import { notifyNewAdvisor } from './notices.js';
 import {
   deleteMemberRole,
   findAdvisorCandidate,
@@ -50,7 +51,10 @@ async function requireActiveMember(client, { calendarId, userId }) {
   if (membership?.status !== 'active') throw new NotFoundError('Member', userId);
 }
 
-/** Makes an adult an active member and an advisor. The caller checks who may appoint. */
+/**
+ * Makes an adult an active member and an advisor, and returns false if they already were one. The
+ * caller checks who may appoint.
+ */
 export async function appointAdvisor(client, { calendarId, userId, now }) {
   const user = await findAdvisorCandidate(client, userId);
   if (!user) throw new NotFoundError('User', userId);
@@ -58,7 +62,7 @@ export async function appointAdvisor(client, { calendarId, userId, now }) {
     throw new ConflictError('ADVISOR_NOT_ADULT', `User ${userId} is not an adult with an account`);
   }
   await activateMembership(client, { calendarId, userId, now });
-  await insertAdvisorRole(client, { calendarId, userId });
+  return insertAdvisorRole(client, { calendarId, userId });
 }
 
 async function getAssignableRole(client, caller, { calendarId, userId, roleId }) {
@@ -70,8 +74,12 @@ async function getAssignableRole(client, caller, { calendarId, userId, roleId })
 
 export async function assignRole(client, caller, assignment) {
   const role = await getAssignableRole(client, caller, assignment);
-  if (role.preset === 'advisor') await appointAdvisor(client, { ...assignment, now: caller.now });
-  else await insertMemberRole(client, assignment);
+  if (role.preset === 'advisor') {
+    const isNewAdvisor = await appointAdvisor(client, { ...assignment, now: caller.now });
+    if (isNewAdvisor) await notifyNewAdvisor(client, caller, assignment);
+  } else {
+    await insertMemberRole(client, assignment);
+  }
 }
 
 export async function unassignRole(client, caller, assignment) {

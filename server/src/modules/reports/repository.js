@@ -3,14 +3,19 @@ const TARGET_ID = `coalesce(
   (select o.event_id from occurrences o where o.id = r.occurrence_id), r.event_id, r.calendar_id
 )`;
 
-/** A second open report of the same target by the same user replaces the first one's reason. */
+/**
+ * A second open report of the same target by the same user replaces the first one's reason. Returns
+ * whether the report is new.
+ */
 export async function upsertReport(client, { userId, now }, report) {
-  await client.query(
+  const newId = crypto.randomUUID();
+  const { rows } = await client.query(
     `insert into reports (reporter_id, created_at, calendar_id, event_id, occurrence_id, category,
-       note, title, content, poster_id)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       note, title, content, poster_id, id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      on conflict (coalesce(event_id, calendar_id), reporter_id) where status = 'open'
-     do update set category = $6, note = coalesce(nullif($7, ''), reports.note)`,
+     do update set category = $6, note = coalesce(nullif($7, ''), reports.note)
+     returning id`,
     [
       userId,
       now,
@@ -22,8 +27,10 @@ export async function upsertReport(client, { userId, now }, report) {
       report.title,
       report.content,
       report.posterId,
+      newId,
     ],
   );
+  return rows[0].id === newId;
 }
 
 export async function countOpenReports(client, reporterId) {
@@ -75,9 +82,15 @@ export async function dismissOpenReport(client, reportId) {
   return rowCount > 0;
 }
 
-export async function upholdOpenReports(client, targetId) {
+export async function upholdOpenReports(client, targetIds) {
   await client.query(
-    `update reports r set status = 'upheld' where ${TARGET_ID} = $1 and r.status = 'open'`,
-    [targetId],
+    `update reports r set status = 'upheld' where ${TARGET_ID} = any ($1) and r.status = 'open'`,
+    [targetIds],
   );
+}
+
+export async function deleteClosedReportsBefore(client, cutoffTime) {
+  await client.query(`delete from reports where status <> 'open' and created_at < $1`, [
+    cutoffTime,
+  ]);
 }

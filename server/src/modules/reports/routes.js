@@ -14,7 +14,9 @@ export default async function registerReportRoutes(app) {
   app.post('/v1/calendars/:calendarId/reports', {
     schema: { operationId: 'reportCalendar', params: calendarParamsSchema, ...reportRouteSchema },
     async handler({ caller, params, body }, reply) {
-      await reportCalendar(app.pool, caller, { ...params, ...body });
+      await runTransaction(app.pool, (client) =>
+        reportCalendar(client, caller, { ...params, ...body }),
+      );
       reply.code(204);
     },
   });

@@ -3,6 +3,7 @@ import { getCalendar } from '../calendars/service.js';
 import { lockOccurrence } from '../occurrences/service.js';
 import { requireAdmin } from '../permissions/service.js';
 import { parsePosterId } from '../posters/url.js';
+import { notifyAdminsOfReport } from './notices.js';
 import {
   countOpenReports,
   dismissOpenReport,
@@ -20,7 +21,8 @@ async function saveReport(client, caller, { contentLines, ...report }) {
     );
   }
   const content = contentLines.filter(Boolean).join('\n');
-  await upsertReport(client, caller, { ...report, content });
+  const isNew = await upsertReport(client, caller, { ...report, content });
+  if (isNew) await notifyAdminsOfReport(client, caller, report);
 }
 
 export async function reportCalendar(client, caller, report) {
