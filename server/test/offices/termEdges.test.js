@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/lib/time.js';
-import { EVENT_FIELDS } from '../support/fixtures.js';
+import { EVENT_FIELDS, fetchBody } from '../support/fixtures.js';
 import { createOfficeFixture } from '../support/officeFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -89,6 +89,27 @@ test('concurrent and later runs of the job record a transition once', async () =
   await runJobAt(NEW_YORK.startsAt, DAY_MS);
 
   assert.deepEqual(await listTransitions(fixture), ['began 2027-03-05T05:05:00.000Z']);
+});
+
+test('a term that is extended after its end is recorded at its new end', async () => {
+  const fixture = await createFixtureIn(NEW_YORK);
+  await runJobAt(NEW_YORK.endsAt, 5 * MINUTE_MS);
+  const extension = { ...TERM, termEnd: '2027-03-30', baseTerm: TERM };
+  await fetchBody(server, fixture.advisor, 'PUT', fixture.installationUrl, extension);
+
+  await runJobAt(NEW_YORK.endsAt, 10 * DAY_MS);
+
+  assert.deepEqual(await listTransitions(fixture), ['ended 2027-03-31T04:00:00.000Z']);
+});
+
+test('the job skips the term of a member who was removed', async () => {
+  const fixture = await createOfficeFixture(server);
+  const removalUrl = `${fixture.calendarUrl}/members/${fixture.officer.id}/remove`;
+  await fetchBody(server, fixture.advisor, 'POST', removalUrl, { isBlocked: true });
+
+  await server.runJob('evaluateTerms');
+
+  assert.deepEqual(await listTransitions(fixture), []);
 });
 
 test('the job catches up after an outage of three days', async () => {

@@ -43,6 +43,13 @@ export async function deleteInstallation(client, installationId) {
   await client.query('delete from installations where id = $1', [installationId]);
 }
 
+export async function deleteTermTransitions(client, installationId, kinds) {
+  await client.query(
+    'delete from term_transitions where installation_id = $1 and kind = any ($2)',
+    [installationId, kinds],
+  );
+}
+
 /**
  * Records the term edges of the last `lookbackDays` local dates that have no record yet, and
  * returns only those. A term begins on `term_start` and has ended on the day after `term_end`.
@@ -55,10 +62,12 @@ export async function insertDueTermTransitions(client, { now, lookbackDays }) {
        from installations i
        join calendars c on c.id = i.calendar_id and c.taken_down_at is null
        join users u on u.id = i.user_id and u.deleted_at is null
+       join memberships m on m.calendar_id = i.calendar_id and m.user_id = i.user_id
        cross join lateral (
          values ('began', i.term_start), ('ended', i.term_end + 1)
        ) edge (kind, date)
-       where ($1::timestamptz at time zone c.time_zone)::date - edge.date between 0 and $2
+       where m.status = 'active'
+         and ($1::timestamptz at time zone c.time_zone)::date - edge.date between 0 and $2
        order by i.id, edge.kind
        on conflict do nothing
        returning installation_id, kind

@@ -3,12 +3,15 @@ import { addDays } from '../../lib/time.js';
 import { lockActiveMemberIds } from '../memberships/repository.js';
 import {
   deleteInstallation,
+  deleteTermTransitions,
   insertSlate,
   shortenInstallations,
   updateInstallationTerm,
 } from './installationRepository.js';
 import { getRosterInstallation, getRosterOffice, lockOfficeRoster } from './roster.js';
-import { planSlateChange, requireVacancy } from './terms.js';
+import { getTermStatus, planSlateChange, requireVacancy } from './terms.js';
+
+const PENDING_TRANSITION_KINDS = { future: ['began', 'ended'], current: ['ended'], past: [] };
 
 async function requireActiveMembers(client, calendarId, userIds) {
   const activeIds = await lockActiveMemberIds(client, { calendarId, userIds });
@@ -65,6 +68,9 @@ export async function updateTerm(
   if (term.termEnd >= roster.today) await requireActiveMembers(client, calendarId, [userId]);
 
   await updateInstallationTerm(client, { installationId, ...term });
+  // The holder is notified again of an edge that moved into the future.
+  const pendingKinds = PENDING_TRANSITION_KINDS[getTermStatus(term, roster.today)];
+  await deleteTermTransitions(client, installationId, pendingKinds);
 }
 
 /** Withdraws a term's permissions at once. A term without a completed day leaves no record. */
