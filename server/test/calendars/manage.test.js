@@ -8,7 +8,7 @@ import {
   fetchBody,
   getErrorResult,
 } from '../support/fixtures.js';
-import { createRequester } from '../support/membershipFixtures.js';
+import { createInvite, createRequester } from '../support/membershipFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -80,7 +80,39 @@ test('the summary of an advisor has every count', async () => {
     termEnd: '2027-06-30',
     termHourTotal: 0,
     visibility: 'public',
+    setup: {
+      hasMeetingSchedule: true,
+      hasEvents: true,
+      hasInvited: false,
+      hasOfficeRoles: true,
+      hasInstallations: true,
+    },
   });
+});
+
+test('no setup step of a new calendar is done', async () => {
+  const { calendarId, advisor } = await createCalendarFixture(server, { meetingSchedule: '' });
+
+  const { setup } = await getSummary(advisor, calendarId);
+
+  assert.deepEqual(Object.values(setup), [false, false, false, false, false]);
+});
+
+test('an invite completes its setup step', async () => {
+  const fixture = await createCalendarFixture(server);
+
+  await createInvite(server, fixture);
+
+  assert.equal((await getSummary(fixture.advisor, fixture.calendarId)).setup.hasInvited, true);
+});
+
+test('a member who joins after the calendar was created completes the invite step', async () => {
+  const { calendarId, advisor } = await createCalendarFixture(server);
+  server.clock.setTime('2027-03-02T18:00:00Z');
+
+  await createMember(server, calendarId);
+
+  assert.equal((await getSummary(advisor, calendarId)).setup.hasInvited, true);
 });
 
 test('the summary of an officer has only the counts of their permissions', async () => {

@@ -13,7 +13,15 @@ export async function findCalendarCounts(client, { calendarId, now }) {
          select mode() within group (order by term_end) from installations
          where calendar_id = $1
            and ($2::timestamptz at time zone c.time_zone)::date between term_start and term_end
-       ) as "termEnd"
+       ) as "termEnd",
+       json_build_object(
+         'hasMeetingSchedule', c.meeting_schedule <> '',
+         'hasEvents', exists (select from events where calendar_id = $1),
+         'hasInvited', exists (select from invites where calendar_id = $1)
+           or exists (select from memberships where calendar_id = $1 and joined_at > c.created_at),
+         'hasOfficeRoles', exists (select from offices where calendar_id = $1 and role_id is not null),
+         'hasInstallations', exists (select from installations where calendar_id = $1)
+       ) as setup
      from calendars c
      cross join (
        select count(*) filter (where m.status = 'requested') as "requestCount",

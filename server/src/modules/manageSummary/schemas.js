@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { dateSchema, visibilitySchema } from '../../lib/schemas.js';
 
+const setupSchema = z
+  .object({
+    hasMeetingSchedule: z.boolean(),
+    hasEvents: z.boolean(),
+    hasInvited: z.boolean(),
+    hasOfficeRoles: z.boolean(),
+    hasInstallations: z.boolean(),
+  })
+  .describe('Which steps of setting up a new calendar are done.');
+
 export const manageSummarySchema = z
   .object({
     requestCount: z.int(),
@@ -11,6 +21,7 @@ export const manageSummarySchema = z
     termEnd: dateSchema.nullable(),
     termHourTotal: z.number(),
     visibility: visibilitySchema,
+    setup: setupSchema,
   })
   .partial()
   .meta({
