@@ -29,6 +29,15 @@ export function useRemoveMember(calendarId) {
 }
 
 /** Takes a user id. */
+export function useBlockGuardian(calendarId) {
+  return useCalendarMutation(calendarId, (api, userId) =>
+    api.PUT('/v1/calendars/{calendarId}/blocked-users/{userId}', {
+      params: { path: { calendarId, userId } },
+    }),
+  );
+}
+
+/** Takes a user id. */
 export function useUnblockUser(calendarId) {
   return useCalendarMutation(calendarId, (api, userId) =>
     api.DELETE('/v1/calendars/{calendarId}/blocked-users/{userId}', {

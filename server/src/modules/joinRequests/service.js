@@ -2,12 +2,8 @@ import { ConflictError, NotFoundError } from '../../lib/errors.js';
 import { createPage, decodeCursor, instantCursorSchema } from '../../lib/pagination.js';
 import { lockCalendar } from '../calendars/repository.js';
 import { redactPersonalDetails } from '../members/service.js';
-import { activateMembership } from '../memberships/lifecycle.js';
-import {
-  findMembership,
-  updateMembershipRejection,
-  updateMembershipToDeclined,
-} from '../memberships/repository.js';
+import { activateMembership, recordRejection } from '../memberships/lifecycle.js';
+import { findMembership, updateMembershipToDeclined } from '../memberships/repository.js';
 import { notifyJoinDecision } from '../notifications/notices.js';
 import { requireAdvisor, requirePermission } from '../permissions/service.js';
 import { listPendingRequests } from './repository.js';
@@ -45,6 +41,6 @@ export async function declineJoinRequest(client, caller, { reason, isBlocked, ..
   if (isBlocked) await requireAdvisor(client, caller, requester.calendarId);
 
   await updateMembershipToDeclined(client, { ...requester, reason });
-  await updateMembershipRejection(client, { ...requester, isBlocked, now: caller.now });
+  await recordRejection(client, { ...requester, isBlocked, now: caller.now });
   await notifyJoinDecision(client, caller, { ...requester, isApproved: false, reason });
 }

@@ -5,14 +5,10 @@ import { lockCalendar } from '../calendars/repository.js';
 import {
   activateMembership,
   endMembership,
+  recordRejection,
   requireRemainingAdvisor,
 } from '../memberships/lifecycle.js';
-import {
-  clearMembershipBlock,
-  findMembership,
-  listAdvisorIds,
-  updateMembershipRejection,
-} from '../memberships/repository.js';
+import { clearMembershipBlock, findMembership, listAdvisorIds } from '../memberships/repository.js';
 import { requireAdvisor, requireMemberViewer, requirePermission } from '../permissions/service.js';
 import { getRole } from '../roles/service.js';
 import { notifyNewAdvisor } from './notices.js';
@@ -96,7 +92,7 @@ export async function removeMember(client, caller, { calendarId, userId, isBlock
   if (isBlocked || advisorIds.includes(userId)) await requireAdvisor(client, caller, calendarId);
 
   await endMembership(client, { calendarId, userId, now: caller.now });
-  await updateMembershipRejection(client, { calendarId, userId, isBlocked, now: caller.now });
+  await recordRejection(client, { calendarId, userId, isBlocked, now: caller.now });
 }
 
 export async function listBlockedUsers(client, caller, { calendarId, cursor, limit }) {

@@ -10,6 +10,7 @@ import {
   endMemberInstallations,
   insertDefaultRole,
   listAdvisorIds,
+  updateMembershipRejection,
   updateMembershipToRemoved,
   upsertActiveMembership,
 } from './repository.js';
@@ -25,6 +26,14 @@ export async function activateMembership(client, { calendarId, userId, now }) {
 export async function deleteHiddenActivity(client, { calendarIds, userIds, now }) {
   await deleteHiddenFutureRsvps(client, { calendarIds, userIds, now });
   await deleteHiddenFollows(client, { calendarIds, userIds });
+}
+
+/** Follows a decline or a removal. A block also ends the access that the user has as a guardian. */
+export async function recordRejection(client, { calendarId, userId, isBlocked, now }) {
+  await updateMembershipRejection(client, { calendarId, userId, isBlocked, now });
+  if (isBlocked) {
+    await deleteHiddenActivity(client, { calendarIds: [calendarId], userIds: [userId], now });
+  }
 }
 
 /** Rejects if `userId` is the only advisor. The transaction must hold the calendar's lock. */

@@ -1,6 +1,6 @@
 import { Badge } from '../../../components/ui/Badge';
 
-const STATUS_BADGES = {
+export const STATUS_BADGES = {
   active: { label: 'Joined', icon: 'checkmark', tone: 'success' },
   requested: { label: 'Pending', icon: 'time-outline', tone: 'accentContainer' },
   declined: { label: 'Declined', icon: 'close', tone: 'danger' },

@@ -58,7 +58,7 @@ function BlockedUsersSheet({ calendarId, users }) {
       />
       <Sheet
         title="Blocked"
-        subtitle="These people can’t ask to join or use an invite."
+        subtitle="These people can’t ask to join, use an invite, or see the calendar through a child."
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       >

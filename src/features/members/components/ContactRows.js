@@ -1,23 +1,18 @@
-import { useAdapters } from '../../../adapters/context';
 import { RowGroup } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { useFeedback } from '../../../components/ui/useFeedback';
+import { useOpenUrl } from '../../../components/ui/useOpenUrl';
 import { formatPhoneNumber } from '../../../lib/phone';
 
 function ContactRow({ icon, text, url }) {
-  const { links } = useAdapters();
-  const { reportFailure } = useFeedback();
-  const openUrl = () =>
-    links.openUrl(url).catch(() => reportFailure('No app on this device can open that.'));
-
+  const openUrl = useOpenUrl();
   return (
     <Touchable
       role="link"
       label={text}
       className="min-h-[48px] flex-row items-center gap-3 px-4 py-2"
-      onPress={openUrl}
+      onPress={() => openUrl(url)}
     >
       <Icon name={icon} size={18} color="text-muted" />
       <Text className="min-w-0 flex-1">{text}</Text>

@@ -8,6 +8,7 @@ import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActio
 import { useIsAdvisor } from '../../currentUser/api';
 import { useRemoveMember } from '../api';
 import { ContactRows } from './ContactRows';
+import { GuardianBlockButtons } from './GuardianBlockButtons';
 import { MemberRoles } from './MemberRoles';
 
 function RemoveMemberButton({ calendarId, member, isBlocked, onRemoved }) {
@@ -52,6 +53,7 @@ function MemberDetails({ calendarId, member, onRemoved }) {
             : 'Only an advisor can remove an advisor.'}
         </Text>
       )}
+      {isAdvisor && <GuardianBlockButtons calendarId={calendarId} member={member} />}
     </>
   );
 }
