@@ -15,9 +15,10 @@ export function createMailSender({ SMTP_URL, MAIL_FROM, SEND_TIMEOUT_MS }) {
     async sendMail({ to, subject, text, html, headers, messageId }) {
       try {
         await transport.sendMail({ from, to, subject, text, html, headers, messageId });
-      } catch ({ code, responseCode = 'none' }) {
+      } catch ({ code, command, responseCode = 'none' }) {
         throw new DeliveryError(`SMTP delivery failed with ${code}; reply code ${responseCode}`, {
-          isPermanent: code === 'EENVELOPE' && responseCode >= 500,
+          // A refused sender, such as an exhausted quota, is not the fault of this message.
+          isPermanent: command === 'RCPT TO' && responseCode >= 500,
         });
       }
     },

@@ -92,6 +92,13 @@ for (const [responseCode, isPermanent] of [
   });
 }
 
+test('a refused sender is not permanent, because the operator can correct it', async (t) => {
+  const onMailFrom = (address, session, callback) =>
+    callback(Object.assign(new Error('Authentication required'), { responseCode: 530 }));
+
+  await assert.rejects(sendThroughSmtp(t, MAIL, { onMailFrom }), { isPermanent: false });
+});
+
 test('a server that never greets times out', async (t) => {
   await assert.rejects(sendThroughSmtp(t, MAIL, { onConnect() {}, timeoutMs: 200 }), {
     name: 'DeliveryError',
