@@ -8,21 +8,32 @@ export const MAX_PUSH_BATCH_SIZE = 100;
 
 // Keeps a payload under the 4 KB that APNs and FCM accept.
 const MAX_BODY_LENGTH = 400;
-// Matches the app's src/adapters/pushGateway.js.
-const ANDROID_CHANNEL_ID = 'updates';
+// Both match the app's src/adapters/systemNotifications.js.
+const UPDATE_CHANNEL_ID = 'updates';
+const SILENT_CHANNEL_ID = 'terms';
 // The relay passes on the reason of APNs or the message of FCM, and has no error codes.
 const INVALID_TOKEN_PATTERN =
   /unregistered|NotRegistered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i;
 
 function createIosFields({ collapseId, alert }) {
-  const fields = { platform: 1, topic: APPLICATION_ID, collapse_id: collapseId };
-  return alert
-    ? { ...fields, push_type: 'alert', sound: 'default' }
-    : { ...fields, push_type: 'background', content_available: true };
+  // content_available starts the app's background task, for an alert too.
+  const fields = {
+    platform: 1,
+    topic: APPLICATION_ID,
+    collapse_id: collapseId,
+    content_available: true,
+  };
+  if (!alert) return { ...fields, push_type: 'background' };
+
+  const presentation = alert.isSilent ? { interruption_level: 'passive' } : { sound: 'default' };
+  return { ...fields, push_type: 'alert', ...presentation };
 }
 
 function createAndroidFields({ collapseId, alert }) {
-  const notification = alert && { tag: collapseId, channel_id: ANDROID_CHANNEL_ID };
+  const notification = alert && {
+    tag: collapseId,
+    channel_id: alert.isSilent ? SILENT_CHANNEL_ID : UPDATE_CHANNEL_ID,
+  };
   return { platform: 2, android: { collapse_key: collapseId, notification } };
 }
 
@@ -44,9 +55,9 @@ function createRelayNotification(push) {
 export function createPushSender({ PUSH_RELAY_URL, SEND_TIMEOUT_MS }) {
   return {
     /**
-     * Sends `{ id, token, platform, collapseId, data, alert? }` objects; one without `alert` is a
-     * background push. Returns `{ id, isTokenInvalid }` for each that failed. Rejects with a
-     * DeliveryError if the relay does not take the request.
+     * Sends `{ id, token, platform, collapseId, data, alert?: { title, body, isSilent } }` objects;
+     * one without `alert` is a background push. Returns `{ id, isTokenInvalid }` for each that
+     * failed. Rejects with a DeliveryError if the relay does not take the request.
      */
     async sendPushes(pushes) {
       const response = await sendDeliveryRequest(PUSH_RELAY_URL, {

@@ -138,7 +138,7 @@ test('a cancellation reaches only followers with notifyChanges', async () => {
 test('a follower who is going and bookmarked gets one alert and no mail', async () => {
   const fixture = await createGoingFixture();
   const user = await createFollower(server, fixture);
-  const token = await registerPushToken(server, user);
+  const token = await registerPushToken(server, user, { platform: 'android' });
   await putAnswer(server, user, fixture.occurrence);
   await addBookmark(user, fixture.occurrence);
 

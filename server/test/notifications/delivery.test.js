@@ -20,6 +20,7 @@ import {
   putAnswer,
   registerPushToken,
 } from '../support/notificationFixtures.js';
+import { createOfficeFixture, EXPIRED_TERM } from '../support/officeFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -71,11 +72,12 @@ async function startSmtpServer(t, behavior) {
 }
 
 /** Cancels an event that the member is going to. With `platform`, the member has a push token. */
-async function createCancellation({ platform, ...eventFields } = {}) {
+async function createCancellation({ platform, canAlert, ...eventFields } = {}) {
   const fixture = await createEventFixture(server, eventFields);
   await putAnswer(server, fixture.member, fixture.occurrence);
   await server.runQueuedJobs();
-  const token = platform && (await registerPushToken(server, fixture.member, { platform }));
+  const token =
+    platform && (await registerPushToken(server, fixture.member, { platform, canAlert }));
   assert.equal((await cancelFixture(server, fixture)).statusCode, 200);
   return { ...fixture, token };
 }
@@ -86,19 +88,20 @@ async function runSendersAfter(minuteCount) {
   await server.runJob('sendMails');
 }
 
-test('iOS gets an alert and then a background push', async (t) => {
+test('iOS gets one push that both alerts and starts the background task', async (t) => {
   const relay = await startRelay(t);
   const { member, occurrence, token } = await createCancellation({ platform: 'ios' });
 
   const [{ id }] = await listNotifications(server, member);
 
-  const [alert, background] = relay.entries;
+  const [alert, ...otherEntries] = relay.entries;
   assert.deepEqual(alert, {
     notif_id: alert.notif_id,
     tokens: [token],
     platform: 1,
     topic: 'org.trestle.app',
     push_type: 'alert',
+    content_available: true,
     priority: 'high',
     sound: 'default',
     collapse_id: id,
@@ -109,11 +112,42 @@ test('iOS gets an alert and then a background push', async (t) => {
       body: { notificationId: id, userId: member.id, path: `/occurrences/${occurrence.id}` },
     },
   });
+  assert.deepEqual(otherEntries, []);
+});
+
+test('iOS without the alert permission gets a background push', async (t) => {
+  const relay = await startRelay(t);
+  await createCancellation({ platform: 'ios', canAlert: false });
+
+  await server.runQueuedJobs();
+
   assert.deepEqual(
-    [background.push_type, background.content_available, background.priority, background.title],
-    ['background', true, 'normal', undefined],
+    relay.entries.map((push) => [
+      push.push_type,
+      push.content_available,
+      push.priority,
+      push.title,
+    ]),
+    [['background', true, 'normal', undefined]],
   );
 });
+
+for (const [platform, expected] of Object.entries({
+  ios: [undefined, 'passive', undefined],
+  android: [undefined, undefined, 'terms'],
+})) {
+  test(`the midnight push about a term is silent on ${platform}`, async (t) => {
+    const relay = await startRelay(t);
+    const { officer } = await createOfficeFixture(server, EXPIRED_TERM);
+    await registerPushToken(server, officer, { platform });
+
+    await server.runJob('evaluateTerms');
+    await server.runQueuedJobs();
+
+    const [{ sound, interruption_level, android }] = relay.entries;
+    assert.deepEqual([sound, interruption_level, android?.notification.channel_id], expected);
+  });
+}
 
 test('Android gets a tagged alert and then a data message', async (t) => {
   const relay = await startRelay(t);
@@ -168,7 +202,7 @@ for (const failure of [{ statusCode: 503 }, { error: 'max capacity reached' }]) 
     assert.deepEqual(attemptCounts, [1, 2, 2]);
     assert.deepEqual(
       relay.entries.map((entry) => entry.collapse_id),
-      [id, id, id, 'sync'],
+      [id, id, id],
     );
   });
 }

@@ -3,18 +3,24 @@ import { enqueueChangeMails } from '../outbox/service.js';
 import { deleteInvalidTokens } from '../pushTokens/repository.js';
 
 const BACKGROUND_COLLAPSE_ID = 'sync';
+// Terms are evaluated at 00:05 local time.
+const SILENT_TYPES = ['termBegan', 'termEnded'];
 
 const hasContent = ({ kind, notification }) => kind === 'backgroundPush' || notification !== null;
 
 function createPush({ id, userId, device, notification }) {
   if (!notification) return { id, ...device, collapseId: BACKGROUND_COLLAPSE_ID, data: {} };
 
-  const { id: notificationId, title, body, calendarName, path } = notification;
+  const { id: notificationId, type, title, body, calendarName, path } = notification;
   return {
     id,
     ...device,
     collapseId: notificationId,
-    alert: { title, body: calendarName ? `${body}\n${calendarName}` : body },
+    alert: {
+      title,
+      body: calendarName ? `${body}\n${calendarName}` : body,
+      isSilent: SILENT_TYPES.includes(type),
+    },
     data: { notificationId, userId, path },
   };
 }

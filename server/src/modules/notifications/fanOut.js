@@ -25,7 +25,11 @@ async function fanOutBatch(client, batchId) {
   const { groups, syncUserIds } = await getChangeAudience(client, actor, changes);
   await discardCachedPlans(client);
   await notifyUsers(client, actor, groups.map(createChangeMessage));
-  await enqueueBackgroundPushes(client, { userIds: syncUserIds, now: actor.now });
+  await enqueueBackgroundPushes(client, {
+    userIds: syncUserIds,
+    alertedUserIds: new Set(groups.flatMap(({ userIds }) => userIds)),
+    now: actor.now,
+  });
 }
 
 /** Fills the inboxes and the outbox for the calendar's edits, each once and in their order. */

@@ -5,7 +5,7 @@ const SELECTED_NOTIFICATIONS = `
   cross join lateral (select * from notifications where id = selected.id offset 0) target`;
 
 const TARGET_DEVICES = `(
-  select t.auth_session_id, t.can_alert from auth_sessions s
+  select t.auth_session_id, t.platform, t.can_alert from auth_sessions s
   cross join lateral (select * from push_tokens where auth_session_id = s.id offset 0) t
   where s.user_id = target.user_id offset 0
 ) device`;
@@ -21,12 +21,18 @@ export async function insertAlertPushes(client, notificationIds) {
   return rowCount;
 }
 
-export async function insertBackgroundPushes(client, { userIds, now }) {
+/**
+ * Skips the iOS devices on which `alertedUserIds` get an alert. APNs stores one push for an offline
+ * device, so a background push would replace the alert, which starts the background task itself.
+ */
+export async function insertBackgroundPushes(client, { userIds, alertedUserIds, now }) {
   const { rowCount } = await client.query(
     `insert into deliveries (kind, user_id, auth_session_id, created_at)
      select 'backgroundPush', target.user_id, device.auth_session_id, $2
-     from unnest($1::uuid[]) as target (user_id) cross join lateral ${TARGET_DEVICES}`,
-    [userIds, now],
+     from unnest($1::uuid[], $3::boolean[]) as target (user_id, is_alerted)
+     cross join lateral ${TARGET_DEVICES}
+     where not (target.is_alerted and device.can_alert and device.platform = 'ios')`,
+    [userIds, now, userIds.map((userId) => alertedUserIds.has(userId))],
   );
   return rowCount;
 }

@@ -12,7 +12,7 @@ export async function enqueueNotificationDeliveries(client, notificationIds) {
   await enqueueChangeMails(client, notificationIds);
 }
 
-export async function enqueueBackgroundPushes(client, { userIds, now }) {
-  const pushCount = await insertBackgroundPushes(client, { userIds, now });
+export async function enqueueBackgroundPushes(client, { userIds, alertedUserIds, now }) {
+  const pushCount = await insertBackgroundPushes(client, { userIds, alertedUserIds, now });
   if (pushCount > 0) await enqueueJob(client, 'sendPushes', {});
 }
