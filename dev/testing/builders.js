@@ -41,12 +41,19 @@ export function buildMembership({ permissions = [], ...overrides } = {}) {
   });
 }
 
-export function buildProfile(overrides) {
+function listMemberCalendarIds({ memberships = [], dependents = [] }) {
+  return [...memberships, ...dependents.flatMap((dependent) => dependent.memberships)]
+    .filter(({ status }) => status === 'active')
+    .map(({ calendarId }) => calendarId);
+}
+
+export function buildProfile(overrides = {}) {
   return buildSample('Profile', {
     id: USER_ID,
     displayName: 'Maya Brandt',
     email: 'maya@example.org',
     followedCalendarIds: [CALENDAR_ID],
+    memberCalendarIds: listMemberCalendarIds(overrides),
     ...overrides,
   });
 }

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { insertMemberRecord } from '../../dev/records.js';
 import {
   addDependent,
+  addSecondGuardian,
   admitDependent,
   createFamilyFixture,
   getRsvpUrl,
@@ -26,6 +28,7 @@ import {
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
+const NO_ACCESS = { memberCalendarIds: [], followedCalendarIds: [], goingCount: 0 };
 
 function answerGoing({ guardian, occurrence }, user, guestCount) {
   const body = { answer: 'going', guestCount };
@@ -35,6 +38,27 @@ function answerGoing({ guardian, occurrence }, user, guestCount) {
 function removeMember({ advisor, calendarId }, user, body = {}) {
   const url = `/v1/calendars/${calendarId}/members/${user.id}/remove`;
   return fetchBody(server, advisor, 'POST', url, body);
+}
+
+function admitGuardian({ calendarId, guardian }) {
+  return insertMemberRecord(
+    server.pool,
+    { calendarId, userId: guardian.id },
+    server.clock.getTime(),
+  );
+}
+
+const getBlockUrl = ({ calendarId }, user) =>
+  `/v1/calendars/${calendarId}/blocked-users/${user.id}`;
+
+function blockGuardian(fixture, user) {
+  return fetchBody(server, fixture.advisor, 'PUT', getBlockUrl(fixture, user));
+}
+
+async function getGuardianAccess({ guardian, advisor, occurrence }) {
+  const { memberCalendarIds, followedCalendarIds } = await getProfile(server, guardian);
+  const { goingCount } = await getOccurrence(server, advisor, occurrence.id);
+  return { memberCalendarIds, followedCalendarIds, goingCount };
 }
 
 async function joinWithNewDependent(guardian, calendarId, body = {}) {
@@ -118,9 +142,7 @@ test('removing a dependent ends the access, follow and RSVP of their guardian', 
 
   await removeMember(fixture, fixture.dependent);
 
-  const { memberCalendarIds, followedCalendarIds } = await getProfile(server, fixture.guardian);
-  const { goingCount } = await getOccurrence(server, fixture.advisor, fixture.occurrence.id);
-  assert.deepEqual([memberCalendarIds, followedCalendarIds, goingCount], [[], [], 0]);
+  assert.deepEqual(await getGuardianAccess(fixture), NO_ACCESS);
 });
 
 test('a guardian keeps their feed while another dependent is a member', async () => {
@@ -142,6 +164,76 @@ test('a blocked adult cannot ask to join through a dependent', async () => {
   const response = await joinWithNewDependent(adult, fixture.calendarId);
 
   assert.deepEqual(getErrorResult(response), [403, 'JOIN_BLOCKED']);
+});
+
+const BLOCK_ACTIONS = {
+  directly: (fixture) => blockGuardian(fixture, fixture.guardian),
+  async 'while removing them'(fixture) {
+    await admitGuardian(fixture);
+    await removeMember(fixture, fixture.guardian, { isBlocked: true });
+  },
+  async 'while declining them'({ calendarId, advisor, guardian }) {
+    const declineUrl = `/v1/calendars/${calendarId}/join-requests/${guardian.id}/decline`;
+    await fetchBody(server, guardian, 'PUT', getMembershipUrl(calendarId, guardian), {});
+    await fetchBody(server, advisor, 'POST', declineUrl, { reason: 'No.', isBlocked: true });
+  },
+};
+
+for (const [description, applyBlock] of Object.entries(BLOCK_ACTIONS)) {
+  test(`blocking a guardian ${description} ends their access, follow and RSVP`, async () => {
+    const fixture = await createFamilyFixture(server);
+    await answerGoing(fixture, fixture.guardian);
+
+    await applyBlock(fixture);
+
+    assert.deepEqual(await getGuardianAccess(fixture), NO_ACCESS);
+  });
+}
+
+test('a blocked guardian cannot open a members-only event of their dependent', async () => {
+  const fixture = await createFamilyFixture(server);
+
+  await blockGuardian(fixture, fixture.guardian);
+
+  const url = `/v1/occurrences/${fixture.occurrence.id}`;
+  assert.equal((await server.request(fixture.guardian, 'GET', url)).statusCode, 404);
+});
+
+test('blocking one guardian leaves the feed of the other', async () => {
+  const fixture = await createFamilyFixture(server);
+
+  await blockGuardian(fixture, await addSecondGuardian(server, fixture));
+
+  assert.equal((await listOccurrences(server, fixture.guardian)).length, 1);
+});
+
+test('blocking a guardian ends their own membership', async () => {
+  const fixture = await createFamilyFixture(server);
+  await admitGuardian(fixture);
+
+  await blockGuardian(fixture, fixture.guardian);
+
+  assert.deepEqual((await getProfile(server, fixture.guardian)).memberships, []);
+});
+
+test('unblocking a guardian restores their access', async () => {
+  const fixture = await createFamilyFixture(server);
+  const { guardian, advisor, calendarId } = fixture;
+  await blockGuardian(fixture, guardian);
+
+  await fetchBody(server, advisor, 'DELETE', getBlockUrl(fixture, guardian));
+
+  assert.deepEqual((await getProfile(server, guardian)).memberCalendarIds, [calendarId]);
+});
+
+test('a guardian without a dependent in the calendar cannot be blocked', async () => {
+  const { guardian } = await createFamilyFixture(server);
+  const otherFixture = await createCalendarFixture(server);
+
+  const url = getBlockUrl(otherFixture, guardian);
+  const response = await server.request(otherFixture.advisor, 'PUT', url);
+
+  assert.deepEqual(getErrorResult(response), [404, 'NOT_FOUND']);
 });
 
 test('an instant invite admits a dependent', async () => {

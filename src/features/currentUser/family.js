@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../api/SessionProvider';
 import { getFirstName } from '../../lib/text';
-import { createProfileQuery } from './api';
+import { createProfileQuery, useProfile } from './api';
 
 const NO_PEOPLE = [];
 
@@ -36,7 +36,7 @@ export function isActiveMember(person, calendarId) {
   return findPersonMembership(person, calendarId)?.status === 'active';
 }
 
-/** True for an active member of the calendar, and for the guardian of one. */
+/** True for an active member of the calendar, and for the guardian of one unless it blocks them. */
 export function useIsMemberViewer(calendarId) {
-  return useFamily().some((person) => isActiveMember(person, calendarId));
+  return useProfile().data?.memberCalendarIds.includes(calendarId) ?? false;
 }

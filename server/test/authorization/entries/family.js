@@ -7,7 +7,7 @@ import {
   DEPENDENT_FIELDS,
 } from '../../support/familyFixtures.js';
 import { createUser, fetchBody } from '../../support/fixtures.js';
-import { getFamily, SIGNED_IN } from '../access.js';
+import { ADVISORS, getFamily, SIGNED_IN } from '../access.js';
 
 const ADULTS = { denied: ['minor'] };
 const GUARDIAN = {
@@ -58,4 +58,8 @@ export default {
   claimGuardianInvite: { ...ADULTS, body: createClaimBody },
   confirmGuardian: createOtherGuardianEntry(createClaimant),
   removeGuardian: createOtherGuardianEntry(addSecondGuardian),
+  blockGuardian: {
+    ...ADVISORS,
+    params: (scenario) => ({ userId: getFamily(scenario).guardian.id }),
+  },
 };
