@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { createEmail, getLastCode, listMessages, verifyEmail } from '../support/accounts.js';
 import {
   addDependent,
+  addSecondGuardian,
   createFamilyFixture,
   DEPENDENT_FIELDS,
   getRsvpUrl,
@@ -97,6 +98,16 @@ test('a change of name keeps the birth year', async () => {
   assert.deepEqual([dependent.displayName, dependent.birthYear], ['Zoë Lind', 2015]);
 });
 
+test('a dependent cannot be changed into a duplicate of their sibling', async () => {
+  const guardian = await createUser(server);
+  await addDependent(server, guardian);
+  const { url } = await addDependent(server, guardian, TEEN_FIELDS);
+
+  const response = await server.request(guardian, 'PATCH', url, DEPENDENT_FIELDS);
+
+  assert.deepEqual(getErrorResult(response), [409, 'DEPENDENT_EXISTS']);
+});
+
 test('deleting a dependent removes their RSVP and the access of their guardian', async () => {
   const { guardian, dependent, advisor, occurrence } = await createFamilyFixture(server);
   await fetchBody(server, guardian, 'PUT', getRsvpUrl(occurrence, dependent), { answer: 'going' });
@@ -149,6 +160,16 @@ test('a converted dependent is mailed how to sign in', async () => {
   await server.runQueuedJobs();
 
   assert.equal(listMessages(server, email).at(-1).subject, 'Your Trestle account is ready');
+});
+
+test('the other guardian is notified of a conversion', async () => {
+  const fixture = await createFamilyFixture(server, TEEN_FIELDS);
+  const secondGuardian = await addSecondGuardian(server, fixture);
+
+  await convertDependent(fixture);
+
+  const { items } = await fetchBody(server, secondGuardian, 'GET', '/v1/me/notifications');
+  assert.equal(items[0].title, 'Eli Brandt now has their own account');
 });
 
 test('conversion is refused until the month of the thirteenth birthday is over', async () => {

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  addDependent,
   addSecondGuardian,
   createClaimant,
   createFamilyFixture,
   createGuardianCode,
+  TEEN_FIELDS,
 } from '../support/familyFixtures.js';
 import {
   createUser,
@@ -80,6 +82,44 @@ test('advisors are notified of a second guardian, and members are not', async ()
   const { title } = await findNotification(fixture.advisor, 'guardianAdded');
   assert.equal(title, 'Nora Brandt has a second guardian');
   assert.equal(await findNotification(fixture.member, 'guardianAdded'), undefined);
+});
+
+test('the notification to advisors does not name a guardian who deleted their account', async () => {
+  const fixture = await createFamilyFixture(server);
+  const secondGuardian = await addSecondGuardian(server, fixture);
+
+  await fetchBody(server, secondGuardian, 'DELETE', '/v1/me');
+
+  assert.doesNotMatch((await findNotification(fixture.advisor, 'guardianAdded')).body, /Daniel/);
+});
+
+test('the notification to advisors opens Requests while the dependent is not yet a member', async () => {
+  const { calendarId, advisor, guardian } = await createFamilyFixture(server);
+  const dependent = await addDependent(server, guardian, TEEN_FIELDS);
+  await fetchBody(server, guardian, 'PUT', getMembershipUrl(calendarId, dependent), {});
+
+  await addSecondGuardian(server, { guardian, dependent });
+
+  const { path } = await findNotification(advisor, 'guardianAdded');
+  assert.equal(path, `/calendars/${calendarId}/manage/requests`);
+});
+
+test('a confirmed guardian is notified', async () => {
+  const secondGuardian = await addSecondGuardian(server, await createFamilyFixture(server));
+
+  const { title } = await findNotification(secondGuardian, 'guardianConfirmed');
+
+  assert.equal(title, 'You’re now a guardian of Nora Brandt');
+});
+
+test('a guardian is notified when the other one deletes their dependent', async () => {
+  const fixture = await createFamilyFixture(server);
+  const secondGuardian = await addSecondGuardian(server, fixture);
+
+  await fetchBody(server, secondGuardian, 'DELETE', fixture.dependent.url);
+
+  const { title } = await findNotification(fixture.guardian, 'dependentDeleted');
+  assert.equal(title, 'Daniel Brandt deleted a child’s profile');
 });
 
 test('a code ignores case, spaces and hyphens', async () => {

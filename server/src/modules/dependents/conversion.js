@@ -6,6 +6,7 @@ import { describeChallenge, issueChallenge } from '../challenges/service.js';
 import { assignContact, verifyContact } from '../credentials/service.js';
 import { deleteGuardianInvite } from '../guardians/repository.js';
 import { lockOwnDependent, unlinkGuardians } from '../guardians/service.js';
+import { notifyDependentConversion } from './notices.js';
 import { updateDependentToAccount } from './repository.js';
 
 async function lockConvertibleDependent(client, caller, dependentId) {
@@ -37,6 +38,7 @@ export async function confirmConversion(context, caller, { dependentId, code }) 
     await updateDependentToAccount(client, { dependentId, now });
     await assignContact(client, dependentId, contact);
     await deleteGuardianInvite(client, dependentId);
+    await notifyDependentConversion(client, caller, dependentId);
     await unlinkGuardians(client, { dependentId, guardianIds, now });
     await enqueueAccountNotice(client, { email: contact.destination, type: 'dependentConverted' });
   });

@@ -4,6 +4,7 @@ import { deleteAccount } from '../accountDeletion/service.js';
 import { countPendingClaims } from '../guardians/repository.js';
 import { lockAdultCaller, lockOwnDependent, unlinkGuardians } from '../guardians/service.js';
 import { insertGuardianship } from '../guardianships/repository.js';
+import { notifyDependentDeletion } from './notices.js';
 import {
   insertDependent,
   listDependentRows,
@@ -44,17 +45,21 @@ function isSamePerson(a, b) {
   );
 }
 
-export async function createDependent(client, caller, fields) {
-  await lockAdultCaller(client, caller);
-  requirePastBirth(fields, caller.now);
-
-  const dependents = await listDependents(client, caller);
-  if (dependents.some((dependent) => isSamePerson(dependent, fields))) {
+function requireDistinctPerson(person, dependents) {
+  if (dependents.some((other) => other.id !== person.id && isSamePerson(other, person))) {
     throw new ConflictError(
       'DEPENDENT_EXISTS',
       'Caller has a dependent with this displayName, birthYear and birthMonth',
     );
   }
+}
+
+export async function createDependent(client, caller, fields) {
+  await lockAdultCaller(client, caller);
+  requirePastBirth(fields, caller.now);
+
+  const dependents = await listDependents(client, caller);
+  requireDistinctPerson(fields, dependents);
   if (dependents.length >= MAX_DEPENDENT_COUNT) {
     throw new ConflictError(
       'TOO_MANY_DEPENDENTS',
@@ -71,12 +76,16 @@ export async function updateDependent(client, caller, { dependentId, ...fields }
   const dependent = await lockOwnDependent(client, caller, dependentId);
   requirePastBirth({ ...dependent, ...fields }, caller.now);
   await updateDependentFields(client, dependentId, fields);
-  return getDependent(client, caller, dependentId);
+
+  const updatedDependent = await getDependent(client, caller, dependentId);
+  requireDistinctPerson(updatedDependent, await listDependents(client, caller));
+  return updatedDependent;
 }
 
 export async function deleteDependent(client, caller, { dependentId }) {
   const { now } = caller;
   const { guardianIds } = await lockOwnDependent(client, caller, dependentId);
+  await notifyDependentDeletion(client, caller, dependentId);
   await unlinkGuardians(client, { dependentId, guardianIds, now });
   await deleteAccount(client, { userId: dependentId, now });
 }

@@ -14,17 +14,28 @@ export async function notifyGuardianClaim(client, caller, guardianship) {
   });
 }
 
-export async function notifyAdvisorsOfGuardian(client, caller, guardianship) {
-  const { guardianName, dependentName } = await getGuardianshipNames(client, guardianship);
+/** Tells the new guardian, and the advisors of the dependent's calendars. */
+export async function notifyGuardianConfirmation(client, caller, guardianship) {
+  const { dependentId, guardianId } = guardianship;
+  // A notification is deleted with its one subject, so these name the dependent only.
+  const { dependentName } = await getGuardianshipNames(client, guardianship);
+  const guardianMessage = {
+    userIds: [guardianId],
+    type: 'guardianConfirmed',
+    title: `You’re now a guardian of ${dependentName}`,
+    body: 'You see their events and can RSVP for them.',
+    path: '/family',
+    subjectUserId: dependentId,
+  };
   const calendars = await listDependentCalendarAdvisors(client, guardianship);
-  const messages = calendars.map(({ calendarId, advisorIds }) => ({
+  const advisorMessages = calendars.map(({ calendarId, status, advisorIds }) => ({
     userIds: advisorIds,
     type: 'guardianAdded',
     title: `${dependentName} has a second guardian`,
-    body: `${guardianName} now sees the same events and can RSVP for them.`,
-    path: `/calendars/${calendarId}/manage/members`,
+    body: 'The new guardian sees the same events. Check that you know them.',
+    path: `/calendars/${calendarId}/manage/${status === 'active' ? 'members' : 'requests'}`,
     calendarId,
-    subjectUserId: guardianship.dependentId,
+    subjectUserId: dependentId,
   }));
-  await notifyUsers(client, caller, messages);
+  await notifyUsers(client, caller, [guardianMessage, ...advisorMessages]);
 }

@@ -54,14 +54,14 @@ export async function deleteGuardianInvite(client, dependentId) {
   await client.query('delete from guardian_invites where dependent_id = $1', [dependentId]);
 }
 
-/** Lists `{ calendarId, advisorIds }` for each calendar that the dependent joined or asked to join. */
+/** Lists `{ calendarId, status, advisorIds }` for the dependent's requested and active memberships. */
 export async function listDependentCalendarAdvisors(client, { dependentId, now }) {
   const { rows } = await client.query(
-    `select m.calendar_id as "calendarId", array_agg(p.user_id) as "advisorIds"
+    `select m.calendar_id as "calendarId", m.status, array_agg(p.user_id) as "advisorIds"
      from memberships m
      join effective_permissions($2) p on p.calendar_id = m.calendar_id and p.is_advisor
      where m.user_id = $1 and m.status in ('requested', 'active')
-     group by m.calendar_id`,
+     group by m.calendar_id, m.status`,
     [dependentId, now],
   );
   return rows;

@@ -13,7 +13,7 @@ import { generateInviteCode, normalizeInviteCode } from '../invites/codes.js';
 import { InvalidInviteError } from '../invites/service.js';
 import { deleteHiddenActivity } from '../memberships/lifecycle.js';
 import { listActiveCalendarIds } from '../memberships/repository.js';
-import { notifyAdvisorsOfGuardian, notifyGuardianClaim } from './notices.js';
+import { notifyGuardianClaim, notifyGuardianConfirmation } from './notices.js';
 import {
   deleteClaimedInvite,
   deleteGuardianInvite,
@@ -110,7 +110,7 @@ export async function confirmGuardian(client, caller, { dependentId, guardianId 
 
   await insertGuardianship(client, guardianship);
   await insertDependentCalendarFollows(client, guardianship);
-  await notifyAdvisorsOfGuardian(client, caller, guardianship);
+  await notifyGuardianConfirmation(client, caller, guardianship);
 }
 
 export async function removeGuardian(client, caller, { dependentId, guardianId }) {
