@@ -34,6 +34,14 @@ const TEXTS_BY_SHAPE = {
     '"Car Wash","April 10, 2027","9 AM","Fareway"\n"Spring Dance","April 24, 2027","7 PM","Elm Hall"',
   'serial dates below an export note':
     '# Exported: 2027-02-19\nDate,Event,Time,Where\n46487,Car Wash,9am,Fareway\n46501,Spring Dance,7pm,Elm Hall',
+  'a table with one cell a line':
+    'Date\nEvent\nTime\nPlace\nApril 10\nCar Wash\n9am\nFareway\nApril 24\nSpring Dance\n7pm\nElm Hall',
+  'a table with one cell a paragraph':
+    'Event\n\nDate\n\nPlace\n\nCar Wash\n\nApril 10, 9am\n\nFareway\n\nSpring Dance\n\nApril 24, 7pm\n\nElm Hall',
+  'a table with a merged month cell':
+    'Month\tDay\tEvent\tTime\tWhere\nApril\t10\tCar Wash\t9am\tFareway\n\t24\tSpring Dance\t7pm\tElm Hall',
+  'a web listing with a weekday below each date':
+    'APR\n10\nCar Wash\nSat 9:00 AM · Fareway\nAPR\n24\nSpring Dance\nSat 7:00 PM · Elm Hall',
   'columns aligned with spaces':
     '4/10   9am   Car Wash       Fareway\n4/24   7pm   Spring Dance   Elm Hall',
   flyers:
@@ -109,6 +117,7 @@ for (const [spelling, expected] of Object.entries(TIMES_BY_SPELLING)) {
 
 const RULES_BY_SPELLING = {
   '2nd & 4th Mondays': '2027-03-08 | FREQ=MONTHLY;BYDAY=2MO,4MO',
+  '1st Tuesday and 3rd Thursday': '2027-03-02 | FREQ=MONTHLY;BYDAY=1TU,3TH',
   'last Friday of each month': '2027-03-26 | FREQ=MONTHLY;BYDAY=-1FR',
   'Tuesdays and Thursdays': '2027-03-02 | FREQ=WEEKLY;BYDAY=TU,TH',
   'every other Saturday starting March 13': '2027-03-13 | FREQ=WEEKLY;INTERVAL=2;BYDAY=SA',
@@ -218,3 +227,22 @@ test('a line that calls off a date is listed as skipped', () => {
     skippedEntries: [{ sourceText: 'March 23 - no meeting', reason: 'CANCELLED' }],
   });
 });
+
+test('a conditional cancellation keeps its event', () => {
+  assert.deepEqual(summarizeDrafts('Car Wash, April 10, 9am (cancelled if it rains)'), [
+    'Car Wash | 2027-04-10 | 09:00',
+  ]);
+});
+
+for (const exception of [
+  ', except March 16 and 23',
+  ' (no practice March 15-26)',
+  '\nMarch 16 - no practice\nMarch 23 - practice cancelled\nMarch 30 - no school',
+]) {
+  test(`a series omits the dates of ${JSON.stringify(exception)}`, () => {
+    assert.deepEqual(
+      listFields(`Drill Practice every Tuesday at 7pm${exception}`, ['startDate', 'excludedDates']),
+      ['2027-03-02 | 2027-03-16,2027-03-23'],
+    );
+  });
+}

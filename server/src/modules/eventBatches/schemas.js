@@ -31,6 +31,7 @@ export const previewDraftSchema = z.object({
   endTime: timeSchema.nullable(),
   timeZone: z.string(),
   rrule: z.string().nullable(),
+  excludedDates: eventDraftSchema.shape.excludedDates,
   venue: z.object({ name: z.string(), address: z.string() }).nullable(),
   description: z.string(),
   visibility: visibilitySchema,

@@ -1,8 +1,7 @@
 import { groupBy } from '../../../lib/collections.js';
 import { BadRequestError } from '../../../lib/errors.js';
 import { addDays } from '../../../lib/time.js';
-import { createFileError } from '../../../lib/uploads.js';
-import { MAX_BATCH_EVENT_COUNT, MAX_IMPORT_OCCURRENCE_COUNT } from '../../eventBatches/limits.js';
+import { requireWithinLimit } from '../../eventBatches/limits.js';
 import { truncateSourceText } from '../../eventBatches/sourceText.js';
 import { MAX_OCCURRENCE_DAY_COUNT } from '../../recurrence/schedule.js';
 import { createDraft } from './drafts.js';
@@ -53,12 +52,7 @@ function expandGroup(entries, context) {
   ];
 }
 
-function requireLimit(code, count, limit, unit) {
-  if (count > limit)
-    throw createFileError(code, `file has more than ${limit} ${unit} in the date range`, { limit });
-}
-
-/** Returns the `events` of the blocks of one UID, or the `skipReason` for having none. */
+/** Returns the `events` of the blocks of one UID, and the `skipReason` of any that is left out. */
 function readGroup(blocks, context) {
   if (blocks[0].name !== 'VEVENT') return { events: [], skipReason: 'NOT_AN_EVENT' };
   try {
@@ -67,10 +61,7 @@ function readGroup(blocks, context) {
       entries.sort((first, second) => first.sequence - second.sequence),
       context,
     );
-    return {
-      events: events.filter(({ isCancelled }) => !isCancelled),
-      skipReason: events.some(({ isCancelled }) => isCancelled) ? 'CANCELLED' : undefined,
-    };
+    return { events, skipReason: events.some(({ isCancelled }) => isCancelled) && 'CANCELLED' };
   } catch (error) {
     // ical.js, Temporal and zod each throw their own error for a malformed value.
     return { events: [], skipReason: error instanceof BadRequestError ? error.code : 'UNREADABLE' };
@@ -79,6 +70,7 @@ function readGroup(blocks, context) {
 
 function readGroups(groups, context) {
   const eventsByUid = new Map();
+  const cancelledEvents = [];
   const skippedEntries = [];
   let occurrenceCount = 0;
 
@@ -90,22 +82,18 @@ function readGroups(groups, context) {
         reason: skipReason,
       });
     for (const event of events) {
-      eventsByUid.set(event.uid, event);
+      if (event.isCancelled) cancelledEvents.push(event);
+      else eventsByUid.set(event.uid, event);
       occurrenceCount += event.instances.length;
     }
-    requireLimit('TOO_MANY_EVENTS', eventsByUid.size, MAX_BATCH_EVENT_COUNT, 'events');
-    requireLimit(
-      'TOO_MANY_OCCURRENCES',
-      occurrenceCount,
-      MAX_IMPORT_OCCURRENCE_COUNT,
-      'occurrences',
-    );
+    requireWithinLimit('TOO_MANY_EVENTS', eventsByUid.size);
+    requireWithinLimit('TOO_MANY_OCCURRENCES', occurrenceCount);
   }
-  return { events: [...eventsByUid.values()], skippedEntries };
+  return { events: [...eventsByUid.values()], cancelledEvents, skippedEntries };
 }
 
 /**
- * Returns `{ drafts, skippedEntries }` for the entries of an iCalendar file that overlap `range`.
+ * Returns `{ drafts, cancelledDrafts, skippedEntries }` for the entries that overlap `range`.
  * Floating times are in `timeZone`, else in the file's X-WR-TIMEZONE, else in `calendarTimeZone`.
  */
 export function parseCalendarFile({ bytes, range, timeZone, calendarTimeZone }) {
@@ -122,10 +110,11 @@ export function parseCalendarFile({ bytes, range, timeZone, calendarTimeZone }) 
   };
 
   const groups = groupBlocksByUid(blocks.filter((block) => !isZoneDefinition(block)));
-  const { events, skippedEntries } = readGroups(removeDistantGroups(groups, range), context);
+  const nearGroups = removeDistantGroups(groups, range);
+  const { events, cancelledEvents, skippedEntries } = readGroups(nearGroups, context);
   const drafts = events.map(createDraft);
   drafts.sort((first, second) =>
     first.occurrences[0].startsAt.localeCompare(second.occurrences[0].startsAt),
   );
-  return { drafts, skippedEntries };
+  return { drafts, cancelledDrafts: cancelledEvents.map(createDraft), skippedEntries };
 }

@@ -99,33 +99,27 @@ function resolveMention(mention, context) {
   return { date, hasWeekdayMismatch: Boolean(date && weekday && getDateWeekday(date) !== weekday) };
 }
 
+const resolveMentionFrom = (fromDate, mention, context) =>
+  resolveMention(mention, { ...context, referenceDate: fromDate, previousDate: fromDate });
+
 /** In "Dec 30 - Jan 2, 2029", the start is within the year before the end. */
 function resolveStartMention({ start, end }, context) {
   const endDate =
     !start.isRelative && YEAR_PATTERN.test(end?.text) && resolveMention(end, context).date;
   if (!endDate) return resolveMention(start, context);
 
-  const earliestDate = addDays(addMonths(endDate, -12), 1);
-  return resolveMention(start, {
-    ...context,
-    referenceDate: earliestDate,
-    previousDate: earliestDate,
-  });
+  return resolveMentionFrom(addDays(addMonths(endDate, -12), 1), start, context);
 }
 
 function resolveEndMention(mention, startDate, context) {
-  const end = resolveMention(mention, {
-    ...context,
-    referenceDate: startDate,
-    previousDate: startDate,
-  });
   // "Jul 30-1" ends in the next month.
-  return mention.day ? { date: findDayOfMonth(mention.day, startDate) } : end;
+  if (mention.day) return { date: findDayOfMonth(mention.day, startDate) };
+  return resolveMentionFrom(startDate, mention, context);
 }
 
-/** True if the numeric dates among `mentions` are valid only with the day before the month. */
-export function hasDayFirstDates(mentions) {
-  const matches = mentions.map(({ text }) => text.match(NUMERIC_PATTERN)).filter(Boolean);
+/** True if the numeric dates among `ranges` are valid only with the day before the month. */
+export function hasDayFirstDates(ranges) {
+  const matches = ranges.map(({ start }) => start.text.match(NUMERIC_PATTERN)).filter(Boolean);
   return matches.some((match) => match[1] > 12) && matches.every((match) => match[3] <= 12);
 }
 

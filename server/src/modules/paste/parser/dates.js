@@ -47,6 +47,8 @@ const PENDING = createSource`\b(?:tb[adc]|to be (?:determined|announced|confirme
 const PENDING_PATTERN = createGlobalPattern`(?:\b(?:sometime |date )?(?:in |early |mid-? ?|late )?${MONTH}\b[ ,(-]*)?
   (?:\b(?:exact )?(?:dates?|time|location|venue|place)(?: and \w+|/\w+)?(?: is| are)?(?: still)?:? )?${PENDING}
   |\b(?:sometime in|early|mid|late)[ -]${MONTH}\b|\b(?:no date yet|date to (?:come|follow)|date pending)\b`;
+const UNTIL_LEAD_PATTERN = /\b(?:through|thru|until|till?|ending|ends)(?: on)? $/i;
+const EXCLUSION_LEAD_PATTERN = /\b(?:except|excluding|no \w+)(?: on| for)? $/i;
 const RANGE_GAP_PATTERN = createPattern`^(?:[ ,()@${TIME_MARK}]|at|from)*(?:${RANGE_WORD}|\|[ |${TIME_MARK}]*|(?:and )?(?:end|return)(?:s|ing)?)
   (?:[ ,${TIME_MARK}]|at|on)*$`;
 
@@ -106,14 +108,22 @@ export function extractPendingValues(text) {
   };
 }
 
-/** Pairs `mentions` into `{ start, end? }` by the words between their marks in `markedText`. */
+function getSeriesRole(textBefore, previousRole) {
+  if (EXCLUSION_LEAD_PATTERN.test(textBefore) || previousRole === 'excluded') return 'excluded';
+  return UNTIL_LEAD_PATTERN.test(textBefore) ? 'until' : 'from';
+}
+
+/**
+ * Pairs `mentions` into `{ start, end?, role }` by the words between their marks in `markedText`.
+ * `role` is what the range means to a repeat: "from", "until" or "excluded".
+ */
 export function pairDateRanges(markedText, mentions) {
   const gaps = markedText.split(DATE_MARK);
   const ranges = [];
   mentions.forEach((mention, index) => {
     const openRange = ranges.at(-1);
     if (openRange && !openRange.end && RANGE_GAP_PATTERN.test(gaps[index])) openRange.end = mention;
-    else ranges.push({ start: mention });
+    else ranges.push({ start: mention, role: getSeriesRole(gaps[index], openRange?.role) });
   });
   return ranges;
 }

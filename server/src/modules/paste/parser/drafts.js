@@ -1,13 +1,10 @@
-import { BadRequestError } from '../../../lib/errors.js';
-import { MAX_PASTED_DRAFT_COUNT } from '../../eventBatches/limits.js';
+import { requireWithinLimit } from '../../eventBatches/limits.js';
+import { isCancellation, listExcludedDates } from './cancellations.js';
 import { hasDayFirstDates } from './dateResolver.js';
-import { createPattern } from './patterns.js';
 import { listSchedules } from './schedules.js';
 import { buildTextFields, getSourceText } from './textFields.js';
 import { isEventName } from './vocabulary.js';
 
-const CANCELLATION_PATTERN = createPattern`\bno (?:\w+ )?(?:meetings?|practice|school|rehearsal|class|youth group|events?|activities)\b(?! in\b)
-  |(?<!\b(?:if|unless|may be) [\w ]{0,20})\b(?:cancell?ed|called off)\b|\b(?:is|be|office|building|lodge|hall) closed\b`;
 const DEADLINE_PATTERN = /\b(?:due|deadline|last day to|rsvps?|early bird)\b/i;
 const DOCUMENT_DATE_PATTERN =
   /^(?:last |date )?(?:exported|generated|created|printed|updated|revised|downloaded)(?: by .*)?$|^(?:export|report) date$/i;
@@ -32,7 +29,7 @@ function isEvent({ anchor, titleFragment, fragments }) {
 function isRestatement(draft, other) {
   const [title, otherTitle] = [draft, other].map((fields) => fields.title?.toLowerCase() ?? '');
   return (
-    (draft.isProse || other.isProse) &&
+    [draft, other].some(({ entry }) => entry.anchor.isProse) &&
     draft.startDate === other.startDate &&
     (otherTitle.includes(title) || (Boolean(otherTitle) && title.includes(otherTitle))) &&
     [null, other.startTime].includes(draft.startTime) &&
@@ -47,55 +44,33 @@ function removeRestatements(drafts) {
       (other, otherIndex) =>
         isRestatement(draft, other) && (otherIndex < index || !isRestatement(other, draft)),
     );
-  return drafts
-    .filter((draft, index) => !isRedundant(draft, index))
-    .map(({ isProse, ...draft }) => draft);
+  return drafts.filter((draft, index) => !isRedundant(draft, index));
 }
 
-function requireDraftLimit(entries) {
-  const draftCount = entries.reduce(
-    (count, { anchor }) => count + Math.max(1, anchor.dateRanges.length),
-    0,
-  );
-  if (draftCount > MAX_PASTED_DRAFT_COUNT) {
-    throw new BadRequestError(
-      'TOO_MANY_DRAFTS',
-      `text describes ${draftCount} events; the limit is ${MAX_PASTED_DRAFT_COUNT}`,
-      {
-        field: 'text',
-        limit: MAX_PASTED_DRAFT_COUNT,
-      },
-    );
-  }
-}
+const createSkippedEntry = (entry) => ({ sourceText: getSourceText(entry), reason: 'CANCELLED' });
 
 /** Resolves entries in text order, because each date guides the year and month of the next. */
 export function buildDrafts(entries, { referenceDate, timeZone }) {
-  const isCancelled = ({ anchor, titleFragment }) =>
-    CANCELLATION_PATTERN.test(`${titleFragment?.text} ${anchor.text}`);
-  const eventEntries = entries.filter((entry) => isEvent(entry) && !isCancelled(entry));
-  requireDraftLimit(eventEntries);
+  const cancellations = entries.filter(isCancellation);
+  const eventEntries = entries.filter((entry) => isEvent(entry) && !isCancellation(entry));
+  const dateRanges = eventEntries.flatMap(({ anchor }) => anchor.dateRanges);
+  const undatedEntries = eventEntries.filter(({ anchor }) => anchor.dateRanges.length === 0);
+  requireWithinLimit('TOO_MANY_DRAFTS', dateRanges.length + undatedEntries.length);
 
-  const mentions = eventEntries.flatMap(({ anchor }) =>
-    anchor.dateRanges.map(({ start }) => start),
-  );
-  const context = { referenceDate, timeZone, isDayFirst: hasDayFirstDates(mentions) };
+  const context = { referenceDate, timeZone, isDayFirst: hasDayFirstDates(dateRanges) };
   const drafts = eventEntries.flatMap((entry) => {
     const schedules = listSchedules(entry, context);
-    if (!schedules[0].rrule)
-      context.previousDate = schedules.at(-1).startDate ?? context.previousDate;
+    const { rrule, startDate } = schedules.at(-1);
+    if (startDate && !rrule) context.previousDate = startDate;
     const textFields = buildTextFields(entry);
-    return schedules.map((schedule) => ({
-      ...textFields,
-      ...schedule,
-      isProse: entry.anchor.isProse,
-    }));
+    return schedules.map((schedule) => ({ ...textFields, ...schedule, entry }));
   });
 
   return {
-    drafts: removeRestatements(drafts),
-    skippedEntries: entries
-      .filter(isCancelled)
-      .map((entry) => ({ sourceText: getSourceText(entry), reason: 'CANCELLED' })),
+    drafts: removeRestatements(drafts).map(({ entry, ...draft }) => ({
+      ...draft,
+      excludedDates: draft.rrule ? listExcludedDates(draft, entry, cancellations, context) : [],
+    })),
+    skippedEntries: cancellations.map(createSkippedEntry),
   };
 }

@@ -8,24 +8,29 @@ import { isEventName, isHeading, isVenueName } from './vocabulary.js';
  */
 
 const isSameParagraph = (first, second) => first?.paragraphIndex === second?.paragraphIndex;
+const hasRelativeDate = ({ dateRanges }) => Boolean(dateRanges[0]?.start.isRelative);
 const hasEventTitle = ({ title }) => Boolean(title) && isEventName(title);
 const hasOwnTitle = ({ title, isTitleWeak }) =>
   Boolean(title) && !isTitleWeak && !isVenueName(title);
 const isTimedItem = (fragment) =>
   hasOwnTitle(fragment) && !fragment.isProse && Boolean(fragment.times[0]?.start);
+const isTimedEvent = (fragment) => isTimedItem(fragment) && hasEventTitle(fragment);
 
 /** True if a fragment with a date or repeat only adds to the event of `anchor`. */
 function continuesEvent(fragment, anchor) {
-  const isRelative = Boolean(fragment.dateRanges[0]?.start.isRelative);
+  const isRelative = hasRelativeDate(fragment);
+  // "Sat 8 AM" or "Friday Fish Fry" below a line that has only a calendar date.
+  const isBelowDate = !anchor.title && !hasRelativeDate(anchor);
+  if (isRelative && isBelowDate && !isTimedEvent(fragment)) return true;
   if (!hasOwnTitle(fragment)) {
     // "Starting March 7" after a repeat, or "We leave Friday at 5" after a date.
     const completesSeries = !fragment.title && Boolean(fragment.repeat) !== Boolean(anchor.repeat);
     return completesSeries || (isRelative && (fragment.isProse || anchor.isProse));
   }
 
-  // "and get back Sunday" at the end of a sentence, or "Friday Fish Fry" below a date.
+  // "and get back Sunday" at the end of a sentence.
   const endsSentence = anchor.isProse && !fragment.isProse && !hasEventTitle(fragment);
-  return isRelative && fragment.times.length === 0 && (endsSentence || !anchor.title);
+  return isRelative && fragment.times.length === 0 && endsSentence;
 }
 
 /** An anchor gives the date of an event, or says that the date is still open. */
@@ -110,14 +115,13 @@ function chooseTitleFragment({ anchor, titleAbove, titleBelow, isAloneInParagrap
   if (!anchor.title) return fragment;
   if (!fragment) return anchor;
   if (anchor.isTitleWeak) return hasEventTitle(fragment) ? fragment : anchor;
+  if (fragment.isProse || anchor.isProse || isHeading(fragment.title)) return anchor;
 
   // Below "CRAB FEED", the text in "Feb 6 | 5:30 PM | Portola Hall" is the venue.
   const isBlockTitle = isVenueName(anchor.title)
     ? isAloneInParagraph || hasEventTitle(fragment)
     : isAloneInParagraph && !hasEventTitle(anchor) && hasEventTitle(fragment);
-  return isBlockTitle && !fragment.isProse && !anchor.isProse && !isHeading(fragment.title)
-    ? fragment
-    : anchor;
+  return isBlockTitle ? fragment : anchor;
 }
 
 /** Lists the fragments from the title, or from the start of the anchor's own paragraph. */
@@ -144,11 +148,7 @@ function listTail({ anchor, after, titleFragment }, nextSection) {
   });
 }
 
-const createLineEntry = (fragment) => ({
-  anchor: fragment,
-  titleFragment: fragment,
-  fragments: [fragment],
-});
+const createLineEntry = (anchor) => ({ anchor, titleFragment: anchor, fragments: [anchor] });
 
 function createEntries(section, nextSection) {
   const { anchor, titleFragment } = section;
@@ -161,31 +161,22 @@ function createEntries(section, nextSection) {
   }
 
   // In a list, a line that has a title and time of its own is an event without a date.
-  const undatedItems = new Set(
-    isTimedItem(anchor) && !section.isAloneInParagraph ? timedItems.filter(hasEventTitle) : [],
-  );
-  const fragments = [
-    ...listHead(section),
-    anchor,
-    ...tail.filter((fragment) => !undatedItems.has(fragment)),
-  ];
+  const isInList = isTimedItem(anchor) && !section.isAloneInParagraph;
+  const undatedItems = new Set(isInList ? tail.filter(isTimedEvent) : []);
+  const details = tail.filter((fragment) => !undatedItems.has(fragment));
+  const fragments = [...listHead(section), anchor, ...details];
   return [{ anchor, titleFragment, fragments }, ...[...undatedItems].map(createLineEntry)];
 }
 
 /** Groups fragments into one Entry for each event. */
 export function groupFragments(fragments) {
   const candidateSections = listSections(fragments).map(addTitleCandidates);
-  if (candidateSections.length === 0) {
-    return fragments.filter(isTimedItem).filter(hasEventTitle).map(createLineEntry);
-  }
+  if (candidateSections.length === 0) return fragments.filter(isTimedEvent).map(createLineEntry);
 
   const dateFirstParagraphs = findDateFirstParagraphs(candidateSections);
-  const sections = candidateSections.map((section) => ({
-    ...section,
-    titleFragment: chooseTitleFragment(
-      section,
-      dateFirstParagraphs.has(section.anchor.paragraphIndex),
-    ),
-  }));
+  const sections = candidateSections.map((section) => {
+    const isDateFirst = dateFirstParagraphs.has(section.anchor.paragraphIndex);
+    return { ...section, titleFragment: chooseTitleFragment(section, isDateFirst) };
+  });
   return sections.flatMap((section, index) => createEntries(section, sections[index + 1]));
 }

@@ -2,19 +2,13 @@ import { extractAddress } from './addresses.js';
 import { extractDates, extractPendingValues, pairDateRanges } from './dates.js';
 import { findNames } from './names.js';
 import { maskNoise } from './noise.js';
-import { BREAK_MARK, createPattern, DATE_MARK } from './patterns.js';
+import { BREAK_MARK } from './patterns.js';
 import { extractRepeat } from './repeats.js';
 import { extractTimes } from './times.js';
 
 const EMPTY_FIELDS = { dateRanges: [], times: [], notes: [] };
-const UNTIL_PATTERN = createPattern`^[^${DATE_MARK}]*\b(?:through|thru|until|till?|ending|ends)(?: on)? ${DATE_MARK}`;
 
-const removeMarks = (text) =>
-  text
-    .split(BREAK_MARK)
-    .map((part) => part.trim())
-    .join(' ')
-    .trim();
+const removeMarks = (text) => text.replaceAll(BREAK_MARK, ' ').replace(/ +/g, ' ').trim();
 
 function readVenue(labelledText) {
   const { text, address } = extractAddress(extractPendingValues(labelledText).text);
@@ -33,7 +27,6 @@ function readFreeText(lineText) {
   return {
     ...findNames(text),
     dateRanges: pairDateRanges(text, mentions),
-    isUntilDate: UNTIL_PATTERN.test(text),
     isDatePending,
     repeat,
     times,

@@ -1,7 +1,7 @@
 import { buildDrafts } from './drafts.js';
 import { groupFragments } from './entries.js';
 import { readFragment } from './fragments.js';
-import { readLabels } from './labels.js';
+import { joinStackedCells, readLabels } from './labels.js';
 import { cleanLines, joinWrappedLines, normalizeText } from './lines.js';
 import { applyMonthHeadings } from './monthHeadings.js';
 import { splitSentences } from './sentences.js';
@@ -21,6 +21,7 @@ import { splitLinesAndRows } from './tables.js';
 const LINE_STAGES = [
   cleanLines,
   joinWrappedLines,
+  joinStackedCells,
   readLabels,
   applyMonthHeadings,
   rewriteSerialDates,

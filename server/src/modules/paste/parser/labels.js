@@ -32,6 +32,19 @@ function splitInlineLabels(line) {
   return line.text.split(INLINE_LABEL_PATTERN).map((text) => ({ ...line, text }));
 }
 
+const isLoneLabel = ({ label, text = '' } = {}) => !label && !/[\d:]/.test(text) && findLabel(text);
+
+/** A table from a document has one cell a line. Drops its header, and makes it one paragraph. */
+export function joinStackedCells(lines) {
+  let paragraphIndex;
+  return lines.flatMap((line, index) => {
+    const isHeader = isLoneLabel(line) && [lines[index - 1], lines[index + 1]].some(isLoneLabel);
+    if (isHeader) paragraphIndex = line.paragraphIndex;
+    if (line.label) paragraphIndex = undefined;
+    return isHeader ? [] : [{ ...line, paragraphIndex: paragraphIndex ?? line.paragraphIndex }];
+  });
+}
+
 /** Labels "Where: Grand Hall", and the line below a label that stands alone. */
 export function readLabels(lines) {
   let pendingLabel;

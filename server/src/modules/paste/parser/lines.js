@@ -1,4 +1,4 @@
-import { BREAK_MARK, createPattern, MONTH } from './patterns.js';
+import { BREAK_MARK, createPattern, hasContent, MONTH } from './patterns.js';
 import { isProse } from './vocabulary.js';
 
 const MIN_WRAPPED_LINE_LENGTH = 50;
@@ -50,30 +50,23 @@ function isMessageMetadata(text, previousText = '') {
   );
 }
 
-function cleanLine(line, previousText = '') {
-  const text = line.text.replace(CHAT_PREFIX_PATTERN, '').replace(SUBJECT_PATTERN, '');
+function cleanText(lineText, previousText = '') {
+  const text = lineText.replace(CHAT_PREFIX_PATTERN, '').replace(SUBJECT_PATTERN, '');
   // In prose that wraps after "May", "31. It starts" is not a list item.
   const continuesDate = /^\d/.test(text) && OPEN_DATE_PATTERN.test(previousText);
   const hasBullet = BULLET_PATTERN.test(text) && !continuesDate;
-  return {
-    ...line,
-    text: removeDecoration(hasBullet ? text.replace(BULLET_PATTERN, '') : text),
-    hasBullet,
-  };
+  return { text: removeDecoration(hasBullet ? text.replace(BULLET_PATTERN, '') : text), hasBullet };
 }
 
 /** Removes quoting, bullets, markup, emoji, mail headers and chat timestamps. */
 export function cleanLines(lines) {
   const texts = lines.map(({ text }) => text.replace(/^[>\s]+/, '').trimEnd());
-  return lines
-    .flatMap((line, index) => {
-      if (line.label) return [line];
-      const [previousText, text] = [texts[index - 1], texts[index]];
-      return isMessageMetadata(text, previousText)
-        ? []
-        : [cleanLine({ ...line, text }, previousText)];
-    })
-    .filter(({ label, text }) => label || /[\p{L}\d]/u.test(text));
+  return lines.flatMap((line, index) => {
+    if (line.label) return [line];
+    if (isMessageMetadata(texts[index], texts[index - 1])) return [];
+    const { text, hasBullet } = cleanText(texts[index], texts[index - 1]);
+    return hasContent(text) ? [{ ...line, text, hasBullet }] : [];
+  });
 }
 
 /** Rejoins prose that a mail client wrapped at a fixed width. */

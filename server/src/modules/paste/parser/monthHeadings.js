@@ -6,15 +6,15 @@ const DAY_LINE_PATTERN = createPattern`^(?<weekday>${WEEKDAY}\b\.?(?:[-/]${WEEKD
   (?<days>${DAY}(?: ?(?:${RANGE_WORD}|${LIST_WORD}) ?(?:${WEEKDAY} )?${DAY}(?! ?- ?\d))*)
   (?![-.]\d|(?: of)?[ -]${MONTH}\b(?! (?:day|for|madness)|\.? ${DAY}))`;
 
+const ITEM_SEPARATOR_PATTERN = /; |(?<!\d(?:st|nd|rd|th)), (?=\d\d?(?:st|nd|rd|th) )/;
+const MONTH_CELL_PATTERN = createPattern`^(?<month>${MONTH})\b`;
 const INLINE_HEADING_PATTERN = createPattern`^(${MONTH}\.?(?: 20\d\d)?): (?=(?:${WEEKDAY}\.? )?${DAY})(.*)$`;
 
 /** Splits "April: 3rd egg hunt; 13th meeting" into a heading and its lines. */
 function splitInlineHeading(line) {
   const [, heading, items] = line.text.match(INLINE_HEADING_PATTERN) ?? [];
   if (!heading || line.label) return [line];
-  return [heading, ...items.split(/; |(?<!\d(?:st|nd|rd|th)), (?=\d\d?(?:st|nd|rd|th) )/)].map(
-    (text) => ({ ...line, text }),
-  );
+  return [heading, ...items.split(ITEM_SEPARATOR_PATTERN)].map((text) => ({ ...line, text }));
 }
 
 /** Writes the month of a heading such as "September 2027" into the day-only lines below it. */
@@ -26,6 +26,9 @@ export function applyMonthHeadings(lines) {
       heading = headingMatch.groups;
       return [];
     }
+
+    // Below a merged month cell, the rows have only a day.
+    if (line.label === 'date') heading = line.text.match(MONTH_CELL_PATTERN)?.groups ?? heading;
 
     const dayMatch =
       heading && (line.label ?? 'date') === 'date' && line.text.match(DAY_LINE_PATTERN);

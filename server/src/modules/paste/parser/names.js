@@ -21,9 +21,9 @@ const FILLER_PATTERN = createPattern`^(?:(?:hi|hey|hello|dear|good (?:morning|ev
 const NON_TITLE_PATTERN = createPattern`^(?:day|night|weekend|fun|volunteer|dates?|calendars?
   |girls|boys|kids|members|parents|families)$`;
 const EDGE_WORD_PATTERN = createGlobalPattern`^(?:[ .!?"“”'&/-]|(?:and|then|also|plus|on|from|for|sharp|to|through|thru)\b(?!-))+
-  |(?:[ .!?"“”&/@-]|\b(?<!-)(?:on|from|at|and|for|this|starting|beginning|through|thru|until|of))+$`;
+  |(?:[ .!?"“”&/@-]|\b(?<!-)(?:on|from|at|and|for|this|starting|beginning|through|thru|until|of|except|excluding))+$`;
 const VENUE_LEAD_PATTERN =
-  /(?:^| )(at|@|outside|behind|(?:location|venue) is|in|on|via)(?: (?:the|our|my))?$/i;
+  /(?:^| )(at|@|outside|behind|in front of|(?:location|venue) is|in|on|via)(?: (?:the|our|my))?$/i;
 const NON_VENUE_PATTERN =
   /^(?:(?:door|dusk|dawn|sunset|time|moment|night|\d+)$|least\b|same\b|\$)/i;
 
@@ -73,13 +73,8 @@ function scoreTitlePhrase({ text, lead, isCapitalized }) {
 /** Returns the first of the phrases with the highest positive score. */
 function findBestPhrase(segments, scorePhrase) {
   return segments
-    .flatMap((segment, segmentIndex) =>
-      listPhrases(segment).map((phrase) => ({
-        ...phrase,
-        segmentIndex,
-        score: scorePhrase(phrase),
-      })),
-    )
+    .flatMap(listPhrases)
+    .map((phrase) => ({ ...phrase, score: scorePhrase(phrase) }))
     .reduce((best, phrase) => (phrase.score > (best?.score ?? 0) ? phrase : best), undefined);
 }
 
@@ -95,10 +90,9 @@ function extractVenue(segments) {
     /^\S+ at the$/.test(lead) && segments.slice(segmentIndex + 1).some(isVenueName);
   if (isPartOfTitle) return { segments };
 
-  const textAfter = segments[segmentIndex].slice(lead.length + text.length + 2);
   return {
     venue: text,
-    trailingText: textAfter,
+    trailingText: segments[segmentIndex].slice(lead.length + text.length + 2),
     segments: segments.toSpliced(segmentIndex, 1, textBefore).filter(Boolean),
   };
 }
@@ -141,16 +135,11 @@ export function findNames(markedText) {
     (text) => !text.includes(titleFields.title) && !FILLER_PATTERN.test(text),
   );
   const nameSegments = otherSegments.filter((text) => !isProse(text));
-  const followsTitle = (text) => segments.indexOf(text) > segments.indexOf(titleFields.title);
+  const namesAfterTitle = nameSegments
+    .filter((text) => segments.indexOf(text) > segments.indexOf(titleFields.title))
+    .filter((text) => /^\p{Lu}/u.test(text) && !markedText.includes(`(${text}`));
   const unmarkedVenue =
-    nameSegments.find(isVenueName) ??
-    nameSegments.find(
-      (text) =>
-        !titleFields.isProse &&
-        /^\p{Lu}/u.test(text) &&
-        followsTitle(text) &&
-        !markedText.includes(`(${text}`),
-    );
+    nameSegments.find(isVenueName) ?? (titleFields.isProse ? undefined : namesAfterTitle[0]);
 
   const notes = [
     ...otherSegments.filter((text) => venue || text !== unmarkedVenue),

@@ -1,5 +1,5 @@
 import { ANY_DATE } from './dates.js';
-import { createGlobalPattern, createSource, MERIDIEM } from './patterns.js';
+import { createGlobalPattern, createSource, MERIDIEM, replacePatterns } from './patterns.js';
 
 // Masked ASCII moves into the private use area, where no date or time pattern matches it.
 const MASK_OFFSET = 0xe100;
@@ -42,14 +42,8 @@ export function maskNoise(text) {
     match.slice(0, -phrase.length) + phrase.replace(/[ -~]/g, maskCharacter);
   const maskDigits = (match) => match.replace(/\d/g, maskCharacter);
 
-  const maskedText = PHRASE_PATTERNS.reduce(
-    (result, pattern) => result.replace(pattern, maskPhrase),
-    text,
-  );
-  return NUMBER_PATTERNS.reduce(
-    (result, pattern) => result.replace(pattern, maskDigits),
-    maskedText,
-  );
+  const maskedText = replacePatterns(text, PHRASE_PATTERNS, maskPhrase);
+  return replacePatterns(maskedText, NUMBER_PATTERNS, maskDigits);
 }
 
 export function unmaskNoise(text) {

@@ -19,6 +19,10 @@ export function createGlobalPattern(strings, ...values) {
   return new RegExp(createSource(strings, ...values), 'gi');
 }
 
+export function replacePatterns(text, patterns, replacement) {
+  return patterns.reduce((result, pattern) => result.replace(pattern, replacement), text);
+}
+
 export const MONTH = createSource`jan(?:uary)?|feb(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?
   |aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?`;
 export const WEEKDAY = createSource`sun(?:day)?|mon(?:day)?|tue(?:sday|s)?|wed(?:nesday|s)?
@@ -36,5 +40,6 @@ export const DAY = createSource`(?:[12]\d|3[01]|0?[1-9])${ORDINAL_SUFFIX}?\b
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
+export const hasContent = (text) => /[\p{L}\d]/u.test(text);
 export const getMonthNumber = (name) => MONTH_PREFIXES.indexOf(name.slice(0, 3).toLowerCase()) + 1;
 export const getWeekdayCode = (name) => name.slice(0, 2).toUpperCase();

@@ -26,14 +26,12 @@ function classifyWord(word, index, words) {
   return isCapitalized && startsName && /[a-z]/.test(word) ? 'N' : 's';
 }
 
-/**
- * Lists the noun phrases of `segment` as `{ text, lead, isCapitalized }`, where `lead` is the text
- * before the phrase.
- */
-export function listPhrases(segment) {
+/** Lists the noun phrases of `segment`. The `lead` of a phrase is the text before it. */
+export function listPhrases(segment, segmentIndex) {
   const words = segment.split(' ');
   const wordClasses = words.map(classifyWord).join('');
   return [...wordClasses.matchAll(PHRASE_PATTERN)].map(({ 0: classes, index }) => ({
+    segmentIndex,
     text: words.slice(index, index + classes.length).join(' '),
     lead: words.slice(0, index).join(' '),
     // The capital that starts a sentence says nothing.

@@ -12,6 +12,7 @@ import {
   LIST_WORD,
   MONTH,
   RANGE_WORD,
+  replacePatterns,
   WEEKDAY,
 } from './patterns.js';
 
@@ -19,22 +20,23 @@ const POSITIONS = { fir: 1, sec: 2, thi: 3, fou: 4, fif: 5, las: -1 };
 const ORDINAL = createSource`1st|2nd|3rd|[45]th|first|second|third|fourth|fifth|last`;
 const SEPARATOR = createSource` ?(?:${LIST_WORD}|/) ?`;
 const WEEKDAYS = createSource`${WEEKDAY}(?:'?s)?\b\.?(?:${SEPARATOR}${WEEKDAY}s?\b){0,6}(?: ${DAY_PART}s?\b)?`;
+const ORDINAL_WEEKDAYS = createSource`(?:${ORDINAL}${SEPARATOR}){0,4}${ORDINAL} ${WEEKDAYS}`;
 const EACH_MONTH = createSource`,? (?:(?:of |in )?(?:each|every|the) month|monthly)\b`;
 const EVERY = createSource`(?:every|each)(?: other| (?:two|2) weeks,?(?: on)?| week,?(?: on)?)?|(?:bi-?)?weekly,?(?: on)?|alternat(?:e|ing)`;
 
+const parsePosition = (text) => POSITIONS[text.slice(0, 3).toLowerCase()] ?? parseInt(text, 10);
 const listMatches = (text, source) => text.match(createGlobalPattern`\b${source}`) ?? [];
 const listWeekdayCodes = (text) => [
   ...new Set(listMatches(text, `(?!month)${WEEKDAY}`).map(getWeekdayCode)),
 ];
 
 function createOrdinalRule(text) {
-  const positions = listMatches(text, ORDINAL).map(
-    (ordinal) => POSITIONS[ordinal.slice(0, 3).toLowerCase()] ?? parseInt(ordinal, 10),
+  const days = listMatches(text, ORDINAL_WEEKDAYS).flatMap((part) =>
+    listWeekdayCodes(part).flatMap((code) =>
+      listMatches(part, ORDINAL).map((ordinal) => parsePosition(ordinal) + code),
+    ),
   );
-  const days = listWeekdayCodes(text).flatMap((code) =>
-    [...new Set(positions)].map((position) => position + code),
-  );
-  return `FREQ=MONTHLY;BYDAY=${days}`;
+  return `FREQ=MONTHLY;BYDAY=${[...new Set(days)]}`;
 }
 
 function createWeeklyRule(text) {
@@ -46,9 +48,9 @@ function createWeeklyRule(text) {
 // The first form that matches wins.
 const REPEAT_FORMS = [
   {
-    pattern: createPattern`\b(?:(?:every|each|monthly,?(?: on)?(?: the)?) (?:${ORDINAL}${SEPARATOR})*${ORDINAL} ${WEEKDAYS}
-      |(?:the )?(?:(?:${ORDINAL}${SEPARATOR}){1,4}${ORDINAL} ${WEEKDAYS}|${ORDINAL} (?=\w+days)${WEEKDAYS}
-      |${ORDINAL} ${WEEKDAYS}(?=${EACH_MONTH})))${EACH_MONTH}?`,
+    pattern: createPattern`\b(?:(?:every|each|monthly,?(?: on)?(?: the)?)[ ]
+      |(?:the )?(?=${ORDINAL}(?:(?: ${WEEKDAYS})?${SEPARATOR}${ORDINAL}| \w+days| ${WEEKDAYS}${EACH_MONTH})))
+      ${ORDINAL_WEEKDAYS}(?:${SEPARATOR}${ORDINAL_WEEKDAYS}){0,4}${EACH_MONTH}?`,
     createRule: createOrdinalRule,
   },
   {
@@ -67,6 +69,7 @@ const REPEAT_FORMS = [
 ];
 
 const BARE_MONTH = createSource`\b${MONTH}\b(?!\.? ?${DAY})`;
+const WEEKLY_PATTERN = /(?<= )(?:weekly|every week)\b/;
 const COUNT_PATTERN = /\bfor ([1-9]\d?) (weeks|sessions)\b/i;
 const SKIPPED_MONTHS_PATTERN = createPattern`\b(?:except|excluding|dark|no meetings?)(?: in| for)?
   [ ]${BARE_MONTH}(?:(?:${SEPARATOR}| or )${BARE_MONTH})*`;
@@ -100,13 +103,8 @@ export function extractRepeat(text) {
   const form = REPEAT_FORMS.find(({ pattern }) => pattern.test(text));
   if (!form) return { text };
 
-  const markedText = [
-    form.pattern,
-    /(?<= )(?:weekly|every week)\b/,
-    SKIPPED_MONTHS_PATTERN,
-    SEASON_PATTERN,
-    COUNT_PATTERN,
-  ].reduce((result, pattern) => result.replace(pattern, BREAK_MARK), text);
+  const qualifiers = [WEEKLY_PATTERN, SKIPPED_MONTHS_PATTERN, SEASON_PATTERN, COUNT_PATTERN];
+  const markedText = replacePatterns(text, [form.pattern, ...qualifiers], BREAK_MARK);
   const [, preposition, monthName] = markedText.match(LAST_MONTH_PATTERN) ?? [];
   const repeat = {
     rule: appendLimits(form.createRule(text.match(form.pattern)[0]), text),
@@ -126,7 +124,7 @@ function getMonthBounds(month, fromDate) {
 }
 
 /** Returns `{ rrule, startDate }`, where `startDate` is the rule's first date from `fromDate`. */
-export function resolveRepeat({ rule, lastMonth, isSingleMonth }, { fromDate, untilDate }) {
+export function resolveRepeat({ rule, lastMonth, isSingleMonth }, fromDate, untilDate) {
   const monthBounds = lastMonth ? getMonthBounds(lastMonth, fromDate) : {};
   const searchStart = isSingleMonth ? monthBounds.firstDate : fromDate;
   const series = { rrule: rule.replace(';INTERVAL=2', ''), startDate: searchStart };

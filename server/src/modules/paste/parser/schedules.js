@@ -22,19 +22,14 @@ function findTimeTexts({ anchor, fragments, defaults }, rangeIndex) {
 }
 
 function resolveSeriesDates({ fragments }, repeat, context) {
-  const bounds = { fromDate: context.referenceDate, untilDate: null };
-  for (const { dateRanges, isUntilDate, label } of fragments.toReversed()) {
-    if (dateRanges.length === 0) continue;
-    const { startDate, endDate } = resolveDateRange(dateRanges[0], context);
-    if (isUntilDate || label === 'end') bounds.untilDate = startDate;
-    else
-      Object.assign(
-        bounds,
-        startDate && { fromDate: startDate },
-        endDate && { untilDate: endDate },
-      );
-  }
-  return { ...NO_DATES, ...resolveRepeat(repeat, bounds) };
+  const ranges = fragments.flatMap(({ dateRanges, label }) =>
+    dateRanges.map((range) => (label === 'end' ? { ...range, role: 'until' } : range)),
+  );
+  const [from, until] = ['from', 'until']
+    .map((role) => ranges.find((range) => range.role === role))
+    .map((range) => (range ? resolveDateRange(range, context) : NO_DATES));
+  const fromDate = from.startDate ?? context.referenceDate;
+  return { ...NO_DATES, ...resolveRepeat(repeat, fromDate, until.startDate ?? from.endDate) };
 }
 
 function listDates(entry, context) {

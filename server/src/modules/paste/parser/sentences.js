@@ -9,7 +9,7 @@ const SENTENCE_END_PATTERN = createPattern`(?<=[!?]) (?![-(@|])
 const GREETING_PATTERN = /^(?:happy (?:birthday|anniversary)|congrat|birthdays\b)/i;
 const DATE_PATTERN = createGlobalPattern`${ANY_DATE}`;
 const CONNECTING_WORD_PATTERN =
-  /\b(?:and|or|to|through|thru|until|till?|from|at|on|the|is|starting|beginning|every|ends?|ending|returns?|returning|morning|afternoon|evening|night|\d\w*)\b/gi;
+  /\b(?:and|or|to|through|thru|until|till?|from|at|on|the|is|starting|beginning|every|except|excluding|ends?|ending|returns?|returning|morning|afternoon|evening|night|\d\w*)\b/gi;
 
 // In order of strength.
 const CLAUSE_BOUNDARY_PATTERNS = [

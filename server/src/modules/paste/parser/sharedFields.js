@@ -24,11 +24,9 @@ export function shareBlockFields(entries) {
     const [{ titleFragment }] = block;
     if (block.length === 1 || !titleFragment) return block;
 
-    const head = block[0].fragments.filter(
-      (fragment) => fragment === titleFragment || hasNoSchedule(fragment),
-    );
-    const tail = block.at(-1).fragments.filter(hasNoSchedule);
-    const sharedFragments = [...head, ...tail].slice(0, MAX_SHARED_FRAGMENT_COUNT);
+    const sharedFragments = [...block[0].fragments, ...block.at(-1).fragments]
+      .filter(hasNoSchedule)
+      .slice(0, MAX_SHARED_FRAGMENT_COUNT);
     return block.map(({ anchor, fragments }) => ({
       anchor,
       titleFragment,

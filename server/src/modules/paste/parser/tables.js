@@ -1,9 +1,10 @@
 import { parse } from 'csv-parse/sync';
 import { findLabel } from './labels.js';
+import { hasContent } from './patterns.js';
 import { isEventName } from './vocabulary.js';
 
 const DELIMITERS = ['\t', ';', '|', ','];
-const CSV_OPTIONS = { relax_quotes: true, relax_column_count: true, ltrim: true };
+const CSV_OPTIONS = { relax_quotes: true, relax_column_count: true };
 // A typed table leaves "March 9, 2027" unquoted.
 const YEAR_COMMA_PATTERN = /(?<=[a-z.] \d\d?(?:st|nd|rd|th)?),(?= 20\d\d\b)/gi;
 const OPTIONAL_ROW_LABELS = ['time', 'end', 'venue', 'address', 'type', 'note'];
@@ -72,7 +73,7 @@ function createRowLines(cells, labels) {
   const optionalLines = OPTIONAL_ROW_LABELS.map(createLine).filter(({ text }) => text);
 
   const [title, date] = requiredLines;
-  const filledCellCount = cells.filter((cell) => /[\p{L}\d]/u.test(cell)).length;
+  const filledCellCount = cells.filter(hasContent).length;
   const isSummaryRow = /^(?:sub|grand )?totals?\b/i.test(sourceText) && !/\d\D+\d/.test(date.text);
   if (isSummaryRow || findLabel(date.text) === 'date') return [];
   const isHeadingRow =
@@ -108,7 +109,7 @@ export function splitLinesAndRows(text) {
       const rows = parseRows(tableText.replace(YEAR_COMMA_PATTERN, ''), header.delimiter);
       paragraphs.push(...rows.map((cells) => createRowLines(cells, header.labels)), []);
       index = endIndex - 1;
-    } else if (/[\p{L}\d]/u.test(texts[index])) {
+    } else if (hasContent(texts[index])) {
       paragraphs.at(-1).push(createPlainLine(texts[index]));
     } else {
       paragraphs.push([]);

@@ -7,7 +7,8 @@ const NAME_WORD_PATTERN = /^(?:[\p{Lu}\d&]|(?:of|on|the|and)$)/u;
 
 /** In a block, a capitalized line that is not a sentence or an agenda item names the venue. */
 function isNameLine({ title, text, times, address }) {
-  const isCapitalized = title.split(' ').every((word) => NAME_WORD_PATTERN.test(word));
+  const words = unmaskNoise(title).split(' ');
+  const isCapitalized = words.every((word) => NAME_WORD_PATTERN.test(word));
   const isAgendaItem =
     isEventName(title) && (times.length > 0 || guessEventType(title) === 'meeting');
   return Boolean(address) || (isCapitalized && !isAgendaItem && !/[.!]$|:(?!\d)|\$/.test(text));
@@ -15,21 +16,15 @@ function isNameLine({ title, text, times, address }) {
 
 /** Returns the `name` of the venue and the `fragment` that has it, trying the surest source first. */
 function findVenue({ anchor, titleFragment, fragments, defaults }) {
-  const otherLines = fragments.filter(
-    (fragment) =>
-      fragment !== titleFragment &&
-      fragment.title &&
-      !fragment.isProse &&
-      !isHeading(fragment.title),
-  );
+  const otherLines = fragments
+    .filter((fragment) => fragment !== titleFragment)
+    .filter(({ title, isProse }) => title && !isProse && !isHeading(title));
+  const venueLines = otherLines.filter(({ title }) => isVenueName(title));
   const listNames = (candidates, field) =>
     candidates.map((fragment) => ({ fragment, name: fragment?.[field] }));
   return [
     ...listNames([...fragments.filter(({ label }) => label === 'venue'), titleFragment], 'venue'),
-    ...listNames(
-      otherLines.filter(({ title }) => isVenueName(title)),
-      'title',
-    ),
+    ...listNames(venueLines, 'title'),
     ...listNames([anchor, ...fragments.filter(({ title }) => !title)], 'venue'),
     ...listNames(titleFragment === anchor ? [] : otherLines.filter(isNameLine), 'title'),
     ...listNames([...fragments, ...defaults], 'venue'),

@@ -62,7 +62,7 @@ export const STOP_WORDS = new Set(
   and or but so if because since then also plus just still now again finally lastly first next last
   not no yes too very really usual instead back sharp later soon officially hey hi ok okay oh lol btw
   fyi guys volunteers helpers drivers chaperones people
-  month year term season things rehearses one beforehand afterward afterwards outside behind annual big ahead everybody's`.split(
+  month year term season things rehearses one beforehand afterward afterwards outside behind front annual big ahead everybody's`.split(
     /\s+/,
   ),
 );
