@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { runParser } from '../../src/modules/eventBatches/parserPool.js';
-import { buildCalendarFile, SERIES_LINES } from '../support/calendarFiles.js';
+import { buildCalendarFile, buildFileEvent, SERIES_LINES } from '../support/calendarFiles.js';
 import {
   createCalendarFixture,
   createEventFixture,
   EVENT_FIELDS,
+  fetchBody,
   listOccurrences,
 } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
@@ -168,15 +169,71 @@ test('an invalid draft is named, and no draft of its batch is created', async ()
   assert.deepEqual(await listCreated(fixture), []);
 });
 
-test('a second import of a file is flagged and adds nothing', async () => {
+async function createImportedFixture(text) {
   const fixture = await createCalendarFixture(server);
-  await postBatch(fixture, (await postFile(fixture)).body.drafts, 'import');
+  await postBatch(fixture, (await postFile(fixture, text)).body.drafts, 'import');
+  return fixture;
+}
+
+test('a second import of a file is flagged and adds nothing', async () => {
+  const fixture = await createImportedFixture();
 
   const { drafts } = (await postFile(fixture)).body;
   await postBatch(fixture, drafts, 'import');
 
   assert.deepEqual(drafts[0].warnings, ['ALREADY_IMPORTED']);
   assert.equal((await listCreated(fixture)).length, 4);
+});
+
+const TERM_FILE = buildCalendarFile(
+  SERIES_LINES,
+  buildFileEvent('Car Wash', 'DTSTART:20270410T090000', 'LOCATION:Fareway', 'STATUS:CONFIRMED'),
+  buildFileEvent('Practice', 'DTSTART:20270307T150000', 'RRULE:FREQ=WEEKLY'),
+);
+
+for (const [oldText, newText, expected] of [
+  ['20270410T09', '20270417T09', ['Car Wash', '2027-04-10', 'schedule']],
+  ['STATUS:CONFIRMED', 'STATUS:CANCELLED', ['Car Wash', '2027-04-10', 'cancellation']],
+  ['SUMMARY:Car Wash', 'SUMMARY:Dog Wash', ['Car Wash', '2027-04-10', 'title']],
+  ['Fareway', 'Hy-Vee', ['Car Wash', '2027-04-10', 'venue']],
+  ['COUNT=5', 'COUNT=4', ['Stated Meeting', '2027-04-06', 'schedule']],
+  ['COUNT=5', 'COUNT=6', ['Stated Meeting', '2027-04-06', 'schedule']],
+]) {
+  test(`a second import with ${newText} for ${oldText} lists the changed event`, async () => {
+    const fixture = await createImportedFixture(TERM_FILE);
+
+    const { body } = await postFile(fixture, TERM_FILE.replace(oldText, newText));
+
+    assert.deepEqual(
+      body.changedEvents.map((event) => [event.title, event.startDate, ...event.differences]),
+      [expected],
+    );
+  });
+}
+
+test('an unchanged file lists no changed event, also past the stored occurrences', async () => {
+  const fixture = await createImportedFixture(TERM_FILE);
+
+  const { body } = await postFile(fixture, TERM_FILE, 'toDate=2031-01-01');
+
+  assert.deepEqual(body.changedEvents, []);
+});
+
+test('a series that an edit has split still agrees with its file', async () => {
+  const fixture = await createImportedFixture();
+  const { id: occurrenceId, eventId } = (await listCreated(fixture)).at(-1);
+  const target = { scope: 'following', occurrenceId };
+  const url = `/v1/events/${eventId}`;
+  const event = await fetchBody(
+    server,
+    fixture.advisor,
+    'GET',
+    `${url}?${new URLSearchParams(target)}`,
+  );
+  const edit = { ...event, ...target, baseVersion: 1, description: 'Bring dues' };
+  await fetchBody(server, fixture.advisor, 'PUT', url, edit);
+
+  assert.deepEqual((await postFile(fixture)).body.changedEvents, []);
 });
 
 test('another calendar can import the same file', async () => {

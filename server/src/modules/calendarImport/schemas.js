@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { dateSchema, instantSchema, timeSchema, timeZoneSchema } from '../../lib/schemas.js';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  timeSchema,
+  timeZoneSchema,
+} from '../../lib/schemas.js';
 import { previewDraftSchema, skippedEntrySchema } from '../eventBatches/schemas.js';
 import { eventDraftSchema } from '../events/schemas.js';
 
@@ -22,12 +28,23 @@ const previewOccurrenceSchema = z.object({
   status: z.enum(['scheduled', 'cancelled']),
 });
 
+const changedEventSchema = z.object({
+  sourceKey: previewDraftSchema.shape.sourceKey,
+  occurrenceId: idSchema.describe('The occurrence at, or nearest to, the first difference.'),
+  title: z.string(),
+  startDate: z.iso.date(),
+  differences: z.array(z.enum(['cancellation', 'schedule', 'title', 'venue'])),
+});
+
 const importDraftSchema = previewDraftSchema.extend({
-  ...eventDraftSchema.pick({ excludedDates: true, overrides: true }).shape,
+  overrides: eventDraftSchema.shape.overrides,
   occurrences: z.array(previewOccurrenceSchema).describe('Those that overlap the date range.'),
 });
 
 export const importPreviewSchema = z.object({
   drafts: z.array(importDraftSchema),
   skippedEntries: z.array(skippedEntrySchema),
+  changedEvents: z
+    .array(changedEventSchema)
+    .describe('Events of an earlier import that differ from the file. No import updates them.'),
 });

@@ -15,6 +15,7 @@ function createOverride({ recurrenceDate, isCancelled, fields, schedule }, serie
 function createOccurrence({ fields, schedule, isCancelled }) {
   return {
     title: fields.title,
+    venue: fields.venue,
     ...resolveSchedule(schedule),
     status: isCancelled ? 'cancelled' : 'scheduled',
   };
