@@ -146,6 +146,18 @@ test('a resent code works once the 15-minute lock is over', async () => {
   assert.equal(response.statusCode, 200);
 });
 
+test('a code that is resent after 25 minutes still works 9 minutes later', async () => {
+  const email = createEmail();
+  const { flowToken } = await requestEmailCode(email);
+  server.clock.setTime('2027-03-01T18:25:00Z');
+  await postAuth(server, 'resend', { flowToken });
+
+  server.clock.setTime('2027-03-01T18:34:00Z');
+
+  const response = await postAuth(server, 'code', { flowToken, code: getLastCode(server, email) });
+  assert.equal(response.statusCode, 200);
+});
+
 test('a lock on codes leaves the password and signed-in devices working', async () => {
   const user = await createUser(server, { password: PASSWORD });
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { PASSWORD } from '../support/accounts.js';
 import { createUser, GUEST } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-const PASSWORD = 'correct horse battery';
 
 function postCredentials(email, password) {
   return server.request(GUEST, 'POST', '/v1/auth/password', { email, password });

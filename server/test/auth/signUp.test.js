@@ -17,6 +17,7 @@ import { createUser, GUEST } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
+const CHILD_BIRTH = { birthYear: 2014, birthMonth: 3 };
 
 async function signUp({ flowToken }, overrides) {
   return (await postAuth(server, 'sign-up', { flowToken, ...SIGN_UP_FIELDS, ...overrides })).body;
@@ -78,10 +79,37 @@ test('a new phone followed by the code of a registered email joins that account'
 test('under 13, sign-up is refused and the address is stored nowhere', async () => {
   const email = createEmail();
 
-  const result = await signUp(await verifyEmail(server, email), { birthYear: 2014, birthMonth: 3 });
+  const result = await signUp(await verifyEmail(server, email), CHILD_BIRTH);
 
   assert.equal(result.code, 'UNDER_MINIMUM_AGE');
   assert.deepEqual(await listTablesContaining(email), []);
+});
+
+test('under 13, an earlier request for a code is discarded too', async () => {
+  const email = createEmail();
+  await postAuth(server, 'email', { email });
+
+  await signUp(await verifyEmail(server, email), CHILD_BIRTH);
+
+  assert.deepEqual(await listTablesContaining(email), []);
+});
+
+test('under 13, the number of a sign-up by phone is stored nowhere', async () => {
+  const [phone, email] = [createPhone(), createEmail()];
+  const codeStep = await addEmail(await verifyPhone(server, phone), email);
+
+  await signUp(await submitLastCode(server, codeStep, email), CHILD_BIRTH);
+
+  assert.deepEqual(await listTablesContaining(phone), []);
+});
+
+test('under 13, the identity of a sign-up by platform is stored nowhere', async () => {
+  const [subject, email] = [createEmail(), createEmail()];
+  const codeStep = await addEmail(await submitIdToken(`unverified:${subject}`), email);
+
+  await signUp(await submitLastCode(server, codeStep, email), CHILD_BIRTH);
+
+  assert.deepEqual(await listTablesContaining(subject), []);
 });
 
 test('an abandoned sign-up is deleted by the hourly job', async () => {

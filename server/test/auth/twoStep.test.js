@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DeliveryError } from '../../src/adapters/deliveryError.js';
 import {
+  changeEmail,
+  createEmail,
   createPhoneUser,
   createTwoStepUser,
   getLastLink,
@@ -193,6 +195,15 @@ test('a GET of the cancellation link cancels nothing', async () => {
   await fetchBody(server, GUEST, 'GET', getLastLink(server, user.email));
 
   assert.equal(await getTwoStepAt(user, '2027-03-05T18:00:00Z'), false);
+});
+
+test('changing the email cancels a reset that was requested from the old address', async () => {
+  const user = await createTwoStepUser(server);
+  await verifyEmail(server, user.email, 'twoStepReset');
+
+  await changeEmail(server, user, createEmail());
+
+  assert.equal(await getTwoStepAt(user, '2027-03-05T18:00:00Z'), true);
 });
 
 test('a signed-in device cancels a reset without a recent sign-in', async () => {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  changeEmail,
   createEmail,
   createPhoneUser,
   createTwoStepUser,
-  getLastCode,
   listMessages,
   PASSWORD,
   postAuth,
@@ -18,13 +18,6 @@ const server = await startTestServer();
 const NEW_PASSWORD = 'a brand new password';
 
 const requestProfile = (user) => server.request(user, 'GET', '/v1/me');
-
-async function changeEmail(user, email) {
-  await fetchBody(server, user, 'POST', '/v1/me/email-change', { email });
-  return server.request(user, 'POST', '/v1/me/contact-verification', {
-    code: getLastCode(server, email),
-  });
-}
 
 for (const route of [
   'POST /v1/me/email-change',
@@ -109,7 +102,7 @@ test('an email change with a wrong code changes nothing', async () => {
 test('a confirmed email change applies and tells the old address', async () => {
   const [user, email] = [await createUser(server), createEmail()];
 
-  await changeEmail(user, email);
+  await changeEmail(server, user, email);
   await server.runQueuedJobs();
 
   assert.equal((await requestProfile(user)).body.email, email);
@@ -119,7 +112,7 @@ test('a confirmed email change applies and tells the old address', async () => {
 test('another account’s address is refused only after its code is entered', async () => {
   const [user, otherUser] = [await createUser(server), await createUser(server)];
 
-  assert.equal((await changeEmail(user, otherUser.email)).body.code, 'CONTACT_IN_USE');
+  assert.equal((await changeEmail(server, user, otherUser.email)).body.code, 'CONTACT_IN_USE');
 });
 
 test('a phone can be removed', async () => {
@@ -140,7 +133,7 @@ test('a platform identity outlasts an email change until it is disconnected', as
   const user = await createUser(server);
   const identity = { provider: 'google', idToken: `verified:${user.email}` };
   await postAuth(server, 'platform', identity);
-  await changeEmail(user, createEmail());
+  await changeEmail(server, user, createEmail());
   assert.deepEqual((await postAuth(server, 'platform', identity)).body.user.providers, ['google']);
 
   await fetchBody(server, user, 'DELETE', '/v1/me/platform-identities/google');

@@ -9,6 +9,7 @@ import {
   postForm,
   verifyEmail,
 } from '../support/accounts.js';
+import { addDependent } from '../support/familyFixtures.js';
 import {
   createCalendarFixture,
   createEventFixture,
@@ -93,14 +94,7 @@ test('the purge removes the user and keeps their events', async () => {
 
 test('a dependent without another guardian is purged with the account', async () => {
   const guardian = await createUser(server);
-  await server.pool.query(
-    `with dependent as (
-       insert into users (display_name, birth_year, birth_month, is_dependent, created_at)
-       values ('Eli', 2016, 1, true, now()) returning id
-     )
-     insert into guardianships (guardian_id, dependent_id) select $1, id from dependent`,
-    [guardian.id],
-  );
+  await addDependent(server, guardian);
 
   await deleteAccount(guardian);
   await server.runQueuedJobs();

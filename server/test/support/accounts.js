@@ -80,6 +80,14 @@ export async function submitPassword(server, { email }, password = PASSWORD) {
   return (await postAuth(server, 'password', { email, password })).body;
 }
 
+/** Returns the response to the new address's code. */
+export async function changeEmail(server, user, email) {
+  await fetchBody(server, user, 'POST', '/v1/me/email-change', { email });
+  return sendRequest(server, user, 'POST', '/v1/me/contact-verification', {
+    code: getLastCode(server, email),
+  });
+}
+
 export async function createPhoneUser(server, { phone = createPhone(), ...overrides } = {}) {
   const user = await createUser(server, { password: PASSWORD, ...overrides });
   await fetchBody(server, user, 'POST', '/v1/me/phone-change', { phone });

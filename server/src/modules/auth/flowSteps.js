@@ -1,7 +1,7 @@
 import { BadRequestError } from '../../lib/errors.js';
 import { createSecretToken, hashSecret } from '../../lib/secrets.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
-import { deleteFlow, findFlow, insertFlow } from '../authFlows/repository.js';
+import { deleteFlow, findFlow, insertFlow, updateFlowExpiry } from '../authFlows/repository.js';
 import { issueChallenge } from '../challenges/service.js';
 
 /**
@@ -41,6 +41,10 @@ export async function getFlow({ config, pool }, { now }, { flowToken, steps }) {
   const flow = await findFlow(pool, { tokenHash: hashSecret(config, flowToken), steps, now });
   if (!flow) throw createExpiredFlowError();
   return flow;
+}
+
+export function extendStep({ pool }, { now }, flowId) {
+  return updateFlowExpiry(pool, flowId, addMilliseconds(now, STEP_LIFETIME_MS));
 }
 
 /**

@@ -3,6 +3,7 @@ import { runTransaction } from '../../database/transaction.js';
 import { getAge, MIN_ACCOUNT_AGE, requireAccountAge, requirePastBirth } from '../../lib/age.js';
 import { BadRequestError, ConflictError } from '../../lib/errors.js';
 import { hashSecret } from '../../lib/secrets.js';
+import { deleteContactFlows } from '../authFlows/repository.js';
 import { deleteChallengeByLink } from '../challenges/repository.js';
 import { consumeCode } from '../challenges/service.js';
 import { hashPassword } from '../credentials/passwords.js';
@@ -11,7 +12,7 @@ import { changePassword } from '../credentials/service.js';
 import { runAttempt } from '../lockout/service.js';
 import { consumeRecoveryCode } from '../twoStep/recoveryCodes.js';
 import { advanceFlow } from './advanceFlow.js';
-import { closeStep, getFlow, sendFlowCode } from './flowSteps.js';
+import { closeStep, extendStep, getFlow, sendFlowCode } from './flowSteps.js';
 import { insertUser } from './repository.js';
 import { requestCode } from './service.js';
 
@@ -59,6 +60,8 @@ export async function verifyLink(context, caller, { linkToken, deviceName }) {
 export async function resendCode(context, caller, { flowToken }) {
   const flow = await getFlow(context, caller, { flowToken, steps: CODE_STEPS });
   await sendFlowCode(context, caller, flow);
+  // A flow that already holds a proof keeps its expiry, so that resending cannot prolong the proof.
+  if (!flow.state.method) await extendStep(context, caller, flow.id);
 }
 
 /** The step stays open, so that a mistyped address can be corrected. */
@@ -74,8 +77,8 @@ export async function signUp(context, caller, { flowToken, password, ...person }
   const flow = await getFlow(context, caller, { flowToken, steps: ['signUp'] });
   requirePastBirth(person, now);
 
-  // Closing the step first leaves nothing stored about a child.
-  if (getAge(person, now) < MIN_ACCOUNT_AGE) await closeStep(pool, flow.id);
+  // Deleting the flows first leaves nothing stored about a child.
+  if (getAge(person, now) < MIN_ACCOUNT_AGE) await deleteContactFlows(pool, flow.state);
   requireAccountAge(person, now);
 
   const passwordHash = password && (await hashPassword(password));

@@ -24,11 +24,18 @@ export async function updatePasswordHash(client, userId, passwordHash) {
   await client.query('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
 }
 
-/** Returns false, and leaves the transaction aborted, if another account has `destination`. */
+/**
+ * Also cancels a pending two-step reset, which was requested under the earlier contacts. Returns
+ * false, and leaves the transaction aborted, if another account has `destination`.
+ */
 export async function updateContact(client, userId, { channel, destination }) {
   const column = channel === 'sms' ? 'phone' : 'email';
   try {
-    await client.query(`update users set ${column} = $2 where id = $1`, [userId, destination]);
+    await client.query(
+      `update users set ${column} = $2, two_step_reset_id = null, two_step_reset_at = null
+       where id = $1`,
+      [userId, destination],
+    );
     return true;
   } catch (error) {
     if (error.code === UNIQUE_VIOLATION) return false;
