@@ -40,6 +40,17 @@ test('a request repeated with its idempotencyKey adds the hours once', async () 
   assert.equal((await listOwnEntries(server, fixture.member)).length, 1);
 });
 
+test('a request repeated with its idempotencyKey and other hours stores the later ones', async () => {
+  const fixture = await createServiceFixture(server);
+  const idempotencyKey = crypto.randomUUID();
+
+  await addManualHours(server, fixture, { idempotencyKey, hours: 1 });
+  await addManualHours(server, fixture, { idempotencyKey, hours: 2 });
+
+  const [{ hours }] = await listOwnEntries(server, fixture.member);
+  assert.equal(hours, 2);
+});
+
 for (const [overrides, expectedCode] of [
   [{ hours: 1.1 }, 'VALIDATION_FAILED'],
   [{ hours: 0 }, 'VALIDATION_FAILED'],
@@ -68,6 +79,24 @@ test('a correction names both the recorder and the corrector', async () => {
     [body.hours, body.recordedByName, body.correctedByName],
     [3.25, 'Lee Lead', 'Ada Advisor'],
   );
+});
+
+test('attendance can be corrected to no hours', async () => {
+  const fixture = await createServiceFixture(server);
+
+  const { body } = await putEntry(fixture.advisor, await markMemberPresent(server, fixture), 0);
+
+  assert.equal(body.hours, 0);
+});
+
+test('a manual entry cannot be corrected to no hours', async () => {
+  const fixture = await createServiceFixture(server);
+  await addManualHours(server, fixture);
+  const [entry] = await listOwnEntries(server, fixture.member);
+
+  const { statusCode, body } = await putEntry(fixture.advisor, entry, 0);
+
+  assert.deepEqual([statusCode, body.code], [400, 'VALIDATION_FAILED']);
 });
 
 test('of two simultaneous corrections, one is refused with the stored entry', async () => {

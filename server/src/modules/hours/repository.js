@@ -36,13 +36,16 @@ export async function listEntries(client, filters) {
   return rows;
 }
 
+/** The form can be edited after a lost response, so a retry replaces the values that it stored. */
 export async function insertManualEntries(client, caller, entries) {
   const { calendarId, userIds, title, date, hours, idempotencyKey } = entries;
   await client.query(
     `insert into hour_entries (calendar_id, user_id, source, title, date, hours, recorded_by,
        recorded_at, idempotency_key)
      select $1, id, 'manual', $3, $4, $5, $6, $7, $8 from users where id = any ($2) order by id
-     on conflict (calendar_id, user_id, idempotency_key) do nothing`,
+     on conflict (calendar_id, user_id, idempotency_key) do update
+       set title = excluded.title, date = excluded.date, hours = excluded.hours
+       where hour_entries.version = 1`,
     [calendarId, userIds, title, date, hours, caller.userId, caller.now, idempotencyKey],
   );
 }

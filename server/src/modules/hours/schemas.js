@@ -12,11 +12,15 @@ import { baseVersionSchema } from '../../lib/versions.js';
 export const HOURS_STEP = 0.25;
 export const MAX_ENTRY_HOURS = 200;
 
-export const hoursSchema = z
-  .number()
-  .min(HOURS_STEP)
-  .max(MAX_ENTRY_HOURS)
-  .refine((hours) => hours % HOURS_STEP === 0, `Expected a multiple of ${HOURS_STEP}`);
+function createHoursSchema(minHours) {
+  return z
+    .number()
+    .min(minHours)
+    .max(MAX_ENTRY_HOURS)
+    .refine((hours) => hours % HOURS_STEP === 0, `Expected a multiple of ${HOURS_STEP}`);
+}
+
+export const hoursSchema = createHoursSchema(HOURS_STEP);
 
 const entryFieldsSchema = z.object({ title: nameSchema, date: dateSchema, hours: hoursSchema });
 
@@ -24,10 +28,15 @@ export const entryParamsSchema = z.object({ entryId: idSchema });
 
 export const newEntriesSchema = entryFieldsSchema.extend({
   userIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
-  idempotencyKey: idSchema.optional().describe('A repeated key adds no second entry for a user.'),
+  idempotencyKey: idSchema
+    .optional()
+    .describe('A repeated key updates the uncorrected entries of the first request.'),
 });
 
-export const entryUpdateSchema = entryFieldsSchema.extend(baseVersionSchema.shape);
+export const entryUpdateSchema = entryFieldsSchema.extend({
+  ...baseVersionSchema.shape,
+  hours: createHoursSchema(0).describe('0 only for an entry with the source "attendance".'),
+});
 
 export const hourEntrySchema = z
   .object({

@@ -66,7 +66,11 @@ export async function createEntries(client, caller, entries) {
 }
 
 export async function correctEntry(client, caller, correction) {
-  const { calendarId, date } = await lockEditableEntry(client, caller, correction);
+  const { calendarId, date, source } = await lockEditableEntry(client, caller, correction);
+  if (source === 'manual' && correction.hours === 0) {
+    const message = `hours is 0; expected at least ${HOURS_STEP} for the source "manual"`;
+    throw new BadRequestError('VALIDATION_FAILED', message, { field: 'hours' });
+  }
   if (correction.date !== date) {
     await rejectFutureDate(client, caller, { calendarId, date: correction.date });
   }
