@@ -105,6 +105,19 @@ for (const [name, fields, expectedTypes] of [
   });
 }
 
+test('correcting a series also covers the dates that were added since it moved', async () => {
+  const { editor, occurrence } = await createEditorFixture({ rrule: 'FREQ=WEEKLY' });
+  await editor.saveEdit(occurrence, 'all', { startTime: '09:00' });
+  server.clock.setTime('2027-03-09T00:00:00Z');
+  await server.runJob('extendSeries');
+
+  const changes = await captureChanges(() =>
+    editor.saveEdit(occurrence, 'all', { startTime: '09:30', timeChange: 'correct' }),
+  );
+
+  assert.deepEqual(new Set(listTypes(changes)), new Set(['corrected']));
+});
+
 test('moving a middle session to another time and venue records both changes', async () => {
   const sessions = ['08:00', '09:00', '10:00'].map((startTime) => ({ ...EVENT_FIELDS, startTime }));
   const { editor, occurrence } = await createEditorFixture({ agendaSessions: sessions });

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createEditor, TUESDAY_SERIES } from '../support/eventEdits.js';
 import {
   createCalendarFixture,
   createEventFixture,
   createUser,
   EVENT_FIELDS,
+  fetchBody,
   getErrorResult,
   GUEST,
   listOccurrences,
@@ -53,6 +55,103 @@ test('extendSeries adds the dates that entered the horizon once', async () => {
     added.map(({ startDate }) => startDate),
     ['2029-03-13', '2029-04-13'],
   );
+});
+
+test('extendSeries continues past a rule that it can no longer expand', async () => {
+  const sparseSeries = {
+    startDate: '2001-11-01',
+    endDate: '2001-11-01',
+    rrule: 'FREQ=DAILY;BYMONTH=6;BYMONTHDAY=1;COUNT=99',
+  };
+  await createEventFixture(server, sparseSeries);
+  const { calendarId } = await createEventFixture(server, { rrule: 'FREQ=YEARLY' });
+  server.clock.setTime('2027-08-01T08:20:00Z');
+
+  await server.runJob('extendSeries');
+
+  const occurrences = await listOccurrences(server, GUEST, { calendarIds: calendarId });
+  assert.equal(occurrences.at(-1).startDate, '2029-03-13');
+});
+
+/** Imports a series on the 1st Tuesday whose dates from April to June 2030 differ from it. */
+async function importDistantOverrides() {
+  const fixture = await createCalendarFixture(server);
+  const draft = {
+    ...EVENT_FIELDS,
+    ...TUESDAY_SERIES,
+    sourceKey: 'series',
+    rrule: 'FREQ=MONTHLY;BYDAY=1TU',
+    excludedDates: ['2030-04-02'],
+    overrides: [
+      { recurrenceDate: '2030-05-07', fields: { title: 'Centennial' } },
+      { recurrenceDate: '2030-06-04', isCancelled: true },
+    ],
+  };
+  const url = `/v1/calendars/${fixture.calendarId}/event-batches`;
+  await fetchBody(server, fixture.advisor, 'POST', url, { source: 'import', drafts: [draft] });
+  const editor = createEditor(server, fixture);
+  return { ...fixture, editor, dates: await editor.listCalendarOccurrences() };
+}
+
+/** Extends the series through July 2030, and lists its dates from March of that year. */
+async function listExtendedDates({ calendarId }) {
+  server.clock.setTime('2028-07-15T08:20:00Z');
+  await server.runJob('extendSeries');
+  const query = { calendarIds: calendarId, fromDate: '2030-03-01' };
+  const occurrences = await listOccurrences(server, GUEST, query);
+  return occurrences.map(({ startDate, title, status }) => `${startDate} ${title} ${status}`);
+}
+
+test('a series edit keeps the changed dates past the horizon and adds no other', async () => {
+  const { editor, dates } = await importDistantOverrides();
+
+  await editor.saveEdit(dates[0], 'all', { title: 'Meeting', startTime: '09:00' });
+
+  const values = await editor.listValues('startDate', 'startTime', 'title', 'status');
+  assert.deepEqual(values.slice(-3), [
+    '2029-02-06 09:00 Meeting scheduled',
+    '2030-05-07 09:00 Centennial scheduled',
+    '2030-06-04 09:00 Meeting cancelled',
+  ]);
+});
+
+test('changed and deleted dates past the horizon follow a series to another weekday', async () => {
+  const fixture = await importDistantOverrides();
+
+  const changes = { title: 'Meeting', rrule: 'FREQ=MONTHLY;BYDAY=1WE' };
+  await fixture.editor.saveEdit(fixture.dates[0], 'all', changes);
+
+  assert.deepEqual(await listExtendedDates(fixture), [
+    '2030-03-06 Meeting scheduled',
+    '2030-05-01 Centennial scheduled',
+    '2030-06-05 Meeting cancelled',
+    '2030-07-03 Meeting scheduled',
+  ]);
+});
+
+test('a split past the horizon keeps the dates before it', async () => {
+  const fixture = await importDistantOverrides();
+
+  await fixture.editor.saveEdit(fixture.dates.at(-1), 'following', { title: 'Meeting' });
+
+  assert.deepEqual(await listExtendedDates(fixture), [
+    '2030-03-05 Pancake Breakfast scheduled',
+    '2030-05-07 Centennial scheduled',
+    '2030-06-04 Meeting cancelled',
+    '2030-07-02 Meeting scheduled',
+  ]);
+});
+
+test('a series that has grown past 2,000 dates can be edited from a later date', async () => {
+  const dailySeries = { startDate: '2023-09-15', endDate: '2023-09-15', rrule: 'FREQ=DAILY' };
+  const editor = createEditor(server, await createEventFixture(server, dailySeries));
+  const dates = await editor.listCalendarOccurrences();
+  server.clock.setTime('2027-04-01T08:20:00Z');
+  await server.runJob('extendSeries');
+
+  const { statusCode } = await editor.sendEdit(dates.at(-1), 'following', { title: 'Practice' });
+
+  assert.equal(statusCode, 200);
 });
 
 test('a member without editEvents cannot publish', async () => {

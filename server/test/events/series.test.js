@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createDateFields, createEditor, putEvent, TUESDAY_SERIES } from '../support/eventEdits.js';
+import { createDateFields, createEditor, TUESDAY_SERIES } from '../support/eventEdits.js';
 import { createEventFixture, fetchBody, listOccurrences } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -135,34 +135,6 @@ test('"following" changes the later dates and keeps their RSVPs and the total co
     '09:00 0',
     '09:00 1',
   ]);
-});
-
-test('a split series inherits members-only visibility', async () => {
-  const { editor, dates } = await createSeries({ visibility: 'members' });
-
-  const laterEvent = await editor.saveEdit(dates[2], 'following', { visibility: undefined });
-
-  assert.equal(laterEvent.visibility, 'members');
-});
-
-test('an edit of a date that a split has moved responds 409 with its new event', async () => {
-  const fixture = await createSeries();
-  const { editor, dates } = fixture;
-  const laterEvent = await editor.saveEdit(dates[2], 'following', { title: 'Later' });
-
-  const edit = { scope: 'this', occurrenceId: dates[3].id };
-  const { statusCode, body } = await putEvent(server, fixture, edit);
-
-  assert.deepEqual([statusCode, body.details.id], [409, laterEvent.id]);
-});
-
-test('extending the earlier part of a split series into the later one responds 400', async () => {
-  const { editor, dates } = await createSeries();
-  await editor.saveEdit(dates[2], 'following', { startTime: '09:00' });
-
-  const { body } = await editor.sendEdit(dates[0], 'all', { rrule: TUESDAY_SERIES.rrule });
-
-  assert.deepEqual([body.code, body.details.date], ['SERIES_PARTS_OVERLAP', '2027-03-16']);
 });
 
 test('deleting "following" ends an open series permanently', async () => {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { runTransaction } from '../../database/transaction.js';
 import { noContentSchema } from '../../lib/schemas.js';
 import { baseVersionQuerySchema, baseVersionSchema } from '../../lib/versions.js';
+import { deleteEvent } from '../events/deletion.js';
+import { cancelOccurrence, restoreOccurrence } from '../events/service.js';
 import { occurrenceParamsSchema, occurrenceSchema } from '../occurrences/schemas.js';
-import { cancelOccurrence, deleteEvent, restoreOccurrence } from '../events/service.js';
 import { getOccurrence } from '../occurrences/service.js';
 
 const STATUS_ACTIONS = { cancel: cancelOccurrence, restore: restoreOccurrence };

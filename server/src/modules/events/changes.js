@@ -7,6 +7,7 @@ import {
   extractResolvedSchedule,
   hasSameTimes,
   isRowCancelled,
+  isRowUpcoming,
 } from './occurrenceRows.js';
 
 /** The `oldValue` or `newValue` of a change record. */
@@ -46,16 +47,14 @@ function listChangeTypes(oldValue, newValue, isCorrection) {
 
 /** A new event has one record, which names its next date. */
 export function describeCreation({ event, rows }, now) {
-  const isUpcoming = (row) => !row.isCancelled && Date.parse(row.endsAt) > now;
-  const row = rows.find(isUpcoming) ?? rows.at(-1);
+  const row = rows.find((candidate) => isRowUpcoming(candidate, now)) ?? rows.at(-1);
   return createChange('created', row, { newValue: summarizeOccurrence(event, row) });
 }
 
 /** Returns the records for the row `before` of `oldEvent` becoming the row `after` of `event`. */
-export function describeUpdate({ oldEvent, event, before, after, timeChange }) {
+export function describeUpdate({ oldEvent, event, before, after, isCorrection = false }) {
   const oldValue = summarizeOccurrence(oldEvent, before);
   const newValue = summarizeOccurrence(event, after);
-  const isCorrection = before.rescheduledFrom !== null && timeChange === 'correct';
   return listChangeTypes(oldValue, newValue, isCorrection).map((type) =>
     createChange(type, after, { oldValue, newValue }),
   );

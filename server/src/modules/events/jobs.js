@@ -11,15 +11,23 @@ import { lockUnexpandedSeries, updateExpandedUntil } from './repository.js';
 const BATCH_SIZE = 200;
 const HISTORY_RETENTION_MS = 90 * DAY_MS;
 
-function listNewRows(event, horizonDate) {
-  return listRuleDates(event, addDays(event.expandedUntil, 1), horizonDate)
-    .filter((date) => !event.excludedDates.includes(date))
-    .map((date) => createRow(event, scheduleOccurrence(event, date)));
+/** A rule that has outgrown the iteration limit of the library must not stop the other series. */
+function listNewDates(event, horizonDate, logger) {
+  try {
+    return listRuleDates(event, addDays(event.expandedUntil, 1), horizonDate);
+  } catch (error) {
+    logger.warn({ err: error, eventId: event.id }, 'Series cannot be extended');
+    return [];
+  }
 }
 
-async function extendSeriesBatch(client, horizonDate) {
+async function extendSeriesBatch(client, horizonDate, logger) {
   const events = await lockUnexpandedSeries(client, { horizonDate, limit: BATCH_SIZE });
-  const rows = events.flatMap((event) => listNewRows(event, horizonDate));
+  const rows = events.flatMap((event) =>
+    listNewDates(event, horizonDate, logger)
+      .filter((date) => !event.excludedDates.includes(date))
+      .map((date) => createRow(event, scheduleOccurrence(event, date))),
+  );
   const eventIds = events.map((event) => event.id);
 
   await insertOccurrences(client, rows);
@@ -27,11 +35,13 @@ async function extendSeriesBatch(client, horizonDate) {
   return events.length;
 }
 
-async function extendSeries({ pool, adapters }) {
+async function extendSeries({ pool, adapters, logger }) {
   const horizonDate = getHorizonDate(adapters.clock.getTime());
   let eventCount;
   do {
-    eventCount = await runTransaction(pool, (client) => extendSeriesBatch(client, horizonDate));
+    eventCount = await runTransaction(pool, (client) =>
+      extendSeriesBatch(client, horizonDate, logger),
+    );
   } while (eventCount === BATCH_SIZE);
 }
 

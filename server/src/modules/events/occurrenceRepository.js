@@ -35,10 +35,18 @@ export async function findOccurrenceRow(client, occurrenceId) {
   return rows[0];
 }
 
-/** Returns the event's rows with `participantIds`: the users who answered or saved each. */
-export async function lockEventOccurrences(client, eventId) {
+// $1 is the id of an event and $2 its seriesId.
+const IS_IN_SERIES =
+  'o.event_id = any (array(select id from events where series_id = $2) || $1::uuid)';
+
+/**
+ * Returns the rows of `event` and of the other parts of its series, with `participantIds`: the
+ * users who answered or saved each.
+ */
+export async function lockSeriesOccurrences(client, event) {
+  const values = [event.id, event.seriesId];
   // The lock waits for concurrent RSVPs and saves, which only a later statement can see.
-  await client.query('select from occurrences where event_id = $1 for update', [eventId]);
+  await client.query(`select from occurrences o where ${IS_IN_SERIES} for update`, values);
   const { rows } = await client.query(
     `select ${SELECTED_COLUMNS},
        array(
@@ -47,20 +55,9 @@ export async function lockEventOccurrences(client, eventId) {
          union select user_id from reminders where occurrence_id = o.id and offset_minutes <> '{}'
        ) as "participantIds",
        array(select user_id from rsvps where occurrence_id = o.id and answer = 'going') as "goingUserIds"
-     from occurrences o where o.event_id = $1
+     from occurrences o where ${IS_IN_SERIES}
      order by o.recurrence_date`,
-    [eventId],
-  );
-  return rows;
-}
-
-/** Lists the rows of the other events that were split from the same series as `event`. */
-export async function listSiblingOccurrences(client, event) {
-  const { rows } = await client.query(
-    `select ${SELECTED_COLUMNS} from occurrences o
-     join events e on e.id = o.event_id
-     where e.series_id = $1 and e.id <> $2`,
-    [event.seriesId, event.id],
+    values,
   );
   return rows;
 }

@@ -26,6 +26,10 @@ export function extractResolvedSchedule(row) {
 
 export const isRowCancelled = (row) => row.isCancelled || row.isDropped;
 
+export const isRowUpcoming = (row, now) => !isRowCancelled(row) && Date.parse(row.endsAt) > now;
+
+export const listEventRows = (event, rows) => rows.filter(({ eventId }) => eventId === event.id);
+
 export function hasSameTimes(a, b) {
   return a.startsAt === b.startsAt && a.endsAt === b.endsAt;
 }

@@ -52,17 +52,21 @@ export async function insertEvents(client, caller, events) {
   );
 }
 
-export async function updateEventRow(client, caller, event) {
+/** Stores each of `events` with its version raised by one. */
+export async function saveNextVersions(client, caller, events) {
+  const rows = events.map((event) =>
+    createEventRow(caller, { ...event, version: event.version + 1 }),
+  );
   await client.query(
-    `update events set (${WRITABLE_COLUMNS}) =
-       (select ${WRITABLE_COLUMNS} from jsonb_populate_record(null::events, $2))
-     where id = $1`,
-    [event.id, createEventRow(caller, event)],
+    `update events e set (${WRITABLE_COLUMNS}) = (
+       select ${WRITABLE_COLUMNS} from jsonb_populate_recordset(null::events, $2) where id = e.id)
+     where e.id = any ($1)`,
+    [events.map(({ id }) => id), JSON.stringify(rows)],
   );
 }
 
-export async function deleteEventRow(client, eventId) {
-  await client.query('delete from events where id = $1', [eventId]);
+export async function deleteEvents(client, events) {
+  await client.query('delete from events where id = any ($1)', [events.map(({ id }) => id)]);
 }
 
 export async function findVisibleEvent(client, { eventId, userId }) {
@@ -75,6 +79,18 @@ export async function findVisibleEvent(client, { eventId, userId }) {
   return rows[0];
 }
 
+/** Lists the repeating events that were split from the same series as `event`, in date order. */
+export async function listOtherRepeatingParts(client, { event, userId }) {
+  const { rows } = await client.query(
+    `select ${EVENT_COLUMNS} from events e
+     join event_viewers v on v.event_id = e.id
+     where e.series_id = $1 and e.id <> $2 and e.rrule is not null and v.user_id = $3
+     order by e.start_date`,
+    [event.seriesId, event.id, userId],
+  );
+  return rows;
+}
+
 export async function findEditorName(client, eventId) {
   const { rows } = await client.query(
     `select u.display_name as "displayName" from events e
@@ -85,8 +101,13 @@ export async function findEditorName(client, eventId) {
   return rows[0]?.displayName ?? null;
 }
 
+/** Also locks the other parts of a split series, in one order, since an edit can reach them all. */
 export async function lockEvent(client, eventId) {
-  await client.query('select from events where id = $1 for no key update', [eventId]);
+  await client.query(
+    `select from events where id = $1 or series_id = (select series_id from events where id = $1)
+     order by id for no key update`,
+    [eventId],
+  );
 }
 
 /** Lists the venues of the calendar's events, sessions and single dates, most used first. */

@@ -2,6 +2,7 @@ import { runTransaction } from '../../database/transaction.js';
 import { createPageSchema, noContentSchema } from '../../lib/schemas.js';
 import { baseVersionQuerySchema } from '../../lib/versions.js';
 import { calendarParamsSchema } from '../calendars/schemas.js';
+import { deleteEvent } from './deletion.js';
 import { publishOnce } from './publication.js';
 import {
   editTargetSchema,
@@ -16,7 +17,6 @@ import {
 } from './schemas.js';
 import {
   createEvent,
-  deleteEvent,
   listVenues,
   previewEventUpdate,
   previewMerge,

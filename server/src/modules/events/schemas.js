@@ -77,7 +77,11 @@ export const eventDraftSchema = eventFieldsSchema.extend({
 
 export const editTargetSchema = z.object({
   scope: z.enum(['this', 'following', 'all']).default('all'),
-  occurrenceId: idSchema.optional().describe('Required unless scope is "all".'),
+  occurrenceId: idSchema
+    .optional()
+    .describe(
+      'Required for scope "this". Without it, "following" starts at the first date of the event.',
+    ),
 });
 
 export const eventCreationSchema = eventFieldsSchema.extend({
@@ -148,6 +152,10 @@ export const updatePreviewSchema = z.object({
   droppedDates: z
     .array(z.object({ startDate: z.iso.date(), participantCount: z.int() }))
     .describe('Dates that people answered or saved and that the update would cancel.'),
+  retainedRules: z
+    .array(z.object({ nextDate: z.iso.date(), rrule: z.string() }))
+    .optional()
+    .describe('Other parts of a split series, which a new rrule or startDate does not apply to.'),
 });
 
 export const fieldChangeSchema = z

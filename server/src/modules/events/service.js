@@ -10,56 +10,66 @@ import {
   deleteOccurrences,
   findOccurrenceRow,
   insertOccurrences,
-  listSiblingOccurrences,
-  lockEventOccurrences,
+  lockSeriesOccurrences,
   updateOccurrences,
 } from './occurrenceRepository.js';
-import { extractResolvedSchedule, hasSameTimes, isRowCancelled } from './occurrenceRows.js';
+import { isRowCancelled } from './occurrenceRows.js';
 import {
-  deleteEventRow,
   findEditorName,
   insertEvents,
   listCalendarVenues,
-  updateEventRow,
+  saveNextVersions,
 } from './repository.js';
-import { getEventSnapshot, lockEditTarget } from './targets.js';
-import { listFollowingRows, planUpdate } from './updatePlan.js';
-
-const incrementVersion = (event) => ({ ...event, version: event.version + 1 });
+import { listCoveredParts, listRetainedRules } from './seriesParts.js';
+import { getEventSnapshot, lockEditTarget, resolveEditedFields } from './targets.js';
+import { hasRepeatedReschedule, planUpdate } from './updatePlan.js';
 
 export async function createEvent(client, caller, { calendarId, fields, source = 'app' }) {
   const [event] = await createEvents(client, caller, { calendarId, source, drafts: [fields] });
   return event;
 }
 
+function describePlan({ oldEvent, event, updates, deletions }, isCorrection) {
+  return [
+    ...updates.flatMap((update) => describeUpdate({ ...update, oldEvent, event, isCorrection })),
+    ...deletions.map((row) => describeDeletion(oldEvent, row)),
+  ];
+}
+
 async function prepareUpdate(client, caller, edit) {
-  const { fields, timeChange } = edit;
+  const { fields, scope, timeChange } = edit;
   const target = await lockEditTarget(client, caller, edit);
-  const { id, calendarId } = target.event;
+  const { event, snapshot } = target;
   if (fields.posterUrl) {
+    const { calendarId } = event;
     await requireCalendarPoster(client, { posterUrl: fields.posterUrl, calendarId });
   }
 
-  const rows = await lockEventOccurrences(client, id);
-  const siblingRows = await listSiblingOccurrences(client, target.event);
-  const plan = planUpdate({ target, rows, siblingRows, fields, timeChange, now: caller.now });
-  const context = { oldEvent: target.event, event: plan.event, timeChange };
-  const changes = [
-    ...plan.updates.flatMap((update) => describeUpdate({ ...update, ...context })),
-    ...plan.deletions.map((row) => describeDeletion(target.event, row)),
-  ];
-  return { target, plan, changes };
+  const edited = resolveEditedFields(snapshot, fields, target.scope);
+  const series = {
+    parts: await listCoveredParts(client, caller, event, scope),
+    seriesRows: await lockSeriesOccurrences(client, event),
+    now: caller.now,
+  };
+  const plans = planUpdate({ ...series, target, edited, timeChange });
+  const isCorrection = timeChange === 'correct' && plans.some(hasRepeatedReschedule);
+  return {
+    target,
+    plans,
+    changes: plans.flatMap((plan) => describePlan(plan, isCorrection)),
+    retainedRules: listRetainedRules({ ...series, before: snapshot, after: edited }),
+  };
 }
 
 /** Validates `edit` as updateEvent does, and returns what an editor must decide before saving. */
 export async function previewEventUpdate(client, caller, edit) {
-  const { plan, changes } = await prepareUpdate(client, caller, edit);
+  const { plans, changes, retainedRules } = await prepareUpdate(client, caller, edit);
   return {
     changes,
-    isAlreadyRescheduled: plan.updates.some(
-      ({ before, after }) => before.rescheduledFrom !== null && !hasSameTimes(before, after),
-    ),
-    droppedDates: plan.updates
+    retainedRules,
+    isAlreadyRescheduled: plans.some(hasRepeatedReschedule),
+    droppedDates: plans
+      .flatMap(({ updates }) => updates)
       .filter(({ before, after }) => after.isDropped && !isRowCancelled(before))
       .map(({ before }) => ({
         startDate: before.startDate,
@@ -68,26 +78,31 @@ export async function previewEventUpdate(client, caller, edit) {
   };
 }
 
+async function saveOccurrencePlans(client, plans) {
+  const deletedRows = plans.flatMap(({ deletions }) => deletions);
+  const updatedRows = plans.flatMap(({ updates }) => updates.map(({ after }) => after));
+  const insertedRows = plans.flatMap(({ inserts }) => inserts);
+  await deleteOccurrences(client, deletedRows);
+  await updateOccurrences(client, updatedRows);
+  await insertOccurrences(client, insertedRows);
+}
+
 /**
  * Saves `edit`: `{ eventId, scope?, occurrenceId?, baseVersion, fields, timeChange?, permission? }`.
  * Scope "following" ends the series and continues it as a new event, which is the one returned.
  */
 export async function updateEvent(client, caller, edit) {
-  const { target, plan, changes } = await prepareUpdate(client, caller, edit);
-  const { event, updates, inserts, deletions } = plan;
+  const { target, plans, changes } = await prepareUpdate(client, caller, edit);
+  const [event, ...otherParts] = plans.map((plan) => plan.event);
 
   if (target.scope === 'following') {
-    const earlierEvent = { ...target.event, rrule: target.earlier.rrule, seriesId: event.seriesId };
-    await updateEventRow(client, caller, incrementVersion(earlierEvent));
-    await insertEvents(client, caller, [incrementVersion(event)]);
+    const earlierPart = { ...target.event, rrule: target.earlier.rrule, seriesId: event.seriesId };
+    await saveNextVersions(client, caller, [earlierPart, ...otherParts]);
+    await insertEvents(client, caller, [{ ...event, version: event.version + 1 }]);
   } else {
-    await updateEventRow(client, caller, incrementVersion(event));
+    await saveNextVersions(client, caller, [event, ...otherParts]);
   }
-
-  const updatedRows = updates.map(({ after }) => after);
-  await deleteOccurrences(client, deletions);
-  await updateOccurrences(client, updatedRows);
-  await insertOccurrences(client, inserts);
+  await saveOccurrencePlans(client, plans);
   await recordChanges(client, caller, changes);
   return getEventSnapshot(client, caller, target.scope === 'this' ? edit : { eventId: event.id });
 }
@@ -104,7 +119,7 @@ async function setCancellation(client, caller, { occurrenceId, baseVersion }, is
 
   const after = { ...before, isCancelled };
   await updateOccurrences(client, [after]);
-  await updateEventRow(client, caller, incrementVersion(event));
+  await saveNextVersions(client, caller, [event]);
   await recordChanges(client, caller, describeUpdate({ oldEvent: event, event, before, after }));
 }
 
@@ -114,43 +129,6 @@ export function cancelOccurrence(client, caller, edit) {
 
 export function restoreOccurrence(client, caller, edit) {
   return setCancellation(client, caller, edit, false);
-}
-
-/** Returns the rows that `edit` covers, and the fields that keep the series from making them. */
-function planDeletion(edit, target, rows) {
-  // Not target.scope, which ignores the past dates that remain from a previous rule.
-  const { scope = 'all', occurrenceId } = edit;
-  if (scope === 'all') return { deletions: rows };
-
-  const row = rows.find(({ id }) => id === occurrenceId);
-  if (scope === 'this') {
-    const excludedDates = [...target.event.excludedDates, row.recurrenceDate];
-    return { deletions: [row], fields: { excludedDates } };
-  }
-  if (target.earlier) {
-    return { deletions: listFollowingRows(target, rows), fields: { rrule: target.earlier.rrule } };
-  }
-  // The rule has no earlier date, so only rows of a previous rule can remain.
-  const index = rows.indexOf(row);
-  const lastSchedule = index > 0 && extractResolvedSchedule(rows[index - 1]);
-  return { deletions: rows.slice(index), fields: { ...lastSchedule, rrule: null } };
-}
-
-/** Deletes `{ eventId?, scope?, occurrenceId?, baseVersion }`. An event goes with its last date. */
-export async function deleteEvent(client, caller, edit) {
-  const target = await lockEditTarget(client, caller, edit);
-  const { event } = target;
-  const rows = await lockEventOccurrences(client, event.id);
-  const { deletions, fields } = planDeletion(edit, target, rows);
-
-  if (deletions.length === rows.length) {
-    await deleteEventRow(client, event.id);
-  } else {
-    await deleteOccurrences(client, deletions);
-    await updateEventRow(client, caller, incrementVersion({ ...event, ...fields }));
-  }
-  const changes = deletions.map((row) => describeDeletion(event, row));
-  await recordChanges(client, caller, changes);
 }
 
 /** Merges `draft`, which started from `base`, with the stored event. Saves nothing. */

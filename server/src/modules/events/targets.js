@@ -31,8 +31,8 @@ async function findEventAndRow(client, { userId }, { eventId, occurrenceId }) {
 
 /** @returns {Promise<EditTarget>} */
 async function getEditTarget(client, caller, { eventId, scope = 'all', occurrenceId }) {
-  if (scope !== 'all' && !occurrenceId) {
-    throw new BadRequestError('OCCURRENCE_REQUIRED', `scope "${scope}" requires occurrenceId`, {
+  if (scope === 'this' && !occurrenceId) {
+    throw new BadRequestError('OCCURRENCE_REQUIRED', 'scope "this" requires occurrenceId', {
       field: 'occurrenceId',
     });
   }
@@ -42,7 +42,8 @@ async function getEditTarget(client, caller, { eventId, scope = 'all', occurrenc
 
   if (event.rrule && scope === 'this') return { scope, event, row, snapshot: applyRow(event, row) };
 
-  const split = event.rrule && scope === 'following' && splitSeries(event, row.recurrenceDate);
+  const split =
+    event.rrule && scope === 'following' && row && splitSeries(event, row.recurrenceDate);
   if (!split) return { scope: 'all', event, snapshot: event };
   return { scope, event, row, snapshot: { ...event, ...split.later }, earlier: split.earlier };
 }

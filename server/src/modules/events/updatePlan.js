@@ -1,17 +1,29 @@
 import { BadRequestError } from '../../lib/errors.js';
-import { expandEvent, getHorizonDate, listRecurrenceDates } from '../recurrence/expansion.js';
+import { addDays } from '../../lib/time.js';
+import {
+  getHorizonDate,
+  listRecurrenceDates,
+  scheduleOccurrence,
+} from '../recurrence/expansion.js';
 import { pairOccurrences } from '../recurrence/reconcile.js';
-import { createRuleError } from '../recurrence/rules.js';
+import { createRuleError, listRuleDates } from '../recurrence/rules.js';
+import { diffEvents } from './diff.js';
 import {
   createRow,
   extractResolvedSchedule,
+  hasSameTimes,
+  listEventRows,
   markRescheduled,
   overrideRow,
 } from './occurrenceRows.js';
-import { resolveEditedFields } from './targets.js';
+import { getSharedChanges } from './seriesParts.js';
+
+// A row pairs with a date of its own month at the latest.
+const MAX_PAIRING_DAY_COUNT = 30;
 
 /**
  * @typedef {object} UpdatePlan
+ * @property {object} oldEvent
  * @property {object} event The event that the edited rows belong to afterwards.
  * @property {{ before: object, after: object }[]} updates
  * @property {object[]} inserts
@@ -20,7 +32,7 @@ import { resolveEditedFields } from './targets.js';
 
 function planDateUpdate({ event, row }, edited) {
   const after = overrideRow(event, row, edited);
-  return { event, updates: [{ before: row, after }], inserts: [], deletions: [] };
+  return { oldEvent: event, event, updates: [{ before: row, after }], inserts: [], deletions: [] };
 }
 
 /** Puts `row` on the date of `schedule`. A date of a series keeps what was changed for it alone. */
@@ -32,13 +44,28 @@ function assignSchedule(event, row, schedule) {
   return overrideRow(event, assignedRow, { ...event, ...row.overrides, ...ownSchedule });
 }
 
+/** Returns the horizon, or a later date if an import has changed a date past the horizon. */
+function getPairingEndDate({ expandedUntil }, rows) {
+  const lastRow = rows.findLast((row) => row.isCancelled || row.isMoved || row.overrides);
+  return lastRow?.recurrenceDate > expandedUntil
+    ? addDays(lastRow.recurrenceDate, MAX_PAIRING_DAY_COUNT)
+    : expandedUntil;
+}
+
 function planEventUpdate({ oldEvent, event, rows, now }) {
+  const endDate = getPairingEndDate(event, rows);
+  const listDates = (series, fromDate) =>
+    series.rrule ? listRuleDates(series, fromDate, endDate) : [];
+  const rowDates = new Set(listRecurrenceDates(event, event.expandedUntil));
+  // A date past the horizon can keep or take over a row, but gets no new one.
+  const pairingDates = new Set([...rowDates, ...listDates(event, addDays(event.expandedUntil, 1))]);
+
   const { pairs, unpairedRows, newSchedules, frozenRows, excludedDates } = pairOccurrences({
     oldEvent,
-    oldDates: listRecurrenceDates(oldEvent, event.expandedUntil),
+    oldDates: listDates(oldEvent, oldEvent.startDate),
     isSeries: event.rrule !== null,
     stored: rows,
-    expected: expandEvent(event, event.expandedUntil),
+    expected: [...pairingDates].map((date) => scheduleOccurrence(event, date)),
     now,
   });
   const droppedRows = unpairedRows.filter(
@@ -53,14 +80,16 @@ function planEventUpdate({ oldEvent, event, rows, now }) {
   // A date that was moved to a start which the rule now produces stands for that start.
   const takenStarts = new Set(updates.map(({ after }) => !after.isDropped && after.startsAt));
   const inserts = newSchedules
-    .filter(({ startsAt }) => !takenStarts.has(startsAt))
+    .filter(
+      ({ recurrenceDate, startsAt }) => rowDates.has(recurrenceDate) && !takenStarts.has(startsAt),
+    )
     .map((schedule) => createRow(event, schedule));
   if (updates.length + inserts.length === 0) {
     throw createRuleError('RULE_HAS_NO_DATES', event.rrule, 'leaves the event without a date');
   }
 
   const deletions = unpairedRows.filter((row) => !droppedRows.includes(row));
-  return { event: { ...event, excludedDates }, updates, inserts, deletions };
+  return { oldEvent, event: { ...event, excludedDates }, updates, inserts, deletions };
 }
 
 function planSplit({ snapshot, row, earlier }, rows, event, now) {
@@ -87,21 +116,25 @@ export function listFollowingRows({ row, earlier }, rows) {
   );
 }
 
-function planScope(target, rows, edited, now) {
+function planScope(target, seriesRows, edited, now) {
   if (target.scope === 'this') return planDateUpdate(target, edited);
 
+  const rows = listEventRows(target.event, seriesRows);
   const event = { ...edited, expandedUntil: getHorizonDate(now) };
   return target.scope === 'following'
     ? planSplit(target, rows, event, now)
     : planEventUpdate({ oldEvent: target.event, event, rows, now });
 }
 
-/** Throws `errorCode` if `plan` gives a row the value of `property` that another row has. */
-function requireDistinctValues({ updates, inserts, deletions }, storedRows, property, errorCode) {
-  const writes = [...updates, ...inserts.map((after) => ({ after }))];
+/** Throws `errorCode` if `plans` give a row the value of `property` that another row has. */
+function requireDistinctValues(plans, storedRows, property, errorCode) {
+  const writes = plans.flatMap(({ updates, inserts }) => [
+    ...updates,
+    ...inserts.map((after) => ({ after })),
+  ]);
   const rowsById = new Map(storedRows.map((row) => [row.id, row]));
   for (const { after } of writes) rowsById.set(after.id, after);
-  for (const { id } of deletions) rowsById.delete(id);
+  for (const { id } of plans.flatMap(({ deletions }) => deletions)) rowsById.delete(id);
   const activeRows = [...rowsById.values()].filter((row) => !row.isDropped);
 
   for (const { before, after } of writes) {
@@ -116,21 +149,37 @@ function requireDistinctValues({ updates, inserts, deletions }, storedRows, prop
   }
 }
 
-/**
- * Computes what saving `fields` on `target` does to `rows`, the event's stored occurrences.
- * `siblingRows` belong to the other parts of a split series.
- * @returns {UpdatePlan}
- */
-export function planUpdate({ target, rows, siblingRows, fields, timeChange, now }) {
-  const edited = resolveEditedFields(target.snapshot, fields, target.scope);
-  const plan = planScope(target, rows, edited, now);
-
-  const seriesRows = [...rows, ...siblingRows];
-  requireDistinctValues(plan, seriesRows, 'recurrenceDate', 'SERIES_PARTS_OVERLAP');
-  requireDistinctValues(plan, seriesRows, 'startsAt', 'START_TAKEN');
+function markRescheduledRows(plan, timeChange) {
   const updates = plan.updates.map(({ before, after }) => ({
     before,
     after: markRescheduled(before, after, timeChange),
   }));
   return { ...plan, updates };
+}
+
+/** True if the plan changes the times of a date that was already rescheduled. */
+export function hasRepeatedReschedule({ updates }) {
+  return updates.some(
+    ({ before, after }) => before.rescheduledFrom !== null && !hasSameTimes(before, after),
+  );
+}
+
+/**
+ * Computes what saving `edited` on `target` does to `seriesRows`, the stored occurrences. `parts`
+ * are the other parts of a split series that the edit covers.
+ * @returns {UpdatePlan[]} The plan of `target`, and then one for each part that changes.
+ */
+export function planUpdate({ target, parts, seriesRows, edited, timeChange, now }) {
+  const plans = [planScope(target, seriesRows, edited, now)];
+  for (const part of parts) {
+    const editedPart = { ...part, ...getSharedChanges(part, target.snapshot, edited) };
+    const hasDates = listEventRows(part, seriesRows).length > 0;
+    if (hasDates && diffEvents(part, editedPart).length > 0) {
+      plans.push(planScope({ scope: 'all', event: part }, seriesRows, editedPart, now));
+    }
+  }
+
+  requireDistinctValues(plans, seriesRows, 'recurrenceDate', 'SERIES_PARTS_OVERLAP');
+  requireDistinctValues(plans, seriesRows, 'startsAt', 'START_TAKEN');
+  return plans.map((plan) => markRescheduledRows(plan, timeChange));
 }

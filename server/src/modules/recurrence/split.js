@@ -1,6 +1,5 @@
 import { addDays, countDaysBetween } from '../../lib/time.js';
-import { listRecurrenceDates } from './expansion.js';
-import { formatRuleParts, parseRuleParts } from './rules.js';
+import { formatRuleParts, listRuleDates, parseRuleParts } from './rules.js';
 
 function endRuleOn(rrule, lastDate) {
   const parts = parseRuleParts(rrule);
@@ -19,7 +18,8 @@ function reduceRuleCount(rrule, usedCount) {
  * produce the dates of `event`. Returns null if the series has no date before `splitDate`.
  */
 export function splitSeries(event, splitDate) {
-  const dates = listRecurrenceDates(event, event.expandedUntil);
+  const toDate = splitDate > event.expandedUntil ? splitDate : event.expandedUntil;
+  const dates = listRuleDates(event, event.startDate, toDate);
   const earlierCount = dates.filter((date) => date < splitDate).length;
   if (earlierCount === 0) return null;
 
