@@ -39,3 +39,7 @@ export function useRemoveDraft() {
   const account = useAccount();
   return useCallback((key) => removeDraft(account, key), [account]);
 }
+
+export function useDraftCount() {
+  return useStoreState((state) => state.drafts.length);
+}
