@@ -1,7 +1,7 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
 import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 
 const BUTTON_HEIGHT = 52;
 const { googleWebClientId, googleIosClientId } = Constants.expoConfig?.extra ?? {};
@@ -39,10 +39,13 @@ async function requestGoogleIdentity() {
 }
 
 function AppleButton({ onPress }) {
+  const { WHITE, WHITE_OUTLINE } = AppleAuthentication.AppleAuthenticationButtonStyle;
+  // Apple's guidelines reserve the outline for light backgrounds.
+  const buttonStyle = useColorScheme() === 'dark' ? WHITE : WHITE_OUTLINE;
   return (
     <AppleAuthentication.AppleAuthenticationButton
       buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
-      buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE_OUTLINE}
+      buttonStyle={buttonStyle}
       cornerRadius={BUTTON_HEIGHT / 2}
       style={{ height: BUTTON_HEIGHT }}
       onPress={onPress}

@@ -36,6 +36,7 @@ export function PasswordSignInScreen() {
         control={control}
         {...EMAIL_FIELD.inputProps}
         autoComplete="username"
+        autoFocus={email === ''}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -43,6 +44,7 @@ export function PasswordSignInScreen() {
       <FormPasswordField
         control={control}
         {...PASSWORD_FIELD.inputProps}
+        autoFocus={email !== ''}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import { buildOccurrence, buildProfile, CALENDAR_ID } from '../../../dev/testing/builders';
 import {
@@ -15,6 +16,11 @@ const SECOND_STEP = {
   challenge: { channel: 'sms', destinationHint: '0142' },
   isCodeSent: true,
 };
+
+const SIGN_UP_STEP = { step: 'signUp', flowToken: 'flow-token', suggestedName: 'Eli' };
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+const pressHardwareBack = () => act(async () => void addBackListener.mock.lastCall[1]());
 
 const createSignInResult = (profile) => ({ token: 'new-token', user: buildProfile(profile) });
 const findFeedHeading = () => screen.findByRole('heading', { name: 'Hello, Maya' });
@@ -54,6 +60,21 @@ async function openSecondStep(verifyCode) {
 async function submitCode(text) {
   await fillField('Code', text);
   await pressButton('Verify');
+}
+
+async function openSignUpEmailCode(email) {
+  const challenge = { channel: 'email', destinationHint: email };
+  await launchSignIn('/sign-in/phone', {
+    startPhoneSignIn: () => ({ ...SECOND_STEP, step: 'code' }),
+    verifyCode: () => ({ step: 'email', flowToken: 'email-token' }),
+    addSignUpEmail: () => ({ step: 'code', flowToken: 'code-token', challenge, isCodeSent: true }),
+  });
+  await fillField('Mobile number', '319 555 0142');
+  await pressButton('Text me a code');
+  await submitCode('482913');
+  await fillField('Email', email);
+  await pressButton('Email me a code');
+  await screen.findByLabelText('Code');
 }
 
 async function signInWithGuestFollow() {
@@ -137,6 +158,16 @@ test('an email link signs in', async () => {
   ]);
 });
 
+test('a used link on a signed-in device does not ask for a new one', async () => {
+  const { api, launchApp } = createTestApp();
+  api.setHandler('verifyLink', () => createErrorResponse(400, 'LINK_EXPIRED'));
+
+  await launchApp('/sign-in/link?token=abc');
+
+  await screen.findByRole('button', { name: 'Got it' });
+  expect(screen.getByText('You’re already signed in')).toBeVisible();
+});
+
 test('the code box takes a pasted recovery code', async () => {
   const { api } = await openSecondStep(() => createSignInResult());
 
@@ -147,6 +178,14 @@ test('the code box takes a pasted recovery code', async () => {
     flowToken: 'flow-token',
     code: 'K7M2QX9DPA',
   });
+});
+
+test('the code box takes a pasted text message', async () => {
+  await openSecondStep(() => createSignInResult());
+
+  await fillField('Code', '482913 is your Trestle code. It expires in 10 minutes.');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('482913');
 });
 
 test('a wrong code shows the tries left and plays the error haptic', async () => {
@@ -194,9 +233,40 @@ test('a new code can be requested once the countdown ends', async () => {
   expect(api.listCalls('resendCode')).toMatchObject([{ body: { flowToken: 'flow-token' } }]);
 });
 
+test('a new code empties the code box', async () => {
+  await openSecondStep(() => createErrorResponse(401, 'CODE_NOT_ACCEPTED'));
+  await submitCode('482913');
+  jest.setSystemTime(new Date('2027-03-01T18:05:00Z'));
+
+  await pressButton('Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['Back', () => pressButton('Back')],
+  ['Android’s back button', pressHardwareBack],
+])('%s returns to a mistyped address during a sign-up by phone', async (_, goBack) => {
+  await openSignUpEmailCode('maya@exmaple.org');
+
+  await goBack();
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@exmaple.org');
+});
+
+test('leaving a half-filled sign-up asks first', async () => {
+  await launchSignIn('/sign-in/link?token=abc', { verifyLink: () => SIGN_UP_STEP });
+  await fillField('Birth year', '2010');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Leave sign-up?')).toBeVisible();
+});
+
 test('a child who signs up is told that a parent adds them', async () => {
   await launchSignIn('/sign-in/link?token=abc', {
-    verifyLink: () => ({ step: 'signUp', flowToken: 'flow-token', suggestedName: 'Eli' }),
+    verifyLink: () => SIGN_UP_STEP,
     signUp: () => createErrorResponse(403, 'UNDER_MINIMUM_AGE'),
   });
   await pressButton(/^Birth month/);

@@ -28,7 +28,9 @@ export function SignInStepScreen() {
     onStep: (nextResult) => setFlowResult(nextResult, result),
     onComplete: leaveAuthFlow,
   };
+  const reopenEmailStep = () =>
+    setFlowResult({ ...previousResult, email: result.challenge.destinationHint });
   // Only the email step can be repeated, to correct a mistyped address.
-  const onBack = previousResult?.step === 'email' ? () => setFlowResult(previousResult) : undefined;
+  const onBack = previousResult?.step === 'email' ? reopenEmailStep : undefined;
   return <Step key={result.flowToken} result={result} flow={flow} onBack={onBack} />;
 }

@@ -126,8 +126,10 @@ export function useSignOut() {
   const api = useApi();
   const session = useSession();
   return useMutation({
-    mutationFn: () => api.POST('/v1/auth/sign-out'),
-    // The device signs out even when the server cannot be told.
-    onSettled: () => session.signOut(),
+    mutationFn() {
+      // The device signs out at once, even when the server is slow or cannot be told.
+      api.POST('/v1/auth/sign-out').catch(() => {});
+      return session.signOut();
+    },
   });
 }

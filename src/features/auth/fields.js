@@ -53,6 +53,7 @@ export const NAME_FIELD = {
 export const PASSWORD_FIELD = {
   isSecret: true,
   schema: z.string().min(1, 'Enter your password.'),
+  errorMessages: { INVALID_CREDENTIALS: 'That password isn’t right.' },
   inputProps: { name: 'password', label: 'Password', autoComplete: 'current-password' },
 };
 

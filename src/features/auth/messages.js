@@ -10,12 +10,11 @@ const MESSAGES = {
   METHOD_UNAVAILABLE: 'That option isn’t available right now.',
   INVALID_ID_TOKEN: 'We couldn’t confirm that sign-in. Try again, or use your email.',
   PROVIDER_UNAVAILABLE: 'That sign-in service isn’t answering. Try again, or use your email.',
+  PLAY_SERVICES_NOT_AVAILABLE: 'This device can’t sign in with Google. Use your email instead.',
   FLOW_EXPIRED: 'That took too long. Go back and start again.',
   LINK_EXPIRED: 'Links work once and expire after 10 minutes. Ask for a new one.',
   OTHER_ACCOUNT_SIGNED_IN: 'It’s for a different account. Sign out in Profile, then open it again.',
-  CONTACT_IN_USE: 'Another Trestle account already uses that. Remove it there first.',
-  INVITE_NOT_VALID: 'That code is wrong, expired or already used. Ask for a new one.',
-  ALREADY_GUARDIAN: 'That’s your own code. The other guardian enters it in their account.',
+  CONTACT_IN_USE: 'Another Trestle account already uses that. Go back and enter a different one.',
   PHONE_REQUIRED: 'Two-step sign-in needs a verified phone number.',
   SMS_OPTED_OUT: 'Texts are off. Reply START to our last text, then try again.',
   RECENT_SIGN_IN_REQUIRED: 'We had to confirm it’s you first. Try again now.',
@@ -28,11 +27,11 @@ function formatRetryDelay(secondCount) {
     : formatCount(Math.ceil(minuteCount / 60), 'hour');
 }
 
-/** Returns undefined without an `error`. */
-export function getAuthErrorMessage(error) {
+/** Returns undefined without an `error`. `fieldMessages` adds or replaces messages by code. */
+export function getAuthErrorMessage(error, fieldMessages) {
   if (!error) return undefined;
   const retryAfterSeconds = error.details?.retryAfterSeconds;
-  if (!retryAfterSeconds) return getErrorMessage(error, MESSAGES);
+  if (!retryAfterSeconds) return getErrorMessage(error, { ...MESSAGES, ...fieldMessages });
 
   const cause =
     error.code === 'SEND_LIMIT_REACHED' ? 'We’ve sent too many codes' : 'Too many tries';

@@ -9,12 +9,12 @@ import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useSubmission } from '../../components/ui/useSubmission';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
 import { MAX_NAME_LENGTH } from '../../lib/limits';
-import { navigateBack } from '../../lib/navigation';
 import { getFirstName } from '../../lib/text';
 import { createTextSchema } from '../../lib/textSchema';
 import { BirthFields } from '../auth/components/BirthFields';
 import { LegalLinks } from '../auth/components/LegalLinks';
 import { BIRTH_SCHEMAS, NAME_FIELD } from '../auth/fields';
+import { useLeaveScreen } from '../profile/useFinishScreen';
 import { useSaveDependent } from './api';
 import { DependentGate, FamilyGate } from './components/FamilyGate';
 
@@ -38,6 +38,7 @@ function DependentForm({ dependent }) {
     },
   });
   const disableGuard = useUnsavedChangesGuard(formState.isDirty);
+  const leaveScreen = useLeaveScreen();
   const submission = useSubmission(useSaveDependent(dependent?.id), {
     formatError: (error) => getErrorMessage(error, ERROR_MESSAGES),
   });
@@ -46,7 +47,7 @@ function DependentForm({ dependent }) {
     const message = dependent ? 'Details saved' : `${getFirstName(fields.displayName)} was added`;
     if (!(await submission.submit(fields, message))) return;
     disableGuard();
-    navigateBack();
+    leaveScreen();
   }
 
   return (

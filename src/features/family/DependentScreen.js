@@ -11,12 +11,12 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
-import { getFirstName } from '../../lib/text';
+import { getFirstName, joinPhrases } from '../../lib/text';
 import { useColors } from '../../theme/useColors';
 import { CalendarAvatar } from '../calendars/components/CalendarAvatar';
 import { ConfirmedActionButton } from '../calendars/components/ConfirmedActionButton';
 import { ORGANIZATIONS } from '../calendars/organizations';
-import { MembershipBadge } from '../joining/components/MembershipBadge';
+import { MembershipBadge, STATUS_BADGES } from '../joining/components/MembershipBadge';
 import { useDeleteDependent, useRefreshFamily } from './api';
 import { DependentGate, returnToFamily } from './components/FamilyGate';
 import { GuardiansSection } from './components/GuardiansSection';
@@ -48,6 +48,11 @@ function ChaptersSection({ dependent: { id, memberships } }) {
             key={calendarId}
             title={calendarName}
             subtitle={ORGANIZATIONS[organization].name}
+            label={joinPhrases([
+              calendarName,
+              ORGANIZATIONS[organization].name,
+              STATUS_BADGES[status].label,
+            ])}
             leading={<CalendarAvatar calendar={{ name: calendarName, organization }} />}
             trailing={<MembershipBadge status={status} />}
             onPress={() => router.push(`/calendars/${calendarId}`)}

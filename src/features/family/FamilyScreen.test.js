@@ -64,6 +64,16 @@ test('a refused child keeps the typed values', async () => {
   expect(screen.getByLabelText('Birth year')).toHaveDisplayValue('2015');
 });
 
+test('a screen reader hears that a dependent’s request is pending', async () => {
+  await launchGuardianApp(ELI_PATH, {
+    dependent: buildDependent({ id: ELI.id, status: 'requested' }),
+  });
+
+  const row = await screen.findByRole('button', { name: /^Cedar Falls Chapter/ });
+
+  expect(row).toHaveAccessibleName('Cedar Falls Chapter, DeMolay, Pending');
+});
+
 test('a shared guardian code can be pasted with its whole message', async () => {
   const guardianInvite = { code: 'K7M4QX9D', claimant: null, expiresAt: EXPIRES_AT };
   const { api, adapters, launchApp } = await launchGuardianApp(ELI_PATH, { guardianInvite });

@@ -13,6 +13,10 @@ const CODE_FIELD = {
     // In a pasted share message, the code follows a colon.
     .transform((text) => parseInviteCode(text.split(':').at(-1)))
     .pipe(z.string('Enter the code’s 8 letters and numbers.')),
+  errorMessages: {
+    INVITE_NOT_VALID: 'That code is wrong, expired or already used. Ask for a new one.',
+    ALREADY_GUARDIAN: 'That’s your own code. The other guardian enters it in their account.',
+  },
   inputProps: {
     name: 'code',
     label: 'Guardian code',

@@ -1,13 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import {
+  buildAdvisorProfile,
   buildCalendar,
   buildOccurrence,
+  buildPage,
   buildProfile,
   CALENDAR_ID,
+  createId,
   USER_ID,
 } from '../../../dev/testing/builders';
 import { buildDependent } from '../../../dev/testing/familyBuilders';
-import { launchTestApp, pressButton, pressControl } from '../../../dev/testing/testApp';
+import {
+  createTestApp,
+  launchTestApp,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/testApp';
 
 const CALENDAR_PATH = `/calendars/${CALENDAR_ID}`;
 const ELI = buildDependent({ status: 'active' });
@@ -63,6 +72,29 @@ test('the guardian of a member can see who is going', async () => {
   await launchEvent();
 
   expect(await screen.findByRole('button', { name: /^Who’s going/ })).toBeVisible();
+});
+
+test('a blocked guardian cannot see who is going', async () => {
+  const profile = buildProfile({ isAdult: true, dependents: [ELI], memberCalendarIds: [] });
+  await launchEvent({ profile });
+
+  await screen.findByRole('button', { name: 'RSVP for your family' });
+
+  expect(screen.queryByRole('button', { name: /^Who’s going/ })).toBeNull();
+});
+
+test('an advisor blocks the guardian of a member', async () => {
+  const guardian = { userId: createId(), displayName: 'Pat Doyle', email: null, phone: null };
+  const member = buildSample('Member', { displayName: 'Sam Doyle', guardians: [guardian] });
+  const { api, launchApp } = createTestApp({ profile: buildAdvisorProfile() });
+  api.setHandler('listMembers', () => buildPage([member]));
+  await launchApp(`${CALENDAR_PATH}/manage/members`);
+  await pressButton(/^Sam Doyle/);
+
+  await pressButton('Block Pat Doyle');
+  await pressButton('Block guardian');
+
+  expect(listUserIds(api.listCalls('blockGuardian'))).toEqual([guardian.userId]);
 });
 
 test('a feed card names the family members who are going', async () => {

@@ -31,6 +31,11 @@ function ProfileSettings({ query }) {
   const { reportSuccess, reportFailure } = useFeedback();
   useTabLeaveGuard(draft.hasChanges, draft.clearEdits);
 
+  function editValues(values) {
+    if (update.isError) update.reset();
+    draft.editValues(values);
+  }
+
   function saveChanges() {
     update.mutate(draft.changes, {
       onSuccess(savedProfile) {
@@ -49,7 +54,7 @@ function ProfileSettings({ query }) {
       <SecurityBanners profile={profile} />
       <AccountSection profile={profile} />
       <ChaptersSection />
-      <NotificationsSection values={draft.values} onChange={draft.editValues} />
+      <NotificationsSection values={draft.values} onChange={editValues} />
       <SecuritySection profile={profile} />
       <CalendarsSection profile={profile} />
       <AboutSection />

@@ -9,6 +9,8 @@ import {
   USER_ID,
 } from '../../../dev/testing/builders';
 import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
+import { openAccountStorage } from '../../api/accountStorage';
+import { storeDraft } from '../eventEditor/drafts';
 
 const VERIFIED_PHONE = { phone: '+13195550142', phoneVerified: true };
 
@@ -20,6 +22,14 @@ async function launchProfile(profile, { hasTexts = true } = {}) {
   api.setHandler('updateProfile', ({ body }) => Object.assign(api.data.profile, body));
   await app.launchApp('/profile');
   return app;
+}
+
+/** Holds back the empty response of an operation until the returned function is called. */
+function deferResponse(api, operationId) {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  api.setHandler(operationId, () => response);
+  return () => act(async () => resolveResponse());
 }
 
 async function expectNoAccountOnDevice({ secureStorage, storage }) {
@@ -49,6 +59,19 @@ test('a failed save keeps the changes', async () => {
 
   await screen.findByText('Something went wrong. Try again.');
   expect(screen.getByRole('switch', { name: 'New events' })).toBeChecked();
+});
+
+test('a new edit does not show the error of an earlier save', async () => {
+  const { api } = await launchProfile();
+  api.setHandler('updateProfile', () => createErrorResponse(500, 'INTERNAL_ERROR'));
+  await pressControl('switch', 'New events');
+  await pressButton('Save changes');
+  await screen.findByText('Something went wrong. Try again.');
+
+  await pressButton('Undo');
+  await pressControl('switch', 'New events');
+
+  expect(screen.queryByText('Something went wrong. Try again.')).toBeNull();
 });
 
 test('Keep editing cancels a tab switch with unsaved changes', async () => {
@@ -151,6 +174,20 @@ test('a change refused for an old sign-in keeps its text through the confirmatio
   expect(await screen.findByLabelText('New password')).toHaveDisplayValue('a brand new password');
 });
 
+test('a save that finishes after its screen was left does not go back again', async () => {
+  const { api } = await launchProfile();
+  const releaseResponse = deferResponse(api, 'changePassword');
+  await pressButton(/^Password/);
+  await fillField('New password', 'a brand new password');
+  await pressButton('Save password');
+  await pressButton('Back');
+
+  await releaseResponse();
+
+  await screen.findByText('Password saved');
+  expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
+});
+
 test('another device is signed out from the device list', async () => {
   const { api } = await launchProfile();
   const tablet = {
@@ -176,6 +213,29 @@ test('signing out removes the account from the device', async () => {
   await pressButton('Sign out');
 
   await expectNoAccountOnDevice(adapters);
+});
+
+test('signing out does not wait for the server', async () => {
+  const { api, adapters } = await launchProfile();
+  const releaseResponse = deferResponse(api, 'signOut');
+  await screen.findByText('maya@example.org');
+
+  await pressButton('Sign out');
+
+  expect(await adapters.secureStorage.getAllKeys()).toEqual([]);
+  await releaseResponse();
+});
+
+test('signing out with an event draft warns first', async () => {
+  const { adapters, launchApp } = createTestApp();
+  const storage = await openAccountStorage(adapters.storage, USER_ID);
+  storeDraft({ storage }, { key: 'draft' });
+  await launchApp('/profile');
+  await screen.findByText('maya@example.org');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('Sign out and lose 1 draft?')).toBeVisible();
 });
 
 test('deleting the account removes it from the device', async () => {

@@ -5,11 +5,14 @@ import { Button } from '../../../components/ui/Button';
 import { FieldError } from '../../../components/ui/FieldError';
 import { Text } from '../../../components/ui/Text';
 import { TextInputBox } from '../../../components/ui/TextInputBox';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { formatCount } from '../../../lib/text';
 import { FONT_FAMILIES } from '../../../theme/tokens';
+import { extractPastedCode, normalizeCode, ONE_TIME_FORMAT, SECOND_STEP_FORMAT } from '../codes';
 import { getAuthErrorMessage } from '../messages';
 import { formatCountdown, useCountdown } from '../useCountdown';
+import { ResendButton } from './ResendButton';
 
 const CODE_STYLE = {
   minHeight: 70,
@@ -17,19 +20,46 @@ const CODE_STYLE = {
   fontSize: 26,
   textAlign: 'center',
 };
-const ONE_TIME_FORMAT = {
-  pattern: /^\d{6}$/,
-  message: 'Enter all 6 digits.',
-  inputMode: 'numeric',
-};
-const SECOND_STEP_FORMAT = {
-  pattern: /^(\d{6}|[A-Z\d]{10})$/,
-  message: 'Enter 6 digits, or a 10-character recovery code.',
-  inputMode: 'text',
-};
 
-/** Calls `onSubmit({ code })`, and shows its rejection: the tries left, or the lock's countdown. */
-export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit }) {
+function CodeFailure({ message, remainingAttemptCount }) {
+  const attemptsText =
+    remainingAttemptCount > 0 && `${formatCount(remainingAttemptCount, 'try', 'tries')} left`;
+  useAnnouncement(attemptsText);
+
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <FieldError message={message} />
+      {attemptsText && (
+        <Text variant="caption" color="text-muted" className="px-1">
+          {attemptsText}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function LockNotice({ lockSeconds }) {
+  const title = 'Too many tries';
+  useAnnouncement(title);
+
+  return (
+    <>
+      <FieldError message="Code not accepted" />
+      <Banner
+        icon="lock-closed"
+        tone="danger"
+        title={title}
+        message={`You can try again in ${formatCountdown(lockSeconds)}, with a new code.`}
+      />
+    </>
+  );
+}
+
+/**
+ * Calls `onSubmit({ code })`, and shows its rejection: the tries left, or the lock's countdown.
+ * `resendProps` go to ResendButton.
+ */
+export function CodeForm({ allowsRecoveryCode = false, isSubmitting, resendProps, onSubmit }) {
   const [text, setText] = useState('');
   const [failure, setFailure] = useState(null);
   const [lockSeconds, startLock] = useCountdown();
@@ -45,7 +75,7 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
 
   function submitCode() {
     if (isLocked || isSubmitting) return;
-    const code = text.toUpperCase().replace(/[^A-Z\d]/g, '');
+    const code = normalizeCode(text);
     if (format.pattern.test(code)) {
       setFailure(null);
       onSubmit({ code }).catch(showError);
@@ -56,7 +86,7 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
   }
 
   function changeText(newText) {
-    setText(newText);
+    setText(extractPastedCode(newText));
     setFailure(null);
   }
 
@@ -78,28 +108,10 @@ export function CodeForm({ allowsRecoveryCode = false, isSubmitting, onSubmit })
         onChangeText={changeText}
         onSubmitEditing={submitCode}
       />
-      {failure && (
-        <View className="flex-row flex-wrap justify-between gap-x-3 pr-1">
-          <FieldError message={failure.message} />
-          {failure.remainingAttemptCount > 0 && (
-            <Text variant="caption" color="text-muted">
-              {formatCount(failure.remainingAttemptCount, 'try', 'tries')} left
-            </Text>
-          )}
-        </View>
-      )}
-      {isLocked && (
-        <>
-          <FieldError message="Code not accepted" />
-          <Banner
-            icon="lock-closed"
-            tone="danger"
-            title="Too many tries"
-            message={`You can try again in ${formatCountdown(lockSeconds)}.`}
-          />
-        </>
-      )}
+      {failure && <CodeFailure {...failure} />}
+      {isLocked && <LockNotice lockSeconds={lockSeconds} />}
       <Button label="Verify" isDisabled={isLocked} isLoading={isSubmitting} onPress={submitCode} />
+      <ResendButton {...resendProps} isLocked={isLocked} onSent={() => changeText('')} />
     </>
   );
 }

@@ -6,9 +6,20 @@ import { getAuthErrorMessage } from '../messages';
 import { formatCountdown, useCountdown } from '../useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
+const DELIVERY_HINTS = {
+  sms: 'No text? If you ever replied STOP to us, reply START first.',
+  email: 'No email? Check your spam folder.',
+};
 
 /** `mutation` sends a new code when it is called with `variables`. */
-export function ResendButton({ channel, isCodeSent = true, mutation, variables }) {
+export function ResendButton({
+  channel,
+  isCodeSent = true,
+  isLocked,
+  mutation,
+  variables,
+  onSent,
+}) {
   const [resendDelaySeconds, startResendDelay] = useCountdown(
     isCodeSent ? RESEND_DELAY_SECONDS : 0,
   );
@@ -17,7 +28,11 @@ export function ResendButton({ channel, isCodeSent = true, mutation, variables }
   function confirmSend() {
     startResendDelay(RESEND_DELAY_SECONDS);
     reportSuccess('New code sent');
+    onSent();
   }
+
+  // A code lasts 10 minutes, so one sent now could expire before the lock ends.
+  if (isLocked) return null;
 
   if (resendDelaySeconds > 0) {
     return (
@@ -36,9 +51,7 @@ export function ResendButton({ channel, isCodeSent = true, mutation, variables }
       />
       <FieldError message={getAuthErrorMessage(mutation.error)} />
       <Text variant="caption" color="text-muted" className="px-4 text-center">
-        {channel === 'sms'
-          ? 'No text? If you ever replied STOP to us, reply START first.'
-          : 'No email? Check your spam folder.'}
+        A code lasts 10 minutes. {DELIVERY_HINTS[channel]}
       </Text>
     </>
   );

@@ -23,7 +23,7 @@ export function SingleFieldForm({ form, submitLabel, onSubmit, ...inputProps }) 
 
   const submitForm = handleSubmit((values) =>
     onSubmit(values).catch((error) =>
-      setError(field.inputProps.name, { message: getAuthErrorMessage(error) }),
+      setError(field.inputProps.name, { message: getAuthErrorMessage(error, field.errorMessages) }),
     ),
   );
 

@@ -3,7 +3,6 @@ import { Button } from '../../../components/ui/Button';
 import { FormScreen } from '../../../components/ui/FormScreen';
 import { useResendCode, useSignInStep } from '../api';
 import { CodeForm } from '../components/CodeForm';
-import { ResendButton } from '../components/ResendButton';
 import { describeChallenge } from '../messages';
 
 function describeStep({ challenge, isSecondStep, isCodeSent }) {
@@ -29,9 +28,9 @@ export function CodeStep({ result, flow, onBack }) {
       <CodeForm
         allowsRecoveryCode={isSecondStep}
         isSubmitting={verification.isPending}
+        resendProps={{ channel: challenge.channel, isCodeSent, mutation: resend }}
         onSubmit={verification.mutateAsync}
       />
-      <ResendButton channel={challenge.channel} isCodeSent={isCodeSent} mutation={resend} />
       {isSecondStep && challenge.channel === 'sms' && (
         <Button
           label="I lost my phone and my codes"

@@ -3,8 +3,8 @@ import { useSignInStep } from '../api';
 import { SingleFieldForm, useSingleFieldForm } from '../components/SingleFieldForm';
 import { EMAIL_FIELD } from '../fields';
 
-export function EmailStep({ flow }) {
-  const form = useSingleFieldForm(EMAIL_FIELD);
+export function EmailStep({ result, flow }) {
+  const form = useSingleFieldForm(EMAIL_FIELD, result.email);
   const step = useSignInStep('/v1/auth/sign-up/email', flow);
   return (
     <FormScreen

@@ -10,6 +10,7 @@ import { FormScreen } from '../../../components/ui/FormScreen';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { useFeedback } from '../../../components/ui/useFeedback';
+import { useUnsavedChangesGuard } from '../../../components/ui/useUnsavedChangesGuard';
 import { useSignInStep } from '../api';
 import { BirthFields } from '../components/BirthFields';
 import { LegalLinks } from '../components/LegalLinks';
@@ -23,6 +24,14 @@ const signUpSchema = z.object({
   password: z.preprocess((text) => text || undefined, NEW_PASSWORD_FIELD.schema.optional()),
   hasAcceptedTerms: z.literal(true, 'Agree to the terms to create your account.'),
 });
+
+const LEAVE_CONFIRMATION = {
+  title: 'Leave sign-up?',
+  message: 'Your account isn’t created yet, so you would have to start again.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Keep going',
+  isDestructive: true,
+};
 
 function TermsField({ control }) {
   const { field, fieldState } = useController({ control, name: 'hasAcceptedTerms' });
@@ -56,7 +65,7 @@ function UnderMinimumAgeNotice() {
 export function SignUpStep({ result, flow }) {
   const signUp = useSignInStep('/v1/auth/sign-up', flow);
   const { reportFailure } = useFeedback();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: {
       displayName: result.suggestedName ?? '',
@@ -71,7 +80,11 @@ export function SignUpStep({ result, flow }) {
     () => reportFailure(),
   );
 
-  if (signUp.error?.code === 'UNDER_MINIMUM_AGE') return <UnderMinimumAgeNotice />;
+  const isUnderMinimumAge = signUp.error?.code === 'UNDER_MINIMUM_AGE';
+  const isSubmitted = signUp.isPending || signUp.isSuccess || isUnderMinimumAge;
+  useUnsavedChangesGuard(formState.isDirty && !isSubmitted, LEAVE_CONFIRMATION);
+
+  if (isUnderMinimumAge) return <UnderMinimumAgeNotice />;
 
   return (
     <FormScreen

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { FormScreen } from '../../../components/ui/FormScreen';
 import { CodeForm } from '../../auth/components/CodeForm';
-import { ResendButton } from '../../auth/components/ResendButton';
 import { SingleFieldForm, useSingleFieldForm } from '../../auth/components/SingleFieldForm';
 import { describeChallenge } from '../../auth/messages';
 import { useConfirmContactChange, useStartContactChange } from '../api';
@@ -22,8 +21,11 @@ function ContactVerification({
 
   return (
     <FormScreen title="Enter your code" description={describeChallenge(challenge)} {...screenProps}>
-      <CodeForm isSubmitting={confirmation.isPending} onSubmit={confirmCode} />
-      <ResendButton channel={challenge.channel} mutation={resend} variables={fields} />
+      <CodeForm
+        isSubmitting={confirmation.isPending}
+        resendProps={{ channel: challenge.channel, mutation: resend, variables: fields }}
+        onSubmit={confirmCode}
+      />
     </FormScreen>
   );
 }

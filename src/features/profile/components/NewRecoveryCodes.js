@@ -7,6 +7,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useUnsavedChangesGuard } from '../../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../../lib/navigation';
+import { useShareText } from '../../sharing/useShare';
 
 const LEAVE_CONFIRMATION = {
   title: 'Have you saved your codes?',
@@ -20,6 +21,7 @@ const formatRecoveryCode = (code) => `${code.slice(0, 5)}-${code.slice(5)}`;
 /** The one showing of a new set of recovery codes. */
 export function NewRecoveryCodes({ recoveryCodes }) {
   const { sharing } = useAdapters();
+  const shareText = useShareText();
   const { reportSuccess } = useFeedback();
   const disableGuard = useUnsavedChangesGuard(true, LEAVE_CONFIRMATION);
   const codes = recoveryCodes.map(formatRecoveryCode);
@@ -47,7 +49,12 @@ export function NewRecoveryCodes({ recoveryCodes }) {
           {codes.map((code) => (
             <View key={code} className="w-1/2 p-1">
               <View className="grow rounded-field bg-background py-3">
-                <Text selectable weight="bold" className="text-center">
+                <Text
+                  selectable
+                  weight="bold"
+                  className="text-center"
+                  accessibilityHint={[...code].join(' ')}
+                >
                   {code}
                 </Text>
               </View>
@@ -68,7 +75,7 @@ export function NewRecoveryCodes({ recoveryCodes }) {
           icon="share-outline"
           tone="surface"
           className="flex-1"
-          onPress={() => sharing.shareText(text)}
+          onPress={() => shareText(text)}
         />
       </View>
     </FormScreen>
