@@ -1,4 +1,4 @@
-import { createEditor } from '../../server/test/support/eventEdits.js';
+import { createDateFields, createEditor } from '../../server/test/support/eventEdits.js';
 import { createEventFixture, createMember } from '../../server/test/support/fixtures.js';
 import { captureScreen, captureWhenVisible, signInDemoUser } from '../support/screenshots.js';
 import { test } from '../support/test.js';
@@ -16,8 +16,9 @@ const MEETING_FIELDS = {
 };
 
 /** The meeting has a calendar of its own, so that its edits leave the demo events as they are. */
-async function createMeeting(server) {
-  const fixture = await createEventFixture(server, MEETING_FIELDS, { name: 'Black Hawk Chapter' });
+async function createMeeting(server, overrides) {
+  const fields = { ...MEETING_FIELDS, ...overrides };
+  const fixture = await createEventFixture(server, fields, { name: 'Black Hawk Chapter' });
   return { ...fixture, editor: createEditor(server, fixture) };
 }
 
@@ -85,6 +86,50 @@ test('a series edit', async ({ device, server }) => {
 
   await device.pressButton(/^Time zone/);
   await captureWhenVisible(device, 'Pacific Time', 'editor-time-zone');
+});
+
+test('a new repeat for a series that was split', async ({ device, server }) => {
+  const { advisor, event, occurrences, editor } = await createMeeting(server);
+  await editor.saveEdit(occurrences[6], 'following', { venue: { name: 'Overman Park' } });
+  const path = `/events/${event.id}/edit`;
+  await device.launchAppAs(advisor, path);
+  await device.pressButton(/^Repeats 2nd and 4th Tuesday/);
+  await device.getControl('radio', 'Weekly').click();
+  await device.pressButton('Skip some months');
+  await device.getControl('checkbox', /^Apr/).click();
+  await captureScreen(device, 'editor-repeat-weekly');
+  await device.pressButton('Done');
+  await device.pressButton('Publish');
+  await captureWhenVisible(device, 'Some dates keep their days', 'editor-retained-rules');
+
+  await device.launchApp(path);
+  await captureWhenVisible(device, 'You have unpublished changes', 'editor-resumed');
+});
+
+test('cancelling and deleting', async ({ device, server }) => {
+  const { advisor, occurrence } = await createMeeting(server);
+  await device.launchAppAs(advisor, `/occurrences/${occurrence.id}`);
+  await device.pressButton('Manage event');
+  await device.pressButton('Cancel this date');
+  await captureWhenVisible(device, 'Cancel this date?', 'editor-cancel');
+  await device.pressButton('Keep it');
+
+  await device.pressButton('Delete');
+  await device.pressButton(/^All dates/);
+  await captureWhenVisible(device, 'Delete all dates?', 'editor-delete');
+  await device.page.route(`${server.url}/v1/events/**`, () => {});
+  await device.pressButton('Delete all dates');
+  await captureWhenVisible(device, 'Deleting…', 'editor-deleting');
+});
+
+test('a duplicate of a past event', async ({ device, server }) => {
+  const { advisor, calendarId, occurrence } = await createMeeting(server, {
+    ...createDateFields('2027-02-20'),
+    rrule: null,
+  });
+  await device.launchAppAs(advisor, `/calendars/${calendarId}/events/new?copyOf=${occurrence.id}`);
+  await device.getText(/^This date has passed/).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'editor-duplicate');
 });
 
 test('a second move of one date', async ({ device, server }) => {

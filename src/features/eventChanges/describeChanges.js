@@ -11,12 +11,8 @@ function formatDates({ startDate, endDate }) {
 
 function formatTimes(schedule) {
   if (schedule.allDay) return 'All day';
-  const range =
-    schedule.startDate === schedule.endDate
-      ? formatTimeRange(schedule)
-      : `${formatTime(schedule.startTime)} – ${formatTime(schedule.endTime)}`;
-  // A narrow column must not wrap between a time and its AM or PM.
-  return range.replace(/ (?=[AP]M)/g, '\u00a0');
+  if (schedule.startDate === schedule.endDate) return formatTimeRange(schedule);
+  return `${formatTime(schedule.startTime)} – ${formatTime(schedule.endTime)}`;
 }
 
 function listScheduleLines(schedule) {

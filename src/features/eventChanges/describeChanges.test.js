@@ -10,12 +10,7 @@ const schedule = { ...TIMES, allDay: false, timeZone: 'America/Chicago' };
 const session = { ...TIMES, title: 'Dance', venue: null };
 
 test.each([
-  [
-    'schedule',
-    schedule,
-    { ...schedule, startTime: '18:30' },
-    ['7:00 – 8:30\u00a0PM', '6:30 – 8:30\u00a0PM'],
-  ],
+  ['schedule', schedule, { ...schedule, startTime: '18:30' }, ['7:00 – 8:30 PM', '6:30 – 8:30 PM']],
   [
     'schedule',
     schedule,
@@ -24,12 +19,7 @@ test.each([
   ],
   ['rrule', null, 'FREQ=WEEKLY;BYDAY=TU', ['Does not repeat', 'Repeats every Tuesday']],
   ['agendaSessions.1', session, { ...session, venue: { name: 'Gym' } }, ['None', 'Gym']],
-  [
-    'agendaSessions.1',
-    session,
-    null,
-    ['Dance\nSat, Mar 13\n7:00 – 8:30\u00a0PM', 'Not on the agenda'],
-  ],
+  ['agendaSessions.1', session, null, ['Dance\nSat, Mar 13\n7:00 – 8:30 PM', 'Not on the agenda']],
 ])('a change of %s is worded by what differs (case %#)', (field, from, to, expected) => {
   const [{ before, after }] = describeChanges([{ field, from, to }]);
 

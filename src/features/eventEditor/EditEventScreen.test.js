@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildAdvisorProfile, buildEvent, buildOccurrence } from '../../../dev/testing/builders';
+import {
+  buildAdvisorProfile,
+  buildEvent,
+  buildOccurrence,
+  createId,
+} from '../../../dev/testing/builders';
 import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 import { extractFields } from './eventFields';
 
@@ -24,6 +30,23 @@ async function openActions(overrides) {
   const app = await launchAsAdvisor(`/occurrences/${occurrence.id}`, [occurrence]);
   await pressButton('Manage event');
   return { ...app, occurrence };
+}
+
+async function openMergeView(conflicts) {
+  const { api } = await openActions();
+  api.setHandler('updateEvent', () => createErrorResponse(409, 'VERSION_CONFLICT'));
+  api.setHandler('previewEventMerge', () => ({
+    event: { ...event, version: 5 },
+    editorName: 'Dana Whitfield',
+    fields: extractFields(event),
+    storedChanges: [],
+    draftChanges: [],
+    conflicts,
+  }));
+  await pressButton('Edit');
+  await fillField('Title', 'Waffle Breakfast');
+  await pressButton('Publish');
+  await screen.findByText('Merge changes');
 }
 
 async function waitForUpdateBody(api) {
@@ -62,24 +85,71 @@ test('dropped dates are named before anything is saved', async () => {
   expect(api.listCalls('updateEvent')).toEqual([]);
 });
 
-test('a conflict must be resolved before the merge is published', async () => {
+test('the parts of a series that keep their repeat are named before anything is saved', async () => {
   const { api } = await renameEvent();
-  api.setHandler('updateEvent', () => createErrorResponse(409, 'VERSION_CONFLICT'));
-  api.setHandler('previewEventMerge', () => ({
-    event: { ...event, version: 5 },
-    editorName: 'Dana Whitfield',
-    fields: extractFields(event),
-    storedChanges: [],
-    draftChanges: [],
-    conflicts: [{ field: 'title', from: 'Brunch', to: 'Waffle Breakfast' }],
+  api.setHandler('previewEventUpdate', () => ({
+    isAlreadyRescheduled: false,
+    droppedDates: [],
+    retainedRules: [{ nextDate: '2027-06-01', rrule: 'FREQ=WEEKLY;BYDAY=TU' }],
   }));
-  const findPublishButton = () => screen.findByRole('button', { name: 'Publish merged event' });
 
   await pressButton('Publish');
-  expect(await findPublishButton()).toBeDisabled();
+  await screen.findByText(/From Jun 1 · Repeats every Tuesday/);
+  await pressButton('Keep editing');
+
+  expect(api.listCalls('updateEvent')).toEqual([]);
+});
+
+test('a conflict must be resolved before the merge is published', async () => {
+  await openMergeView([{ field: 'title', from: 'Brunch', to: 'Waffle Breakfast' }]);
+  const getPublishButton = () => screen.getByRole('button', { name: 'Publish merged event' });
+  expect(getPublishButton()).toBeDisabled();
 
   await pressControl('radio', 'Theirs, Brunch');
-  expect(await findPublishButton()).toBeEnabled();
+
+  expect(getPublishButton()).toBeEnabled();
+});
+
+test('the system back action returns from the merge view to the form', async () => {
+  await openMergeView([]);
+
+  await act(async () => router.back());
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Waffle Breakfast');
+});
+
+test('a reopened draft says that its changes are not published', async () => {
+  const { launchApp } = await renameEvent();
+  await screen.findByText('Draft saved');
+
+  await launchApp(`/events/${event.id}/edit`);
+  await screen.findByLabelText('Title');
+
+  expect(screen.getByText('You have unpublished changes')).toBeVisible();
+});
+
+test('one date of a series shows Members only without changing it', async () => {
+  await launchAsAdvisor(`/events/${event.id}/edit?scope=this&occurrenceId=${createId()}`);
+  await screen.findByLabelText('Title');
+
+  expect(screen.getByRole('switch', { name: /^Members only/ })).toBeDisabled();
+});
+
+test('later changes to a published "following" edit leave the earlier dates alone', async () => {
+  const url = `/events/${event.id}/edit?scope=following&occurrenceId=${createId()}`;
+  const { api } = await launchAsAdvisor(url);
+  const laterEvent = buildEvent({ version: 5, rrule: event.rrule });
+  api.setHandler('updateEvent', ({ params }) =>
+    params.eventId === event.id
+      ? createErrorResponse(409, 'ALREADY_PUBLISHED', laterEvent)
+      : laterEvent,
+  );
+  await fillField('Title', 'Waffle Breakfast');
+
+  await pressButton('Publish');
+
+  const { scope, occurrenceId } = await waitForUpdateBody(api);
+  expect([scope, occurrenceId]).toEqual(['following', undefined]);
 });
 
 test('the draft of a deleted event can be published as a new one', async () => {
@@ -113,6 +183,29 @@ test('a duplicate inherits Members only', async () => {
   await pressButton('Duplicate');
 
   expect(await screen.findByRole('switch', { name: /^Members only/ })).toBeChecked();
+});
+
+test('a duplicate of a past event says that its date has passed', async () => {
+  await openActions({ startDate: '2027-02-20' });
+
+  await pressButton('Duplicate');
+  await screen.findByLabelText('Title');
+
+  expect(screen.getByText(/^This date has passed/)).toBeVisible();
+});
+
+test('the sheet shows progress until a cancellation is answered', async () => {
+  const { api, occurrence } = await openActions();
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  api.setHandler('cancelOccurrence', () => response);
+
+  await pressButton('Cancel this event');
+  await pressButton('Cancel event');
+
+  expect(screen.getByRole('progressbar', { name: 'Cancelling…' })).toBeVisible();
+  sendResponse(occurrence);
+  await screen.findByText('Marked as cancelled');
 });
 
 test('a cancelled event can be restored', async () => {

@@ -41,6 +41,62 @@ test('the 2nd and 4th Tuesday is published as its rule', async () => {
   });
 });
 
+test('pressing the selected monthly pattern keeps its weeks', async () => {
+  await launchNewEvent();
+  await pressButton('Does not repeat');
+  await pressControl('radio', 'Monthly');
+  await pressControl('checkbox', '3rd');
+
+  await pressControl('radio', 'By weekday');
+
+  expect(screen.getByRole('checkbox', { name: '3rd' })).toBeChecked();
+});
+
+test('another frequency keeps the skipped months', async () => {
+  await launchNewEvent();
+  await pressButton('Does not repeat');
+  await pressControl('radio', 'Weekly');
+  await pressButton('Skip some months');
+  await pressControl('checkbox', /^Jul/);
+
+  await pressControl('radio', 'Monthly');
+
+  expect(screen.getByRole('checkbox', { name: /^Jul/ })).toBeChecked();
+});
+
+test('an end before the start is reported before publishing', async () => {
+  await launchNewEvent();
+
+  await pickDateTime(/End time/, '00:00');
+
+  expect(screen.getByText('The event can’t end before it starts.')).toBeVisible();
+});
+
+test('the form takes no change while it is being published', async () => {
+  const { api } = await launchNewEvent();
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  api.setHandler('createEvent', () => response);
+  await fillField('Title', 'Car Wash');
+  await pressButton('Publish');
+  await screen.findByRole('button', { name: 'Publish', busy: true });
+
+  await pressControl('switch', /^Members only/);
+
+  expect(screen.getByRole('switch', { name: /^Members only/ })).not.toBeChecked();
+  sendResponse(buildEvent());
+  await screen.findByText('Event published');
+});
+
+test('closing the editor says that the draft is not published', async () => {
+  await launchNewEvent();
+  await fillField('Title', 'Car Wash');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Kept as a draft, not published yet')).toBeOnTheScreen();
+});
+
 test('moving the start keeps the length', async () => {
   await launchNewEvent();
 

@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAccount } from '../../api/SessionProvider';
-import { removeDraft, storeDraft } from './drafts';
+import { useFeedback } from '../../components/ui/useFeedback';
+import { findDraft, removeDraft, storeDraft } from './drafts';
 import { selectIsDirty, serializeEditorStore } from './editorStore';
 
 const AUTOSAVE_INTERVAL_MS = 2000;
@@ -20,6 +21,7 @@ function createDraftWriter({ account, store, key, href, onSave }) {
       savedState = state;
       onSave(state.fields);
     },
+    hasDraft: () => !account.isClosed && Boolean(findDraft(account, key)),
     deleteDraft() {
       isDeleted = true;
       removeDraft(account, key);
@@ -33,6 +35,7 @@ function createDraftWriter({ account, store, key, href, onSave }) {
  */
 export function useAutosave(store, key, href) {
   const account = useAccount();
+  const { reportSuccess } = useFeedback();
   const [savedFields, setSavedFields] = useState(store.getState().fields);
   const writer = useMemo(
     () => createDraftWriter({ account, store, key, href, onSave: setSavedFields }),
@@ -46,8 +49,9 @@ export function useAutosave(store, key, href) {
       clearInterval(interval);
       subscription.remove();
       writer.saveDraft();
+      if (writer.hasDraft()) reportSuccess('Kept as a draft, not published yet');
     };
-  }, [writer]);
+  }, [writer, reportSuccess]);
 
-  return { ...writer, savedFields };
+  return { savedFields, saveDraft: writer.saveDraft, deleteDraft: writer.deleteDraft };
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useApi } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
@@ -12,64 +13,94 @@ const ERROR_MESSAGES = {
   OCCURRENCE_DROPPED: 'The event no longer repeats on this date. Edit its repeat to bring it back.',
 };
 
+const ACTION_MESSAGES = {
+  cancel: { pending: 'Cancelling…', success: 'Marked as cancelled' },
+  restore: { pending: 'Restoring…', success: 'Restored' },
+  delete: { pending: 'Deleting…', success: 'Deleted' },
+};
+
+const DELETION_NOUNS = { this: 'this date', following: 'these dates', all: 'all dates' };
+
 function describeScope({ title, startDate }, scope) {
   const date = formatDateWithYear(startDate, 'MMMM d');
   if (scope === 'following') return `${title} on ${date} and every later date`;
   return scope === 'all' ? `Every date of ${title}, past ones too,` : `${title} on ${date}`;
 }
 
-/** An editor's actions on `occurrence`. The destructive ones confirm first. */
-export function useOccurrenceActions(occurrence, onDeleted) {
+function createCancelConfirmation(occurrence) {
+  const noun = occurrence.rrule ? 'date' : 'event';
+  return {
+    title: `Cancel this ${noun}?`,
+    message: `${describeScope(occurrence, 'this')} will show as cancelled, and people who planned to go will be told. RSVPs are kept, and you can restore it.`,
+    confirmLabel: `Cancel ${noun}`,
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
+
+function createDeleteConfirmation(occurrence, scope) {
+  const noun = occurrence.rrule ? DELETION_NOUNS[scope] : 'this event';
+  return {
+    title: `Delete ${noun}?`,
+    message: `${describeScope(occurrence, scope)} will be removed for everyone, along with the RSVPs. This can’t be undone.`,
+    confirmLabel: `Delete ${noun}`,
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
+
+/**
+ * An editor's actions on `occurrence`. The destructive ones confirm first. `pendingMessage` is set
+ * during a request, and `onDone` runs when an action has opened a screen or got its response.
+ */
+export function useOccurrenceActions(occurrence, { onDone, onDeleted }) {
   const { id: occurrenceId, eventId, calendarId } = occurrence;
   const api = useApi();
   const refreshEvents = useRefreshEvents(calendarId);
   const requestConfirmation = useConfirmation();
   const { reportSuccess, reportFailure } = useFeedback();
+  const [pendingMessage, setPendingMessage] = useState(null);
 
-  async function reportOutcome(request, successMessage, onSuccess) {
+  async function trackRequest(request, messages, onSuccess) {
+    setPendingMessage(messages.pending);
     try {
       await request;
-      reportSuccess(successMessage);
+      reportSuccess(messages.success);
       onSuccess?.();
     } catch (error) {
       reportFailure(getErrorMessage(error, ERROR_MESSAGES));
     }
-    await refreshEvents();
+    onDone();
+    setPendingMessage(null);
+    refreshEvents();
+  }
+
+  function changeStatus(action) {
+    return trackRequest(sendStatusChange(api, occurrence, action), ACTION_MESSAGES[action]);
   }
 
   async function cancelDate() {
-    const noun = occurrence.rrule ? 'date' : 'event';
-    const isConfirmed = await requestConfirmation({
-      title: `Cancel this ${noun}?`,
-      message: `${describeScope(occurrence, 'this')} will show as cancelled, and people who planned to go will be told. RSVPs are kept, and you can restore it.`,
-      confirmLabel: `Cancel ${noun}`,
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await reportOutcome(sendStatusChange(api, occurrence, 'cancel'), 'Marked as cancelled');
-    }
+    if (await requestConfirmation(createCancelConfirmation(occurrence)))
+      await changeStatus('cancel');
   }
 
   async function deleteScope(scope = 'this') {
-    const seriesNouns = { this: 'this date', following: 'these dates', all: 'all dates' };
-    const noun = occurrence.rrule ? seriesNouns[scope] : 'this event';
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${noun}?`,
-      message: `${describeScope(occurrence, scope)} will be removed for everyone, along with the RSVPs. This can’t be undone.`,
-      confirmLabel: `Delete ${noun}`,
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await reportOutcome(sendDeletion(api, occurrence, scope), 'Deleted', onDeleted);
+    if (await requestConfirmation(createDeleteConfirmation(occurrence, scope))) {
+      await trackRequest(sendDeletion(api, occurrence, scope), ACTION_MESSAGES.delete, onDeleted);
+    }
+  }
+
+  function openEditor(href) {
+    onDone();
+    router.push(href);
   }
 
   return {
-    editScope: (scope = 'all') => router.push(createEditHref({ eventId, scope, occurrenceId })),
-    duplicateEvent: () => router.push(createNewEventHref(calendarId, { copyOf: occurrenceId })),
+    pendingMessage,
+    editScope: (scope = 'all') => openEditor(createEditHref({ eventId, scope, occurrenceId })),
+    duplicateEvent: () => openEditor(createNewEventHref(calendarId, { copyOf: occurrenceId })),
     cancelDate,
-    restoreDate: () => reportOutcome(sendStatusChange(api, occurrence, 'restore'), 'Restored'),
+    restoreDate: () => changeStatus('restore'),
     deleteScope,
   };
 }

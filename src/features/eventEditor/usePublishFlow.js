@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useAdapters } from '../../adapters/context';
 import { useApi } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
@@ -7,8 +8,7 @@ import { useFeedback } from '../../components/ui/useFeedback';
 import { fetchMergePreview, fetchUpdatePreview, sendDraft } from './api';
 import { createDropConfirmation } from './dropConfirmation';
 import { selectIsDirty } from './editorStore';
-
-const WHOLE_EVENT_SCOPE = { scope: 'all', occurrenceId: undefined };
+import { createRuleConfirmation } from './ruleConfirmation';
 
 const DELETED_EVENT_CONFIRMATION = {
   title: 'This event was deleted',
@@ -21,6 +21,13 @@ const DELETED_EVENT_CONFIRMATION = {
 function ignoreVersionConflict(error) {
   if (error.code !== 'VERSION_CONFLICT') throw error;
   return { droppedDates: [], isAlreadyRescheduled: false };
+}
+
+function listConfirmations({ retainedRules = [], droppedDates }) {
+  return [
+    retainedRules.length > 0 && createRuleConfirmation(retainedRules),
+    droppedDates.length > 0 && createDropConfirmation(droppedDates),
+  ].filter(Boolean);
 }
 
 /**
@@ -36,12 +43,11 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
 
   async function confirmUpdate(draft) {
     const preview = await fetchUpdatePreview(api, draft).catch(ignoreVersionConflict);
-    const { droppedDates, isAlreadyRescheduled } = preview;
-    const isAccepted =
-      droppedDates.length === 0 ||
-      (await requestConfirmation(createDropConfirmation(droppedDates)));
-    if (isAccepted && isAlreadyRescheduled) setPrompt({ type: 'timeChange' });
-    return isAccepted && !isAlreadyRescheduled;
+    for (const confirmation of listConfirmations(preview)) {
+      if (!(await requestConfirmation(confirmation))) return false;
+    }
+    if (preview.isAlreadyRescheduled) setPrompt({ type: 'timeChange' });
+    return !preview.isAlreadyRescheduled;
   }
 
   async function openMergeView() {
@@ -53,7 +59,8 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
   function publishLaterChanges({ details: publishedEvent }) {
     const { fields, scope, rebaseDraft } = store.getState();
     rebaseDraft(publishedEvent, fields);
-    if (scope === 'following') store.setState(WHOLE_EVENT_SCOPE);
+    // The series is already split, and the published event starts at the split.
+    if (scope === 'following') store.setState({ occurrenceId: undefined });
     store.setState({ idempotencyKey: device.createUuid() });
     return publishDraft();
   }
@@ -64,7 +71,7 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
     if (!(await requestConfirmation(DELETED_EVENT_CONFIRMATION))) return;
 
     if (scope === 'this') changeFields({ rrule: null });
-    store.setState({ baseEvent: null, ...WHOLE_EVENT_SCOPE });
+    store.setState({ baseEvent: null, scope: 'all', occurrenceId: undefined });
     await publishDraft();
   }
 
@@ -86,6 +93,7 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
 
   async function publishDraft(timeChange) {
     const draft = store.getState();
+    Keyboard.dismiss();
     setPrompt(null);
     onBeforeSend();
     if (!draft.validateDraft()) reportFailure();

@@ -25,7 +25,8 @@ const SCHEDULE_ERROR_MESSAGES = {
 
 const COLLISION_ADVICE = {
   START_TAKEN: 'Pick another day or time, or move the other date first.',
-  SERIES_PARTS_OVERLAP: 'That date belongs to a part of the series that is edited separately.',
+  SERIES_PARTS_OVERLAP:
+    'An earlier edit gave that date a repeat of its own, so this one can’t include it.',
 };
 
 function describeScheduleError({ code, details }) {
@@ -57,6 +58,13 @@ export function validateAgendaSession(session) {
     schedule: getDurationMs(session) < 0 ? 'The session can’t end before it starts.' : undefined,
     venue: findFirstError(validateVenue(session.venue)),
   };
+}
+
+/** The END_BEFORE_START message, for the form to show before the server refuses the schedule. */
+export function checkTimeRange(fields) {
+  if (fields.agendaSessions.length > 0) return undefined;
+  const isReversed = fields.allDay ? fields.endDate < fields.startDate : getDurationMs(fields) < 0;
+  return isReversed ? SCHEDULE_ERROR_MESSAGES.END_BEFORE_START : undefined;
 }
 
 function checkAgendaSessions(sessions) {

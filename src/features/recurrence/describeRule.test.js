@@ -8,6 +8,8 @@ test.each([
     'FREQ=MONTHLY;BYDAY=-1FR;BYMONTH=1,2,3,4,5,6,9,10,11,12',
     'Repeats last Friday, except Jul and Aug',
   ],
+  ['FREQ=WEEKLY;WKST=SU;BYDAY=TU', 'Repeats every Tuesday'],
+  ['FREQ=WEEKLY;WKST=SU;INTERVAL=2;BYDAY=SU,TU', 'Repeats on a custom schedule'],
   ['FREQ=YEARLY', 'Repeats every year'],
   ['FREQ=MONTHLY;BYDAY=1MO,3WE', 'Repeats on a custom schedule'],
   ['FREQ=MONTHLY;BYDAY=MO,TU;BYSETPOS=-1', 'Repeats on a custom schedule'],

@@ -106,9 +106,15 @@ function splitRule(rrule) {
   return rrule.split(';').map((part) => part.split('='));
 }
 
-/** Returns text that is equal for rules that differ only in order or in stated defaults. */
-function canonicalizeRule(rrule) {
+/** The first day of the week (WKST) only decides which weekdays share a skipped week. */
+function dependsOnWeekStart({ frequency, interval, weekdays }) {
+  return frequency === 'WEEKLY' && interval > 1 && weekdays.length > 1;
+}
+
+/** Returns text that is equal for rules that differ only in order or in redundant parts. */
+function canonicalizeRule(rrule, repeat) {
   return splitRule(rrule)
+    .filter(([name]) => name !== 'WKST' || dependsOnWeekStart(repeat))
     .map(([name, value]) => `${name}=${value.split(',').sort()}`)
     .filter((part) => part !== 'INTERVAL=1' && part !== 'WKST=MO')
     .sort()
@@ -130,12 +136,16 @@ export function parseRule(rrule) {
     untilDate: UNTIL?.replace(/(\d{4})(\d\d)(\d\d)/, '$1-$2-$3') ?? null,
     count: COUNT ? Number(COUNT) : null,
   };
-  return canonicalizeRule(formatRule(repeat)) === canonicalizeRule(rrule) ? repeat : null;
+  const isEquivalent =
+    canonicalizeRule(formatRule(repeat), repeat) === canonicalizeRule(rrule, repeat);
+  return isEquivalent ? repeat : null;
 }
 
 /** A rule that repeats on the weekday of `oldStartDate` follows the start to `newStartDate`. */
 export function moveRuleStart(rrule, oldStartDate, newStartDate) {
   const repeat = rrule && parseRule(rrule);
+  if (!repeat || oldStartDate === newStartDate) return rrule;
+
   const formatRuleFrom = (date) => formatRule({ ...repeat, ...getWeekdayPattern(date) });
-  return repeat && formatRuleFrom(oldStartDate) === rrule ? formatRuleFrom(newStartDate) : rrule;
+  return formatRuleFrom(oldStartDate) === formatRule(repeat) ? formatRuleFrom(newStartDate) : rrule;
 }

@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { groupBy } from '../../../lib/collections';
 import { formatDateWithYear } from '../../../lib/dates';
-import { joinDetails } from '../../../lib/text';
+import { joinDetails, joinPhrases } from '../../../lib/text';
 import { formatTimeSummary } from '../../occurrences/schedule';
 import { getVenueName } from '../../occurrences/venues';
 import { EditorStoreContext, useEditorActions, useEditorState } from '../editorStore';
@@ -24,12 +24,14 @@ import {
 import { AgendaSessionForm } from './AgendaSessionForm';
 
 function AgendaSessionRow({ session, onPress }) {
-  const { title, venue } = session;
+  const title = session.title.trim() || 'Untitled session';
+  const subtitle = joinDetails(formatTimeSummary(session), getVenueName(session.venue));
   const isInvalid = Boolean(findFirstError(validateAgendaSession(session)));
   return (
     <ListRow
-      title={title.trim() || 'Untitled session'}
-      subtitle={joinDetails(formatTimeSummary(session), getVenueName(venue))}
+      label={joinPhrases([title, subtitle, isInvalid && 'Fix'])}
+      title={title}
+      subtitle={subtitle}
       trailing={isInvalid ? <Badge label="Fix" icon="alert-circle" tone="danger" /> : undefined}
       onPress={onPress}
     />

@@ -72,7 +72,8 @@ export function EventPosterField() {
   );
 }
 
-export function VisibilityField() {
+/** One date cannot change it, but shows it, so that nobody makes a home address public unawares. */
+export function VisibilityField({ isSingleDate }) {
   const isMembersOnly = useEditorState(({ fields }) => fields.visibility === 'members');
   const { changeFields } = useEditorActions();
   return (
@@ -80,7 +81,10 @@ export function VisibilityField() {
       <SwitchRow
         icon="lock-closed-outline"
         title="Members only"
-        subtitle="Hide it from guests and followers"
+        subtitle={
+          isSingleDate ? 'Can’t be changed for one date' : 'Hide it from guests and followers'
+        }
+        isDisabled={isSingleDate}
         isOn={isMembersOnly}
         onChange={(isOn) => changeFields({ visibility: isOn ? 'members' : 'public' })}
       />

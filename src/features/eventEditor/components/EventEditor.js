@@ -6,17 +6,18 @@ import { useAccount } from '../../../api/SessionProvider';
 import { useConfirmation } from '../../../components/ui/ConfirmDialog';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { DISCARD_CONFIRMATION } from '../../../components/ui/useUnsavedChangesGuard';
-import { formatDateWithYear } from '../../../lib/dates';
 import { navigateBack } from '../../../lib/navigation';
 import { useRefreshEvents } from '../api';
 import { findDraft } from '../drafts';
 import { createEditorStore, EditorStoreContext, selectIsDirty } from '../editorStore';
+import { formatScopeLabel } from '../scopeLabel';
 import { useAutosave } from '../useAutosave';
 import { usePublishFlow } from '../usePublishFlow';
 import { DraftStatus } from './DraftStatus';
 import { EventForm } from './EventForm';
 import { MergeView } from './MergeView';
 import { PublishBar } from './PublishBar';
+import { ResumedEditBanner } from './ResumedEditBanner';
 import { TimeChangeSheet } from './TimeChangeSheet';
 
 const DISCARD_EDIT_CONFIRMATION = {
@@ -29,12 +30,6 @@ const DISCARD_DRAFT_CONFIRMATION = {
   message: 'It hasn’t been published, so everything in it will be lost.',
   confirmLabel: 'Discard draft',
 };
-
-function selectScopeLabel({ baseEvent, scope }) {
-  if (!baseEvent?.rrule) return undefined;
-  const date = formatDateWithYear(baseEvent.startDate, 'MMMM d');
-  return { this: `${date} only`, following: `${date} and after`, all: 'All dates' }[scope];
-}
 
 /** Continues the draft `draftKey`, or else starts one from `initialState` (createEditorStore). */
 export function EventEditor({
@@ -53,13 +48,18 @@ export function EventEditor({
   const refreshEvents = useRefreshEvents(calendar.id);
   const { reportSuccess } = useFeedback();
 
-  const [store] = useState(() => {
-    const newDraft = { ...initialState, calendarId: calendar.id };
-    const draft = findDraft(account, draftKey) ?? newDraft;
-    return createEditorStore({ idempotencyKey: device.createUuid(), ...draft });
-  });
+  const [storedDraft] = useState(() => findDraft(account, draftKey));
+  const [store] = useState(() =>
+    createEditorStore(
+      storedDraft ?? {
+        ...initialState,
+        calendarId: calendar.id,
+        idempotencyKey: device.createUuid(),
+      },
+    ),
+  );
   const isNew = useStore(store, ({ baseEvent }) => !baseEvent);
-  const scopeLabel = useStore(store, selectScopeLabel);
+  const scopeLabel = useStore(store, formatScopeLabel);
   const { savedFields, saveDraft, deleteDraft } = useAutosave(store, draftKey, href);
 
   function closeEditor() {
@@ -116,7 +116,8 @@ export function EventEditor({
       subtitle={scopeLabel}
       status={<DraftStatus savedFields={savedFields} />}
       offlineMessage="You’re offline. Publish once you’re back online."
-      notice={notice}
+      notice={storedDraft?.baseEvent ? <ResumedEditBanner draft={storedDraft} /> : notice}
+      isLocked={flow.isPending}
       footer={
         <PublishBar
           isPending={flow.isPending}

@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { useStore } from 'zustand';
-import { IconButton } from '../../../components/ui/IconButton';
+import { View } from 'react-native';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -9,38 +8,11 @@ import { TopBar } from '../../../components/ui/TopBar';
 import { EditorStoreContext, useEditorState } from '../editorStore';
 import { AgendaSection } from './AgendaSection';
 import { DescriptionField, EventPosterField, TitleField, VisibilityField } from './DetailFields';
+import { HistoryButtons } from './HistoryButtons';
+import { PastDateBanner } from './PastDateBanner';
 import { ScheduleFields } from './ScheduleFields';
 import { TypeField } from './TypeField';
 import { VenueField } from './VenueField';
-
-function HistoryButtons({ store }) {
-  const canUndo = useStore(store.temporal, ({ pastStates }) => pastStates.length > 0);
-  const canRedo = useStore(store.temporal, ({ futureStates }) => futureStates.length > 0);
-
-  const { undo, redo } = store.temporal.getState();
-
-  function stepHistory(applyStep) {
-    applyStep();
-    store.setState({ errors: {} });
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="arrow-undo-outline"
-        label="Undo"
-        isDisabled={!canUndo}
-        onPress={() => stepHistory(undo)}
-      />
-      <IconButton
-        icon="arrow-redo-outline"
-        label="Redo"
-        isDisabled={!canRedo}
-        onPress={() => stepHistory(redo)}
-      />
-    </>
-  );
-}
 
 // The form's parent renders on each autosave.
 const EventFields = memo(function EventFields({ isSuggestion }) {
@@ -53,6 +25,7 @@ const EventFields = memo(function EventFields({ isSuggestion }) {
       <TypeField />
       <Section title="When">
         <ScheduleFields canRepeat={!isSingleDate} />
+        <PastDateBanner />
       </Section>
       <Section title="Where">
         <VenueField />
@@ -61,7 +34,7 @@ const EventFields = memo(function EventFields({ isSuggestion }) {
       <Section title="Details">
         <DescriptionField />
         <EventPosterField />
-        {!isSuggestion && !isSingleDate && <VisibilityField />}
+        {!isSuggestion && <VisibilityField isSingleDate={isSingleDate} />}
       </Section>
     </>
   );
@@ -69,7 +42,8 @@ const EventFields = memo(function EventFields({ isSuggestion }) {
 
 /**
  * The whole screen of the event form for `store` (createEditorStore). `status`, `notice`, `footer`
- * and `children` can read the store with useEditorState; `children` follow the fields.
+ * and `children` can read the store with useEditorState; `children` follow the fields. Pass
+ * `isLocked` during a request, which would not include a later change.
  */
 export function EventForm({
   store,
@@ -82,12 +56,13 @@ export function EventForm({
   footer,
   isSuggestion = false,
   isAgendaOnly = false,
+  isLocked = false,
   children,
 }) {
   const topBar = (
     <TopBar hasCloseIcon>
       {status}
-      <HistoryButtons store={store} />
+      <HistoryButtons store={store} isDisabled={isLocked} />
     </TopBar>
   );
 
@@ -97,7 +72,9 @@ export function EventForm({
         <ScreenHeader overline={overline} title={title} subtitle={subtitle} />
         <OfflineBar message={offlineMessage} />
         {notice}
-        {isAgendaOnly ? <AgendaSection /> : <EventFields isSuggestion={isSuggestion} />}
+        <View className="gap-3" pointerEvents={isLocked ? 'none' : 'auto'}>
+          {isAgendaOnly ? <AgendaSection /> : <EventFields isSuggestion={isSuggestion} />}
+        </View>
         {children}
       </Screen>
     </EditorStoreContext>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api/SessionProvider';
@@ -68,13 +69,24 @@ function ChangeSection({ title, ...listProps }) {
   );
 }
 
+function explainMerge({ editorName, storedChanges, conflicts }) {
+  const name = editorName ?? 'Someone';
+  // The version also rises with a change that no field shows.
+  if (storedChanges.length + conflicts.length === 0) {
+    return `${name} changed, cancelled or restored a date of this event while you were editing. Publishing keeps that too.`;
+  }
+  return `${name} published changes while you were editing. Changes to different things are all kept.`;
+}
+
 /** Shows the API's merge preview. Calls `onApply({ resolutions, shouldPublish })`. */
 export function MergeView({ merge, isPending, onApply, onBack }) {
   const [resolutions, setResolutions] = useState({});
   const openCount = merge.conflicts.filter(({ field }) => !resolutions[field]).length;
   const isDisabled = useIsOffline() || openCount > 0;
-  const explanation = `${merge.editorName ?? 'Someone'} published changes while you were editing. Changes to different things are all kept.`;
+  const explanation = explainMerge(merge);
   useAnnouncement(explanation);
+  // Android's back button and iOS's back swipe return to the form, as the top bar does.
+  usePreventRemove(!isPending, onBack);
 
   const footer = (
     <>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
@@ -8,6 +9,7 @@ import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { Section } from '../../../components/ui/Section';
 import { Sheet } from '../../../components/ui/Sheet';
 import { getToday } from '../../../lib/useNow';
+import { useColors } from '../../../theme/useColors';
 import { formatStartSummary } from '../../occurrences/schedule';
 import { useOccurrenceActions } from '../useOccurrenceActions';
 import { ScopeList } from './ScopeList';
@@ -16,28 +18,29 @@ function ActionRow(props) {
   return <ListRow trailing={null} isDisabled={useIsOffline()} {...props} />;
 }
 
-function ActionMenu({ occurrence, actions, onClose }) {
+function ActionProgress({ message }) {
+  const colors = useColors();
+  return (
+    <RowGroup accessible role="progressbar" aria-label={message}>
+      <ListRow title={message} leading={<ActivityIndicator aria-hidden color={colors.text} />} />
+    </RowGroup>
+  );
+}
+
+function ActionMenu({ occurrence, actions }) {
   const [scopePrompt, setScopePrompt] = useState(null);
   const isSeries = occurrence.rrule !== null;
   const noun = isSeries ? 'this date' : 'this event';
 
-  function runAction(action, scope) {
-    onClose();
-    action(scope);
-  }
-
   function runScopedAction(action, title) {
     if (isSeries) setScopePrompt({ action, title });
-    else runAction(action);
+    else action();
   }
 
   if (scopePrompt && isSeries) {
     return (
       <Section title={scopePrompt.title}>
-        <ScopeList
-          occurrence={occurrence}
-          onSelect={(scope) => runAction(scopePrompt.action, scope)}
-        />
+        <ScopeList occurrence={occurrence} onSelect={scopePrompt.action} />
         <Button label="Back" tone="muted" onPress={() => setScopePrompt(null)} />
       </Section>
     );
@@ -52,22 +55,18 @@ function ActionMenu({ occurrence, actions, onClose }) {
           title="Edit"
           onPress={() => runScopedAction(actions.editScope, 'Edit which dates?')}
         />
-        <ActionRow
-          icon="copy-outline"
-          title="Duplicate"
-          onPress={() => runAction(actions.duplicateEvent)}
-        />
+        <ActionRow icon="copy-outline" title="Duplicate" onPress={actions.duplicateEvent} />
         {occurrence.status === 'cancelled' ? (
           <ActionRow
             icon="refresh-outline"
             title={`Restore ${noun}`}
-            onPress={() => runAction(actions.restoreDate)}
+            onPress={actions.restoreDate}
           />
         ) : (
           <ActionRow
             icon="close-circle-outline"
             title={`Cancel ${noun}`}
-            onPress={() => runAction(actions.cancelDate)}
+            onPress={actions.cancelDate}
           />
         )}
         <ActionRow
@@ -83,7 +82,7 @@ function ActionMenu({ occurrence, actions, onClose }) {
 
 /** Edit, duplicate, cancel, restore and delete. `onDeleted` runs once `occurrence` is gone. */
 export function OccurrenceActionsSheet({ occurrence, isOpen, onClose, onDeleted }) {
-  const actions = useOccurrenceActions(occurrence, onDeleted);
+  const actions = useOccurrenceActions(occurrence, { onDone: onClose, onDeleted });
   return (
     <Sheet
       title={occurrence.title}
@@ -91,7 +90,11 @@ export function OccurrenceActionsSheet({ occurrence, isOpen, onClose, onDeleted 
       isOpen={isOpen}
       onClose={onClose}
     >
-      <ActionMenu occurrence={occurrence} actions={actions} onClose={onClose} />
+      {actions.pendingMessage ? (
+        <ActionProgress message={actions.pendingMessage} />
+      ) : (
+        <ActionMenu occurrence={occurrence} actions={actions} />
+      )}
     </Sheet>
   );
 }

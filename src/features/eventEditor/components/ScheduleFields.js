@@ -8,6 +8,7 @@ import { RepeatRow } from '../../recurrence/components/RepeatRow';
 import { moveRuleStart } from '../../recurrence/repeat';
 import { useEditorActions, useEditorState } from '../editorStore';
 import { moveAgendaSessions, switchAllDay } from '../eventFields';
+import { checkTimeRange } from '../validation';
 import { TimeRangeRows } from './TimeRangeRows';
 
 function selectSchedule({
@@ -36,7 +37,7 @@ function FirstDayRow({ sessions, onChange }) {
 export function ScheduleFields({ canRepeat }) {
   const schedule = useEditorState(selectSchedule);
   const sessions = useEditorState(({ fields }) => fields.agendaSessions);
-  const error = useEditorState(({ errors }) => errors.schedule);
+  const error = useEditorState(({ fields, errors }) => errors.schedule ?? checkTimeRange(fields));
   const { changeFields } = useEditorActions();
   const changeSchedule = (changes) => changeFields(changes, 'schedule');
   const { allDay, startDate, timeZone, rrule } = schedule;

@@ -1,7 +1,6 @@
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { formatDateWithYear } from '../../../lib/dates';
-import { describeRule } from '../../recurrence/describeRule';
 
 /** The parts of a series that an action on `occurrence` can apply to. */
 export function ScopeList({ occurrence, scopes = ['this', 'following', 'all'], onSelect }) {
@@ -13,7 +12,7 @@ export function ScopeList({ occurrence, scopes = ['this', 'following', 'all'], o
       title: 'This and following',
       subtitle: `From ${date}`,
     },
-    all: { icon: 'repeat', title: 'All dates', subtitle: describeRule(occurrence.rrule) },
+    all: { icon: 'repeat', title: 'All dates', subtitle: 'Earlier and later ones too' },
   };
 
   return (

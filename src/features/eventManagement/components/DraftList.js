@@ -10,15 +10,20 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { getGroupEdges } from '../../../lib/collections';
 import { formatInstant } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
 import { useCalendarDrafts, useRemoveDraft } from '../../eventEditor/drafts';
+import { formatScopeLabel } from '../../eventEditor/scopeLabel';
 import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
 
-function DraftRow({ draft: { key, href, fields, baseEvent, savedAt } }) {
+function DraftRow({ draft }) {
+  const { key, href, fields, baseEvent, savedAt } = draft;
   const requestConfirmation = useConfirmation();
   const removeDraft = useRemoveDraft();
   const { reportSuccess } = useFeedback();
   const title = fields.title.trim() || 'Untitled event';
-  const kind = baseEvent ? 'Unpublished changes' : 'New event';
+  const kind = baseEvent
+    ? joinDetails('Unpublished changes', formatScopeLabel(draft))
+    : 'New event';
   const savedLabel = `Saved ${formatInstant(savedAt)}`;
 
   async function discardDraft() {

@@ -27,6 +27,7 @@ export function RepeatForm({ initialRule, startDate, timeZone, onChange, onDone 
     if (frequency === repeat?.frequency) return;
     setRepeat({
       ...createRepeat(frequency, startDate),
+      skippedMonths: repeat?.skippedMonths ?? [],
       untilDate: repeat?.untilDate,
       count: repeat?.count,
     });

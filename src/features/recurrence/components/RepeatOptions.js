@@ -86,15 +86,15 @@ export function DayOptions({ repeat: { frequency, weekdays, ordinals }, startDat
   const startPattern = getWeekdayPattern(startDate);
   const isByWeekday = ordinals.length > 0;
 
+  function selectByWeekday() {
+    if (!isByWeekday) onChange(startPattern);
+  }
+
   return (
     <>
       {frequency === 'MONTHLY' && (
         <ChipGroup label="Monthly pattern">
-          <Chip
-            label="By weekday"
-            isSelected={isByWeekday}
-            onPress={() => onChange(startPattern)}
-          />
+          <Chip label="By weekday" isSelected={isByWeekday} onPress={selectByWeekday} />
           <Chip
             label={`On the ${formatDate(startDate, 'do')}`}
             isSelected={!isByWeekday}

@@ -16,7 +16,7 @@ export function RepeatRow({ rrule, startDate, timeZone, onChange }) {
     <>
       <ListRow
         title={rrule ? describeRule(rrule) : 'Does not repeat'}
-        subtitle={preview.error ? 'No dates' : preview.summary}
+        subtitle={preview.error ?? preview.summary}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Repeat" isOpen={isOpen} onClose={closeSheet}>
