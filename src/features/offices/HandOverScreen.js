@@ -12,6 +12,7 @@ import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGua
 import { navigateBack } from '../../lib/navigation';
 import { formatCount } from '../../lib/text';
 import { useOfficeRoster, usePreviewHandOver } from './api';
+import { OfficeRolesBanner } from './components/OfficeRolesBanner';
 import { SlatePreview } from './components/SlatePreview';
 import { SlateRows } from './components/SlateRows';
 import { TermFields } from './components/TermFields';
@@ -83,6 +84,7 @@ function HandOverForm({ calendarId, roster }) {
     <Screen topBar={<TopBar />} footer={footer}>
       <HandOverHeader offices={offices} />
       <OfflineChangesBar />
+      <OfficeRolesBanner calendarId={calendarId} offices={offices} />
       <TermFields term={term} isNewTerm onChange={setTerm} />
       <SlateRows
         calendarId={calendarId}

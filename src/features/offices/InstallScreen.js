@@ -15,6 +15,7 @@ import { navigateBack } from '../../lib/navigation';
 import { useInstallMember } from './api';
 import { MemberPicker } from './components/MemberPicker';
 import { OfficeLoader } from './components/OfficeLoader';
+import { OfficeRoleRow } from './components/OfficeRoleRow';
 import { TermFields } from './components/TermFields';
 import {
   findOutgoingInstallation,
@@ -38,20 +39,21 @@ function OutgoingRow({ outgoing, termStart }) {
   );
 }
 
-function InstallEffects({ office, termStart }) {
+function InstallEffects({ calendarId, office, termStart }) {
   const outgoing = findOutgoingInstallation(office, termStart);
   return (
     <Section title="What happens">
       <RowGroup>
         {outgoing && <OutgoingRow outgoing={outgoing} termStart={termStart} />}
-        <ListRow
+        <OfficeRoleRow
+          calendarId={calendarId}
+          office={office}
           icon="key-outline"
           title={office.roleName ? `${office.roleName} permissions` : 'No extra permissions'}
           subtitle={
-            office.roleName
-              ? 'They start and end with the term.'
-              : 'Link the office to a role to give it some.'
+            office.roleName ? 'They start and end with the term.' : 'Choose a role to add some.'
           }
+          value={null}
         />
       </RowGroup>
     </Section>
@@ -104,7 +106,7 @@ function InstallForm({ calendarId, roster, office }) {
         />
       </RowGroup>
       <TermFields term={term} isNewTerm onChange={setTerm} />
-      <InstallEffects office={office} termStart={term.termStart} />
+      <InstallEffects calendarId={calendarId} office={office} termStart={term.termStart} />
       <Sheet title={office.title} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
         <MemberPicker calendarId={calendarId} selectedMember={member} onSelect={selectMember} />
       </Sheet>

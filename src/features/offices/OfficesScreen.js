@@ -1,52 +1,68 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useIsOffline } from '../../api/SessionProvider';
-import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListRow } from '../../components/ui/ListRow';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
 import { TopBar } from '../../components/ui/TopBar';
-import { formatDateWithYear } from '../../lib/dates';
 import { ManageHeader } from '../calendars/components/ManageHeader';
 import { useCreateOffice, useOfficeRoster } from './api';
+import { OfficeRolesBanner } from './components/OfficeRolesBanner';
+import { OfficeRow } from './components/OfficeRow';
 import { OfficeTitleForm } from './components/OfficeTitleForm';
 import { findInstallation } from './terms';
-
-const formatShortDate = (date) => formatDateWithYear(date, 'MMM d');
-
-function OfficeRow({ office, onPress }) {
-  const current = findInstallation(office, 'current');
-  const next = findInstallation(office, 'future');
-  const lines = [
-    current ? `${current.displayName} · to ${formatShortDate(current.termEnd)}` : 'Vacant',
-    next && `Next: ${next.displayName} · from ${formatShortDate(next.termStart)}`,
-  ];
-
-  return (
-    <ListRow
-      leading={
-        current ? (
-          <Avatar name={current.displayName} tone="accentContainer" />
-        ) : (
-          <IconCircle icon="ribbon-outline" />
-        )
-      }
-      title={office.title}
-      subtitle={lines.filter(Boolean).join('\n')}
-      onPress={onPress}
-    />
-  );
-}
 
 function NewOfficeForm({ calendarId, onSaved }) {
   const mutation = useCreateOffice(calendarId);
   return <OfficeTitleForm mutation={mutation} successMessage="Office added" onSaved={onSaved} />;
+}
+
+function OfficeActions({ canReorder, onOpen, onAdd }) {
+  const isOffline = useIsOffline();
+  return (
+    <>
+      <IconButton icon="key-outline" label="Office roles" onPress={() => onOpen('roles')} />
+      {canReorder && (
+        <IconButton
+          icon="swap-vertical"
+          label="Reorder offices"
+          isDisabled={isOffline}
+          onPress={() => onOpen('order')}
+        />
+      )}
+      <IconButton icon="add" label="Add an office" isDisabled={isOffline} onPress={onAdd} />
+    </>
+  );
+}
+
+function OfficeList({ calendarId, offices, onOpen, onAdd }) {
+  const isOffline = useIsOffline();
+  if (offices.length === 0) {
+    return (
+      <EmptyState
+        icon="ribbon"
+        title="No offices yet"
+        message="Add your chapter’s offices, then install a member in each."
+      >
+        <Button label="Add an office" icon="add" isDisabled={isOffline} onPress={onAdd} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <>
+      <OfficeRolesBanner calendarId={calendarId} offices={offices} />
+      <RowGroup>
+        {offices.map((office) => (
+          <OfficeRow key={office.id} office={office} onPress={() => onOpen(office.id)} />
+        ))}
+      </RowGroup>
+    </>
+  );
 }
 
 export function OfficesScreen() {
@@ -56,24 +72,17 @@ export function OfficesScreen() {
   const [isAdding, setIsAdding] = useState(false);
 
   const offices = query.data?.offices ?? [];
+  const hasOffices = offices.length > 0;
   const filledCount = offices.filter((office) => findInstallation(office, 'current')).length;
   const openRoute = (path) => router.push(`/calendars/${calendarId}/manage/offices/${path}`);
-  const addProps = { icon: 'add', isDisabled: isOffline, onPress: () => setIsAdding(true) };
+  const actionProps = { onOpen: openRoute, onAdd: () => setIsAdding(true) };
 
   const topBar = (
     <TopBar>
-      {offices.length > 1 && (
-        <IconButton
-          icon="swap-vertical"
-          label="Reorder offices"
-          isDisabled={isOffline}
-          onPress={() => openRoute('order')}
-        />
-      )}
-      {offices.length > 0 && <IconButton label="Add an office" {...addProps} />}
+      {hasOffices && <OfficeActions canReorder={offices.length > 1} {...actionProps} />}
     </TopBar>
   );
-  const footer = offices.length > 0 && (
+  const footer = hasOffices && (
     <Button
       label={filledCount > 0 ? 'Hand over to the next slate' : 'Install a slate'}
       isDisabled={isOffline}
@@ -86,23 +95,13 @@ export function OfficesScreen() {
       <ManageHeader
         calendarId={calendarId}
         title="Offices"
-        subtitle={offices.length > 0 && `${filledCount} of ${offices.length} filled`}
+        subtitle={hasOffices && `${filledCount} of ${offices.length} filled`}
       />
-      {!query.data && <QueryFallback query={query} />}
-      {query.data && offices.length === 0 && (
-        <EmptyState
-          icon="ribbon"
-          title="No offices yet"
-          message="Add your chapter’s offices, then install a member in each."
-        >
-          <Button label="Add an office" {...addProps} />
-        </EmptyState>
+      {query.data ? (
+        <OfficeList calendarId={calendarId} offices={offices} {...actionProps} />
+      ) : (
+        <QueryFallback query={query} />
       )}
-      <RowGroup>
-        {offices.map((office) => (
-          <OfficeRow key={office.id} office={office} onPress={() => openRoute(office.id)} />
-        ))}
-      </RowGroup>
       <Sheet title="Add an office" isOpen={isAdding} onClose={() => setIsAdding(false)}>
         <NewOfficeForm calendarId={calendarId} onSaved={() => setIsAdding(false)} />
       </Sheet>

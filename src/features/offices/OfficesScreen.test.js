@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
@@ -110,6 +111,53 @@ test('an office links to any role but the advisor role', async () => {
   await screen.findByText('Role saved');
 
   expect(api.listCalls('updateOffice')[0].body).toEqual({ roleId: roles[1].id });
+});
+
+test('offices without roles lead to the list that links them', async () => {
+  const role = buildSample('Role', { id: createId(), name: 'Officer', preset: 'officer' });
+  const { api } = await launchOffices('', { listRoles: () => buildPage([role]) });
+  await pressButton('Choose roles');
+  await pressButton('Scribe, No role');
+
+  await pressControl('radio', /^Officer/);
+  await screen.findByText('Role saved');
+
+  expect(api.listCalls('updateOffice')[0]).toMatchObject({
+    params: { officeId: scribeOffice.id },
+    body: { roleId: role.id },
+  });
+});
+
+test('a term is saved with the dates that the edit started from, even after a refetch', async () => {
+  const { api } = await launchOffices(`/${councilorOffice.id}`);
+  await pressButton(/^Eli Brandt/);
+  await pickDateTime(/^Term starts/, '2027-01-15');
+  const installations = [{ ...installation, termEnd: '2027-05-31' }];
+  api.setHandler('getOfficeRoster', () => ({
+    today: '2027-03-01',
+    offices: [{ ...councilorOffice, installations }],
+  }));
+  focusManager.onFocus();
+  await screen.findByText('Jan 1 – May 31, 2027', { includeHiddenElements: true });
+
+  await pressButton('Save dates');
+
+  expect(api.listCalls('updateTerm')[0].body.baseTerm).toEqual(TERM);
+});
+
+test('after a concurrent change of a term is shown, saving again replaces it', async () => {
+  const storedTerm = { termStart: '2027-01-01', termEnd: '2027-05-31' };
+  const { api } = await launchOffices(`/${councilorOffice.id}`, {
+    updateTerm: () => createErrorResponse(409, 'TERM_CHANGED', storedTerm),
+  });
+  await pressButton(/^Eli Brandt/);
+  await pickDateTime(/^Term starts/, '2027-01-15');
+  await pressButton('Save dates');
+  await screen.findByText(/^Another advisor just changed this term to Jan 1 – May 31/);
+
+  await pressButton('Save dates');
+
+  expect(api.listCalls('updateTerm')[1].body.baseTerm).toEqual(storedTerm);
 });
 
 test('a current term ends after a confirmation', async () => {

@@ -7,6 +7,8 @@ export const formatTermDate = (date) => formatDateWithYear(date, 'MMMM\u00a0d');
 
 export const formatTerm = ({ termStart, termEnd }) => formatPeriod(termStart, termEnd);
 
+export const getTermDates = ({ termStart, termEnd }) => ({ termStart, termEnd });
+
 export const isValidTerm = ({ termStart, termEnd }) => termEnd >= termStart;
 
 export function createDefaultTerm(termStart) {
@@ -65,13 +67,24 @@ export function getNextSlateTerm({ offices, today }) {
   return createDefaultTerm(termEnd ? addDaysToDate(termEnd, 1) : today);
 }
 
-/** A successor starts after the holder. A vacancy is filled for the rest of the slate's term. */
-export function getNextOfficeTerm({ offices, today }, office) {
-  const lastInstallation = findLastOpenInstallation(office);
-  if (lastInstallation) return createDefaultTerm(addDaysToDate(lastInstallation.termEnd, 1));
+/** A vacancy is filled until the office's next term, or else for the term of the other officers. */
+function getVacancyTerm({ offices, today }, office) {
+  const nextInstallation = findInstallation(office, 'future');
+  if (nextInstallation) {
+    return { termStart: today, termEnd: addDaysToDate(nextInstallation.termStart, -1) };
+  }
 
-  const termEnd = findCommonTermEnd(
-    offices.flatMap((otherOffice) => findInstallation(otherOffice, 'current') ?? []),
-  );
-  return termEnd ? { termStart: today, termEnd } : createDefaultTerm(today);
+  const listInstallations = (status) =>
+    offices.flatMap((otherOffice) => findInstallation(otherOffice, status) ?? []);
+  const termEnd = findCommonTermEnd(listInstallations('current'));
+  if (termEnd) return { termStart: today, termEnd };
+
+  const [upcoming] = listInstallations('future');
+  return upcoming ? getTermDates(upcoming) : createDefaultTerm(today);
+}
+
+/** The dates that Install proposes. A successor starts after the last scheduled holder. */
+export function getNextOfficeTerm(roster, office) {
+  if (!findInstallation(office, 'current')) return getVacancyTerm(roster, office);
+  return createDefaultTerm(addDaysToDate(findLastOpenInstallation(office).termEnd, 1));
 }

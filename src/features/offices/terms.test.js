@@ -7,6 +7,7 @@ import {
 } from './terms';
 
 const today = '2027-03-01';
+const FUTURE_INSTALLATION = { termStart: '2027-07-01', termEnd: '2027-12-31', status: 'future' };
 
 function buildOffice(termEnd, isContinuing = false) {
   const installations = termEnd ? [{ termStart: '2027-01-01', termEnd, status: 'current' }] : [];
@@ -32,6 +33,24 @@ test('a vacancy is filled until the end of the current slate', () => {
   expect(getNextOfficeTerm({ offices, today }, offices[0])).toEqual({
     termStart: '2027-03-01',
     termEnd: '2027-06-30',
+  });
+});
+
+test('a vacancy before a scheduled term is filled until that term starts', () => {
+  const office = { installations: [FUTURE_INSTALLATION] };
+
+  expect(getNextOfficeTerm({ offices: [office], today }, office)).toEqual({
+    termStart: '2027-03-01',
+    termEnd: '2027-06-30',
+  });
+});
+
+test('before the first slate starts, a vacancy takes the dates of that slate', () => {
+  const offices = [buildOffice(), { installations: [FUTURE_INSTALLATION] }];
+
+  expect(getNextOfficeTerm({ offices, today }, offices[0])).toEqual({
+    termStart: '2027-07-01',
+    termEnd: '2027-12-31',
   });
 });
 

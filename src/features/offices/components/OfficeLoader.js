@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { Button } from '../../../components/ui/Button';
-import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
+import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { navigateBack } from '../../../lib/navigation';
 import { useOfficeRoster } from '../api';
@@ -15,12 +14,12 @@ export function OfficeLoader({ screen: LoadedScreen }) {
   if (office) return <LoadedScreen calendarId={calendarId} roster={query.data} office={office} />;
 
   return (
-    <EmptyStateScreen
+    <NoticeScreen
       icon="ribbon"
       title="This office was removed"
       message="It’s no longer one of the chapter’s offices."
-    >
-      <Button label="Go back" onPress={navigateBack} />
-    </EmptyStateScreen>
+      actionLabel="Go back"
+      onAction={navigateBack}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useDeleteTerm, useEndTerm, useUpdateTerm } from '../api';
-import { isValidTerm } from '../terms';
+import { getTermDates, isValidTerm } from '../terms';
 import { useOfficeSubmission } from '../useOfficeSubmission';
 import { TermFields } from './TermFields';
 
@@ -56,15 +56,19 @@ function RemoveTermButton({ path, installation: { status, displayName }, onRemov
 
 export function TermForm({ calendarId, installation, onDone }) {
   const path = { calendarId, installationId: installation.id };
-  const { termStart, termEnd } = installation;
-  const [term, setTerm] = useState({ termStart, termEnd });
-  const submission = useOfficeSubmission(useUpdateTerm(path));
-  const hasChanges = term.termStart !== termStart || term.termEnd !== termEnd;
+  const [initialTerm] = useState(getTermDates(installation));
+  const [term, setTerm] = useState(initialTerm);
+  const updateTerm = useUpdateTerm(path);
+  const submission = useOfficeSubmission(updateTerm);
+  // Another advisor's dates become the base only once the error has shown them.
+  const baseTerm =
+    updateTerm.error?.code === 'TERM_CHANGED' ? updateTerm.error.details : initialTerm;
+  const hasChanges =
+    term.termStart !== initialTerm.termStart || term.termEnd !== initialTerm.termEnd;
   useSheetCloseGuard(hasChanges);
 
   async function saveTerm() {
-    const body = { ...term, baseTerm: { termStart, termEnd } };
-    if (await submission.submit(body, 'Term saved')) onDone();
+    if (await submission.submit({ ...term, baseTerm }, 'Term saved')) onDone();
   }
 
   return (

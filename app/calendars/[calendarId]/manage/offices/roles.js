@@ -1,0 +1,1 @@
+export { OfficeRolesScreen as default } from '../../../../../src/features/offices/OfficeRolesScreen';
