@@ -21,7 +21,7 @@ const LISTS = {
 };
 
 /** Opens `path` under Manage as an advisor, with sample rows in each list. */
-export async function launchManage(path, options) {
+export async function launchManage(path, { setup, ...options } = {}) {
   const app = createTestApp({ profile: buildAdvisorProfile(), ...options });
   for (const [operationId, items] of Object.entries(LISTS)) {
     app.api.setHandler(operationId, () => buildPage(items));
@@ -30,6 +30,7 @@ export async function launchManage(path, options) {
     requestCount: 2,
     suggestionCount: 1,
     upcomingEventCount: 12,
+    setup,
   }));
   app.api.setHandler('updateCalendar', () => buildCalendar());
   await app.launchApp(`/calendars/${CALENDAR_ID}/manage${path}`);

@@ -1,41 +1,12 @@
-import { router, Stack, useLocalSearchParams, useNavigation, useSegments } from 'expo-router';
-import { View } from 'react-native';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { DetailPaneContext } from '../../components/ui/SplitView';
 import { useStackOptions } from '../../components/ui/useStackOptions';
 import { useLayout } from '../../theme/useLayout';
 import { useMembership } from '../currentUser/api';
 import { ManageGate } from './components/ManageGate';
-import { ManageHub } from './components/ManageHub';
-import { canManage, findFirstSectionName } from './sections';
-
-function HubPane({ calendarId, membership }) {
-  const rootNavigation = useNavigation();
-  const segments = useSegments();
-  const [openSectionName] = segments.slice(segments.indexOf('manage') + 1);
-
-  function openSection(name) {
-    if (name === openSectionName) return;
-    const path = `/calendars/${calendarId}/manage/${name}`;
-    if (openSectionName) router.replace(path);
-    else router.push(path);
-  }
-
-  function leaveManage() {
-    if (rootNavigation.canGoBack()) rootNavigation.goBack();
-    else router.replace(`/calendars/${calendarId}`);
-  }
-
-  return (
-    <View className="w-[424px]">
-      <ManageHub
-        calendarId={calendarId}
-        selectedName={openSectionName ?? findFirstSectionName(membership)}
-        onOpen={openSection}
-        onBack={leaveManage}
-      />
-    </View>
-  );
-}
+import { ManagePanes } from './components/ManagePanes';
+import { getRouteSegments, isSectionRoot } from './sectionRoutes';
+import { canManage } from './sections';
 
 /**
  * On a wide window the hub stays beside the stack of sections. The stack stays mounted across
@@ -47,10 +18,15 @@ export function ManageLayout() {
   const stackOptions = useStackOptions();
   const hasHubPane = useLayout().isSplit && canManage(membership);
 
+  function getScreenOptions({ route }) {
+    if (!hasHubPane) return stackOptions;
+    return { ...stackOptions, animation: 'none', gestureEnabled: !isSectionRoot(route) };
+  }
+
   function renderScreenLayout({ route, children }) {
-    const [sectionName, childName] = route.name.split('/').filter((name) => name !== 'index');
+    const [sectionName] = getRouteSegments(route.name);
     return (
-      <DetailPaneContext value={hasHubPane && !childName}>
+      <DetailPaneContext value={hasHubPane && isSectionRoot(route)}>
         <ManageGate calendarId={calendarId} sectionName={sectionName}>
           {children}
         </ManageGate>
@@ -59,14 +35,10 @@ export function ManageLayout() {
   }
 
   return (
-    <View className="flex-1 flex-row bg-background">
-      {hasHubPane && <HubPane calendarId={calendarId} membership={membership} />}
-      <View className="flex-1">
-        <Stack
-          screenOptions={hasHubPane ? { ...stackOptions, animation: 'none' } : stackOptions}
-          screenLayout={renderScreenLayout}
-        />
-      </View>
-    </View>
+    <Stack
+      layout={(props) => <ManagePanes calendarId={calendarId} hasHubPane={hasHubPane} {...props} />}
+      screenOptions={getScreenOptions}
+      screenLayout={renderScreenLayout}
+    />
   );
 }

@@ -1,16 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import { pressHardwareBack } from '../../../dev/testing/backButton';
 import {
   buildCalendar,
   buildMembership,
   buildPage,
   buildProfile,
+  CALENDAR_ID,
+  createId,
 } from '../../../dev/testing/builders';
 import { launchManage, MEMBER, ROLE } from '../../../dev/testing/manageApp';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 
+const LANDSCAPE_WINDOW = { width: 1180, height: 820 };
 const OFFICER_PROFILE = buildProfile({
   memberships: [buildMembership({ permissions: ['editEvents'] })],
 });
@@ -50,9 +55,45 @@ describe('the hub', () => {
   });
 });
 
-describe('on a tablet', () => {
-  const LANDSCAPE_WINDOW = { width: 1180, height: 820 };
+describe('the setup steps', () => {
+  const setup = {
+    hasMeetingSchedule: true,
+    hasEvents: true,
+    hasInvited: true,
+    hasOfficeRoles: false,
+    hasInstallations: false,
+  };
 
+  test('leave out what is done', async () => {
+    await launchManage('', { setup });
+
+    await screen.findByText('3 of 5 steps done');
+
+    expect(screen.queryByText('Add your events')).toBeNull();
+  });
+
+  test('on a tablet, open their screen above its section', async () => {
+    await launchManage('', { setup, window: LANDSCAPE_WINDOW });
+    await pressButton(/^Choose what officers can do/);
+    await screen.findByRole('heading', { name: 'Office roles' });
+
+    await act(async () => router.back());
+
+    expect(await screen.findByRole('heading', { name: 'Offices' })).toBeVisible();
+  });
+
+  test('stay hidden after a relaunch', async () => {
+    const { launchApp } = await launchManage('', { setup });
+    await pressButton('Hide the setup steps');
+
+    await launchApp(`/calendars/${CALENDAR_ID}/manage`);
+
+    await screen.findByText('3 items to review');
+    expect(screen.queryByText('Get started')).toBeNull();
+  });
+});
+
+describe('on a tablet', () => {
   async function rotateWindow() {
     const { width, height, ...metrics } = Dimensions.get('window');
     await act(async () => Dimensions.set({ window: { ...metrics, width: height, height: width } }));
@@ -73,6 +114,45 @@ describe('on a tablet', () => {
 
     expect(screen.queryByText('Manage')).toBeNull();
     expect(screen.getByLabelText('Meeting schedule')).toHaveDisplayValue('Fridays');
+  });
+
+  test('after a rotation, Back returns to the hub and not to an earlier section', async () => {
+    await launchManage('', { window: LANDSCAPE_WINDOW });
+    await pressButton(/^Roles/);
+    await pressButton(/^Greeter/);
+    await pressButton(/^Info/);
+    await rotateWindow();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Manage' })).toBeVisible();
+  });
+
+  test('choosing the open section returns to its first screen', async () => {
+    await launchManage('/roles', { window: LANDSCAPE_WINDOW });
+    await pressButton(/^Greeter/);
+
+    await pressButton(/^Roles/);
+
+    expect(screen.getByRole('button', { name: 'Add a role' })).toBeVisible();
+  });
+
+  test('choosing the open section keeps the text in its form', async () => {
+    await launchManage('/info', { window: LANDSCAPE_WINDOW });
+    await fillField('Meeting schedule', 'Fridays');
+
+    await pressButton(/^Info/);
+
+    expect(screen.getByLabelText('Meeting schedule')).toHaveDisplayValue('Fridays');
+  });
+
+  test('the back action leaves Manage from a section', async () => {
+    await launchManage('', { window: LANDSCAPE_WINDOW });
+    await pressButton(/^Roles/);
+
+    await pressHardwareBack();
+
+    expect(screen.queryByRole('heading', { name: 'Manage' })).toBeNull();
   });
 
   test('rotating keeps the text in a sheet of the first section', async () => {
@@ -138,6 +218,23 @@ describe('Members', () => {
       userId: MEMBER.userId,
       roleId: ROLE.id,
     });
+  });
+
+  test('a second role is assigned while the first is still saving', async () => {
+    const { api } = await launchManage('/members');
+    api.setHandler('listRoles', () =>
+      buildPage([ROLE, { ...ROLE, id: createId(), name: 'Usher' }]),
+    );
+    let resolveResponse;
+    const response = new Promise((resolve) => (resolveResponse = resolve));
+    api.setHandler('assignRole', () => response);
+    await pressButton('André Muñoz');
+
+    await pressControl('switch', /^Greeter/);
+    await pressControl('switch', /^Usher/);
+    resolveResponse();
+
+    expect(api.listCalls('assignRole')).toHaveLength(2);
   });
 
   test('the advisor switch is disabled for a youth', async () => {

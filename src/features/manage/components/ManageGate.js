@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { useAccount } from '../../../api/SessionProvider';
-import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
+import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { SignInPromptScreen } from '../../../components/ui/SignInPrompt';
 import { useMembership, useProfile } from '../../currentUser/api';
@@ -24,10 +25,12 @@ export function ManageGate({ calendarId, sectionName, children }) {
   if (!profileQuery.data) return <QueryFallbackScreen query={profileQuery} />;
 
   return (
-    <EmptyStateScreen
+    <NoticeScreen
       icon="lock-closed"
       title="You don’t have access to this"
       message="If you need it, ask one of the chapter’s advisors."
+      actionLabel="Open the calendar"
+      onAction={() => router.dismissTo(`/calendars/${calendarId}`)}
       onRefresh={profileQuery.refetch}
     />
   );

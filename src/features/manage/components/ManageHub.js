@@ -19,15 +19,18 @@ import { useMembership } from '../../currentUser/api';
 import { CurrentInviteCard } from '../../invites/components/CurrentInviteCard';
 import { useManageSummary } from '../api';
 import { canManage, listSections } from '../sections';
+import { useSetup } from '../useSetup';
 import { SectionTile } from './SectionTile';
+import { SetupChecklist } from './SetupChecklist';
 
 const QUEUE_NAMES = ['requests', 'suggestions'];
 const TILE_NAMES = ['events', 'members', 'offices', 'roles', 'hours', 'info'];
 
-function describeQueues(queues) {
+function getSubtitle(queues, isSettingUp) {
   if (!queues.some(({ status }) => status)) return undefined;
   const itemCount = queues.reduce((sum, { value = 0 }) => sum + value, 0);
-  return itemCount > 0 ? `${formatCount(itemCount, 'item')} to review` : 'All caught up';
+  if (itemCount > 0) return `${formatCount(itemCount, 'item')} to review`;
+  return isSettingUp ? undefined : 'All caught up';
 }
 
 function SectionRow({ section: { name, title, icon, value, status }, isSelected, onPress }) {
@@ -64,11 +67,14 @@ function SummaryError({ query }) {
   );
 }
 
+/** `onOpen` receives a path relative to Manage. */
 export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
   const membership = useMembership(calendarId);
   const query = useManageSummary(calendarId);
   const refreshQueries = useRefreshQueries([...CALENDARS_KEY, calendarId], PROFILE_KEY);
   const { data: summary, refetch } = query;
+  const { remainingSteps, hideSetup } = useSetup(calendarId);
+  const isSettingUp = remainingSteps.length > 0;
   const queues = listSections(QUEUE_NAMES, { membership, summary });
   const otherSections = listSections(TILE_NAMES, { membership, summary });
   const hasTiles = !useLayout().isCompact && otherSections.length > 1;
@@ -88,8 +94,13 @@ export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
 
   return (
     <Screen topBar={<TopBar onBack={onBack} />} onRefresh={refreshQueries}>
-      <ManageHeader calendarId={calendarId} title="Manage" subtitle={describeQueues(queues)} />
+      <ManageHeader
+        calendarId={calendarId}
+        title="Manage"
+        subtitle={getSubtitle(queues, isSettingUp)}
+      />
       <SummaryError query={query} />
+      {isSettingUp && <SetupChecklist steps={remainingSteps} onOpen={onOpen} onHide={hideSetup} />}
       {rows.length > 0 && (
         <RowGroup>
           {rows.map((section) => (

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useAccount, useIsOffline } from '../../../api/SessionProvider';
 import { RowGroup } from '../../../components/ui/Card';
 import { useConfirmation } from '../../../components/ui/ConfirmDialog';
@@ -27,22 +28,18 @@ function createAdvisorConfirmation({ displayName }, { isAssigned, isSelf }) {
   };
 }
 
-export function MemberRoles({ calendarId, member }) {
-  const query = useRoles(calendarId);
+function RoleSwitch({ calendarId, member, role }) {
   const setMemberRole = useSetMemberRole(calendarId);
+  const submission = useCalendarSubmission(setMemberRole);
   const isSelf = useAccount().userId === member.userId;
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
-  const submission = useCalendarSubmission(setMemberRole);
-  if (!query.data) return <QueryFallback query={query} />;
+  const isUnderage = role.preset === 'advisor' && !member.isAdult;
+  const isOn = setMemberRole.isPending
+    ? setMemberRole.variables.isAssigned
+    : member.roles.some(({ id }) => id === role.id);
 
-  function hasRole(roleId) {
-    const { isPending, variables } = setMemberRole;
-    if (isPending && variables.roleId === roleId) return variables.isAssigned;
-    return member.roles.some(({ id }) => id === roleId);
-  }
-
-  async function changeRole(role, isAssigned) {
+  async function changeRole(isAssigned) {
     if (submission.isPending) return;
     if (role.preset === 'advisor') {
       const confirmation = createAdvisorConfirmation(member, { isAssigned, isSelf });
@@ -52,26 +49,37 @@ export function MemberRoles({ calendarId, member }) {
   }
 
   return (
+    <>
+      <SwitchRow
+        title={role.name}
+        subtitle={isUnderage ? 'Adults only' : describePermissions(role.permissions)}
+        isOn={isOn}
+        isDisabled={isOffline || isUnderage}
+        onChange={changeRole}
+      />
+      {submission.errorMessage && (
+        <View className="px-3 pb-3">
+          <FieldError message={submission.errorMessage} />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function MemberRoles({ calendarId, member }) {
+  const query = useRoles(calendarId);
+  if (!query.data) return <QueryFallback query={query} />;
+
+  return (
     <Section title="Roles">
-      <FieldError message={submission.errorMessage} />
       <RowGroup>
-        {query.data.map((role) => {
-          const isUnderage = role.preset === 'advisor' && !member.isAdult;
-          return (
-            <SwitchRow
-              key={role.id}
-              title={role.name}
-              subtitle={isUnderage ? 'Adults only' : describePermissions(role.permissions)}
-              isOn={hasRole(role.id)}
-              isDisabled={isOffline || isUnderage}
-              onChange={(isAssigned) => changeRole(role, isAssigned)}
-            />
-          );
-        })}
+        {query.data.map((role) => (
+          <RoleSwitch key={role.id} calendarId={calendarId} member={member} role={role} />
+        ))}
       </RowGroup>
       {member.officeTitles.length > 0 && (
         <Text variant="caption" color="text-muted" className="px-1">
-          Their office’s role also applies until the term ends.
+          If their office has a role, it also applies until the term ends.
         </Text>
       )}
     </Section>
