@@ -6,6 +6,7 @@ import {
   buildProfile,
   CALENDAR_ID,
 } from '../../../dev/testing/builders';
+import { buildDependent } from '../../../dev/testing/familyBuilders';
 import { createTestApp, fillField, launchTestApp, pressButton } from '../../../dev/testing/testApp';
 
 const CALENDAR_PATH = `/calendars/${CALENDAR_ID}`;
@@ -51,6 +52,24 @@ test('a note of 301 characters is not sent', async () => {
 
   expect(await screen.findByText('Keep this to 300 characters or fewer.')).toBeVisible();
   expect(api.listCalls('joinCalendar')).toEqual([]);
+});
+
+test('the join sheet leads an adult to adding a child', async () => {
+  await launchTestApp(CALENDAR_PATH, { profile: buildProfile({ isAdult: true }) });
+  await pressButton(/^Request to join/);
+
+  await pressButton('Joining for a child? Add them first');
+
+  expect(await screen.findByRole('heading', { name: 'Add a child' })).toBeVisible();
+});
+
+test('the guardian of a member is offered to join, not to add a family member', async () => {
+  const profile = buildProfile({ dependents: [buildDependent({ status: 'active' })] });
+  await launchTestApp(CALENDAR_PATH, { profile });
+
+  await screen.findByText('Member of this chapter');
+
+  expect(screen.getByRole('button', { name: /^Request to join/ })).toBeVisible();
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useIsOffline } from '../../../api/SessionProvider';
@@ -24,13 +25,32 @@ const joinSchema = z.object({
   userIds: z.array(z.string()),
 });
 
-function JoinForm({ calendar, invite, profile, candidates, form, onJoined }) {
+function AddChildButton({ onLeave }) {
+  function openChildForm() {
+    onLeave();
+    router.push('/family/new');
+  }
+
+  return (
+    <Button
+      label="Joining for a child? Add them first"
+      icon="people-outline"
+      size="small"
+      tone="muted"
+      className="self-center"
+      onPress={openChildForm}
+    />
+  );
+}
+
+function JoinForm({ calendar, invite, profile, candidates, form, onClose, onJoined }) {
   const joinCalendar = useJoinCalendar(calendar.id);
   const { reportSuccess, reportFailure } = useFeedback();
   const isOffline = useIsOffline();
   const isInstant = invite?.kind === 'instant';
   const userIds = useWatch({ control: form.control, name: 'userIds' });
   const hasChoice = candidates.length > 1;
+  const canAddChild = profile.isAdult && !candidates.some((person) => person.isDependent);
   const joiners = hasChoice ? candidates.filter(({ id }) => userIds.includes(id)) : candidates;
 
   async function sendRequest({ note }) {
@@ -61,6 +81,7 @@ function JoinForm({ calendar, invite, profile, candidates, form, onJoined }) {
     <>
       {hasChoice && <JoinerField control={form.control} candidates={candidates} />}
       <SharedDetails profile={profile} joiners={joiners} />
+      {canAddChild && <AddChildButton onLeave={onClose} />}
       {!isInstant && (
         <FormTextField
           control={form.control}
@@ -107,6 +128,7 @@ export function JoinSheet({ calendar, candidates, invite, isOpen, onClose, onJoi
           profile={profileQuery.data}
           candidates={candidates}
           form={form}
+          onClose={onClose}
           onJoined={onJoined}
         />
       ) : (
