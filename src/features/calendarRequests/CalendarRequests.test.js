@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import { buildPage, CALENDAR_ID } from '../../../dev/testing/builders';
@@ -40,6 +41,21 @@ test('a sent request leads to its status', async () => {
     contactRole: 'parent',
     note: '',
   });
+});
+
+test('the form scrolls to a choice that is missing', async () => {
+  await launchTestApp(FORM_PATH);
+  await pressControl('radio', 'Rainbow');
+  await fillField('Group name', 'Bluff City Assembly');
+  await fillField('Address', '215 Locust St, Dubuque, IA');
+  fireEvent(screen.getByLabelText('Your role in the group'), 'layout', {
+    nativeEvent: { layout: { y: 640 } },
+  });
+
+  await pressButton('Send request');
+  await screen.findByText('Choose your role.');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 640 });
 });
 
 test('an unknown address is reported beside its field, and the form keeps its values', async () => {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { getErrorMessage } from '../../api/errors';
@@ -47,6 +48,7 @@ const ERROR_MESSAGES = {
 
 function CalendarRequestForm() {
   const { reportFailure } = useFeedback();
+  const scrollRef = useRef(null);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(requestSchema),
     defaultValues: EMPTY_REQUEST,
@@ -77,7 +79,7 @@ function CalendarRequestForm() {
     />
   );
   return (
-    <Screen topBar={<TopBar hasCloseIcon />} footer={footer}>
+    <Screen topBar={<TopBar hasCloseIcon />} footer={footer} scrollRef={scrollRef}>
       <ScreenHeader
         overline="Free for every chapter"
         title="Add your group’s"
@@ -89,6 +91,7 @@ function CalendarRequestForm() {
         name="organization"
         label="Organization"
         labels={ORGANIZATION_LABELS}
+        scrollRef={scrollRef}
       />
       <FormTextField
         control={control}
@@ -110,6 +113,7 @@ function CalendarRequestForm() {
         name="contactRole"
         label="Your role in the group"
         labels={CONTACT_ROLE_LABELS}
+        scrollRef={scrollRef}
       />
       <FormTextField
         control={control}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
+import { NoticeScreen } from '../../components/ui/NoticeScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
+import { navigateBack } from '../../lib/navigation';
 import { useRoles } from './api';
 import { RoleForm } from './components/RoleForm';
 
@@ -12,10 +13,12 @@ export function EditRoleScreen() {
   const role = query.data.find(({ id, preset }) => id === roleId && preset !== 'advisor');
   if (role) return <RoleForm calendarId={calendarId} role={role} />;
   return (
-    <EmptyStateScreen
+    <NoticeScreen
       icon="key"
       title="This role was deleted"
-      message="Go back to see the chapter’s roles."
+      message="It’s no longer one of the chapter’s roles."
+      actionLabel="Go back"
+      onAction={navigateBack}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { useCalendarSubmission } from '../../calendars/feedback';
@@ -44,6 +45,7 @@ export function NewInviteSheet({ calendarId, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
     >
+      <OfflineChangesBar />
       <NewInviteForm calendarId={calendarId} onCreated={onClose} />
     </Sheet>
   );

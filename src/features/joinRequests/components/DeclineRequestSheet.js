@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { DeclineForm, useDeclineForm } from '../../../components/ui/DeclineForm';
+import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useCalendarSubmission } from '../../calendars/feedback';
@@ -46,6 +47,7 @@ export function DeclineRequestSheet({ calendarId, request, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
     >
+      <OfflineChangesBar />
       <DeclineRequestForm
         form={form}
         calendarId={calendarId}
