@@ -5,6 +5,8 @@ export const screenReader = {
   announceMessage: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 
-  /** `element` is the value of a host component's ref. */
-  focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+  /** `element` is the value of a host component's ref. Null or an unmounted one is ignored. */
+  focusElement(element) {
+    if (element?.isConnected) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+  },
 };

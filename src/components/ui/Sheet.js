@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAdapters } from '../../adapters/context';
 import { RADII } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from './IconButton';
@@ -17,7 +18,7 @@ import { useScreenInsets } from './screenInsets';
 import { SetOpenSheetCountContext } from './SheetHost';
 import { Text } from './Text';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
-import { SetSheetGuardContext, useGuardedClose } from './useSheetCloseGuard';
+import { SetSheetGuardCountContext, useGuardedClose } from './useSheetCloseGuard';
 
 const MAX_SHEET_WIDTH = 560;
 const TOP_MARGIN = 12;
@@ -68,7 +69,7 @@ function Handle() {
   );
 }
 
-function SheetContent({ title, subtitle, onClose, children }) {
+function SheetContent({ title, titleRef, subtitle, onClose, children }) {
   const { bottom } = useScreenInsets();
   return (
     <View
@@ -81,7 +82,7 @@ function SheetContent({ title, subtitle, onClose, children }) {
     >
       <View className="flex-row items-start gap-3 pl-1">
         <View className="min-h-[44px] flex-1 justify-center">
-          <Text role="heading" aria-level={2} variant="title">
+          <Text ref={titleRef} role="heading" aria-level={2} variant="title">
             {title}
           </Text>
           {Boolean(subtitle) && (
@@ -130,12 +131,14 @@ function useSheetBounds(isOpen) {
  * the session but not the screen's contexts, and a form keeps its state in a child component.
  */
 export function Sheet({ isOpen, onClose, ...contentProps }) {
+  const { screenReader } = useAdapters();
   const modalRef = useRef(null);
+  const titleRef = useRef(null);
   const isPresentedRef = useRef(false);
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
   const bounds = useSheetBounds(isOpen);
 
-  const { isGuarded, setIsGuarded, requestClose } = useGuardedClose(onClose);
+  const { isGuarded, setGuardCount, requestClose } = useGuardedClose(onClose);
   const handleBackPress = useEffectEvent(() => {
     requestClose();
     return true;
@@ -163,6 +166,10 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
     };
   }, [isOpen, setOpenSheetCount]);
 
+  function handleChange(snapIndex) {
+    if (snapIndex === 0) screenReader.focusElement(titleRef.current);
+  }
+
   function handleDismiss() {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -186,13 +193,14 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
       backdropComponent={isGuarded ? InertBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       {...bounds}
     >
       <SheetScrollView>
-        <SetSheetGuardContext value={setIsGuarded}>
-          <SheetContent onClose={requestClose} {...contentProps} />
-        </SetSheetGuardContext>
+        <SetSheetGuardCountContext value={setGuardCount}>
+          <SheetContent titleRef={titleRef} onClose={requestClose} {...contentProps} />
+        </SetSheetGuardCountContext>
       </SheetScrollView>
     </SheetModal>
   );

@@ -1,11 +1,14 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAdapters } from '../../adapters/context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export function Stepper({ value, min, max, step = 1, decreaseLabel, increaseLabel, onChange }) {
+  const { screenReader } = useAdapters();
+
   function changeValue(newValue) {
     onChange(newValue);
-    AccessibilityInfo.announceForAccessibility(String(newValue));
+    screenReader.announceMessage(String(newValue));
   }
   return (
     <View className="flex-row items-center gap-1">

@@ -1,10 +1,13 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import { FLOATING_SHADOW } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { useScreenInsets } from './screenInsets';
 import { Text } from './Text';
 import { TONES } from './tones';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastMessage({ message, isVisible, icon, tone }) {
   const { backgroundClass, color } = TONES[tone];
@@ -33,5 +36,7 @@ const TOAST_CONFIG = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useScreenInsets().top} />;
+  const { top } = useScreenInsets();
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={TOAST_CONFIG} topOffset={top} animationConfig={animationConfig} />;
 }

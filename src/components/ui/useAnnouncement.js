@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAdapters } from '../../adapters/context';
 
 /** Has the screen reader speak `message` whenever it changes. */
 export function useAnnouncement(message) {
+  const { screenReader } = useAdapters();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announceMessage(message);
+  }, [message, screenReader]);
 }

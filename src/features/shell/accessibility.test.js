@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { buildOccurrence } from '../../../dev/testing/builders';
 import { fillField, launchTestApp, pressButton, pressControl } from '../../../dev/testing/testApp';
 
@@ -11,10 +11,8 @@ jest.mock('react-native-reanimated', () => ({
 
 const occurrences = [buildOccurrence()];
 
-function waitForAnnouncement(message) {
-  return waitFor(() =>
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message),
-  );
+function waitForAnnouncement({ screenReader }, message) {
+  return waitFor(() => expect(screenReader.announceMessage).toHaveBeenCalledWith(message));
 }
 
 test('with reduced motion, screens fade', async () => {
@@ -25,28 +23,42 @@ test('with reduced motion, screens fade', async () => {
   expect(nativeScreen.props.stackAnimation).toBe('fade');
 });
 
+test('with reduced motion, toasts do not slide', async () => {
+  await launchTestApp('/about');
+
+  expect(screen.UNSAFE_getByType(Toast).props.animationConfig).toMatchObject({ duration: 0 });
+});
+
 test('going offline is announced', async () => {
-  const { setOnline } = await launchTestApp('/', { occurrences });
+  const { adapters, setOnline } = await launchTestApp('/', { occurrences });
 
   await setOnline(false);
 
-  await waitForAnnouncement('You’re offline');
+  await waitForAnnouncement(adapters, 'You’re offline');
 });
 
 test('a search without results is announced', async () => {
-  await launchTestApp('/', { occurrences });
+  const { adapters } = await launchTestApp('/', { occurrences });
   await pressButton('Search');
 
   await fillField('Search events', 'skydiving');
 
-  await waitForAnnouncement('No events match');
+  await waitForAnnouncement(adapters, 'No events match');
 });
 
 test('a stepper announces its new value', async () => {
-  await launchTestApp(`/occurrences/${occurrences[0].id}`, { occurrences });
+  const { adapters } = await launchTestApp(`/occurrences/${occurrences[0].id}`, { occurrences });
   await pressControl('radio', 'Going');
 
   await pressButton('Add a guest');
 
-  await waitForAnnouncement('1');
+  await waitForAnnouncement(adapters, '1');
+});
+
+test('a change of month is announced', async () => {
+  const { adapters } = await launchTestApp('/month');
+
+  await pressButton('Next month');
+
+  await waitForAnnouncement(adapters, 'April 2027');
 });
