@@ -1,64 +1,36 @@
-import { useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { RowGroup } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
+import { useState } from 'react';
+import { useAdapters } from '../../adapters/context';
 import { OfflineBar } from '../../components/ui/OfflineBar';
-import { QueryFallback } from '../../components/ui/QueryFallback';
-import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { addMonthsToDate, formatDate, getMonthStart } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { useToday } from '../../lib/useNow';
 import { OccurrenceListScreen } from '../eventDetail/components/OccurrenceListScreen';
 import { useFollowedCalendarIds } from '../follows/api';
-import { FindCalendarsButton } from '../follows/components/FindCalendarsButton';
-import { useMonthOccurrences } from '../occurrences/api';
 import { createDayRows } from '../occurrences/dayRows';
-import { useOccurrencesOrSaved } from '../occurrences/savedOccurrences';
+import { EmptyDay } from './components/EmptyDay';
 import { MonthGrid } from './components/MonthGrid';
 import { MonthHeader } from './components/MonthHeader';
-import { groupOccurrencesByDate } from './monthGrid';
-
-function EmptyDay({ query, hasNoFollows }) {
-  if (!query.data)
-    return <QueryFallback query={query} skeleton={<SkeletonRows hasThumbnail rowCount={2} />} />;
-
-  return (
-    <View className="-mt-3 gap-3">
-      <RowGroup>
-        <ListRow
-          icon="sunny-outline"
-          title="Nothing planned"
-          subtitle={
-            hasNoFollows ? 'Follow a calendar to fill your month.' : 'Days with a dot have events.'
-          }
-        />
-      </RowGroup>
-      {hasNoFollows && <FindCalendarsButton />}
-    </View>
-  );
-}
+import { useMonth } from './useMonth';
 
 export function MonthScreen() {
-  const today = useToday();
-  const [selectedDate, setSelectedDate] = useState(today);
-  const monthStart = getMonthStart(selectedDate);
-  const query = useMonthOccurrences(monthStart);
+  const { screenReader } = useAdapters();
   const calendarCount = useFollowedCalendarIds()?.length;
+  const today = useToday();
+  // Null follows the current date, since the tab can stay mounted for days.
+  const [pickedDate, setPickedDate] = useState(null);
+  const selectedDate = pickedDate ?? today;
+  const monthStart = getMonthStart(selectedDate);
 
-  const loadedOccurrences = useOccurrencesOrSaved(query);
-  const occurrencesByDate = useMemo(
-    () => groupOccurrencesByDate(loadedOccurrences, monthStart),
-    [loadedOccurrences, monthStart],
-  );
+  const { query, occurrencesByDate, countEvents, findNextEventDate } = useMonth(monthStart);
   const occurrences = occurrencesByDate.get(selectedDate);
   const note = occurrences.length > 0 ? formatCount(occurrences.length, 'event') : '';
   const selection = useDetailSelection('/occurrences', occurrences[0]?.id, selectedDate);
 
   function stepMonth(monthCount) {
     const targetMonthStart = addMonthsToDate(monthStart, monthCount);
-    setSelectedDate(targetMonthStart === getMonthStart(today) ? today : targetMonthStart);
-    AccessibilityInfo.announceForAccessibility(formatDate(targetMonthStart, 'MMMM yyyy'));
+    setPickedDate(targetMonthStart === getMonthStart(today) ? null : targetMonthStart);
+    screenReader.announceMessage(formatDate(targetMonthStart, 'MMMM yyyy'));
   }
 
   const header = (
@@ -66,19 +38,27 @@ export function MonthScreen() {
       <MonthHeader
         monthStart={monthStart}
         calendarCount={calendarCount}
-        onToday={() => setSelectedDate(today)}
+        onToday={() => setPickedDate(null)}
         onStep={stepMonth}
       />
       <OfflineBar updatedAt={query.dataUpdatedAt} />
       <MonthGrid
         monthStart={monthStart}
-        occurrencesByDate={occurrencesByDate}
         today={today}
         selectedDate={selectedDate}
-        onSelectDate={setSelectedDate}
+        countEvents={countEvents}
+        onSelectDate={setPickedDate}
         onSwipe={stepMonth}
       />
     </>
+  );
+  const emptyDay = occurrences.length === 0 && (
+    <EmptyDay
+      query={query}
+      hasNoFollows={calendarCount === 0}
+      nextEventDate={findNextEventDate(selectedDate)}
+      onSelectDate={setPickedDate}
+    />
   );
 
   return (
@@ -86,9 +66,7 @@ export function MonthScreen() {
       header={header}
       rows={createDayRows({ date: selectedDate, note, occurrences })}
       selection={selection}
-      trailer={
-        occurrences.length === 0 && <EmptyDay query={query} hasNoFollows={calendarCount === 0} />
-      }
+      trailer={emptyDay}
     />
   );
 }

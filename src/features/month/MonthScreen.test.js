@@ -47,3 +47,50 @@ test('Today returns to the current date', async () => {
 
   expect(screen.getByRole('button', { name: /^1 March.*today, selected/ })).toBeVisible();
 });
+
+test('until a day is picked, the selection follows the current date', async () => {
+  await launchTestApp('/month');
+  await screen.findByRole('button', { name: /^1 March.*selected/ });
+
+  jest.setSystemTime(new Date('2027-03-02T08:00'));
+
+  expect(await screen.findByRole('button', { name: /^2 March.*today/ })).toHaveAccessibleName(
+    /selected$/,
+  );
+});
+
+test('a date of the next month has its event count', async () => {
+  await launchTestApp('/month', { occurrences: [buildOccurrence({ startDate: '2027-04-03' })] });
+  await screen.findByText('Nothing planned');
+
+  expect(screen.getByRole('button', { name: '3 April, Saturday, 1 event' })).toBeVisible();
+});
+
+test('a date of a month that did not load has no event count', async () => {
+  const { setOnline } = await launchTestApp('/month');
+  await screen.findByText('Nothing planned');
+  await setOnline(false);
+
+  await pressButton('Previous month');
+
+  expect(screen.getByRole('button', { name: '6 February, Saturday' })).toBeVisible();
+});
+
+test('an overnight event shows only its end on the second date', async () => {
+  const lockIn = buildOccurrence({ startTime: '19:00', endDate: '2027-03-14', endTime: '07:00' });
+  await launchTestApp('/month', { occurrences: [lockIn] });
+
+  await pressButton('14 March, Sunday, 1 event');
+
+  expect(await screen.findByRole('button', { name: /^Pancake/ })).toHaveTextContent(
+    /Until 7:00 AM/,
+  );
+});
+
+test('an empty day leads to the next day with an event', async () => {
+  await launchTestApp('/month', { occurrences: [buildOccurrence({ startDate: '2027-03-13' })] });
+
+  await pressButton('Nothing planned, Next event: Sat, Mar 13');
+
+  expect(await screen.findByText('Pancake Breakfast')).toBeVisible();
+});

@@ -2,28 +2,34 @@ import { addDaysToDate, getMonthEnd, listDates, parseDate } from '../../lib/date
 import { sortOccurrences } from '../occurrences/dayRows';
 import { getLastDate } from '../occurrences/schedule';
 
-/** Returns the Sunday-to-Saturday weeks that cover the month, each a list of seven dates. */
-export function listMonthWeeks(monthStart) {
+/** The Sunday and the Saturday that enclose the month. */
+export function getGridRange(monthStart) {
   const monthEnd = getMonthEnd(monthStart);
-  const dates = listDates(
-    addDaysToDate(monthStart, -parseDate(monthStart).getDay()),
-    addDaysToDate(monthEnd, 6 - parseDate(monthEnd).getDay()),
-  );
+  return {
+    fromDate: addDaysToDate(monthStart, -parseDate(monthStart).getDay()),
+    toDate: addDaysToDate(monthEnd, 6 - parseDate(monthEnd).getDay()),
+  };
+}
+
+/** Returns the weeks of the month's grid, each a list of seven dates. */
+export function listMonthWeeks(monthStart) {
+  const { fromDate, toDate } = getGridRange(monthStart);
+  const dates = listDates(fromDate, toDate);
   return Array.from({ length: dates.length / 7 }, (_, index) =>
     dates.slice(index * 7, index * 7 + 7),
   );
 }
 
-/** Maps each date of the month to its occurrences. A multi-day one is listed on each of its days. */
+/** Maps each date of the month's grid to its occurrences. A multi-day one is on each of its days. */
 export function groupOccurrencesByDate(occurrences, monthStart) {
-  const monthEnd = getMonthEnd(monthStart);
-  const monthOccurrences = sortOccurrences(
-    occurrences.filter(({ startDate, endDate }) => startDate <= monthEnd && endDate >= monthStart),
+  const { fromDate, toDate } = getGridRange(monthStart);
+  const gridOccurrences = sortOccurrences(
+    occurrences.filter(({ startDate, endDate }) => startDate <= toDate && endDate >= fromDate),
   );
   return new Map(
-    listDates(monthStart, monthEnd).map((date) => [
+    listDates(fromDate, toDate).map((date) => [
       date,
-      monthOccurrences.filter(
+      gridOccurrences.filter(
         (occurrence) => occurrence.startDate <= date && getLastDate(occurrence) >= date,
       ),
     ]),

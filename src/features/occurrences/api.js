@@ -55,21 +55,14 @@ export function useUpcomingOccurrences() {
   return useQuery(createUpcomingQuery(useAccount()));
 }
 
-/** Returns a query whose items include the month's; the upcoming range serves where it can. */
-export function useMonthOccurrences(monthStart) {
+/** Followed calendars within `range`: `{ fromDate, toDate }`. */
+export function useOccurrenceRange(range, { isEnabled }) {
   const account = useAccount();
-  const upcomingQuery = useUpcomingOccurrences();
-  const upcoming = upcomingQuery.data;
-  const isOutsideUpcoming =
-    Boolean(upcoming) && (monthStart < upcoming.fromDate || monthStart > upcoming.toDate);
-
-  const monthQuery = useQuery({
-    queryKey: [...OCCURRENCES_KEY, 'month', monthStart],
-    queryFn: () =>
-      fetchFollowedRange(account, { fromDate: monthStart, toDate: getMonthEnd(monthStart) }),
-    enabled: isOutsideUpcoming,
+  return useQuery({
+    queryKey: [...OCCURRENCES_KEY, 'range', range],
+    queryFn: () => fetchFollowedRange(account, range),
+    enabled: isEnabled,
   });
-  return isOutsideUpcoming ? monthQuery : upcomingQuery;
 }
 
 /** Pages of followed calendars for `filter`: `{ fromDate, type, search }`. */

@@ -27,6 +27,7 @@ export function createDayRows({ date, note, occurrences }) {
     ...occurrences.map((occurrence, index) => ({
       type: 'occurrence',
       key: occurrence.id,
+      date,
       occurrence,
       ...getGroupEdges(occurrences, index),
     })),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openOccurrence(occurrenceId) {
-  router.push(`/occurrences/${occurrenceId}`);
+  router.navigate(`/occurrences/${occurrenceId}`);
 }

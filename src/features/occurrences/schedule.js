@@ -11,6 +11,8 @@ import { joinDetails } from '../../lib/text';
 
 const EVENING_START_TIME = '17:00';
 
+export const isScheduled = (occurrence) => occurrence.status === 'scheduled';
+
 /** An all-day occurrence lasts through its last date in the device's zone. */
 export function hasEnded(occurrence, now) {
   return occurrence.allDay
@@ -54,7 +56,7 @@ function formatDateRange({ startDate, endDate }) {
   return `${formatDate(startDate, 'MMM d')} – ${formatDate(endDate, isSameMonth ? 'd' : 'MMM d')}`;
 }
 
-/** The time line of a card under a day header. */
+/** The times of a one-day event, or the dates of a longer one. */
 export function formatTimeSummary(schedule) {
   if (!isMultiDay(schedule)) {
     return schedule.allDay ? 'All day' : appendZoneLabel(formatTimeRange(schedule), schedule);
@@ -64,6 +66,14 @@ export function formatTimeSummary(schedule) {
   const start =
     !schedule.allDay && appendZoneLabel(`from ${formatTime(schedule.startTime)}`, schedule);
   return joinDetails(formatDateRange(schedule), start);
+}
+
+/** The time line of a card under the header of `date`. An overnight event only ends on its second. */
+export function formatTimeOnDate(schedule, date) {
+  const { startDate, endDate, endTime } = schedule;
+  const isContinuation = date === endDate && date > startDate && !isMultiDay(schedule);
+  if (!isContinuation) return formatTimeSummary(schedule);
+  return appendZoneLabel(`Until ${formatTime(endTime)}`, schedule);
 }
 
 function formatStartDay({ startDate, startTime }, today) {

@@ -33,6 +33,7 @@ export function OccurrenceListScreen({
         <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
           <OccurrenceCard
             occurrence={row.occurrence}
+            headerDate={row.date}
             isSelected={row.key === selectedId}
             onOpen={openDetail}
           />

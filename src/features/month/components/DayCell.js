@@ -5,20 +5,28 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { formatDate } from '../../../lib/dates';
 import { formatCount, joinPhrases } from '../../../lib/text';
 
-function getTextColor({ isSelected, isInMonth }) {
-  if (isSelected) return 'on-accent';
-  return isInMonth ? 'text' : 'text-muted';
+function getForeground({ isSelected, isInMonth }) {
+  if (isSelected) return { color: 'on-accent', dotClass: 'bg-on-accent' };
+  if (isInMonth) return { color: 'text', dotClass: 'bg-text' };
+  return { color: 'text-muted', dotClass: 'bg-input-outline' };
 }
 
-/** `eventCount` is undefined for a date of an adjacent month. */
-export const DayCell = memo(function DayCell({ date, eventCount, isToday, isSelected, onSelect }) {
-  const isInMonth = eventCount !== undefined;
+/** `eventCount` is undefined for a date that has not loaded. */
+export const DayCell = memo(function DayCell({
+  date,
+  eventCount,
+  isInMonth,
+  isToday,
+  isSelected,
+  onSelect,
+}) {
   const labelParts = [
     formatDate(date, 'd MMMM, EEEE'),
-    isInMonth && formatCount(eventCount, 'event'),
+    eventCount !== undefined && formatCount(eventCount, 'event'),
     isToday && 'today',
     isSelected && 'selected',
   ];
+  const { color, dotClass } = getForeground({ isSelected, isInMonth });
   const circleClass = `${isSelected ? 'bg-accent' : 'bg-transparent'} ${isToday ? 'border-text' : 'border-transparent'}`;
 
   return (
@@ -30,17 +38,11 @@ export const DayCell = memo(function DayCell({ date, eventCount, isToday, isSele
       <View
         className={`aspect-square w-11 max-w-full items-center justify-center rounded-full border-2 ${circleClass}`}
       >
-        <Text
-          variant="day"
-          weight={isInMonth ? 'semibold' : 'light'}
-          color={getTextColor({ isSelected, isInMonth })}
-        >
+        <Text variant="day" weight={isInMonth ? 'semibold' : 'light'} color={color}>
           {formatDate(date, 'd')}
         </Text>
         {eventCount > 0 && (
-          <View
-            className={`absolute bottom-[3px] h-[5px] w-[5px] rounded-full ${isSelected ? 'bg-on-accent' : 'bg-text'}`}
-          />
+          <View className={`absolute bottom-[3px] h-[5px] w-[5px] rounded-full ${dotClass}`} />
         )}
       </View>
     </Touchable>

@@ -1,12 +1,14 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '../../../components/ui/Text';
-import { formatDate } from '../../../lib/dates';
+import { formatDate, getMonthStart } from '../../../lib/dates';
 import { listMonthWeeks } from '../monthGrid';
 import { DayCell } from './DayCell';
 
+// Seven 44-point cells, the card's padding and the gutters. A narrower window drops the gutters.
+const MIN_INSET_WINDOW_WIDTH = 7 * 44 + 2 * 6 + 2 * 16;
 const SWIPE_DISTANCE = 56;
 const FADE_DISTANCE = 300;
 
@@ -36,22 +38,16 @@ function useMonthSwipe(onSwipe) {
   return { gesture, style };
 }
 
-export function MonthGrid({
-  monthStart,
-  occurrencesByDate,
-  today,
-  selectedDate,
-  onSelectDate,
-  onSwipe,
-}) {
+export function MonthGrid({ monthStart, today, selectedDate, countEvents, onSelectDate, onSwipe }) {
   const weeks = listMonthWeeks(monthStart);
   const swipe = useMonthSwipe(onSwipe);
+  const isInset = useWindowDimensions().width >= MIN_INSET_WINDOW_WIDTH;
 
   return (
     <GestureDetector gesture={swipe.gesture}>
       <View
         collapsable={false}
-        className="overflow-hidden rounded-card bg-surface px-1.5 pb-2 pt-3"
+        className={`overflow-hidden rounded-card bg-surface px-1.5 pb-2 pt-3 ${isInset ? 'mx-0' : '-mx-4'}`}
       >
         <View aria-hidden className="flex-row pb-1">
           {weeks[0].map((date) => (
@@ -67,7 +63,8 @@ export function MonthGrid({
                 <DayCell
                   key={date}
                   date={date}
-                  eventCount={occurrencesByDate.get(date)?.length}
+                  eventCount={countEvents(date)}
+                  isInMonth={getMonthStart(date) === monthStart}
                   isToday={date === today}
                   isSelected={date === selectedDate}
                   onSelect={onSelectDate}

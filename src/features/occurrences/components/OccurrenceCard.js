@@ -9,13 +9,17 @@ import { getToday } from '../../../lib/useNow';
 import { useFamily } from '../../currentUser/family';
 import { listBadges } from '../badges';
 import { useOccurrenceWithQueue } from '../mutationQueue/store';
-import { formatStartSummary, formatTimeSummary } from '../schedule';
+import { formatStartSummary, formatTimeOnDate } from '../schedule';
 import { formatVenueSummary } from '../venues';
 import { EventThumbnail } from './EventThumbnail';
 
-/** `hasDate` is for a card without a day header; `hasVenue` shows the venue, not the calendar. */
+/**
+ * `headerDate` is the date of the day header above the card, and `hasDate` is for a card without
+ * one. `hasVenue` shows the venue, not the calendar.
+ */
 export const OccurrenceCard = memo(function OccurrenceCard({
   occurrence: storedOccurrence,
+  headerDate,
   hasDate = false,
   hasVenue = false,
   hasGoingCount = false,
@@ -27,7 +31,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
   const badges = listBadges(occurrence, useFamily(), { hasGoingCount });
   const venueSummary = formatVenueSummary(occurrence);
   const time = joinDetails(
-    hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeSummary(occurrence),
+    hasDate ? formatStartSummary(occurrence, getToday()) : formatTimeOnDate(occurrence, headerDate),
     occurrence.agendaSessions && !hasVenue && venueSummary,
   );
   const caption = hasVenue ? venueSummary : occurrence.calendarName;
