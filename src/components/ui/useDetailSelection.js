@@ -13,7 +13,8 @@ export function useDetailSelection(basePath, defaultId, resetKey) {
   const openDetail = useCallback(
     (id) => {
       setSelection({ id, resetKey });
-      if (!isSplit) router.push(`${basePath}/${id}`);
+      // Unlike `push`, `navigate` opens one screen for a double tap.
+      if (!isSplit) router.navigate(`${basePath}/${id}`);
     },
     [basePath, isSplit, resetKey],
   );

@@ -12,15 +12,15 @@ import { OccurrenceListScreen } from '../eventDetail/components/OccurrenceListSc
 import { useFollowedCalendarIds } from '../follows/api';
 import { FindCalendarsButton } from '../follows/components/FindCalendarsButton';
 import { createUpcomingRows } from '../occurrences/dayRows';
+import { isScheduled } from '../occurrences/schedule';
 import { FeedHeader } from './components/FeedHeader';
 import { FeedEmptyState, LaterEventsStatus } from './components/FeedStates';
 import { TypeFilter } from './components/TypeFilter';
 import { UpNextCard } from './components/UpNextCard';
+import { findFeaturedOccurrence } from './featuredOccurrence';
 import { useFeed } from './useFeed';
 
 const NO_FILTER = { type: null, search: '' };
-
-const isScheduled = (occurrence) => occurrence.status === 'scheduled';
 
 function summarizeWeek(occurrences, today) {
   const lastDate = addDaysToDate(today, 6);
@@ -39,7 +39,8 @@ function FollowedFeed() {
   const isFiltered = filter.type !== null || filter.search !== '';
 
   // The card ignores the type filter, so that the chips below it stay where they are.
-  const nextOccurrence = isSearching ? undefined : upcomingOccurrences.find(isScheduled);
+  const featuredOccurrence = findFeaturedOccurrence(upcomingOccurrences, today);
+  const nextOccurrence = isSearching ? undefined : featuredOccurrence;
   const rows = useMemo(() => {
     const listedOccurrences = isFiltered
       ? occurrences
@@ -48,7 +49,7 @@ function FollowedFeed() {
   }, [occurrences, isFiltered, nextOccurrence, today]);
   const selection = useDetailSelection(
     '/occurrences',
-    (nextOccurrence ?? upcomingOccurrences[0])?.id,
+    (featuredOccurrence ?? upcomingOccurrences[0])?.id,
   );
 
   function toggleSearch() {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import { buildOccurrence, buildPage, buildProfile } from '../../../dev/testing/builders';
@@ -102,5 +102,30 @@ test('on a wide window, the pressed event opens beside the list', async () => {
   await pressButton(/^Pancake Breakfast/);
 
   expect(screen.getByRole('heading', { name: 'Pancake Breakfast' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Hello, Maya' })).toBeVisible();
+});
+
+test('an event that has been under way for weeks does not replace the one that is up next', async () => {
+  const popcornSale = buildOccurrence({
+    title: 'Popcorn Sale',
+    allDay: true,
+    startDate: '2027-02-15',
+    endDate: '2027-04-15',
+  });
+
+  await launchTestApp('/', { occurrences: [popcornSale, ...occurrences] });
+
+  const card = await screen.findByRole('button', { name: /Up next|Happening now/ });
+  expect(card).toHaveAccessibleName(/^Stated Meeting/);
+});
+
+test('a double tap on a card opens one detail', async () => {
+  await launchTestApp('/', { occurrences });
+  const card = await screen.findByRole('button', { name: /^Pancake Breakfast/ });
+  await act(async () => void fireEvent.press(card));
+  await act(async () => void fireEvent.press(card));
+
+  await pressButton('Back');
+
   expect(screen.getByRole('heading', { name: 'Hello, Maya' })).toBeVisible();
 });
