@@ -9,24 +9,26 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SignInPrompt } from '../../components/ui/SignInPrompt';
 import { SkeletonRows } from '../../components/ui/Skeleton';
-import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { useToday } from '../../lib/useNow';
 import { OccurrenceListScreen } from '../eventDetail/components/OccurrenceListScreen';
 import { createUpcomingRows } from '../occurrences/dayRows';
+import { isScheduled } from '../occurrences/schedule';
 import { useBookmarkedOccurrences } from './useBookmarkedOccurrences';
+import { useBookmarkSelection } from './useBookmarkSelection';
 
 function BookmarkList() {
   const { query, occurrences } = useBookmarkedOccurrences();
   const today = useToday();
   const rows = useMemo(() => createUpcomingRows(occurrences, today), [occurrences, today]);
-  const selection = useDetailSelection('/occurrences', occurrences[0]?.id);
+  const selection = useBookmarkSelection(occurrences);
+  const scheduledCount = occurrences.filter(isScheduled).length;
 
   const header = (
     <>
       <ScreenHeader
         overline="Saved events"
         title="Bookmarks"
-        subtitle={occurrences.length > 0 && `${occurrences.length} coming up`}
+        subtitle={scheduledCount > 0 && `${scheduledCount} coming up`}
       />
       <OfflineBar updatedAt={query.dataUpdatedAt} />
     </>

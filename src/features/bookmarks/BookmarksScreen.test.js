@@ -28,3 +28,26 @@ test('a guest is asked to sign in', async () => {
 
   expect(await screen.findByText('Sign in to save events')).toBeVisible();
 });
+
+test('a cancelled event does not count as coming up', async () => {
+  const occurrences = [
+    buildOccurrence({ isBookmarked: true }),
+    buildOccurrence({ isBookmarked: true, status: 'cancelled' }),
+  ];
+
+  await launchTestApp('/bookmarks', { occurrences });
+
+  expect(await screen.findByText(/coming up/)).toHaveTextContent('1 coming up');
+});
+
+test('on a wide window, an event stays in the detail pane when its bookmark is removed', async () => {
+  const occurrences = [
+    buildOccurrence({ isBookmarked: true }),
+    buildOccurrence({ isBookmarked: true, title: 'Car Wash', startDate: '2027-03-27' }),
+  ];
+  await launchTestApp('/bookmarks', { occurrences, window: { width: 1180, height: 820 } });
+
+  await pressButton('Remove bookmark');
+
+  expect(screen.getByRole('heading', { name: 'Pancake Breakfast' })).toBeVisible();
+});
