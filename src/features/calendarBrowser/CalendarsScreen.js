@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { OfflineBar } from '../../components/ui/OfflineBar';
@@ -11,8 +11,6 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { SectionTitle } from '../../components/ui/Section';
 import { SplitView } from '../../components/ui/SplitView';
-import { useRefreshQueries } from '../../api/useRefreshQueries';
-import { CALENDARS_KEY, PROFILE_KEY } from '../../api/queryKeys';
 import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { formatCity } from '../../lib/text';
 import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
@@ -24,6 +22,7 @@ import { CalendarPage } from './components/CalendarPage';
 import { CalendarRow } from './components/CalendarRow';
 import { HeaderAction } from './components/HeaderAction';
 import { LocationBanner } from './components/LocationBanner';
+import { NoCalendars } from './components/NoCalendars';
 import { OrganizationFilter } from './components/OrganizationFilter';
 import { OriginSheet } from './components/OriginSheet';
 import { useOrigin } from './useOrigin';
@@ -113,14 +112,7 @@ export function CalendarsScreen() {
   );
 
   const emptyState = calendarsQuery.data ? (
-    <EmptyState
-      isAnnounced
-      icon="search"
-      title="No calendars found"
-      message="Try a nearby city, or just the state."
-    >
-      <Button label="Show all calendars" onPress={() => setFilter(NO_FILTER)} />
-    </EmptyState>
+    <NoCalendars filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />
   ) : (
     <QueryFallback query={calendarsQuery} />
   );

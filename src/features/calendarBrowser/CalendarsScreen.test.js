@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildCalendar,
@@ -138,4 +138,32 @@ test('the filter can list only the followed calendars', async () => {
 
   expect(screen.getByText('Cedar Falls Chapter')).toBeVisible();
   expect(screen.queryByText('Saguaro Assembly')).toBeNull();
+});
+
+test('the filter for followed calendars says when there are none', async () => {
+  await launchTestApp('/calendars', { session: 'guest' });
+  await screen.findByText('Cedar Falls Chapter');
+
+  await pressButton(/^All groups/);
+  await pressControl('radio', 'Groups you follow');
+
+  expect(screen.getByText('You aren’t following any yet')).toBeVisible();
+});
+
+test('a profile response from before a follow does not undo it', async () => {
+  const profile = buildProfile({ followedCalendarIds: [] });
+  const { api, launchApp } = createTestApp({ profile });
+  let resolveFirstRequest;
+  const firstResponse = new Promise((resolve) => (resolveFirstRequest = resolve));
+  api.setHandler('getProfile', () => firstResponse);
+  await launchApp('/calendars');
+  await screen.findByText('Cedar Falls Chapter');
+  api.setHandler('getProfile', () => api.data.profile);
+
+  await pressButton('Follow Cedar Falls Chapter');
+  await waitFor(() => expect(api.listCalls('followCalendar')).toHaveLength(1));
+  resolveFirstRequest(profile);
+  await pressControl('tab', 'Feed');
+
+  expect(await screen.findByRole('heading', { name: /Maya$/ })).toHaveTextContent('Hello, Maya');
 });

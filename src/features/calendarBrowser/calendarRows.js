@@ -1,10 +1,13 @@
 import { getGroupEdges, groupBy } from '../../lib/collections';
 import { splitSearchWords } from '../../lib/search';
+import { ORGANIZATIONS } from '../calendars/organizations';
 import { getDistanceMiles } from '../places/distance';
 
 export const FOLLOWED_SCOPE = 'followed';
 
 const { compare: compareText } = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' });
+// As a search, it means the state and not every DeMolay chapter.
+const DELAWARE_CODE = 'de';
 const SYNONYM_GROUPS = [
   ['st', 'saint'],
   ['ft', 'fort'],
@@ -25,6 +28,7 @@ export function sortCalendars(calendars, { origin, isNearestFirst }) {
     calendar,
     distanceMiles: origin && getDistanceMiles(origin, calendar.geo),
     searchWords: listSearchWords(calendar),
+    organizationWords: splitSearchWords(ORGANIZATIONS[calendar.organization].name),
   }));
   const compareGroups = isNearestFirst
     ? (a, b) => a.distanceMiles - b.distanceMiles
@@ -40,13 +44,20 @@ function isInScope(calendar, { scope, followedIds }) {
   return !scope || calendar.organization === scope;
 }
 
+function matchesPrefix({ searchWords, organizationWords }, prefix) {
+  const hasPrefix = (word) => word.startsWith(prefix);
+  return (
+    searchWords.some(hasPrefix) || (prefix !== DELAWARE_CODE && organizationWords.some(hasPrefix))
+  );
+}
+
 /** Filters sorted entries and groups them under region headers, in order of first appearance. */
 export function createCalendarRows(entries, { search, ...scopeFilter }) {
   const prefixes = splitSearchWords(search.replaceAll('-', ' '));
   const matches = entries.filter(
-    ({ calendar, searchWords }) =>
-      isInScope(calendar, scopeFilter) &&
-      prefixes.every((prefix) => searchWords.some((word) => word.startsWith(prefix))),
+    (entry) =>
+      isInScope(entry.calendar, scopeFilter) &&
+      prefixes.every((prefix) => matchesPrefix(entry, prefix)),
   );
 
   return [...groupBy(matches, ({ calendar }) => calendar.region)].flatMap(([region, group]) => [

@@ -9,8 +9,8 @@ const calendars = [
     region: 'Missouri',
     geo: { lat: 38.627, lng: -90.198 },
   }),
-  buildCalendar({ name: 'Bethel No. 42' }),
-  buildCalendar({ name: 'Bethel No. 7' }),
+  buildCalendar({ name: 'Bethel No. 42', organization: 'jobsDaughters' }),
+  buildCalendar({ name: 'Bethel No. 7', organization: 'jobsDaughters' }),
 ];
 
 function listNames(search) {
@@ -18,12 +18,16 @@ function listNames(search) {
   return createCalendarRows(entries, { search }).flatMap((row) => row.calendar?.name ?? []);
 }
 
-test.each(['gate', 'saint louis', 'St. Louis, MO', ' missouri '])(
+test.each(['gate', 'saint louis', 'St. Louis, MO', ' missouri ', 'St Louis DeMolay'])(
   '"%s" finds the chapter',
   (search) => {
     expect(listNames(search)).toEqual(['Gateway Chapter']);
   },
 );
+
+test('the state code DE does not match the organization DeMolay', () => {
+  expect(listNames('DE')).toEqual([]);
+});
 
 test('A–Z orders numbers by value', () => {
   expect(listNames('bethel')).toEqual(['Bethel No. 7', 'Bethel No. 42']);

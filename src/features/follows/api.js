@@ -6,6 +6,8 @@ import { useAccount } from '../../api/SessionProvider';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { useProfile } from '../currentUser/api';
 
+const FOLLOW_MUTATION_KEY = ['follows'];
+
 const guestFollows = defineAccountStore({ name: 'follows', initialState: { calendarIds: [] } });
 
 export function getGuestCalendarIds(account) {
@@ -43,12 +45,20 @@ function storeFollow(account, { calendarId, isFollowed }) {
   }
 }
 
+async function restartQueries(queryClient, queryKey) {
+  // A first fetch in progress would be reused by the refetch, with the earlier follows.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey });
+}
+
 /** Takes `{ calendarId, isFollowed }`. The change shows at once and is undone if it fails. */
 export function useSetFollow() {
   const account = useAccount();
+  const { queryClient } = account;
   const { reportFailure } = useFeedback();
 
   return useMutation({
+    mutationKey: FOLLOW_MUTATION_KEY,
     // One scope sends quick successive toggles in order.
     scope: { id: 'follows' },
     async mutationFn({ calendarId, isFollowed }) {
@@ -56,15 +66,20 @@ export function useSetFollow() {
       const sendRequest = isFollowed ? account.api.PUT : account.api.DELETE;
       await sendRequest('/v1/me/follows/{calendarId}', { params: { path: { calendarId } } });
     },
-    onMutate: (follow) => storeFollow(account, follow),
-    async onSuccess() {
-      // A first fetch in progress would be reused by the refetch, with the earlier follows.
-      await account.queryClient.cancelQueries({ queryKey: OCCURRENCES_KEY });
-      account.queryClient.invalidateQueries({ queryKey: OCCURRENCES_KEY });
+    async onMutate(follow) {
+      // A response that is under way would overwrite the change.
+      await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
+      storeFollow(account, follow);
     },
     onError(error, follow) {
       storeFollow(account, { ...follow, isFollowed: !follow.isFollowed });
       reportFailure(getErrorMessage(error));
+    },
+    async onSettled() {
+      const hasLaterToggle = queryClient.isMutating({ mutationKey: FOLLOW_MUTATION_KEY }) > 1;
+      if (hasLaterToggle) return;
+      await restartQueries(queryClient, PROFILE_KEY);
+      await restartQueries(queryClient, OCCURRENCES_KEY);
     },
   });
 }

@@ -4,10 +4,16 @@ import { RowGroup } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
-import { findPersonMembership, isActiveMember, useFamily } from '../../currentUser/family';
+import {
+  findPersonMembership,
+  isActiveMember,
+  useFamily,
+  useIsMemberViewer,
+} from '../../currentUser/family';
 import { FamilyMemberships } from '../../joining/components/FamilyMemberships';
 import { JoinButton } from '../../joining/components/JoinButton';
 import { LeaveButton } from '../../joining/components/LeaveButton';
+import { SetupPrompt } from '../../manage/components/SetupPrompt';
 import { OfficersSection } from '../../offices/components/OfficersSection';
 import { AddressRow } from '../../places/components/AddressRow';
 import { ReportButton } from '../../reports/components/ReportButton';
@@ -50,7 +56,7 @@ export function CalendarContent({ calendar }) {
   const family = useFamily();
   const members = family.filter((person) => isActiveMember(person, calendar.id));
   const hasMembership = family.some((person) => findPersonMembership(person, calendar.id));
-  const isMember = members.length > 0;
+  const isMember = useIsMemberViewer(calendar.id);
   const isPublic = calendar.visibility === 'public';
   // The server sends the details after an approval that the cached profile does not show yet.
   const canViewDetails = isPublic || isMember || Number.isInteger(calendar.memberCount);
@@ -58,10 +64,10 @@ export function CalendarContent({ calendar }) {
   return (
     <>
       <CalendarHero calendar={calendar} isMember={isMember} canViewDetails={canViewDetails} />
+      <SetupPrompt calendarId={calendar.id} />
       <FamilyMemberships calendarId={calendar.id} />
       <JoinButton
         calendar={calendar}
-        label={hasMembership ? 'Add a family member' : undefined}
         icon="person-add-outline"
         tone={isPublic || hasMembership ? 'surface' : 'accent'}
       />
