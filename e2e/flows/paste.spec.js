@@ -49,7 +49,7 @@ test('a file is imported with its exceptions, and a second import finds nothing 
   await device.pressButton('Create 1 selected');
   await previewFile();
 
-  await expect(device.getText('Already imported')).toBeVisible();
+  await expect(device.getText(/^Already imported/)).toBeVisible();
   expect(await listOccurrences(server, advisor, { calendarIds: calendarId })).toMatchObject([
     { startDate: '2027-03-09', source: 'import' },
     { startDate: '2027-03-24', title: 'Elections' },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildAdvisorProfile, CALENDAR_ID } from '../../../dev/testing/builders';
+import { buildAdvisorProfile, buildOccurrence, CALENDAR_ID } from '../../../dev/testing/builders';
 import {
   fillField,
   launchTestApp,
@@ -45,8 +45,8 @@ async function findDrafts(drafts) {
   return app;
 }
 
-async function chooseFile(size) {
-  const app = await launchTestApp(IMPORT_URL, { profile: buildAdvisorProfile() });
+async function chooseFile(size, occurrences) {
+  const app = await launchTestApp(IMPORT_URL, { profile: buildAdvisorProfile(), occurrences });
   app.adapters.filePicker.pickFile.mockResolvedValue({
     name: 'term.ics',
     size,
@@ -84,6 +84,17 @@ test('an incomplete draft stays in the review after the others are created', asy
   await createSelected(api, 1);
 
   expect(await screen.findByText('1 event left')).toBeOnTheScreen();
+});
+
+test('an unselected draft can still be reviewed after the others are created', async () => {
+  const { api } = await findDrafts([buildDraft(), buildDraft({ sourceKey: 'zoo', title: 'Zoo' })]);
+  await pressControl('checkbox', 'Zoo');
+  await createSelected(api, 1);
+
+  await pressButton('Smart paste');
+  await pressButton('Continue review');
+
+  expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Zoo');
 });
 
 test('a likely duplicate starts unselected', async () => {
@@ -142,6 +153,19 @@ test('finding events again asks before it replaces edited drafts', async () => {
   expect(api.listCalls('previewPaste')).toHaveLength(1);
 });
 
+test('finding events again does not ask about edits that were already created', async () => {
+  const { api } = await findDrafts([buildDraft(), UNDATED_DRAFT]);
+  await pressButton(/^Car Wash/);
+  await pressControl('radio', 'Social');
+  await createSelected(api, 1);
+  await pressButton('Back');
+
+  await pressButton('Find events');
+
+  expect(screen.queryByText('Start a new review?')).toBeNull();
+  expect(await screen.findByText('2 events found')).toBeOnTheScreen();
+});
+
 test('a refused batch names the draft and keeps the review', async () => {
   const { api } = await findDrafts([buildDraft()]);
   api.setHandler('createEventBatch', () =>
@@ -178,12 +202,31 @@ test('an import lists what it left out, and creates a series with its exceptions
   api.setHandler('previewImport', () => ({
     drafts: [buildDraft({ ...series, occurrences: [] })],
     skippedEntries: [{ sourceText: 'Buy soap', reason: 'NOT_AN_EVENT' }],
+    changedEvents: [],
   }));
 
   await pressButton('Find events');
 
   expect(await screen.findByText('A task or note, not an event')).toBeOnTheScreen();
   expect(await createSelected(api, 1)).toMatchObject([series]);
+});
+
+test('a second import links to an event that differs from the file', async () => {
+  const occurrence = buildOccurrence({ title: 'Car Wash', description: 'Bring towels.' });
+  const { api } = await chooseFile(1000, [occurrence]);
+  const { id: occurrenceId, title, startDate } = occurrence;
+  api.setHandler('previewImport', () => ({
+    drafts: [buildDraft({ warnings: ['ALREADY_IMPORTED'], occurrences: [] })],
+    skippedEntries: [],
+    changedEvents: [
+      { sourceKey: 'carWash', occurrenceId, title, startDate, differences: ['schedule', 'venue'] },
+    ],
+  }));
+  await pressButton('Find events');
+
+  await pressButton(/^Car Wash, .*The file has another date or time and another venue/s);
+
+  expect(await screen.findByText('Bring towels.')).toBeOnTheScreen();
 });
 
 test('a file past 5 MB is refused before it is sent', async () => {

@@ -1,5 +1,5 @@
 import { formatDate, formatDateWithYear, formatTime } from '../../lib/dates';
-import { formatCount, joinDetails } from '../../lib/text';
+import { formatCount, formatList, joinDetails } from '../../lib/text';
 import { getTimeZoneName } from '../../lib/timeZones';
 import { EVENT_TYPES } from '../occurrences/eventTypes';
 import { formatTimeRange } from '../occurrences/schedule';
@@ -37,7 +37,7 @@ const WARNINGS = {
 };
 
 export const SKIP_REASONS = {
-  ALREADY_IMPORTED: 'Already imported',
+  ALREADY_IMPORTED: 'Already imported, and left as it is',
   CANCELLED: 'Marked as cancelled or not happening',
   NOT_AN_EVENT: 'A task or note, not an event',
   UNREADABLE: 'Its date or details couldn’t be read',
@@ -46,6 +46,18 @@ export const SKIP_REASONS = {
   END_BEFORE_START: 'It ends before it starts',
   EVENT_TOO_LONG: 'It lasts more than 366 days',
 };
+
+const DIFFERENCE_NAMES = {
+  cancellation: 'a cancellation',
+  schedule: 'another date or time',
+  title: 'another title',
+  venue: 'another venue',
+};
+
+export function describeChangedEvent({ startDate, differences }) {
+  const names = formatList(differences.map((difference) => DIFFERENCE_NAMES[difference]));
+  return `${formatDateWithYear(startDate, 'EEE, MMM d')}\nThe file has ${names}`;
+}
 
 export function listWarningMessages({ warnings, parsedDraft }) {
   return warnings.map((code) => WARNINGS[code]?.formatMessage(parsedDraft)).filter(Boolean);
@@ -84,11 +96,15 @@ function formatDates(fields) {
     : formatDateWithYear(startDate, 'EEE, MMM d');
 }
 
-/** "Sat, Apr 10 · 9:00 AM – 1:00 PM · Fundraiser", with the repeat on a second line. */
+/** "Sat, Apr 10 · 9:00 AM – 1:00 PM · Fundraiser", with the repeat and visibility below. */
 export function summarizeDraft({ fields }, calendarTimeZone) {
   const { allDay, startTime, endTime, rrule, type, timeZone } = fields;
   const zoneName = !allDay && timeZone !== calendarTimeZone && getTimeZoneName(timeZone);
   const times = allDay ? 'All day' : formatTimeRange({ startTime, endTime: endTime ?? startTime });
   const summary = joinDetails(formatDates(fields), times, zoneName, EVENT_TYPES[type].label);
-  return rrule ? `${summary}\n${describeRule(rrule)}` : summary;
+  const options = joinDetails(
+    rrule && describeRule(rrule),
+    fields.visibility === 'members' && 'Members only',
+  );
+  return options ? `${summary}\n${options}` : summary;
 }

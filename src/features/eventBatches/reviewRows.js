@@ -9,17 +9,22 @@ function markCardEdges(rows) {
   }));
 }
 
-export function listReviewRows({ drafts, skippedEntries, expandedKeys }) {
+export function listReviewRows({ drafts, changedEvents, skippedEntries, expandedKeys }) {
   const draftRows = drafts.map((draft) => ({
     type: 'draft',
     key: draft.sourceKey,
     draft,
     isExpanded: expandedKeys.includes(draft.sourceKey),
   }));
+  const changedRows = changedEvents.map((event) => ({
+    type: 'changed',
+    key: event.sourceKey,
+    event,
+  }));
   const skippedRows = skippedEntries.map((entry, index) => ({
     type: 'skipped',
     key: `skipped-${index}`,
     entry,
   }));
-  return [...markCardEdges(draftRows), ...markCardEdges(skippedRows)];
+  return [draftRows, changedRows, skippedRows].flatMap(markCardEdges);
 }

@@ -20,6 +20,13 @@ export const useStoredPreview = (batch) => useBatchValue(previewStore, batch);
 /** The user's changes by `sourceKey`, or undefined before the first one. */
 export const useDraftEdits = (batch) => useBatchValue(editStore, batch);
 
+const hasFieldEdit = ({ isSelected, ...changes }) => Object.keys(changes).length > 0;
+
+/** True if the user changed a field, and not only the selection, of a draft. */
+export function useHasFieldEdits(batch) {
+  return Object.values(useDraftEdits(batch) ?? {}).some(hasFieldEdit);
+}
+
 function createActions(account, key) {
   const getValue = (store) => store.getStore(account).getState()[key];
   const setValue = (store, value) => store.getStore(account).setState({ [key]: value });
@@ -42,9 +49,14 @@ function createActions(account, key) {
 
     removeDrafts(sourceKeys) {
       const preview = getValue(previewStore);
+      if (!preview) return;
+
       const removedKeys = new Set(sourceKeys);
-      const drafts = preview?.drafts.filter(({ sourceKey }) => !removedKeys.has(sourceKey));
-      if (drafts) setValue(previewStore, { ...preview, drafts, isPartlyCreated: true });
+      const drafts = preview.drafts.filter(({ sourceKey }) => !removedKeys.has(sourceKey));
+      const edits = { ...getValue(editStore) };
+      for (const sourceKey of sourceKeys) delete edits[sourceKey];
+      setValue(previewStore, { ...preview, drafts, isPartlyCreated: true });
+      setValue(editStore, edits);
     },
   };
 }

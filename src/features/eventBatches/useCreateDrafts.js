@@ -1,9 +1,10 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { formatCount } from '../../lib/text';
 import { convertRequestError, findFirstError } from '../eventEditor/validation';
 import { useCreateEventBatch } from './api';
 import { createRequestDraft } from './drafts';
+import { closeReview } from './links';
 import { ERROR_MESSAGES } from './messages';
 import { useReviewActions } from './reviewStore';
 
@@ -24,8 +25,11 @@ function describeError(error, drafts) {
     : message;
 }
 
-/** Creates the selected drafts. The review stays open while an incomplete draft is left in it. */
-export function useCreateDrafts(batch, drafts, { onDraftRefused }) {
+/**
+ * Creates the selected drafts, and keeps the others on the device. The review stays open while it has
+ * an incomplete draft or a changed event.
+ */
+export function useCreateDrafts(batch, { drafts, changedEvents }, { onDraftRefused }) {
   const navigation = useNavigation();
   const mutation = useCreateEventBatch(batch.calendarId);
   const { removeDrafts, discardReview, setText } = useReviewActions(batch);
@@ -34,12 +38,11 @@ export function useCreateDrafts(batch, drafts, { onDraftRefused }) {
 
   function handleSuccess(result) {
     reportSuccess(describeResult(result));
-    if (drafts.some(({ isComplete }) => !isComplete)) {
-      removeDrafts(selectedDrafts.map(({ sourceKey }) => sourceKey));
-      return;
-    }
-    if (navigation.isFocused()) router.dismissTo(`/calendars/${batch.calendarId}/manage/events`);
-    discardReview();
+    removeDrafts(selectedDrafts.map(({ sourceKey }) => sourceKey));
+    if (changedEvents.length > 0 || drafts.some(({ isComplete }) => !isComplete)) return;
+
+    if (navigation.isFocused()) closeReview(batch);
+    if (selectedDrafts.length === drafts.length) discardReview();
     setText(undefined);
   }
 

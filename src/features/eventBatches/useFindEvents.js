@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useApi } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
 import { useFeedback } from '../../components/ui/useFeedback';
+import { openReview } from './links';
 import { ERROR_MESSAGES } from './messages';
-import { useDraftEdits, useReviewActions } from './reviewStore';
+import { useHasFieldEdits, useReviewActions } from './reviewStore';
 
 const REPLACE_CONFIRMATION = {
   title: 'Start a new review?',
@@ -17,15 +18,11 @@ const REPLACE_CONFIRMATION = {
   isDestructive: true,
 };
 
-export function openReview({ calendarId, source }) {
-  router.push(`/calendars/${calendarId}/events/review?source=${source}`);
-}
-
 /** Sends input to `fetchPreview(api, calendarId, input)`, and opens the review of what it finds. */
 export function useFindEvents(batch, { fetchPreview, emptyMessage }) {
   const api = useApi();
   const navigation = useNavigation();
-  const hasEdits = Boolean(useDraftEdits(batch));
+  const hasEdits = useHasFieldEdits(batch);
   const { replacePreview } = useReviewActions(batch);
   const requestConfirmation = useConfirmation();
   const { reportSuccess, reportFailure } = useFeedback();

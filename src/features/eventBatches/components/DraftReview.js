@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useIsOffline } from '../../../api/SessionProvider';
-import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
 import { useConfirmation } from '../../../components/ui/ConfirmDialog';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
-import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { navigateBack } from '../../../lib/navigation';
-import { formatCount } from '../../../lib/text';
-import { describeReviewStatus, SOURCE_NAMES } from '../labels';
+import { closeReview } from '../links';
 import { listReviewRows } from '../reviewRows';
 import { useReviewActions } from '../reviewStore';
 import { useCreateDrafts } from '../useCreateDrafts';
 import { useReview } from '../useReview';
+import { ChangedEventRow } from './ChangedEventRow';
 import { DraftRow } from './DraftRow';
+import { ListEndBanner, ReviewHeader } from './ReviewHeader';
 import { ReviewToolbar } from './ReviewToolbar';
 import { SkippedRow } from './SkippedRow';
 
@@ -50,16 +49,6 @@ function useExpandedKeys(drafts) {
   return [expandedKeys, setExpanded];
 }
 
-function ReviewHeader({ source, drafts, isPartlyCreated }) {
-  const title =
-    drafts.length > 0
-      ? `${formatCount(drafts.length, 'event')} ${isPartlyCreated ? 'left' : 'found'}`
-      : 'No new events';
-  const subtitle = drafts.length > 0 ? describeReviewStatus(drafts) : 'Nothing to create';
-  useAnnouncement(`${title}. ${subtitle}`);
-  return <ScreenHeader overline={SOURCE_NAMES[source]} title={title} subtitle={subtitle} />;
-}
-
 function DiscardButton({ onDiscard }) {
   const requestConfirmation = useConfirmation();
 
@@ -89,28 +78,30 @@ function CreateBar({ creation }) {
 }
 
 export function DraftReview({ calendar, batch, preview }) {
-  const { drafts, skippedEntries } = useReview(batch, preview);
+  const review = useReview(batch, preview);
+  const { drafts } = review;
   const { editDrafts, discardReview } = useReviewActions(batch);
   const [expandedKeys, setExpanded] = useExpandedKeys(drafts);
   const [filterKeys, setFilterKeys] = useState(null);
-  const creation = useCreateDrafts(batch, drafts, { onDraftRefused: setExpanded });
+  const creation = useCreateDrafts(batch, review, { onDraftRefused: setExpanded });
   const visibleDrafts = filterKeys
     ? drafts.filter(({ sourceKey }) => filterKeys.has(sourceKey))
     : drafts;
 
   const isLongList = drafts.length >= LONG_LIST_DRAFT_COUNT;
 
-  const renderRow = ({ item: row }) =>
-    row.type === 'draft' ? (
+  function renderRow({ item: row }) {
+    if (row.type === 'changed') return <ChangedEventRow row={row} />;
+    if (row.type === 'skipped') return <SkippedRow row={row} />;
+    return (
       <DraftRow
         row={row}
         calendarTimeZone={calendar.timeZone}
         onExpand={setExpanded}
         onEdit={editDrafts}
       />
-    ) : (
-      <SkippedRow row={row} />
     );
+  }
 
   return (
     <ListScreen
@@ -119,17 +110,11 @@ export function DraftReview({ calendar, batch, preview }) {
         <>
           <ReviewHeader
             source={batch.source}
-            drafts={drafts}
+            review={review}
             isPartlyCreated={preview.isPartlyCreated}
           />
           <OfflineBar message="You’re offline. Drafts stay on this device." />
-          {isLongList && skippedEntries.length > 0 && (
-            <Banner
-              icon="information-circle-outline"
-              tone="muted"
-              message={`${formatCount(skippedEntries.length, 'entry is', 'entries are')} left out. The end of the list says why.`}
-            />
-          )}
+          {isLongList && <ListEndBanner review={review} />}
           {(isLongList || Boolean(filterKeys)) && (
             <ReviewToolbar
               drafts={drafts}
@@ -141,8 +126,14 @@ export function DraftReview({ calendar, batch, preview }) {
           )}
         </>
       }
-      footer={drafts.length > 0 && <CreateBar creation={creation} />}
-      data={listReviewRows({ drafts: visibleDrafts, skippedEntries, expandedKeys })}
+      footer={
+        drafts.length > 0 ? (
+          <CreateBar creation={creation} />
+        ) : (
+          <Button label="Done" onPress={() => closeReview(batch)} />
+        )
+      }
+      data={listReviewRows({ ...review, drafts: visibleDrafts, expandedKeys })}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}

@@ -21,7 +21,7 @@ export function StartFields({ draft, onChange }) {
         mode="time"
         label="Starts"
         value={completeSchedule(fields).startTime}
-        error={warnings.includes('TIME_NOT_FOUND') ? 'No time found' : undefined}
+        error={warnings.includes('TIME_NOT_FOUND') ? 'No time found, so it’s all day' : undefined}
         onChange={(startTime) => changeStart({ startTime })}
       />
     </Columns>

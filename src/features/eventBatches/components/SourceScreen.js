@@ -7,8 +7,8 @@ import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { TopBar } from '../../../components/ui/TopBar';
 import { formatCount } from '../../../lib/text';
 import { SOURCE_NAMES } from '../labels';
+import { openReview } from '../links';
 import { useStoredPreview } from '../reviewStore';
-import { openReview } from '../useFindEvents';
 import { listNewDrafts } from '../useReview';
 
 function UnfinishedReviewBanner({ batch }) {
