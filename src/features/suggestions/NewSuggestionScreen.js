@@ -34,7 +34,5 @@ export function NewSuggestionScreen() {
   if (!profileQuery.data) return <QueryFallbackScreen query={profileQuery} />;
   if (!isMemberViewer) return <NonMemberScreen calendarId={event.calendarId} />;
 
-  return (
-    <SuggestionForm event={event} occurrenceId={occurrenceId} isAgendaOnly={part === 'agenda'} />
-  );
+  return <SuggestionForm event={event} target={{ eventId, occurrenceId, part }} />;
 }

@@ -13,6 +13,7 @@ import {
 import { createTestApp, fillField, pressButton } from '../../../dev/testing/testApp';
 
 const MEMBER_PROFILE = buildProfile({ memberships: [buildMembership()] });
+const OCCURRENCE = buildOccurrence();
 const PREVIEW = { recipientCount: 19, isAlreadyRescheduled: false, droppedDates: [] };
 const SUGGESTION = buildSample('Suggestion', {
   id: createId(),
@@ -37,11 +38,23 @@ async function launchSuggestion({
 }
 
 async function launchForm(profile) {
-  const event = buildEvent();
-  const app = createTestApp({ profile });
-  app.api.setHandler('getEvent', () => event);
-  await app.launchApp(`/suggestions/new?eventId=${event.id}`);
+  const app = createTestApp({ profile, occurrences: [OCCURRENCE] });
+  app.api.setHandler('getEvent', () => buildEvent({ id: OCCURRENCE.eventId }));
+  app.api.setHandler('createSuggestion', () => SUGGESTION);
+  await app.launchApp(`/suggestions/new?eventId=${OCCURRENCE.eventId}`);
   return app;
+}
+
+async function launchFilledForm() {
+  const app = await launchForm(MEMBER_PROFILE);
+  await fillField('Title', 'Waffle Breakfast');
+  await fillField('Note (optional)', 'The griddle broke');
+  return app;
+}
+
+async function relaunchAtEvent(app) {
+  await app.launchApp(`/occurrences/${OCCURRENCE.id}`);
+  await screen.findByRole('button', { name: /^Suggest a change/ });
 }
 
 async function pressApply() {
@@ -77,6 +90,31 @@ test('applying to a date that already moved sends the chosen timeChange', async 
     baseVersion: 4,
     timeChange: 'correct',
   });
+});
+
+test('applying asks before it cancels dates that people answered', async () => {
+  const droppedDates = [{ startDate: '2027-03-23', participantCount: 4 }];
+  const { api } = await launchSuggestion({ preview: { droppedDates } });
+
+  await pressApply();
+  expect(api.listCalls('applySuggestion')).toEqual([]);
+  await pressButton('Apply anyway');
+
+  expect(await screen.findByText('Suggestion applied')).toBeOnTheScreen();
+});
+
+test('a failed preview blocks Apply until a retry succeeds', async () => {
+  const app = createTestApp({ profile: buildAdvisorProfile() });
+  app.api.setHandler('getSuggestion', () => SUGGESTION);
+  app.api.setHandler('previewSuggestion', () => createErrorResponse(500, 'INTERNAL_ERROR'));
+  await app.launchApp(`/suggestions/${SUGGESTION.id}`);
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+
+  app.api.setHandler('previewSuggestion', () => PREVIEW);
+  await pressButton('Retry');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled());
 });
 
 test('a suggestion that went stale while open replaces Apply with a re-diff', async () => {
@@ -132,6 +170,35 @@ test('a refused suggestion says why and keeps the note', async () => {
 
   expect(await screen.findByText('Change at least one detail first.')).toBeVisible();
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('The hall is being painted');
+});
+
+test('an unsent suggestion survives a relaunch, and its event links to it', async () => {
+  await relaunchAtEvent(await launchFilledForm());
+
+  await pressButton(/^Your draft/);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Waffle Breakfast');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('The griddle broke');
+});
+
+test('sending a suggestion removes its draft', async () => {
+  const app = await launchFilledForm();
+
+  await pressButton('Send suggestion');
+  await screen.findByText('Suggestion sent');
+
+  await relaunchAtEvent(app);
+  expect(screen.queryByText('Your draft')).toBeNull();
+});
+
+test('discarding a suggestion removes its draft', async () => {
+  const app = await launchFilledForm();
+
+  await pressButton('Discard');
+  await pressButton('Discard suggestion');
+
+  await relaunchAtEvent(app);
+  expect(screen.queryByText('Your draft')).toBeNull();
 });
 
 test('a non-member gets no form', async () => {

@@ -20,7 +20,7 @@ const REVIEW_ERROR_MESSAGES = {
   NOT_FOUND: 'This suggestion was withdrawn, or its event was deleted.',
   SUGGESTION_NOT_OPEN: 'Someone has already reviewed this suggestion.',
   SUGGESTION_STALE: 'The event just changed. Take another look before applying.',
-  SUGGESTION_HAS_NO_CHANGES: 'The event already matches this, so there’s nothing left to apply.',
+  SUGGESTION_HAS_NO_CHANGES: 'The event already matches this. Decline it with a note to close it.',
   SUGGESTION_DATE_DELETED: 'That date was deleted, so this can only be declined.',
 };
 
@@ -39,6 +39,12 @@ export function formatScope({ occurrenceDate, isSeries, changes = [] }) {
   if (occurrenceDate) return `${formatDateWithYear(occurrenceDate, 'MMMM d')} only`;
   if (isSeries) return 'All dates';
   return changes.length > 0 && changes.every(isAgendaSessionChange) ? 'Agenda' : '';
+}
+
+/** Like formatScope, for the `target` of a draft on `event`, an event or an occurrence. */
+export function formatTarget({ occurrenceId, part }, { startDate, rrule }) {
+  if (part === 'agenda') return 'Agenda and venues';
+  return formatScope({ occurrenceDate: occurrenceId && startDate, isSeries: rrule !== null });
 }
 
 /** "Time change" for one change to a field of the event; otherwise "2 changes". */

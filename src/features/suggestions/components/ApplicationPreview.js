@@ -1,6 +1,9 @@
 import { View } from 'react-native';
-import { isTransientError } from '../../../api/errors';
+import { SUGGESTIONS_KEY } from '../../../api/queryKeys';
+import { useIsOffline } from '../../../api/SessionProvider';
+import { useRefreshQueries } from '../../../api/useRefreshQueries';
 import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
 import { FieldError } from '../../../components/ui/FieldError';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -19,10 +22,28 @@ function DroppedDatesBanner({ droppedDates }) {
   return <Banner tone="danger" icon="alert-circle" title={title} message={message} />;
 }
 
+/** Retry also reloads the suggestion, which may have gone stale. */
+function PreviewError({ error, isFetching }) {
+  const refreshSuggestions = useRefreshQueries(SUGGESTIONS_KEY);
+  return (
+    <View className="flex-row items-center justify-between gap-3">
+      <FieldError message={getReviewErrorMessage(error)} />
+      <Button
+        label="Retry"
+        icon="refresh"
+        size="small"
+        tone="surface"
+        isLoading={isFetching}
+        onPress={refreshSuggestions}
+      />
+    </View>
+  );
+}
+
 export function ApplicationPreview({ suggestion }) {
-  const { data: preview, error } = useApplicationPreview(suggestion);
-  if (error && !isTransientError(error))
-    return <FieldError message={getReviewErrorMessage(error)} />;
+  const { data: preview, error, isFetching } = useApplicationPreview(suggestion);
+  const isOffline = useIsOffline();
+  if (error && !isOffline) return <PreviewError error={error} isFetching={isFetching} />;
   if (!preview) return null;
 
   const { droppedDates, recipientCount } = preview;

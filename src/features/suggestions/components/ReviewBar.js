@@ -2,17 +2,21 @@ import { useState } from 'react';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { useConfirmation } from '../../../components/ui/ConfirmDialog';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { TimeChangeSheet } from '../../eventEditor/components/TimeChangeSheet';
+import { createDropConfirmation } from '../../eventEditor/dropConfirmation';
 import { useApplicationPreview, useReviewSuggestion } from '../api';
 import { getReviewErrorMessage, isDateDeleted } from '../labels';
 import { DeclineButton } from './DeclineButton';
 
 // A refusal can replace the button, so its message is a toast.
 const SUBMISSION_OPTIONS = { formatError: getReviewErrorMessage, hasErrorToast: true };
+const DROP_CONFIRMATION_LABELS = { confirmLabel: 'Apply anyway', cancelLabel: 'Not now' };
 
 function ApplyButton({ suggestion }) {
-  const previewQuery = useApplicationPreview(suggestion);
+  const { data: preview, isSuccess } = useApplicationPreview(suggestion);
+  const requestConfirmation = useConfirmation();
   const submission = useSubmission(useReviewSuggestion(suggestion, 'apply'), SUBMISSION_OPTIONS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -21,17 +25,24 @@ function ApplyButton({ suggestion }) {
     submission.submit({ baseVersion: suggestion.baseVersion, timeChange }, 'Suggestion applied');
   }
 
+  async function confirmAndApply() {
+    const { droppedDates, isAlreadyRescheduled } = preview;
+    const confirmation = { ...createDropConfirmation(droppedDates), ...DROP_CONFIRMATION_LABELS };
+    if (droppedDates.length > 0 && !(await requestConfirmation(confirmation))) return;
+
+    if (isAlreadyRescheduled) setIsSheetOpen(true);
+    else applySuggestion('move');
+  }
+
   return (
     <>
       <Button
         label="Apply"
         icon="checkmark"
         className="grow"
-        isDisabled={useIsOffline() || previewQuery.isPending}
+        isDisabled={useIsOffline() || !isSuccess}
         isLoading={submission.isPending}
-        onPress={() =>
-          previewQuery.data?.isAlreadyRescheduled ? setIsSheetOpen(true) : applySuggestion('move')
-        }
+        onPress={confirmAndApply}
       />
       <TimeChangeSheet
         isOpen={isSheetOpen}

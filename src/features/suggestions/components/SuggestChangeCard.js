@@ -5,9 +5,11 @@ import { Badge } from '../../../components/ui/Badge';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
+import { joinDetails } from '../../../lib/text';
 import { ScopeList } from '../../eventEditor/components/ScopeList';
 import { useOwnSuggestions } from '../api';
-import { formatSuggestionSummary, getStatusBadge } from '../labels';
+import { useDraftTargets } from '../drafts';
+import { formatSuggestionSummary, formatTarget, getStatusBadge } from '../labels';
 
 const LISTED_SUGGESTION_COUNT = 3;
 
@@ -55,10 +57,15 @@ function PartList({ occurrence, onSelect }) {
   );
 }
 
-/** Starts a suggestion, and lists the user's latest ones for the event. */
+/** Starts a suggestion, and lists the user's drafts and latest suggestions for the event. */
 export function SuggestChangeCard({ occurrence }) {
   const { eventId, title, rrule, agendaSessions } = occurrence;
   const { items: suggestions } = useOwnSuggestions(eventId);
+  const draftTargets = useDraftTargets([
+    { eventId, occurrenceId: occurrence.id },
+    { eventId, part: 'agenda' },
+    { eventId },
+  ]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOffline = useIsOffline();
 
@@ -77,6 +84,16 @@ export function SuggestChangeCard({ occurrence }) {
           isDisabled={isOffline}
           onPress={() => (rrule || agendaSessions ? setIsSheetOpen(true) : openForm({}))}
         />
+        {draftTargets.map((target) => (
+          <ListRow
+            key={formatTarget(target, occurrence)}
+            icon="document-text-outline"
+            title="Your draft"
+            subtitle={joinDetails(formatTarget(target, occurrence), 'Not sent yet')}
+            isDisabled={isOffline}
+            onPress={() => openForm(target)}
+          />
+        ))}
         {suggestions.slice(0, LISTED_SUGGESTION_COUNT).map((suggestion) => (
           <OwnSuggestionRow key={suggestion.id} suggestion={suggestion} />
         ))}

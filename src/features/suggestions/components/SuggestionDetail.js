@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { isAccessError } from '../../../api/errors';
 import { useAccount } from '../../../api/SessionProvider';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
@@ -40,7 +39,7 @@ function AuthorCard({ suggestion: { authorName, createdAt, note } }) {
 export function SuggestionDetail({ suggestionId }) {
   const { userId } = useAccount();
   const query = useSuggestion(suggestionId);
-  const suggestion = query.error && isAccessError(query.error) ? undefined : query.data;
+  const suggestion = query.data;
   const isReviewer = useHasPermission(suggestion?.calendarId, 'reviewSuggestions');
   if (!suggestion) return <QueryFallbackScreen query={query} />;
 
