@@ -21,16 +21,21 @@ import { useMembers } from '../members/api';
 import { useCreateEntries } from './api';
 import { ActivityFields, HoursField } from './components/EntryFields';
 import { MembersField } from './components/MembersField';
-import { entryFormSchema, formatHours, showEntryError } from './entries';
+import { createEntryFormSchema, formatHours, showEntryError } from './entries';
 
 /** Drops the id of anyone who has left since being picked, since their row no longer shows. */
 function createFormSchema(members) {
-  return entryFormSchema.extend({
+  return createEntryFormSchema('manual').extend({
     userIds: z
       .array(z.string())
       .transform((userIds) => userIds.filter((id) => members.some(({ userId }) => userId === id)))
       .refine((userIds) => userIds.length > 0, 'Pick at least one member.'),
   });
+}
+
+/** A refused date cannot take the focus, so it may be scrolled out of view. */
+function summarizeErrors({ date, userIds, root }) {
+  return date ? 'Check the date, then try again.' : (userIds ?? root)?.message;
 }
 
 function AddHoursForm({ calendarId, members, initialUserIds }) {
@@ -67,7 +72,7 @@ function AddHoursForm({ calendarId, members, initialUserIds }) {
   const footer = (
     <>
       <OfflineBar message="Offline. Connect to add hours." />
-      <FieldError message={(formState.errors.userIds ?? formState.errors.root)?.message} />
+      <FieldError message={summarizeErrors(formState.errors)} />
       <Button
         label="Save hours"
         isLoading={createEntries.isPending}
@@ -81,7 +86,7 @@ function AddHoursForm({ calendarId, members, initialUserIds }) {
     <Screen topBar={<TopBar hasCloseIcon />} footer={footer}>
       <ScreenHeader overline="Without an event" title="Add hours" />
       <ActivityFields control={control} />
-      <HoursField control={control} />
+      <HoursField control={control} source="manual" />
       <MembersField control={control} members={members} />
     </Screen>
   );

@@ -24,7 +24,7 @@ const CLOSED_STATES = {
 
 function OpenAttendance({ occurrence }) {
   const query = useAttendance(occurrence.id);
-  if (!query.data || query.error?.status === 403) return <QueryFallbackScreen query={query} />;
+  if (!query.data) return <QueryFallbackScreen query={query} />;
   return <Roster occurrence={occurrence} attendance={query.data} onRefresh={query.refetch} />;
 }
 

@@ -95,6 +95,35 @@ test('unmarking a member with corrected hours asks first', async () => {
   expect(await screen.findByText('0 of 2 present')).toBeVisible();
 });
 
+test('unmarking a member whom another recorder marked asks first', async () => {
+  await launchRoster({ entry: buildHourEntry({ userId: SAM_ID }) });
+
+  await pressControl('checkbox', /^Sam Ruiz/);
+
+  expect(screen.getByText(/^Sam Ruiz will lose 3 hours/)).toBeVisible();
+});
+
+test('a second tap undoes a mark without asking', async () => {
+  await launchRoster();
+  await pressControl('checkbox', /^Sam Ruiz/);
+  await screen.findByText('Recorded by Lee Lead');
+
+  await pressControl('checkbox', /^Sam Ruiz/);
+
+  expect(await screen.findByText('0 of 2 present')).toBeVisible();
+});
+
+test('an attendee can be given no hours', async () => {
+  const { api } = await launchRoster({ entry: buildHourEntry({ userId: SAM_ID }) });
+  await pressButton('3 hours for Sam Ruiz');
+
+  await fillField('Hours', '0');
+  await pressButton('Save');
+
+  await screen.findByText('Hours saved');
+  expect(api.listCalls('updateHourEntry')[0].body.hours).toBe(0);
+});
+
 test('the search ignores accents', async () => {
   await launchRoster();
 

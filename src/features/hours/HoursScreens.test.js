@@ -90,6 +90,19 @@ describe('managing hours', () => {
     expect(screen.getByText('Pick at least one member.')).toBeVisible();
   });
 
+  test('a refused date is also named beside the Save button', async () => {
+    const { api } = await launchManageHours();
+    api.setHandler('createHourEntries', () => createErrorResponse(400, 'FUTURE_DATE'));
+    await pressButton('Add hours');
+    await fillField('Activity', 'Raking leaves');
+    await pressControl('checkbox', 'Sam Ruiz');
+
+    await pressButton('Save hours');
+
+    expect(await screen.findByText('Pick today or an earlier date.')).toBeVisible();
+    expect(screen.getByText('Check the date, then try again.')).toBeVisible();
+  });
+
   describe('closing a typed correction', () => {
     async function closeCorrection() {
       await launchManageHours();
@@ -118,7 +131,13 @@ describe('managing hours', () => {
 
   test('a conflicting correction shows the other change before it can replace it', async () => {
     const { api } = await launchManageHours();
-    const storedEntry = { ...ENTRY, version: 2, hours: 5, correctedByName: 'Ada Advisor' };
+    const storedEntry = {
+      ...ENTRY,
+      version: 2,
+      hours: 5,
+      date: '2027-02-26',
+      correctedByName: 'Ada Advisor',
+    };
     api.setHandler('updateHourEntry', ({ body }) =>
       body.baseVersion === 2
         ? storedEntry
@@ -133,7 +152,10 @@ describe('managing hours', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Hours saved')).toBeOnTheScreen();
-    expect(api.listCalls('updateHourEntry')[1].body.hours).toBe(4);
+    expect(api.listCalls('updateHourEntry')[1].body).toMatchObject({
+      hours: 4,
+      date: '2027-02-26',
+    });
   });
 });
 

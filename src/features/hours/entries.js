@@ -6,6 +6,8 @@ import { createTextSchema } from '../../lib/textSchema';
 
 export const HOURS_STEP = 0.25;
 export const MAX_ENTRY_HOURS = 200;
+// Someone can be present without earning hours.
+export const MIN_HOURS_BY_SOURCE = { attendance: 0, manual: HOURS_STEP };
 
 const ERROR_MESSAGES = {
   FUTURE_DATE: 'Pick today or an earlier date.',
@@ -19,20 +21,22 @@ export const formatHours = (hours) => formatCount(hours, 'hour');
 
 /** Returns NaN unless `text` is a decimal number. Some decimal keypads offer only a comma. */
 export function parseHours(text) {
-  return /^\s*\d*[.,]?\d{0,2}\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return /^\s*(?=[.,]?\d)\d*[.,]?\d{0,2}\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-const hoursSchema = z
-  .number('Enter a number, like 2.5.')
-  .min(HOURS_STEP, `Enter at least ${formatHours(HOURS_STEP)}.`)
-  .max(MAX_ENTRY_HOURS, `Enter ${formatHours(MAX_ENTRY_HOURS)} or fewer.`)
-  .multipleOf(HOURS_STEP, 'Use quarter hours, like 2.25, 2.5 or 2.75.');
-
-export const entryFormSchema = z.object({
-  title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Say what the hours were for.'),
-  date: z.string(),
-  hours: z.string().transform(parseHours).pipe(hoursSchema),
-});
+export function createEntryFormSchema(source) {
+  const minHours = MIN_HOURS_BY_SOURCE[source];
+  const hoursSchema = z
+    .number('Enter a number, like 2.5.')
+    .min(minHours, `Enter at least ${formatHours(minHours)}.`)
+    .max(MAX_ENTRY_HOURS, `Enter ${formatHours(MAX_ENTRY_HOURS)} or fewer.`)
+    .multipleOf(HOURS_STEP, 'Use quarter hours, like 2.25, 2.5 or 2.75.');
+  return z.object({
+    title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Say what the hours were for.'),
+    date: z.string(),
+    hours: z.string().transform(parseHours).pipe(hoursSchema),
+  });
+}
 
 export function describeRecorder({ recordedByName, correctedByName, version }) {
   const [recorder, corrector] = [recordedByName, correctedByName].map(

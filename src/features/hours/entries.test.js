@@ -1,6 +1,6 @@
-import { describeRecorder, entryFormSchema } from './entries';
+import { createEntryFormSchema, describeRecorder } from './entries';
 
-const parseHoursField = (text) => entryFormSchema.shape.hours.safeParse(text);
+const parseHoursField = (text) => createEntryFormSchema('manual').shape.hours.safeParse(text);
 
 test.each([
   ['2.5', 2.5],
@@ -12,7 +12,8 @@ test.each([
 });
 
 test.each([
-  ['', 'Enter at least 0.25 hours.'],
+  ['', 'Enter a number, like 2.5.'],
+  ['0', 'Enter at least 0.25 hours.'],
   ['1.1', 'Use quarter hours, like 2.25, 2.5 or 2.75.'],
   ['201', 'Enter 200 hours or fewer.'],
   ['1,000', 'Enter a number, like 2.5.'],

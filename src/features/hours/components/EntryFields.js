@@ -3,7 +3,7 @@ import { DateTimeField } from '../../../components/ui/DateTimeField';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { IconButton } from '../../../components/ui/IconButton';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
-import { HOURS_STEP, MAX_ENTRY_HOURS, parseHours } from '../entries';
+import { HOURS_STEP, MAX_ENTRY_HOURS, MIN_HOURS_BY_SOURCE, parseHours } from '../entries';
 
 export function ActivityFields({ control }) {
   const {
@@ -32,7 +32,7 @@ export function ActivityFields({ control }) {
   );
 }
 
-export function HoursField({ control }) {
+export function HoursField({ control, source }) {
   const { value, onChange } = useController({ control, name: 'hours' }).field;
   const stepCount = (parseHours(value) || 0) / HOURS_STEP;
   const setStepCount = (count) => onChange(String(count * HOURS_STEP));
@@ -52,7 +52,7 @@ export function HoursField({ control }) {
           tone="plain"
           icon="remove"
           label="15 minutes less"
-          isDisabled={stepCount <= 1}
+          isDisabled={stepCount <= MIN_HOURS_BY_SOURCE[source] / HOURS_STEP}
           onPress={() => setStepCount(Math.ceil(stepCount) - 1)}
         />
       }

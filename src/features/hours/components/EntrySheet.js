@@ -12,25 +12,33 @@ import { useFeedback } from '../../../components/ui/useFeedback';
 import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { useDeleteEntry, useUpdateEntry } from '../api';
 import {
+  createEntryFormSchema,
   createRemovalConfirmation,
   describeRecorder,
-  entryFormSchema,
   showEntryError,
 } from '../entries';
 import { ActivityFields, HoursField } from './EntryFields';
 
-function EntryForm({ entry, onClose }) {
-  const [baseVersion, setBaseVersion] = useState(entry.version);
+const createFormValues = ({ title, date, hours }) => ({ title, date, hours: String(hours) });
+
+function EntryForm({ initialEntry, onClose }) {
+  const [entry, setEntry] = useState(initialEntry);
   const isOffline = useIsOffline();
   const updateEntry = useUpdateEntry(entry);
   const deleteEntry = useDeleteEntry(entry.calendarId);
   const requestConfirmation = useConfirmation();
   const { reportSuccess, reportFailure } = useFeedback();
-  const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(entryFormSchema),
-    defaultValues: { title: entry.title, date: entry.date, hours: String(entry.hours) },
+  const { control, formState, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(createEntryFormSchema(entry.source)),
+    defaultValues: createFormValues(entry),
   });
   useSheetCloseGuard(formState.isDirty);
+
+  /** Takes the other recorder's values for untouched fields. The next attempt replaces the rest. */
+  function rebaseForm(storedEntry) {
+    setEntry(storedEntry);
+    reset(createFormValues(storedEntry), { keepDirtyValues: true, keepDirty: true });
+  }
 
   const createCallbacks = (successMessage) => ({
     onSuccess() {
@@ -38,20 +46,19 @@ function EntryForm({ entry, onClose }) {
       reportSuccess(successMessage);
     },
     onError(error) {
-      // The error shows the other recorder's change, so the next attempt may replace it.
-      if (error.code === 'VERSION_CONFLICT') setBaseVersion(error.details.version);
+      if (error.code === 'VERSION_CONFLICT') rebaseForm(error.details);
       showEntryError(setError, error);
       reportFailure();
     },
   });
 
   const saveEntry = handleSubmit((fields) =>
-    updateEntry.mutate({ ...fields, baseVersion }, createCallbacks('Hours saved')),
+    updateEntry.mutate({ ...fields, baseVersion: entry.version }, createCallbacks('Hours saved')),
   );
 
   async function removeEntry() {
     if (await requestConfirmation(createRemovalConfirmation(entry))) {
-      deleteEntry.mutate({ id: entry.id, version: baseVersion }, createCallbacks('Entry removed'));
+      deleteEntry.mutate(entry, createCallbacks('Entry removed'));
     }
   }
 
@@ -59,7 +66,7 @@ function EntryForm({ entry, onClose }) {
     <>
       <OfflineBar message="Offline. Connect to change hours." />
       {entry.source === 'manual' && <ActivityFields control={control} />}
-      <HoursField control={control} />
+      <HoursField control={control} source={entry.source} />
       <FieldError message={formState.errors.root?.message} />
       <Button
         label="Save"
@@ -85,7 +92,9 @@ function EntryForm({ entry, onClose }) {
 export function EntrySheet({ sheet: { item: entry, isOpen, close: onClose } }) {
   return (
     <Sheet title={entry?.displayName} subtitle={entry?.title} isOpen={isOpen} onClose={onClose}>
-      {entry && <EntryForm key={`${entry.id}/${entry.version}`} entry={entry} onClose={onClose} />}
+      {entry && (
+        <EntryForm key={`${entry.id}/${entry.version}`} initialEntry={entry} onClose={onClose} />
+      )}
     </Sheet>
   );
 }

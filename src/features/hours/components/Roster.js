@@ -46,6 +46,7 @@ function HoursPerMarkCard({ hours, onChange }) {
 export function Roster({ occurrence, attendance, onRefresh }) {
   const [search, setSearch] = useState('');
   const [adjustedHours, setAdjustedHours] = useState();
+  const [markedUserIds, setMarkedUserIds] = useState([]);
   const { haptics } = useAdapters();
   const requestConfirmation = useConfirmation();
   const entrySheet = useItemSheet();
@@ -56,13 +57,14 @@ export function Roster({ occurrence, attendance, onRefresh }) {
   const hoursPerMark = adjustedHours ?? attendance.defaultHours;
 
   async function toggleMember(member) {
-    const { entry, isSaving } = member;
+    const { userId, entry, isSaving } = member;
     if (isSaving) return;
-    // A second tap would not bring other hours back.
-    const hasOtherHours = entry !== null && entry.hours !== hoursPerMark;
-    if (hasOtherHours && !(await requestConfirmation(createRemovalConfirmation(entry)))) return;
+    // Any other removal asks, since a poll can show another recorder's mark just before the tap.
+    const isUndo = markedUserIds.includes(userId) && entry?.hours === hoursPerMark;
+    if (entry && !isUndo && !(await requestConfirmation(createRemovalConfirmation(entry)))) return;
 
     haptics.playSelection();
+    setMarkedUserIds((ids) => (entry ? ids.filter((id) => id !== userId) : [...ids, userId]));
     toggleMark({ ...member, hours: adjustedHours });
   }
 
