@@ -34,7 +34,7 @@ export function usePosterUpload(calendarId, onUploaded) {
     setProgress(0);
     mutation.mutate(pickedFile, {
       onSuccess({ posterUrl }) {
-        reportSuccess();
+        reportSuccess('Poster added');
         onUploaded(posterUrl);
       },
       onError: () => reportFailure(),
