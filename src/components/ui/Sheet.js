@@ -21,7 +21,7 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { SetSheetGuardCountContext, useGuardedClose } from './useSheetCloseGuard';
 
 const MAX_SHEET_WIDTH = 560;
-const TOP_MARGIN = 12;
+const TOP_MARGIN_RATIO = 0.015;
 const ANIMATION_CONFIG = { duration: 250 };
 
 export const InsideSheetContext = createContext(false);
@@ -110,8 +110,8 @@ function SheetScrollView({ children }) {
 }
 
 /**
- * On rotation, the library misplaces an open sheet whose `topInset` changes or whose new position
- * is exactly 0. TOP_MARGIN therefore limits the height instead of adding to `topInset`.
+ * On rotation, the library misplaces an open sheet whose `topInset` changes, or whose new position
+ * is 0 or equal to the old one. The top margin therefore limits the height, and varies with it.
  */
 function useSheetBounds(isOpen) {
   const { width, height } = useWindowDimensions();
@@ -121,7 +121,7 @@ function useSheetBounds(isOpen) {
 
   return {
     topInset,
-    maxDynamicContentSize: height - Math.max(topInset, currentInset) - TOP_MARGIN,
+    maxDynamicContentSize: height - Math.max(topInset, currentInset) - height * TOP_MARGIN_RATIO,
     style: { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) },
   };
 }
