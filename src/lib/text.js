@@ -1,3 +1,9 @@
+/** Alphabetical order, ignoring case and accents: "Bethel No. 7" before "Bethel No. 42". */
+export const { compare: compareText } = new Intl.Collator('en-US', {
+  numeric: true,
+  sensitivity: 'base',
+});
+
 /** "1 event", "3 events". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;

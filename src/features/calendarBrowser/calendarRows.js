@@ -1,11 +1,11 @@
 import { getGroupEdges, groupBy } from '../../lib/collections';
 import { splitSearchWords } from '../../lib/search';
+import { compareText } from '../../lib/text';
 import { ORGANIZATIONS } from '../calendars/organizations';
 import { getDistanceMiles } from '../places/distance';
 
 export const FOLLOWED_SCOPE = 'followed';
 
-const { compare: compareText } = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' });
 // As a search, it means the state and not every DeMolay chapter.
 const DELAWARE_CODE = 'de';
 const SYNONYM_GROUPS = [

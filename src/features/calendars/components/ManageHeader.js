@@ -3,12 +3,12 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { useCalendar } from '../api';
 
 /** The header of a Manage screen, under the calendar's name. */
-export function ManageHeader({ calendarId, ...headerProps }) {
+export function ManageHeader({ calendarId, hasOfflineBar = true, ...headerProps }) {
   const { data: calendar } = useCalendar(calendarId);
   return (
     <>
       <ScreenHeader overline={calendar?.name ?? 'Chapter'} {...headerProps} />
-      <OfflineChangesBar />
+      {hasOfflineBar && <OfflineChangesBar />}
     </>
   );
 }
