@@ -112,15 +112,16 @@ export async function listActiveCalendarIds(client, userId) {
   return rows.map((row) => row.id);
 }
 
-/** Combines the blocks and the latest rejection of a user and of their guardians. */
-export async function getFamilyRejection(client, { calendarId, userId }) {
+/** Returns whether the user or the caller is blocked, and the family's latest rejection. */
+export async function getFamilyRejection(client, caller, { calendarId, userId }) {
   const { rows } = await client.query(
-    `select bool_or(is_blocked) as "isBlocked", max(rejected_at) as "rejectedAt"
+    `select bool_or(is_blocked and user_id in ($2, $3)) as "isBlocked",
+       max(rejected_at) as "rejectedAt"
      from memberships
      where calendar_id = $1 and user_id in (
        select $2::uuid union all select guardian_id from guardianships where dependent_id = $2
      )`,
-    [calendarId, userId],
+    [calendarId, userId, caller.userId],
   );
   return rows[0];
 }

@@ -30,7 +30,7 @@ export async function joinCalendar(client, caller, { calendarId, userId, note, i
   if (membership?.status === 'active') return { status: 'active' };
 
   // A guardian's rejection counts, because the guardian gains access through the dependent.
-  const rejection = await getFamilyRejection(client, member);
+  const rejection = await getFamilyRejection(client, caller, member);
   if (rejection.isBlocked) {
     throw new ForbiddenError('JOIN_BLOCKED', `User ${userId} is blocked on calendar ${calendarId}`);
   }
