@@ -11,10 +11,12 @@ import {
 } from '../support/fixtures.js';
 import {
   findOwnMembership,
+  findPresetRole,
   getMembershipUrl,
   grantMemberPermissions,
   listCalendarItems,
 } from '../support/membershipFixtures.js';
+import { CURRENT_TERM } from '../support/officeFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -38,6 +40,16 @@ test('manageMembers shows names without contact details', async () => {
   const [{ displayName, email, phone, isAdult }] = await listMembers(member, calendarId);
 
   assert.deepEqual([displayName, email, phone, isAdult], ['Ada Advisor', null, null, null]);
+});
+
+test('a member is listed with the role of their current office', async () => {
+  const fixture = await createCalendarFixture(server);
+  const { calendarId, advisor, member } = fixture;
+  await insertInstallationRecord(server.pool, { calendarId, userId: member.id, ...CURRENT_TERM });
+
+  const [, { officeRoleIds }] = await listMembers(advisor, calendarId);
+
+  assert.deepEqual(officeRoleIds, [(await findPresetRole(server, fixture, 'officer')).id]);
 });
 
 test('the member list omits a deleted account', async () => {

@@ -14,18 +14,20 @@ export async function listActiveMembers(client, { calendarId, now, afterKey, lim
          where mr.calendar_id = $1 and mr.user_id = u.id
          order by cardinality(r.permissions) desc, r.name
        ) as roles,
-       array(
-         select o.title
-         from installations i
-         join offices o on o.id = i.office_id
-         where i.calendar_id = $1 and i.user_id = u.id
-           and ($2::timestamptz at time zone c.time_zone)::date between i.term_start and i.term_end
-         order by o.sort_order
-       ) as "officeTitles"
+       coalesce(held.titles, '{}') as "officeTitles",
+       coalesce(held.role_ids, '{}') as "officeRoleIds"
      from effective_permissions($2) p
      join memberships m on m.calendar_id = p.calendar_id and m.user_id = p.user_id
      join calendars c on c.id = p.calendar_id
      join users u on u.id = p.user_id
+     cross join lateral (
+       select array_agg(o.title order by o.sort_order) as titles,
+         array_agg(distinct o.role_id) filter (where o.role_id is not null) as role_ids
+       from installations i
+       join offices o on o.id = i.office_id
+       where i.calendar_id = $1 and i.user_id = u.id
+         and ($2::timestamptz at time zone c.time_zone)::date between i.term_start and i.term_end
+     ) held
      where p.calendar_id = $1 and u.deleted_at is null
        and ($3::text is null or (u.display_name, u.id) > ($3, $4::uuid))
      order by u.display_name, u.id limit $5`,

@@ -23,6 +23,7 @@ export const memberSchema = contactSchema
     isAdvisor: z.boolean(),
     roles: z.array(z.object({ id: idSchema, name: z.string(), isDefault: z.boolean() })),
     officeTitles: z.array(z.string()),
+    officeRoleIds: z.array(idSchema).describe('The roles of the offices held today.'),
     joinedAt: instantSchema.nullable(),
   })
   .meta({

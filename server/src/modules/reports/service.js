@@ -1,4 +1,5 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
+import { formatVenue, joinDetails } from '../../lib/text.js';
 import { getCalendar } from '../calendars/service.js';
 import { lockOccurrence } from '../occurrences/service.js';
 import { requireAdmin } from '../permissions/service.js';
@@ -13,14 +14,14 @@ import {
 
 const MAX_OPEN_REPORT_COUNT = 20;
 
-async function saveReport(client, caller, { contentLines, ...report }) {
+async function saveReport(client, caller, { paragraphs, ...report }) {
   if ((await countOpenReports(client, caller.userId)) >= MAX_OPEN_REPORT_COUNT) {
     throw new ConflictError(
       'REPORT_LIMIT_REACHED',
       `Caller has the maximum of ${MAX_OPEN_REPORT_COUNT} open reports`,
     );
   }
-  const content = contentLines.filter(Boolean).join('\n');
+  const content = paragraphs.filter(Boolean).join('\n\n');
   const isNew = await upsertReport(client, caller, { ...report, content });
   if (isNew) await notifyAdminsOfReport(client, caller, report);
 }
@@ -30,27 +31,24 @@ export async function reportCalendar(client, caller, report) {
   await saveReport(client, caller, {
     ...report,
     title: calendar.name,
-    contentLines: [calendar.description, calendar.meetingSchedule, calendar.address],
+    paragraphs: [calendar.description, calendar.meetingSchedule, calendar.address],
   });
 }
 
 export async function reportEvent(client, caller, report) {
   const occurrence = await lockOccurrence(client, caller, report.occurrenceId);
-  const listVenueLines = ({ venue }) => [venue?.name, venue?.address];
-
   await saveReport(client, caller, {
     ...report,
     calendarId: occurrence.calendarId,
     eventId: occurrence.eventId,
     title: occurrence.title,
     posterId: parsePosterId(occurrence.posterUrl),
-    contentLines: [
+    paragraphs: [
       occurrence.description,
-      ...listVenueLines(occurrence),
-      ...(occurrence.agendaSessions ?? []).flatMap((agendaSession) => [
-        agendaSession.title,
-        ...listVenueLines(agendaSession),
-      ]),
+      formatVenue(occurrence.venue),
+      ...(occurrence.agendaSessions ?? []).map(({ title, venue }) =>
+        joinDetails(title, formatVenue(venue)),
+      ),
     ],
   });
 }
