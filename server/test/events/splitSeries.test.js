@@ -189,3 +189,16 @@ test('a part whose only date was deleted does not block an edit of all dates', a
 
   assert.deepEqual(await editor.listValues('title'), ['Meeting', 'Meeting', 'Meeting']);
 });
+
+test('the earlier part keeps its last date when it moves to a later weekday', async () => {
+  const { editor, dates } = await createSplitSeries();
+
+  await editor.saveEdit(dates[0], 'all', { rrule: dates[0].rrule.replace('BYDAY=TU', 'BYDAY=WE') });
+
+  assert.deepEqual(await editor.listValues('startDate'), [
+    '2027-03-03',
+    '2027-03-10',
+    '2027-03-16',
+    '2027-03-23',
+  ]);
+});

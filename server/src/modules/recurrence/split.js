@@ -1,10 +1,10 @@
 import { addDays, countDaysBetween } from '../../lib/time.js';
 import { formatRuleParts, listRuleDates, parseRuleParts } from './rules.js';
 
-function endRuleOn(rrule, lastDate) {
+function endRuleOn(rrule, untilDate) {
   const parts = parseRuleParts(rrule);
   parts.delete('COUNT');
-  return formatRuleParts(parts.set('UNTIL', lastDate.replaceAll('-', '')));
+  return formatRuleParts(parts.set('UNTIL', untilDate.replaceAll('-', '')));
 }
 
 function reduceRuleCount(rrule, usedCount) {
@@ -14,8 +14,8 @@ function reduceRuleCount(rrule, usedCount) {
 }
 
 /**
- * Divides a series into `earlier`, which ends before `splitDate`, and `later`. Together they
- * produce the dates of `event`. Returns null if the series has no date before `splitDate`.
+ * Divides a series into `earlier`, which ends the day before `splitDate`, and `later`. Together
+ * they produce the dates of `event`. Returns null if the series has no date before `splitDate`.
  */
 export function splitSeries(event, splitDate) {
   const toDate = splitDate > event.expandedUntil ? splitDate : event.expandedUntil;
@@ -26,7 +26,7 @@ export function splitSeries(event, splitDate) {
   const lastDate = dates[earlierCount - 1];
   const startDate = dates[earlierCount] ?? splitDate;
   return {
-    earlier: { rrule: endRuleOn(event.rrule, lastDate), lastDate },
+    earlier: { rrule: endRuleOn(event.rrule, addDays(splitDate, -1)), lastDate },
     later: {
       rrule: reduceRuleCount(event.rrule, earlierCount),
       startDate,
