@@ -100,7 +100,7 @@ test('a new repeat for a series that was split', async ({ device, server }) => {
   await captureScreen(device, 'editor-repeat-weekly');
   await device.pressButton('Done');
   await device.pressButton('Publish');
-  await captureWhenVisible(device, 'Some dates keep their days', 'editor-retained-rules');
+  await captureWhenVisible(device, 'Some dates won’t move', 'editor-retained-rules');
 
   await device.launchApp(path);
   await captureWhenVisible(device, 'You have unpublished changes', 'editor-resumed');

@@ -30,7 +30,7 @@ export function DateTimePill({ mode, label, value, onChange }) {
 
   return (
     <DateTimeInput mode={mode} value={value} label={`${text}, ${label}`} onChange={onChange}>
-      <View className="min-h-[36px] justify-center rounded-full bg-surface-muted px-3.5">
+      <View className="min-h-[36px] min-w-[86px] items-center justify-center rounded-full bg-surface-muted px-3.5 py-1">
         <Text variant="caption" weight="semibold">
           {text}
         </Text>

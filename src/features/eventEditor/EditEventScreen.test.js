@@ -227,3 +227,19 @@ test('one date is deleted after a confirmation', async () => {
 
   expect(api.listCalls('deleteOccurrence')[0].params).toMatchObject({ scope: 'this' });
 });
+
+test('a deletion that is answered after its screen was left closes no other screen', async () => {
+  const { api } = await openActions();
+  let sendResponse;
+  api.setHandler('deleteOccurrence', () => new Promise((resolve) => (sendResponse = resolve)));
+  await pressButton('Delete');
+  await pressButton('Delete this event');
+  await pressButton('Close');
+  await act(async () => router.push(`/events/${event.id}/edit`));
+  await screen.findByLabelText('Title');
+
+  sendResponse();
+  await screen.findByText('Deleted');
+
+  expect(screen.getByLabelText('Title')).toBeVisible();
+});

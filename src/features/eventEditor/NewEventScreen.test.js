@@ -64,6 +64,17 @@ test('another frequency keeps the skipped months', async () => {
   expect(screen.getByRole('checkbox', { name: /^Jul/ })).toBeChecked();
 });
 
+test('an end date meant for the whole series is pointed out', async () => {
+  await launchNewEvent();
+  await pressButton('Does not repeat');
+  await pressControl('radio', 'Weekly');
+  await pressButton('Done');
+
+  await pickDateTime(/End date/, '2027-03-31');
+
+  expect(screen.getByText(/^Each time it repeats, this will last 30 days/)).toBeVisible();
+});
+
 test('an end before the start is reported before publishing', async () => {
   await launchNewEvent();
 

@@ -16,7 +16,7 @@ export function createDropConfirmation(droppedDates) {
 
   return {
     title: `This cancels ${formatCount(droppedDates.length, 'date')}`,
-    message: `Dates that people answered or saved will show as cancelled, and their RSVPs are kept.\n\n${dates.join('\n')}`,
+    message: `Dates that people answered or saved will show as cancelled. RSVPs are kept.\n\n${dates.join('\n')}`,
     confirmLabel: 'Publish anyway',
     cancelLabel: 'Keep editing',
     isDestructive: true,

@@ -8,8 +8,8 @@ export function createRuleConfirmation(retainedRules) {
     joinDetails(`From ${formatDateWithYear(nextDate, 'MMM d')}`, describeRule(rrule)),
   );
   return {
-    title: 'Some dates keep their days',
-    message: `An earlier edit gave these dates a repeat of their own. To change it too, edit one of them.\n\n${lines.join('\n')}`,
+    title: 'Some dates won’t move',
+    message: `An earlier edit gave them their own repeat. To change it, edit one of them.\n\n${lines.join('\n')}`,
     confirmLabel: 'Publish anyway',
     cancelLabel: 'Keep editing',
   };

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useApi } from '../../api/SessionProvider';
@@ -56,6 +56,7 @@ function createDeleteConfirmation(occurrence, scope) {
 export function useOccurrenceActions(occurrence, { onDone, onDeleted }) {
   const { id: occurrenceId, eventId, calendarId } = occurrence;
   const api = useApi();
+  const navigation = useNavigation();
   const refreshEvents = useRefreshEvents(calendarId);
   const requestConfirmation = useConfirmation();
   const { reportSuccess, reportFailure } = useFeedback();
@@ -66,7 +67,8 @@ export function useOccurrenceActions(occurrence, { onDone, onDeleted }) {
     try {
       await request;
       reportSuccess(messages.success);
-      onSuccess?.();
+      // The user may have left while the request was in progress.
+      if (navigation.isFocused()) onSuccess?.();
     } catch (error) {
       reportFailure(getErrorMessage(error, ERROR_MESSAGES));
     }

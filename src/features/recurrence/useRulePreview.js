@@ -9,19 +9,18 @@ export const RULE_ERROR_MESSAGES = {
   INVALID_RULE: 'Trestle can’t repeat an event that way. Choose another pattern.',
 };
 
-function describePreview({ data, isError }, dateCount) {
+function describePreview({ data, isError }, dateCount, excludedDates = []) {
   if (isError) return 'Dates show when you’re online.';
   if (!data) return 'Checking dates…';
-  if (data.dates.length === 0) return 'No dates are left.';
-
   const dates = data.dates
+    .filter((date) => !excludedDates.includes(date))
     .slice(0, dateCount)
     .map((date) => formatDateWithYear(date, 'MMM d').replace(',', ''));
-  return `Next: ${dates.join(', ')}`;
+  return dates.length > 0 ? `Next: ${dates.join(', ')}` : 'No dates are left.';
 }
 
 /** Asks the server for a rule's next dates. Returns `{ summary }` or `{ error }`, as user text. */
-export function useRulePreview({ rrule, startDate, timeZone }, dateCount) {
+export function useRulePreview({ rrule, startDate, timeZone, excludedDates }, dateCount) {
   const api = useApi();
   const body = { rrule, startDate, timeZone };
   const query = useQuery({
@@ -33,5 +32,5 @@ export function useRulePreview({ rrule, startDate, timeZone }, dateCount) {
   if (!rrule) return {};
 
   const error = RULE_ERROR_MESSAGES[query.error?.code];
-  return error ? { error } : { summary: describePreview(query, dateCount) };
+  return error ? { error } : { summary: describePreview(query, dateCount, excludedDates) };
 }

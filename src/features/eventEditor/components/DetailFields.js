@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../lib/limits';
 import { PosterField } from '../../posters/components/PosterField';
@@ -72,22 +73,27 @@ export function EventPosterField() {
   );
 }
 
-/** One date cannot change it, but shows it, so that nobody makes a home address public unawares. */
+/** With `isSingleDate` it is read-only, and still shows whether a new address will be public. */
 export function VisibilityField({ isSingleDate }) {
   const isMembersOnly = useEditorState(({ fields }) => fields.visibility === 'members');
   const { changeFields } = useEditorActions();
   return (
-    <RowGroup>
-      <SwitchRow
-        icon="lock-closed-outline"
-        title="Members only"
-        subtitle={
-          isSingleDate ? 'Can’t be changed for one date' : 'Hide it from guests and followers'
-        }
-        isDisabled={isSingleDate}
-        isOn={isMembersOnly}
-        onChange={(isOn) => changeFields({ visibility: isOn ? 'members' : 'public' })}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="lock-closed-outline"
+          title="Members only"
+          subtitle="Hide it from guests and followers"
+          isDisabled={isSingleDate}
+          isOn={isMembersOnly}
+          onChange={(isOn) => changeFields({ visibility: isOn ? 'members' : 'public' })}
+        />
+      </RowGroup>
+      {isSingleDate && (
+        <Text variant="caption" color="text-muted" className="px-1">
+          This can’t be changed for just one date.
+        </Text>
+      )}
+    </>
   );
 }

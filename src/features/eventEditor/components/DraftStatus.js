@@ -7,7 +7,7 @@ import { selectIsDirty, useEditorState } from '../editorStore';
 export function DraftStatus({ savedFields }) {
   const isDirty = useEditorState(selectIsDirty);
   const isSaved = useEditorState(({ fields }) => fields === savedFields);
-  const savedLabel = useLayout().isCompact ? 'Saved' : 'Draft saved';
+  const savedLabel = useLayout().isCompact ? 'Draft' : 'Draft saved';
   if (!isDirty) return null;
 
   return (

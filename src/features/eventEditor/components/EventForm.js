@@ -9,8 +9,8 @@ import { EditorStoreContext, useEditorState } from '../editorStore';
 import { AgendaSection } from './AgendaSection';
 import { DescriptionField, EventPosterField, TitleField, VisibilityField } from './DetailFields';
 import { HistoryButtons } from './HistoryButtons';
-import { PastDateBanner } from './PastDateBanner';
 import { ScheduleFields } from './ScheduleFields';
+import { ScheduleWarning } from './ScheduleWarning';
 import { TypeField } from './TypeField';
 import { VenueField } from './VenueField';
 
@@ -25,7 +25,7 @@ const EventFields = memo(function EventFields({ isSuggestion }) {
       <TypeField />
       <Section title="When">
         <ScheduleFields canRepeat={!isSingleDate} />
-        <PastDateBanner />
+        <ScheduleWarning />
       </Section>
       <Section title="Where">
         <VenueField />

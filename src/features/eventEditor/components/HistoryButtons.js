@@ -1,8 +1,9 @@
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
+import { useAdapters } from '../../../adapters/context';
 import { IconButton } from '../../../components/ui/IconButton';
 
 export function HistoryButtons({ store, isDisabled }) {
+  const { screenReader } = useAdapters();
   const canUndo = useStore(store.temporal, ({ pastStates }) => pastStates.length > 0);
   const canRedo = useStore(store.temporal, ({ futureStates }) => futureStates.length > 0);
   const { undo, redo } = store.temporal.getState();
@@ -10,7 +11,7 @@ export function HistoryButtons({ store, isDisabled }) {
   function stepHistory(applyStep, announcement) {
     applyStep();
     store.setState({ errors: {} });
-    AccessibilityInfo.announceForAccessibility(announcement);
+    screenReader.announceMessage(announcement);
   }
 
   return (

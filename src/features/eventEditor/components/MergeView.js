@@ -75,7 +75,7 @@ function explainMerge({ editorName, storedChanges, conflicts }) {
   if (storedChanges.length + conflicts.length === 0) {
     return `${name} changed, cancelled or restored a date of this event while you were editing. Publishing keeps that too.`;
   }
-  return `${name} published changes while you were editing. Changes to different things are all kept.`;
+  return `${name} published changes while you were editing. They’ll be merged with yours.`;
 }
 
 /** Shows the API's merge preview. Calls `onApply({ resolutions, shouldPublish })`. */

@@ -21,7 +21,7 @@ function FirstDayRow({ sessions, onChange }) {
   return (
     <ListRow
       title="First day"
-      subtitle="Every session moves with it"
+      subtitle="Moves every session"
       trailing={
         <DateTimePill
           mode="date"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -45,6 +45,7 @@ function VenueSuggestions({ calendarId, venue, onSelect }) {
 /** Calls `onChange(venue, inputKey)`, where `inputKey` names the control that made the change. */
 export function VenueInputs({ calendarId, venue, isInitiallyExpanded = false, onChange }) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const addressRef = useRef(null);
   const errors = validateVenue(venue);
   return (
     <>
@@ -55,11 +56,14 @@ export function VenueInputs({ calendarId, venue, isInitiallyExpanded = false, on
         error={errors.name}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => addressRef.current.focus()}
         onFocus={() => setIsExpanded(true)}
         onChangeText={(name) => onChange({ ...venue, name }, 'venueName')}
       />
       <AddressField
+        ref={addressRef}
         value={venue.address}
         error={errors.address}
         onChangeText={(address) => onChange({ ...venue, address }, 'venueAddress')}

@@ -5,6 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { ChipSelect } from '../../../components/ui/Chip';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { useLayout } from '../../../theme/useLayout';
 import { useCalendar } from '../../calendars/api';
 import { useCalendarDrafts } from '../../eventEditor/drafts';
 
@@ -22,13 +23,14 @@ export function AddEventsButton({ calendarId, method, ...props }) {
 
 export function ManageEventsHeader({ calendarId, tab, onTabChange }) {
   const { data: calendar } = useCalendar(calendarId);
+  const { isCompact } = useLayout();
   const draftCount = useCalendarDrafts(calendarId).length;
   const tabLabels = {
     upcoming: 'Upcoming',
     past: 'Past',
     drafts: draftCount > 0 ? `Drafts · ${draftCount}` : 'Drafts',
   };
-  const buttonProps = { calendarId, tone: 'surface', className: 'grow' };
+  const buttonProps = { calendarId, tone: 'surface', className: isCompact ? 'grow' : 'flex-1' };
 
   return (
     <>

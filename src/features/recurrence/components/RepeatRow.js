@@ -7,16 +7,16 @@ import { RepeatForm } from './RepeatForm';
 
 const PREVIEW_DATE_COUNT = 3;
 
-export function RepeatRow({ rrule, startDate, timeZone, onChange }) {
+export function RepeatRow({ rrule, startDate, timeZone, excludedDates, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const preview = useRulePreview({ rrule, startDate, timeZone }, PREVIEW_DATE_COUNT);
+  const preview = useRulePreview({ rrule, startDate, timeZone, excludedDates }, PREVIEW_DATE_COUNT);
   const closeSheet = () => setIsOpen(false);
 
   return (
     <>
       <ListRow
         title={rrule ? describeRule(rrule) : 'Does not repeat'}
-        subtitle={preview.error ?? preview.summary}
+        subtitle={preview.error ? 'Needs fixing' : preview.summary}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Repeat" isOpen={isOpen} onClose={closeSheet}>
