@@ -68,6 +68,7 @@ test('attendance before the event', async ({ device, server }) => {
 
 for (const [login, name, text] of [
   ['member', 'hours-own', 'History'],
+  ['guardian', 'hours-family', 'History'],
   ['newUser', 'hours-own-empty', 'No hours yet'],
 ]) {
   test(`the service hours of ${login}`, async ({ device, server }) => {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../adapters/context';
 import { Button } from '../../components/ui/Button';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
@@ -13,11 +13,12 @@ import { MAX_PASTED_TEXT_LENGTH } from './limits';
 import { usePastedText, useReviewActions } from './reviewStore';
 import { useFindEvents } from './useFindEvents';
 
-const TEXT_AREA_STYLE = { minHeight: 240, maxHeight: 300 };
+// About the space that the keyboard and the footer leave.
+const TEXT_AREA_HEIGHT_RATIO = 0.32;
 const PLACEHOLDER = [
-  'Car Wash, Apr 10, 9am-1pm at Fareway',
-  'Stated Meeting, 2nd & 4th Mondays, 7pm',
-  'Campout Jul 30 - Aug 1',
+  'For example:',
+  'Car Wash, Apr 10, 9am at Fareway',
+  'Meeting, 2nd Mondays, 7pm',
 ].join('\n');
 const SEARCH_OPTIONS = {
   fetchPreview: fetchPastePreview,
@@ -66,6 +67,7 @@ function PasteForm({ calendar }) {
   const text = usePastedText(batch);
   const { setText } = useReviewActions(batch);
   const search = useFindEvents(batch, SEARCH_OPTIONS);
+  const textAreaHeight = useWindowDimensions().height * TEXT_AREA_HEIGHT_RATIO;
   const isTooLong = text.length > MAX_PASTED_TEXT_LENGTH;
 
   function changeText(value) {
@@ -92,7 +94,7 @@ function PasteForm({ calendar }) {
         error={isTooLong ? formatLengthError(MAX_PASTED_TEXT_LENGTH) : undefined}
         autoComplete="off"
         autoCorrect={false}
-        style={TEXT_AREA_STYLE}
+        style={{ height: textAreaHeight, maxHeight: textAreaHeight }}
         onChangeText={changeText}
       />
     </SourceScreen>

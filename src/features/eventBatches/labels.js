@@ -8,6 +8,10 @@ import { completeSchedule } from './drafts';
 
 export const SOURCE_NAMES = { paste: 'Smart paste', import: 'Import' };
 
+export const TYPE_LABELS = Object.fromEntries(
+  Object.entries(EVENT_TYPES).map(([type, { label }]) => [type, label]),
+);
+
 const WARNINGS = {
   LIKELY_DUPLICATE: {
     label: 'May be a duplicate',
@@ -96,15 +100,15 @@ function formatDates(fields) {
     : formatDateWithYear(startDate, 'EEE, MMM d');
 }
 
-/** "Sat, Apr 10 · 9:00 AM – 1:00 PM · Fundraiser", with the repeat and visibility below. */
+/** "Sat, Apr 10 · 9:00 AM – 1:00 PM · Fundraiser", with the repeat and the venue below. */
 export function summarizeDraft({ fields }, calendarTimeZone) {
-  const { allDay, startTime, endTime, rrule, type, timeZone } = fields;
+  const { allDay, startTime, endTime, rrule, type, timeZone, venue, visibility } = fields;
   const zoneName = !allDay && timeZone !== calendarTimeZone && getTimeZoneName(timeZone);
   const times = allDay ? 'All day' : formatTimeRange({ startTime, endTime: endTime ?? startTime });
   const summary = joinDetails(formatDates(fields), times, zoneName, EVENT_TYPES[type].label);
-  const options = joinDetails(
-    rrule && describeRule(rrule),
-    fields.visibility === 'members' && 'Members only',
+  const venueLine = joinDetails(
+    venue.name || venue.address,
+    visibility === 'members' && 'Members only',
   );
-  return options ? `${summary}\n${options}` : summary;
+  return [summary, rrule && describeRule(rrule), venueLine].filter(Boolean).join('\n');
 }

@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useAccount } from '../../api/SessionProvider';
-import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
+import { NoticeScreen } from '../../components/ui/NoticeScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { SignInPromptScreen } from '../../components/ui/SignInPrompt';
 import { useNow } from '../../lib/useNow';
@@ -13,7 +13,7 @@ const CLOSED_STATES = {
   scheduled: {
     icon: 'time',
     title: 'Not started yet',
-    message: 'You can take attendance once this event starts.',
+    message: 'Attendance opens when the event starts.',
   },
   cancelled: {
     icon: 'close-circle',
@@ -44,5 +44,11 @@ export function AttendanceScreen() {
   }
   if (!occurrence) return <QueryFallbackScreen query={query} />;
   if (isAttendanceOpen(occurrence, now)) return <OpenAttendance occurrence={occurrence} />;
-  return <EmptyStateScreen {...CLOSED_STATES[occurrence.status]} />;
+  return (
+    <NoticeScreen
+      {...CLOSED_STATES[occurrence.status]}
+      actionLabel="See event"
+      onAction={() => router.dismissTo(`/occurrences/${occurrence.id}`)}
+    />
+  );
 }

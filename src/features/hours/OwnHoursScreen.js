@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../api/SessionProvider';
+import { Button } from '../../components/ui/Button';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
@@ -76,6 +77,7 @@ function PersonHours({ people, updatedAt }) {
       header={header}
       hasCalendarNames={person.calendars.length > 1}
       emptyMessage="Hours show up here when the chapter takes attendance at a service event."
+      emptyAction={<Button label="See events" onPress={() => router.dismissTo('/')} />}
     />
   );
 }

@@ -37,7 +37,8 @@ export function usePosterUpload(calendarId, onUploaded) {
         reportSuccess('Poster added');
         onUploaded(posterUrl);
       },
-      onError: () => reportFailure(),
+      // The field, which gives the cause, may be scrolled out of view by now.
+      onError: () => reportFailure('The poster wasn’t added.'),
     });
   }
 

@@ -44,6 +44,10 @@ export function openDraft(account, target, event) {
   return { store, deleteDraft };
 }
 
+export function useSuggestionDraftCount() {
+  return useStoreState((drafts) => Object.values(drafts).filter(Boolean).length);
+}
+
 /** Returns those of `targets` that have a draft on this device. */
 export function useDraftTargets(targets) {
   const drafts = useStoreState((state) => state);

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
+import { ChipSelect } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../lib/limits';
-import { TypeChips } from '../../eventEditor/components/TypeField';
-import { listWarningMessages } from '../labels';
+import { listWarningMessages, TYPE_LABELS } from '../labels';
 import { DraftOptions } from './DraftOptions';
 import { EndFields, StartFields } from './DraftScheduleFields';
 
@@ -30,7 +30,12 @@ function TitleFields({ draft: { fields, errors }, onChange }) {
         returnKeyType="done"
         onChangeText={(title) => onChange({ title })}
       />
-      <TypeChips value={fields.type} onChange={(type) => onChange({ type })} />
+      <ChipSelect
+        label="Event type"
+        labels={TYPE_LABELS}
+        value={fields.type}
+        onChange={(type) => onChange({ type })}
+      />
     </>
   );
 }
@@ -59,7 +64,7 @@ function DetailFields({ draft, onChange }) {
         value={fields.venue.address}
         error={errors.address}
         autoCapitalize="words"
-        autoComplete="street-address"
+        autoComplete="off"
         returnKeyType="done"
         onChangeText={(address) => onChange({ venue: { ...fields.venue, address } })}
       />
@@ -83,12 +88,12 @@ export function DraftForm(props) {
     !draft.errors.startDate || Boolean(draft.errors.title),
   );
   const { sourceText } = draft.parsedDraft;
-  const warningText = listWarningMessages(draft).join('\n');
-
   return (
     <View className="gap-3 p-4">
       {Boolean(sourceText) && <SourceQuote text={sourceText} />}
-      {Boolean(warningText) && <Banner icon="warning" message={warningText} />}
+      {listWarningMessages(draft).map((message) => (
+        <Banner key={message} icon="warning" message={message} />
+      ))}
       {hasAllFields && <TitleFields {...props} />}
       <StartFields {...props} />
       {hasAllFields && <EndFields {...props} />}

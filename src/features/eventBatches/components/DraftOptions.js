@@ -56,6 +56,7 @@ export function DraftOptions({ draft, onChange }) {
             rrule={fields.rrule}
             startDate={fields.startDate}
             timeZone={fields.timeZone}
+            excludedDates={draft.parsedDraft.excludedDates}
             onChange={(rrule) => onChange({ rrule })}
           />
         )}

@@ -10,6 +10,7 @@ import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { navigateBack } from '../../../lib/navigation';
+import { useLayout } from '../../../theme/useLayout';
 import { closeReview } from '../links';
 import { listReviewRows } from '../reviewRows';
 import { useReviewActions } from '../reviewStore';
@@ -62,6 +63,8 @@ function DiscardButton({ onDiscard }) {
 
 function CreateBar({ creation }) {
   const isOffline = useIsOffline();
+  const { isCompact } = useLayout();
+  const hasCaption = !creation.errorMessage && (isOffline || !isCompact);
   return (
     <>
       <SubmitButton
@@ -70,9 +73,13 @@ function CreateBar({ creation }) {
         isDisabled={creation.selectedCount === 0}
         onPress={creation.createDrafts}
       />
-      <Text variant="caption" color="text-muted" className="text-center">
-        {isOffline ? 'Connect to create these events.' : 'Nothing is created until you tap Create.'}
-      </Text>
+      {hasCaption && (
+        <Text variant="caption" color="text-muted" className="text-center">
+          {isOffline
+            ? 'Connect to create these events.'
+            : 'Nothing is created until you tap Create.'}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,9 +1,16 @@
 import { useController } from 'react-hook-form';
+import { useAdapters } from '../../../adapters/context';
 import { DateTimeField } from '../../../components/ui/DateTimeField';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { IconButton } from '../../../components/ui/IconButton';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
-import { HOURS_STEP, MAX_ENTRY_HOURS, MIN_HOURS_BY_SOURCE, parseHours } from '../entries';
+import {
+  formatHours,
+  HOURS_STEP,
+  MAX_ENTRY_HOURS,
+  MIN_HOURS_BY_SOURCE,
+  parseHours,
+} from '../entries';
 
 export function ActivityFields({ control }) {
   const {
@@ -17,7 +24,7 @@ export function ActivityFields({ control }) {
         control={control}
         name="title"
         label="Activity"
-        placeholder="Food drive"
+        placeholder="Like a food drive"
         characterLimit={MAX_NAME_LENGTH}
         returnKeyType="done"
       />
@@ -35,7 +42,12 @@ export function ActivityFields({ control }) {
 export function HoursField({ control, source }) {
   const { value, onChange } = useController({ control, name: 'hours' }).field;
   const stepCount = (parseHours(value) || 0) / HOURS_STEP;
-  const setStepCount = (count) => onChange(String(count * HOURS_STEP));
+  const { screenReader } = useAdapters();
+
+  function setStepCount(count) {
+    onChange(String(count * HOURS_STEP));
+    screenReader.announceMessage(formatHours(count * HOURS_STEP));
+  }
 
   return (
     <FormTextField

@@ -12,13 +12,16 @@ import { EntryRow } from './EntryRow';
 export function EntryListScreen({
   query,
   emptyMessage,
+  emptyAction,
   hasCalendarNames,
   onSelectEntry,
   ...props
 }) {
   const entries = query.data ?? [];
   const emptyState = query.data ? (
-    <EmptyState icon="time" title="No hours yet" message={emptyMessage} />
+    <EmptyState icon="time" title="No hours yet" message={emptyMessage}>
+      {emptyAction}
+    </EmptyState>
   ) : (
     <QueryFallback query={query} />
   );

@@ -14,6 +14,7 @@ import { TopBar } from '../../../components/ui/TopBar';
 import { useItemSheet } from '../../../components/ui/useItemSheet';
 import { formatDateWithYear } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
+import { useLayout } from '../../../theme/useLayout';
 import { filterMembersByName } from '../../members/search';
 import { useAttendanceMarks } from '../attendanceApi';
 import { createRemovalConfirmation, HOURS_STEP, MAX_ENTRY_HOURS } from '../entries';
@@ -22,9 +23,10 @@ import { EntrySheet } from './EntrySheet';
 import { RosterRow } from './RosterRow';
 
 function HoursPerMarkCard({ hours, onChange }) {
+  const { isCompact } = useLayout();
   return (
-    <Card className="flex-row items-center">
-      <View accessible className="flex-1 gap-0.5">
+    <Card className={isCompact ? 'flex-col items-start' : 'flex-row items-center'}>
+      <View accessible className="shrink grow gap-0.5">
         <Text variant="headline">Hours each</Text>
         <Text variant="caption" color="text-muted">
           For those you mark next

@@ -56,6 +56,7 @@ test('a failed upload keeps the draft and succeeds on retry', async () => {
   await fillField('Title', 'Car Wash');
   await chooseFile();
 
+  await screen.findByText('The poster wasn’t added.');
   await pressButton('Retry upload');
 
   expect(await screen.findByRole('img', { name: 'Poster preview' })).toBeVisible();

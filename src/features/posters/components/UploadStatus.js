@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { getErrorMessage, isTransientError } from '../../../api/errors';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
+import { IconButton } from '../../../components/ui/IconButton';
 import { IconCircle } from '../../../components/ui/IconCircle';
+import { RetryableError } from '../../../components/ui/RetryableError';
 import { Text } from '../../../components/ui/Text';
 import { UPLOAD_ERROR_MESSAGES } from '../messages';
 
@@ -13,20 +14,14 @@ export function UploadProgress({ progress, onCancel }) {
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconCircle icon="cloud-upload-outline" />
+        <IconCircle icon="cloud-upload-outline" tone="accentContainer" />
         <View className="flex-1 gap-0.5">
           <Text variant="headline">Uploading poster</Text>
           <Text variant="caption" color="text-muted">
             {percentage < 100 ? `${percentage}%` : 'Almost done'}
           </Text>
         </View>
-        <Button
-          label="Cancel"
-          accessibilityLabel="Cancel upload"
-          size="small"
-          tone="muted"
-          onPress={onCancel}
-        />
+        <IconButton icon="close" label="Cancel upload" tone="muted" onPress={onCancel} />
       </View>
       <View
         accessible
@@ -45,19 +40,7 @@ export function UploadProgress({ progress, onCancel }) {
 
 /** Offers Retry only where the same file may succeed. */
 export function UploadError({ error, onRetry }) {
-  return (
-    <View className="flex-row items-center justify-between gap-3">
-      <FieldError message={getErrorMessage(error, UPLOAD_ERROR_MESSAGES)} />
-      {isTransientError(error) && (
-        <Button
-          label="Retry"
-          accessibilityLabel="Retry upload"
-          icon="refresh"
-          size="small"
-          tone="surface"
-          onPress={onRetry}
-        />
-      )}
-    </View>
-  );
+  const message = getErrorMessage(error, UPLOAD_ERROR_MESSAGES);
+  if (!isTransientError(error)) return <FieldError message={message} />;
+  return <RetryableError message={message} accessibilityLabel="Retry upload" onPress={onRetry} />;
 }

@@ -3,9 +3,8 @@ import { SUGGESTIONS_KEY } from '../../../api/queryKeys';
 import { useIsOffline } from '../../../api/SessionProvider';
 import { useRefreshQueries } from '../../../api/useRefreshQueries';
 import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
-import { FieldError } from '../../../components/ui/FieldError';
 import { Icon } from '../../../components/ui/Icon';
+import { RetryableError } from '../../../components/ui/RetryableError';
 import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../lib/text';
 import { createDropConfirmation } from '../../eventEditor/dropConfirmation';
@@ -26,17 +25,11 @@ function DroppedDatesBanner({ droppedDates }) {
 function PreviewError({ error, isFetching }) {
   const refreshSuggestions = useRefreshQueries(SUGGESTIONS_KEY);
   return (
-    <View className="flex-row items-center justify-between gap-3">
-      <FieldError message={getReviewErrorMessage(error)} />
-      <Button
-        label="Retry"
-        icon="refresh"
-        size="small"
-        tone="surface"
-        isLoading={isFetching}
-        onPress={refreshSuggestions}
-      />
-    </View>
+    <RetryableError
+      message={getReviewErrorMessage(error)}
+      isLoading={isFetching}
+      onPress={refreshSuggestions}
+    />
   );
 }
 

@@ -9,7 +9,6 @@ import { useFeedback } from '../../../components/ui/useFeedback';
 import { DISCARD_CONFIRMATION } from '../../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../../lib/navigation';
 import { FormErrorSummary } from '../../eventEditor/components/FormErrorSummary';
-import { useCreateSuggestion } from '../api';
 import { selectHasInput, selectIsNoteTooLong } from '../drafts';
 import { CREATION_ERROR_MESSAGES } from '../labels';
 
@@ -20,11 +19,10 @@ const DISCARD_SUGGESTION_CONFIRMATION = {
   confirmLabel: 'Discard suggestion',
 };
 
-/** `draft` is the result of openDraft. */
-export function SendBar({ draft: { store, deleteDraft } }) {
+/** `draft` is the result of openDraft, and `creation` of useCreateSuggestion. */
+export function SendBar({ draft: { store, deleteDraft }, creation }) {
   const isUploading = useStore(store, (state) => state.isUploading);
   const isNoteTooLong = useStore(store, selectIsNoteTooLong);
-  const creation = useCreateSuggestion(store.getState().baseEvent.id);
   const isOffline = useIsOffline();
   const requestConfirmation = useConfirmation();
   const { reportSuccess, reportFailure } = useFeedback();

@@ -8,18 +8,17 @@ import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
-import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
-import { formatCount, joinDetails } from '../../../lib/text';
+import { joinDetails } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
 import { useHasPermission } from '../../currentUser/api';
-import { ChangeList } from '../../eventChanges/components/ChangeList';
 import { useSuggestion } from '../api';
 import { formatAge, formatScope } from '../labels';
 import { ApplicationPreview } from './ApplicationPreview';
 import { ReviewBar } from './ReviewBar';
 import { StatusBanner } from './StatusBanner';
+import { SuggestedChanges } from './SuggestedChanges';
 import { WithdrawButton } from './WithdrawButton';
 
 function AuthorCard({ suggestion: { authorName, createdAt, note } }) {
@@ -77,9 +76,7 @@ export function SuggestionDetail({ suggestionId }) {
       )}
       <StatusBanner suggestion={suggestion} isReviewer={isReviewer} />
       <AuthorCard suggestion={suggestion} />
-      <Section title={formatCount(suggestion.changes.length, 'change')}>
-        <ChangeList changes={suggestion.changes} />
-      </Section>
+      <SuggestedChanges suggestion={suggestion} />
       {isOpen && isReviewer && !suggestion.isStale && (
         <ApplicationPreview suggestion={suggestion} />
       )}

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/ui/TextField';
 import { formatLengthError, MAX_NOTE_LENGTH } from '../../../lib/limits';
 import { DraftStatus } from '../../eventEditor/components/DraftStatus';
 import { EventForm } from '../../eventEditor/components/EventForm';
+import { useCreateSuggestion } from '../api';
 import { openDraft, selectIsNoteTooLong } from '../drafts';
 import { formatTarget } from '../labels';
 import { SendBar } from './SendBar';
@@ -35,18 +36,20 @@ function NoteField({ store }) {
 export function SuggestionForm({ event, target }) {
   const account = useAccount();
   const [draft] = useState(() => openDraft(account, target, event));
+  const creation = useCreateSuggestion(event.id);
   const { store } = draft;
 
   return (
     <EventForm
       isSuggestion
       isAgendaOnly={target.part === 'agenda'}
+      isLocked={creation.isPending}
       store={store}
       overline={event.title}
       title="Suggest a change"
       subtitle={formatTarget(target, event)}
       status={<SavedStatus store={store} />}
-      footer={<SendBar draft={draft} />}
+      footer={<SendBar draft={draft} creation={creation} />}
     >
       <Section title="Why">
         <NoteField store={store} />

@@ -11,10 +11,12 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { getGroupEdges } from '../../../lib/collections';
 import { joinDetails, joinPhrases } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
+import { useLayout } from '../../../theme/useLayout';
 import { formatAge, formatSuggestionSummary, getStatusBadge } from '../labels';
 
 function SuggestionRow({ suggestion, isOwnList }) {
   const { eventTitle, authorName, calendarName, createdAt } = suggestion;
+  const { isCompact } = useLayout();
   const badge = getStatusBadge(suggestion, isOwnList);
   const summary = formatSuggestionSummary(suggestion);
   const byline = joinDetails(isOwnList ? calendarName : authorName, formatAge(createdAt, useNow()));
@@ -25,9 +27,9 @@ function SuggestionRow({ suggestion, isOwnList }) {
       className="flex-row items-center gap-3 px-4 py-3.5"
       onPress={() => router.push(`/suggestions/${suggestion.id}`)}
     >
-      {!isOwnList && <Avatar name={authorName} />}
+      {!isOwnList && !isCompact && <Avatar name={authorName} />}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="headline" className="shrink">
             {eventTitle}
           </Text>
