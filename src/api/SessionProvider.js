@@ -4,19 +4,23 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useAdapters } from '../adapters/context';
 import { selectIsOffline } from './connection';
-import { createSession } from './session';
+import { acquireSession } from './sharedSession';
 
 const SessionContext = createContext(null);
+
+function AccountQueryProvider({ children }) {
+  return <QueryClientProvider client={useAccount().queryClient}>{children}</QueryClientProvider>;
+}
 
 /** Renders nothing until the stored account and its cache are restored. */
 export function SessionProvider({ children }) {
   const adapters = useAdapters();
-  const [session] = useState(() => createSession(adapters));
-  const account = useStore(session.store, (state) => state.account);
+  const [restoredSession, setRestoredSession] = useState(null);
   const [restoreError, setRestoreError] = useState(null);
 
   useEffect(() => {
-    session.restoreAccount().catch(setRestoreError);
+    const { session, restoration, releaseSession } = acquireSession(adapters);
+    restoration.then(() => setRestoredSession(session), setRestoreError);
     const stopMonitoring = session.connection.startMonitoring();
     // iOS is "inactive" under a permission prompt or Control Center, which warrants no sync.
     const appStateSubscription = AppState.addEventListener('change', (status) => {
@@ -25,15 +29,15 @@ export function SessionProvider({ children }) {
     return () => {
       stopMonitoring();
       appStateSubscription.remove();
-      session.store.getState().account?.close();
+      releaseSession();
     };
-  }, [session]);
+  }, [adapters]);
 
   if (restoreError) throw restoreError;
-  if (!account) return null;
+  if (!restoredSession) return null;
   return (
-    <SessionContext value={session}>
-      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+    <SessionContext value={restoredSession}>
+      <AccountQueryProvider>{children}</AccountQueryProvider>
     </SessionContext>
   );
 }
@@ -44,7 +48,7 @@ export function AccountBoundary({ children }) {
   return <Fragment key={generation}>{children}</Fragment>;
 }
 
-/** @returns {ReturnType<typeof createSession>} */
+/** @returns {ReturnType<typeof import('./session').createSession>} */
 export function useSession() {
   return useContext(SessionContext);
 }

@@ -41,7 +41,9 @@ export function removeStoredCache(accountStorage) {
 
 /** The segmented storage takes the cache unserialized, to see which of its parts have changed. */
 function createPersisterOptions(accountStorage) {
-  const cacheStorage = createSegmentedStorage(accountStorage, QUERY_CACHE_NAME);
+  const cacheStorage = createSegmentedStorage(accountStorage, QUERY_CACHE_NAME, {
+    inlineKeys: ['queries'],
+  });
   return {
     storage: {
       getItem: cacheStorage.readValue,

@@ -15,9 +15,10 @@ function splitIntoSlices(items) {
 /**
  * Stores one immutable JSON value at `name`. Long arrays are stored apart, in segments, and a write
  * serializes only the segments whose items changed. A segment is never overwritten, so a kill
- * during a write leaves the previous value whole.
+ * during a write leaves the previous value whole. An array at one of `inlineKeys` is not segmented,
+ * so that the long arrays within it are.
  */
-export function createSegmentedStorage(accountStorage, name) {
+export function createSegmentedStorage(accountStorage, name, { inlineKeys = [] } = {}) {
   const runTask = createTaskQueue();
   let storedSegments = [];
 
@@ -42,7 +43,8 @@ export function createSegmentedStorage(accountStorage, name) {
   function splitValue(rootValue) {
     const segments = [];
     const rootText = JSON.stringify(rootValue, (key, value) => {
-      if (!Array.isArray(value) || value.length < MIN_SEGMENTED_LENGTH) return value;
+      const isLongArray = Array.isArray(value) && value.length >= MIN_SEGMENTED_LENGTH;
+      if (!isLongArray || inlineKeys.includes(key)) return value;
       const arraySegments = splitIntoSlices(value).map(resolveSegment);
       segments.push(...arraySegments);
       return { segmentNames: arraySegments.map((segment) => segment.name) };

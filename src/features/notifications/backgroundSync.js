@@ -1,15 +1,14 @@
-import { createSession } from '../../api/session';
+import { acquireSession } from '../../api/sharedSession';
 import { syncAccount } from '../sync/syncAccount';
 
 async function syncStoredAccount(adapters) {
-  const session = createSession(adapters);
-  await session.restoreAccount();
-  const { account } = session.store.getState();
+  const { session, restoration, releaseSession } = acquireSession(adapters);
   try {
+    await restoration;
+    const { account } = session.store.getState();
     if (!account.isGuest) await syncAccount(account, adapters);
   } finally {
-    // A rejected token replaces `account` with the guest.
-    session.store.getState().account.close();
+    releaseSession();
   }
 }
 
