@@ -4,7 +4,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 
 /** Shows only while notifications are denied. */
 export function NotificationPermissionBanner({
-  message = 'Trestle can’t remind you about events until you allow them in Settings.',
+  message = 'Allow them in Settings to get reminders.',
 }) {
   if (!useNotificationPermission().isDenied) return null;
 

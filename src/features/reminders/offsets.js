@@ -30,7 +30,9 @@ export function parseCustomOffset(text, unit) {
   if (!/^(\d+\.?\d*|\.\d+)$/.test(numberText)) return { error: 'Enter a number, like 2 or 1.5.' };
 
   const offset = Math.round(Number(numberText) * UNIT_MINUTES[unit]);
-  return offset > MAX_OFFSET_MINUTES ? { error: 'Pick 7 days before or less.' } : { offset };
+  return offset > MAX_OFFSET_MINUTES
+    ? { error: 'Reminders can be up to 7 days before.' }
+    : { offset };
 }
 
 /** `rsvps` includes the answers of the user's dependents. */

@@ -15,7 +15,9 @@ test.each(['', 'soon', '-5', '1e3', '1,5'])('"%s" is not a number', (text) => {
 });
 
 test('10,081 minutes is past the limit', () => {
-  expect(parseCustomOffset('10081', 'minute')).toEqual({ error: 'Pick 7 days before or less.' });
+  expect(parseCustomOffset('10081', 'minute')).toEqual({
+    error: 'Reminders can be up to 7 days before.',
+  });
 });
 
 test('each offset is shown in its largest whole unit', () => {

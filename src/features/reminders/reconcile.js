@@ -4,6 +4,9 @@ import { readSavedOccurrences } from '../occurrences/savedOccurrences';
 import { listExpectedReminders } from './expectedReminders';
 
 const runTask = createTaskQueue();
+// A force stop on Android cancels the alarms and leaves their reminders listed, so the first
+// reconciliation after an account is opened schedules all of them again.
+const reconciledAccounts = new WeakSet();
 
 const isSameReminder = (a, b) => a.id === b.id && a.title === b.title && a.body === b.body;
 
@@ -11,16 +14,17 @@ function subtractReminders(reminders, otherReminders) {
   return reminders.filter((a) => !otherReminders.some((b) => isSameReminder(a, b)));
 }
 
-async function applyReminders(notifications, expectedReminders) {
+async function applyReminders(notifications, expectedReminders, { shouldRescheduleAll } = {}) {
   const scheduledReminders = await notifications.listReminders();
   for (const { id } of subtractReminders(scheduledReminders, expectedReminders)) {
     await notifications.cancelReminder(id);
   }
 
   if ((await notifications.getPermissionStatus()) !== 'granted') return;
-  for (const reminder of subtractReminders(expectedReminders, scheduledReminders)) {
-    await notifications.scheduleReminder(reminder);
-  }
+  const missingReminders = shouldRescheduleAll
+    ? expectedReminders
+    : subtractReminders(expectedReminders, scheduledReminders);
+  for (const reminder of missingReminders) await notifications.scheduleReminder(reminder);
 }
 
 /** Returns undefined until the profile and the saved occurrences have been fetched. */
@@ -35,7 +39,11 @@ export function readExpectedReminders(account) {
 export function reconcileReminders(account, { notifications }) {
   return runTask(async () => {
     const expectedReminders = !account.isClosed && readExpectedReminders(account);
-    if (expectedReminders) await applyReminders(notifications, expectedReminders);
+    if (!expectedReminders) return;
+
+    const shouldRescheduleAll = !reconciledAccounts.has(account);
+    await applyReminders(notifications, expectedReminders, { shouldRescheduleAll });
+    reconciledAccounts.add(account);
   });
 }
 

@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildOccurrence, buildProfile } from '../../../dev/testing/builders';
+import { returnToForeground } from '../../../dev/testing/foreground';
 import { createTestApp, fillField, pressButton, pressControl } from '../../../dev/testing/testApp';
 
 const occurrence = buildOccurrence();
@@ -21,13 +21,6 @@ async function expectFireTimes({ adapters }, times) {
     expect(reminders.map(({ fireAt }) => new Date(fireAt))).toEqual(
       times.map((time) => new Date(`${time}-06:00`)),
     );
-  });
-}
-
-async function returnToForeground() {
-  await act(async () => {
-    focusManager.setFocused(false);
-    focusManager.setFocused(true);
   });
 }
 
@@ -66,7 +59,7 @@ test('a custom offset above a week is refused beside its field', async () => {
   await fillField('Days before', '8');
   await pressButton('Save reminders');
 
-  expect(screen.getByText('Pick 7 days before or less.')).toBeVisible();
+  expect(screen.getByText('Reminders can be up to 7 days before.')).toBeVisible();
 });
 
 test('an event’s reminders can be turned off and returned to the defaults', async () => {
@@ -83,6 +76,26 @@ test('an event’s reminders can be turned off and returned to the defaults', as
   await expectFireTimes(app, ['2027-03-13T07:00']);
 });
 
+test('the button does not count a reminder whose time has passed', async () => {
+  jest.setSystemTime(new Date('2027-03-13T07:30:00-06:00'));
+  await launchAtEvent();
+
+  await pressButton('Bookmark');
+
+  await screen.findByRole('button', { name: 'Remove bookmark' });
+  expect(screen.getByRole('button', { name: 'Remind me' })).toBeVisible();
+});
+
+test('closing the sheet with an unsaved choice asks first', async () => {
+  await launchAtEvent();
+  await pressButton('Remind me');
+  await pressControl('checkbox', '1 day');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('permission is asked with the first RSVP, not at launch', async () => {
   const app = await launchAtEvent({ status: 'undetermined' });
   expect(app.adapters.notifications.permission.requestCount).toBe(0);
@@ -96,7 +109,7 @@ test('after one refusal, the banner points to Settings and the app does not ask 
   const { adapters } = await launchAtEvent({ status: 'undetermined', answer: 'undetermined' });
   await pressControl('radio', 'Going');
 
-  await pressButton('Reminders off');
+  await pressButton('Alerts off');
   await pressButton('Open Settings');
 
   expect(adapters.links.openSettings).toHaveBeenCalled();

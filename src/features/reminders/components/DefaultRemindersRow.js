@@ -24,10 +24,15 @@ export function DefaultRemindersRow({ value, onChange }) {
       <Sheet
         isOpen={isOpen}
         title="Default reminders"
-        subtitle="For events you bookmark or answer Going or Maybe. All-day events remind you at 9:00 AM."
+        subtitle="For Going, Maybe and bookmarked events"
         onClose={() => setIsOpen(false)}
       >
-        <OffsetsForm initialOffsets={offsets} submitLabel="Done" onSubmit={submitOffsets} />
+        <OffsetsForm
+          initialOffsets={offsets}
+          hasAllDayHint
+          submitLabel="Done"
+          onSubmit={submitOffsets}
+        />
       </Sheet>
     </>
   );

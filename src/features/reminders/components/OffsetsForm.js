@@ -3,6 +3,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card, Divider } from '../../../components/ui/Card';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
+import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
 import { toggleItem } from '../../../lib/collections';
 import { NotificationPermissionBanner } from '../../notificationPermission/NotificationPermissionBanner';
 import {
@@ -17,15 +18,17 @@ import { CustomOffsetField } from './CustomOffsetField';
 
 const PRESET_OFFSETS = [0, 15, 30, 60, 120, DAY_MINUTES, 2 * DAY_MINUTES, MAX_OFFSET_MINUTES];
 
-function getHint({ isFull, allDay }) {
+function getHint({ isFull, hasAllDayHint }) {
   if (isFull) return `That’s all ${MAX_OFFSET_COUNT}. Unselect one to pick another.`;
-  return `Pick up to ${MAX_OFFSET_COUNT}.${allDay ? ' They arrive at 9:00 AM.' : ''}`;
+  const limitHint = `Pick up to ${MAX_OFFSET_COUNT}.`;
+  return hasAllDayHint ? `${limitHint} All-day events remind you at 9 AM.` : limitHint;
 }
 
 /** The content of a reminder sheet. An offset for which `hasPassed` is true cannot be added. */
 export function OffsetsForm({
   initialOffsets,
   allDay = false,
+  hasAllDayHint = allDay,
   hasPassed = () => false,
   submitLabel,
   onSubmit,
@@ -34,7 +37,11 @@ export function OffsetsForm({
   const [customValue, setCustomValue] = useState(null);
   const isFull = offsets.length >= MAX_OFFSET_COUNT;
   const hasCustomField = customValue !== null && !isFull;
-  const choices = normalizeOffsets([...PRESET_OFFSETS, ...initialOffsets, ...offsets], allDay);
+  const presets = normalizeOffsets(PRESET_OFFSETS, allDay).filter((offset) => !hasPassed(offset));
+  const choices = normalizeOffsets([...presets, ...initialOffsets, ...offsets], allDay).reverse();
+  const hasCustomText = hasCustomField && customValue.text.trim() !== '';
+  const isToggled = (offset) => offsets.includes(offset) !== initialOffsets.includes(offset);
+  useSheetCloseGuard(hasCustomText || choices.some(isToggled));
 
   /** Passes the offsets with the typed one to `onValid`, or shows why that one is refused. */
   function addCustomOffset(onValid) {
@@ -45,7 +52,7 @@ export function OffsetsForm({
   }
 
   function submitOffsets() {
-    if (hasCustomField && customValue.text.trim() !== '') addCustomOffset(onSubmit);
+    if (hasCustomText) addCustomOffset(onSubmit);
     else onSubmit(normalizeOffsets(offsets, allDay));
   }
 
@@ -68,14 +75,14 @@ export function OffsetsForm({
           </>
         )}
         <ChipGroup role="group" label="Reminder times">
-          {choices.reverse().map((offset) => (
+          {choices.map((offset) => (
             <Chip
               key={offset}
               role="checkbox"
               label={formatOffset(offset, allDay)}
               icon={offsets.includes(offset) ? 'checkmark' : undefined}
               isSelected={offsets.includes(offset)}
-              isDisabled={(isFull || hasPassed(offset)) && !offsets.includes(offset)}
+              isDisabled={isFull && !offsets.includes(offset)}
               onPress={() => setOffsets(toggleItem(offsets, offset))}
             />
           ))}
@@ -91,7 +98,7 @@ export function OffsetsForm({
           )}
         </ChipGroup>
         <Text variant="caption" color="text-muted" aria-live="polite">
-          {getHint({ isFull, allDay })}
+          {getHint({ isFull, hasAllDayHint })}
         </Text>
       </Card>
       <Button label={submitLabel} onPress={submitOffsets} />

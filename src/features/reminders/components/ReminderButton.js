@@ -26,7 +26,7 @@ function useOccurrenceWithOffsets(occurrence) {
 function getButtonProps({ offsets, allDay, isDenied }) {
   if (offsets.length === 0) return { label: 'Remind me', icon: 'alarm-outline', tone: 'surface' };
   if (isDenied) {
-    return { label: 'Reminders off', icon: 'notifications-off-outline', tone: 'accentContainer' };
+    return { label: 'Alerts off', icon: 'notifications-off-outline', tone: 'accentContainer' };
   }
 
   const label = formatCount(offsets.length, 'reminder');
@@ -48,6 +48,8 @@ export function ReminderButton({ occurrence: storedOccurrence }) {
   const hasPassed = (offset) => getFireTime(occurrence, offset) <= now;
   if (status === 'cancelled' || hasPassed(0)) return null;
 
+  const pendingOffsets = offsets.filter((offset) => !hasPassed(offset));
+
   /** Null returns the occurrence to the default reminders. */
   function saveOffsets(newOffsets) {
     setIsOpen(false);
@@ -59,7 +61,7 @@ export function ReminderButton({ occurrence: storedOccurrence }) {
     <>
       <Button
         size="small"
-        {...getButtonProps({ offsets, allDay, isDenied })}
+        {...getButtonProps({ offsets: pendingOffsets, allDay, isDenied })}
         onPress={isGuest ? openSignIn : () => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="Remind me" subtitle={title} onClose={() => setIsOpen(false)}>
