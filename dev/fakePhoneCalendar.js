@@ -5,11 +5,14 @@ export function createFakePhoneCalendar(permissionStatus = 'granted') {
   const entriesById = new Map();
   const subscriptionUrls = [];
   let entryCount = 0;
+  let isHidden = false;
 
   return {
     ...createFakePermission(permissionStatus),
     subscriptionUrls,
-    listEntries: async () => [...entriesById.values()],
+    listEntries: async () => (isHidden ? null : [...entriesById.values()]),
+    hideCalendar: () => void (isHidden = true),
+    showCalendar: async () => void (isHidden = false),
 
     async applyChanges({ createdEntries = [], updatedEntries = [], deletedIds = [] }) {
       for (const id of deletedIds) entriesById.delete(id);

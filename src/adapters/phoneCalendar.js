@@ -66,12 +66,13 @@ function readEntry({ id, title, location, notes, allDay, startDate, endDate }) {
 // Without the entity type, iOS also requires access to the Reminders app.
 const listCalendars = () => Calendar.getCalendars(Calendar.EntityTypes.EVENT);
 
-/** The title identifies the calendar, so that a reinstalled app finds it again. */
-async function findCalendar() {
-  return (await listCalendars()).find(
-    ({ title, allowsModifications }) => title === CALENDAR_TITLE && allowsModifications,
-  );
+/** Uses no stored id, so that a reinstalled app finds its calendar again. */
+function isTrestleCalendar({ title, allowsModifications, source }) {
+  const isOtherAccount = Platform.OS === 'android' && !source?.isLocalAccount;
+  return title === CALENDAR_TITLE && allowsModifications && !isOtherAccount;
 }
+
+const findCalendar = async () => (await listCalendars()).find(isTrestleCalendar);
 
 /** A Google account refuses new calendars, and iOS hides local ones while iCloud is on. */
 async function findIosSource() {
@@ -120,6 +121,11 @@ export const phoneCalendar = {
     const calendar = await findCalendar();
     if (!calendar) return [];
     return calendar.isVisible === false ? null : (await listEvents(calendar)).map(readEntry);
+  },
+
+  async showCalendar() {
+    const calendar = await findCalendar();
+    if (calendar?.isVisible === false) await calendar.update({ isVisible: true });
   },
 
   /** Creates the calendar if it is missing. */

@@ -13,6 +13,7 @@ jest.mock('expo-calendar', () => ({
   createCalendar: jest.fn(),
 }));
 
+const GOOGLE_SOURCE = { id: 'google-source', name: 'Gmail', type: 'caldav', isLocalAccount: false };
 const TEXT_FIELDS = { title: 'Summer Camp', location: 'Pine Lake', notes: 'Bring a towel' };
 const ALL_DAY_ENTRY = { ...TEXT_FIELDS, allDay: true, start: '2027-08-14', end: '2027-08-16' };
 const ALL_DAY_DATES = Platform.select({
@@ -31,7 +32,10 @@ function createDeviceCalendar({ events = [], ...overrides } = {}) {
   return {
     title: 'Trestle',
     allowsModifications: true,
-    source: { id: 'google-source', name: 'Gmail' },
+    source: Platform.select({
+      ios: { id: 'local-source', name: 'Default', type: 'local' },
+      android: { name: 'Trestle', isLocalAccount: true },
+    }),
     listEvents: jest.fn(async () => events),
     createEvent: jest.fn(),
     delete: jest.fn(),
@@ -84,7 +88,7 @@ test('a timed entry is updated with its instants and zone', async () => {
 });
 
 test('a missing Trestle calendar is created outside the Google account', async () => {
-  const familyCalendar = installCalendar({ title: 'Family' });
+  const familyCalendar = installCalendar({ title: 'Family', source: GOOGLE_SOURCE });
   Calendar.createCalendar.mockResolvedValue(createDeviceCalendar());
 
   await applyChanges({ createdEntries: [ALL_DAY_ENTRY] });
@@ -98,8 +102,13 @@ test('a missing Trestle calendar is created outside the Google account', async (
   );
 });
 
-test('a read-only calendar with the same title is left alone', async () => {
-  const calendar = installCalendar({ allowsModifications: false });
+const FOREIGN_CALENDARS = {
+  'read-only': { allowsModifications: false },
+  ...Platform.select({ android: { Google: { source: GOOGLE_SOURCE } } }),
+};
+
+test.each(Object.keys(FOREIGN_CALENDARS))('a %s "Trestle" calendar is left alone', async (kind) => {
+  const calendar = installCalendar(FOREIGN_CALENDARS[kind]);
 
   await phoneCalendar.deleteCalendar();
 
@@ -110,6 +119,14 @@ test('a hidden calendar is reported as unreadable, not as empty', async () => {
   installCalendar({ isVisible: false });
 
   expect(await phoneCalendar.listEntries()).toBeNull();
+});
+
+test('showCalendar makes a hidden calendar visible', async () => {
+  const calendar = installCalendar({ isVisible: false, update: jest.fn() });
+
+  await phoneCalendar.showCalendar();
+
+  expect(calendar.update).toHaveBeenCalledWith({ isVisible: true });
 });
 
 test('a subscription opens the system’s sheet', async () => {

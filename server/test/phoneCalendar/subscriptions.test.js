@@ -85,6 +85,17 @@ test('another parser reads back commas, line breaks and emoji', async () => {
   );
 });
 
+test('an itinerary without a venue of its own is located at the first one of its agenda', async () => {
+  const { startDate, startTime, endDate, endTime } = EVENT_FIELDS;
+  const venue = { name: 'Grand Hall', address: '12 Oak St' };
+  const agendaSessions = [{ title: 'Check-in', startDate, startTime, endDate, endTime, venue }];
+  const { subscription } = await createFeedFixture({ venue: null, agendaSessions });
+
+  const [{ location }] = await fetchFeedEvents(subscription);
+
+  assert.equal(location, 'Grand Hall, 12 Oak St');
+});
+
 test('no line is longer than 75 octets', async () => {
   const description = `${'a'.repeat(200)}${'🥞'.repeat(50)}`;
   const { subscription } = await createFeedFixture({ description });

@@ -11,7 +11,7 @@ import { createExportQuery, exportSelection } from './selection';
 
 const SUBSCRIPTIONS_KEY = ['subscriptions'];
 
-export const EXPORT_FAILURE_MESSAGE = 'Your phone’s calendar couldn’t be updated.';
+export const EXPORT_FAILURE_MESSAGE = 'This device’s calendar couldn’t be updated.';
 
 export function useExportSelection() {
   return exportSelection.useStoreState((selection) => selection);

@@ -6,8 +6,13 @@ const LINK_PREFIX = 'trestle://occurrences/';
 const LINK_PATTERN = new RegExp(`${LINK_PREFIX}[0-9a-f-]{36}`, 'g');
 const COMPARED_FIELDS = ['title', 'location', 'notes', 'start', 'end'];
 
+function findFirstVenue({ venue, agendaSessions }) {
+  return venue ?? agendaSessions?.find((session) => session.venue)?.venue;
+}
+
 export function createEntry(occurrence) {
-  const { id, title, status, venue, description, calendarName, allDay, timeZone } = occurrence;
+  const { id, title, status, description, calendarName, allDay, timeZone } = occurrence;
+  const venue = findFirstVenue(occurrence);
   return {
     title: status === 'cancelled' ? `Cancelled: ${title}` : title,
     location: joinPhrases([venue?.name, venue?.address]),

@@ -74,6 +74,19 @@ test('when calendar access is denied, a subscription to the calendar is offered'
   expect(api.listCalls('createSubscription')[0].body).toEqual({ calendarId: CALENDAR_ID });
 });
 
+test('export can be turned off after calendar access is revoked', async () => {
+  const app = await launchCalendarApp('/phone-calendar');
+  await toggleExport();
+  await expectEntryTitles(app, ['Pancake Breakfast', 'Car Wash']);
+  app.adapters.phoneCalendar.permission.status = 'blocked';
+
+  await toggleExport();
+  await pressButton('Remove events');
+
+  await screen.findByText('Calendar access is off');
+  expect(await screen.findByRole('switch', { disabled: false })).not.toBeChecked();
+});
+
 test('the link for all calendars can be copied', async () => {
   const { api, adapters } = await launchCalendarApp('/phone-calendar');
 

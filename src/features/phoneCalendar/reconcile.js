@@ -26,7 +26,8 @@ async function writeOccurrences(phoneCalendar, { occurrences, isRetained }) {
 async function deleteAllEntries(phoneCalendar) {
   if ((await phoneCalendar.getPermissionStatus()) !== 'granted') return;
 
-  const storedEntries = (await phoneCalendar.listEntries()) ?? [];
+  await phoneCalendar.showCalendar();
+  const storedEntries = await phoneCalendar.listEntries();
   if (storedEntries.every(getEntryOccurrenceId)) await phoneCalendar.deleteCalendar();
   else await writeOccurrences(phoneCalendar, { occurrences: [], isRetained: () => false });
 }

@@ -38,11 +38,13 @@ async function fetchVisibleOccurrences(api, occurrenceIds) {
 }
 
 async function fetchSelectedOccurrences(account, { isExportingAll, occurrenceIds }) {
-  const { fromDate, items } = await fetchFollowedRange(account, getExportRange());
+  const { fromDate, toDate, items } = await fetchFollowedRange(account, getExportRange());
   const followedItems = items.filter(({ id }) => isExportingAll || occurrenceIds.includes(id));
   const otherIds = occurrenceIds.filter((id) => !followedItems.some((item) => item.id === id));
   const otherItems = await fetchVisibleOccurrences(account.api, otherIds);
-  return { fromDate, items: [...followedItems, ...otherItems] };
+  // The adapter cannot list an entry far beyond the range, so each sync would create it again.
+  const isInRange = ({ startDate }) => startDate <= toDate;
+  return { fromDate, items: [...followedItems, ...otherItems.filter(isInRange)] };
 }
 
 /** The occurrences of `selection` as `{ fromDate, items }`. It fails unless every request succeeds. */

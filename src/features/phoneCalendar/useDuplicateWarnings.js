@@ -19,13 +19,13 @@ export function useDuplicateWarnings() {
   return {
     getExportWarning(calendarId) {
       return hasOverlap(calendarId, subscribedIds)
-        ? 'You have a subscription link that covers the same events. If this phone’s calendar uses it, they’ll show up twice.'
+        ? 'You have a subscription link for the same events. If you use it on this device, you don’t need to add them.'
         : null;
     },
 
     getSubscriptionWarning(calendarId) {
       if (hasOverlap(calendarId, isExportingAll ? [null, ...exportedIds] : exportedIds)) {
-        return 'Trestle already adds some of these events to this phone’s calendar. Use the link on another device, or remove them here first.';
+        return 'Trestle already adds some of them on this device. Use the link elsewhere, or remove them here first.';
       }
       const otherSubscribedIds = subscribedIds.filter((id) => id !== calendarId);
       return hasOverlap(calendarId, otherSubscribedIds)

@@ -9,7 +9,10 @@ import { exportOccurrence, updateSelection } from './reconcile';
 import { getSelection } from './selection';
 import { useDuplicateWarnings } from './useDuplicateWarnings';
 
-/** Changes what is exported, with each step's question. `onDenied` runs if access is refused. */
+const NO_ACCESS_REMOVAL_MESSAGE =
+  'Without calendar access, Trestle can’t remove what it added. Delete it in your calendar app.';
+
+/** Changes what is exported, with each step's question. `onDenied` runs if adding is refused. */
 export function useExportActions({ onDenied }) {
   const account = useAccount();
   const adapters = useAdapters();
@@ -19,11 +22,10 @@ export function useExportActions({ onDenied }) {
   const { reportSuccess, reportFailure } = useFeedback();
 
   const { mutate: runChange, isPending } = useMutation({
-    async mutationFn({ confirmation, applyChange, successMessage }) {
+    async mutationFn({ confirmation, applyChange, handleDenial, successMessage }) {
       if (confirmation && !(await requestConfirmation(confirmation))) return;
       if (!(await requestPermission())) {
-        reportFailure();
-        onDenied();
+        await handleDenial();
       } else if ((await adapters.phoneCalendar.listEntries()) === null) {
         reportFailure(
           'The Trestle calendar is hidden. Show it in your calendar app and try again.',
@@ -36,53 +38,74 @@ export function useExportActions({ onDenied }) {
     onError: () => reportFailure(EXPORT_FAILURE_MESSAGE),
   });
 
-  function createDuplicateConfirmation(calendarId) {
+  /** `calendarId` is null for all followed calendars. */
+  function addEntries({ calendarId, applyChange, successMessage }) {
     const message = getExportWarning(calendarId);
-    return message && { title: 'Events may show twice', message, confirmLabel: 'Add anyway' };
+    runChange({
+      confirmation: message && {
+        title: 'Events may show twice',
+        message,
+        confirmLabel: 'Add anyway',
+      },
+      applyChange,
+      handleDenial() {
+        reportFailure();
+        onDenied();
+      },
+      successMessage,
+    });
+  }
+
+  function removeEntries({ confirmation, applyChange }) {
+    runChange({
+      confirmation: { ...confirmation, isDestructive: true },
+      applyChange,
+      async handleDenial() {
+        await applyChange();
+        reportFailure(NO_ACCESS_REMOVAL_MESSAGE);
+      },
+      successMessage: 'Removed from your calendar',
+    });
   }
 
   return {
     isPending,
 
     addOccurrence: (occurrence) =>
-      runChange({
-        confirmation: createDuplicateConfirmation(occurrence.calendarId),
+      addEntries({
+        calendarId: occurrence.calendarId,
         applyChange: () => exportOccurrence(account, adapters, occurrence),
         successMessage: 'Added to your calendar',
       }),
 
     removeOccurrence: ({ id, title }) =>
-      runChange({
+      removeEntries({
         confirmation: {
           title: 'Remove from your calendar?',
-          message: `“${title}” leaves this phone’s calendar. It stays in Trestle.`,
+          message: `“${title}” leaves this device’s calendar. It stays in Trestle.`,
           confirmLabel: 'Remove',
-          isDestructive: true,
         },
         applyChange() {
           const occurrenceIds = getSelection(account).occurrenceIds.filter((other) => other !== id);
           return updateSelection(account, adapters, { occurrenceIds });
         },
-        successMessage: 'Removed from your calendar',
       }),
 
     startExportingAll: () =>
-      runChange({
-        confirmation: createDuplicateConfirmation(null),
+      addEntries({
+        calendarId: null,
         applyChange: () => updateSelection(account, adapters, { isExportingAll: true }),
       }),
 
     stopExportingAll: () =>
-      runChange({
+      removeEntries({
         confirmation: {
           title: 'Remove these events?',
           message:
-            'Your chapters’ events leave this phone’s calendar. Any that you added one by one stay.',
+            'Your chapters’ events leave this device’s calendar. Any that you added one by one stay.',
           confirmLabel: 'Remove events',
-          isDestructive: true,
         },
         applyChange: () => updateSelection(account, adapters, { isExportingAll: false }),
-        successMessage: 'Removed from your calendar',
       }),
   };
 }

@@ -1,4 +1,5 @@
 import { createFakeApiServer } from '../../../dev/fakeApiServer';
+import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildOccurrence,
@@ -103,6 +104,15 @@ describe('reminders', () => {
     expect(await device.listFireTimes()).toEqual([new Date('2027-03-13T07:45:00-06:00')]);
   });
 
+  test('a new process schedules a listed reminder again, whose alarm a force stop cancels', async () => {
+    const device = await createSyncedDevice();
+    const scheduleReminder = jest.spyOn(device.adapters.notifications, 'scheduleReminder');
+
+    await device.runSync({ prepare: (account) => syncAccount(account, device.adapters) });
+
+    expect(scheduleReminder).toHaveBeenCalledTimes(1);
+  });
+
   test('a sync with no network keeps the reminder of an event a year ahead', async () => {
     const device = await createSyncedDevice({ startDate: '2028-03-04' });
     device.api.isReachable = false;
@@ -192,6 +202,27 @@ describe('exported events', () => {
     expect(await device.listTitles()).toEqual(['Pancake Breakfast']);
   });
 
+  test('an itinerary without a venue of its own is located at the first one of its agenda', async () => {
+    const venue = { name: 'Grand Hall', address: '12 Oak St', lat: null, lng: null };
+    const agendaSessions = [buildSample('AgendaSession'), buildSample('AgendaSession', { venue })];
+
+    const { adapters } = await createSyncedDevice({ agendaSessions });
+
+    expect(await adapters.phoneCalendar.listEntries()).toMatchObject([
+      { location: 'Grand Hall, 12 Oak St' },
+    ]);
+  });
+
+  test('an added event that moves beyond the exported range is removed', async () => {
+    const device = await createSyncedDevice();
+    await device.selectExports({ occurrenceIds: [device.occurrence.id] });
+    device.editOccurrence({ startDate: '2031-03-13' });
+
+    await device.runSync();
+
+    expect(await device.listTitles()).toEqual([]);
+  });
+
   test('one added event of an unfollowed calendar follows its edits', async () => {
     const calendarId = createId();
     const device = await createSyncedDevice({ calendarId });
@@ -229,4 +260,15 @@ test('opening another account removes the reminders and exports, but not the use
   await device.runSync({ credentials: null });
 
   expect([await device.listFireTimes(), await device.listTitles()]).toEqual([[], ['Dentist']]);
+});
+
+test('opening another account keeps the user’s own entry in a hidden calendar', async () => {
+  const device = await createSyncedDevice();
+  await device.addEntry(OWN_ENTRY);
+  device.adapters.phoneCalendar.hideCalendar();
+
+  await device.runSync({ credentials: null });
+
+  await device.adapters.phoneCalendar.showCalendar();
+  expect(await device.listTitles()).toEqual(['Dentist']);
 });

@@ -35,9 +35,13 @@ function listScheduleProperties({ allDay, startDate, endDate, startsAt, endsAt }
   ];
 }
 
+function findFirstVenue({ venue, agendaSessions }) {
+  return venue ?? agendaSessions?.find((session) => session.venue)?.venue;
+}
+
 // Google Calendar hides an event with STATUS:CANCELLED, so the title carries the cancellation.
 function createEventComponent(occurrence, publicUrl) {
-  const { id, version, updatedAt, title, status, venue, description } = occurrence;
+  const { id, version, updatedAt, title, status, description } = occurrence;
   const isCancelled = status === 'cancelled';
   const properties = [
     ['uid', {}, 'text', id],
@@ -45,7 +49,7 @@ function createEventComponent(occurrence, publicUrl) {
     createInstantProperty('dtstamp', updatedAt),
     ...listScheduleProperties(occurrence),
     createTextProperty('summary', isCancelled ? `Cancelled: ${title}` : title),
-    createTextProperty('location', formatVenue(venue)),
+    createTextProperty('location', formatVenue(findFirstVenue(occurrence))),
     createTextProperty('description', description),
     ['url', {}, 'uri', `${publicUrl}/occurrences/${id}`],
     isCancelled && ['transp', {}, 'text', 'TRANSPARENT'],

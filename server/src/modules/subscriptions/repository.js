@@ -3,7 +3,7 @@ import { createCalendarRowSql, listPageValues } from '../occurrences/repository.
 
 // The outer select lets the planner skip the columns that a calendar file has no use for.
 const FEED_SQL = `
-  select id, version, "updatedAt", title, status, venue, description,
+  select id, version, "updatedAt", title, status, venue, "agendaSessions", description,
     "allDay", "startDate", "endDate", "startsAt", "endsAt"
   from (${createOccurrenceSql(createCalendarRowSql())}) feed`;
 

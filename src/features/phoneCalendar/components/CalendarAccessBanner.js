@@ -6,7 +6,7 @@ export function CalendarAccessBanner() {
     <Banner
       icon="lock-closed-outline"
       title="Calendar access is off"
-      message="Allow full access in Settings, or subscribe with a link instead. A link needs no access."
+      message="Allow full access in Settings, or subscribe with a link instead."
     >
       <OpenSettingsButton />
     </Banner>

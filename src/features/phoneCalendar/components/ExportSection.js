@@ -44,7 +44,6 @@ export function ExportSection() {
         {isDenied && <CalendarAccessBanner />}
         <RowGroup>
           <SwitchRow
-            icon="calendar-outline"
             title="Add all my calendars"
             subtitle={describeExport({
               isExportingAll,

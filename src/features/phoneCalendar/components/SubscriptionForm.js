@@ -108,7 +108,7 @@ export function SubscriptionForm({ calendarId, onRevoked }) {
         <ListRow
           icon="key-outline"
           title="Keep it in the family"
-          subtitle="Anyone with your link sees the events that you can, members-only ones too."
+          subtitle="Anyone with your link can see your events, even members-only ones."
         />
       </RowGroup>
       <LinkButton
