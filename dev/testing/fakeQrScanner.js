@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 /** A test scans with `fireEvent(screen.getByTestId('scanner'), 'scan', text)`. */
-function ScannerView({ onScan }) {
-  return <View testID="scanner" onScan={onScan} />;
+function ScannerView({ onScan, onError }) {
+  return <View testID="scanner" onScan={onScan} onError={onError} />;
 }
 
 export function createFakeQrScanner() {

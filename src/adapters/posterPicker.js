@@ -18,13 +18,23 @@ function resizeImage(image) {
     .renderAsync();
 }
 
-/** Writes the upright pixels without metadata. A PNG stays one, because JPEG has no transparency. */
-async function encodeImage(image, sourceMimeType) {
-  const format = sourceMimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const fittedImage = isOversized(image) ? await resizeImage(image) : image;
-  const { uri } = await fittedImage.saveAsync({ format, compress: JPEG_QUALITY });
+async function saveImage(image, format) {
+  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
   const file = new File(uri);
   return { file, size: file.size, mimeType: `image/${format}` };
+}
+
+/**
+ * Writes the upright pixels without metadata. JPEG has no transparency, so a PNG stays one unless
+ * the result exceeds the upload limit.
+ */
+async function encodeImage(image, sourceMimeType) {
+  const fittedImage = isOversized(image) ? await resizeImage(image) : image;
+  if (sourceMimeType === 'image/png') {
+    const pngFile = await saveImage(fittedImage, SaveFormat.PNG);
+    if (pngFile.size <= MAX_POSTER_BYTE_COUNT) return pngFile;
+  }
+  return saveImage(fittedImage, SaveFormat.JPEG);
 }
 
 async function convertPickerResult({ canceled, assets }) {

@@ -6,7 +6,7 @@ import { posterPicker } from './posterPicker';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: function File(uri) {
-    return { uri, size: 1000 };
+    return { uri, size: uri === 'file:///large' ? 11_000_000 : 1000 };
   },
 }));
 jest.mock('expo-image-manipulator', () => ({
@@ -62,6 +62,13 @@ test('a small PNG is neither enlarged nor converted', async () => {
 
   expect(resize).not.toHaveBeenCalled();
   expect(mimeType).toBe('image/png');
+});
+
+test('a PNG that exceeds the size limit once encoded becomes a JPEG', async () => {
+  const { saveAsync } = mockPickedFile({ mimeType: 'image/png' });
+  saveAsync.mockResolvedValueOnce({ uri: 'file:///large' });
+
+  expect(await posterPicker.pickPhoto()).toMatchObject({ mimeType: 'image/jpeg', size: 1000 });
 });
 
 test('a PDF is returned unchanged', async () => {

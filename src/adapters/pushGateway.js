@@ -3,8 +3,9 @@ import { defineTask } from 'expo-task-manager';
 import { pushRegistration } from './pushRegistration';
 import { createAndroidChannel, subscribeToTaps } from './systemNotifications';
 
-// Matches server/src/adapters/pushSender.js.
+// Both match server/src/adapters/pushSender.js.
 const UPDATE_CHANNEL_ID = 'updates';
+const SILENT_CHANNEL_ID = 'terms';
 const BACKGROUND_TASK_NAME = 'trestle.backgroundPush';
 
 const isPush = ({ request }) => request.trigger?.type === 'push';
@@ -13,6 +14,7 @@ const readData = ({ request }) => request.content.data ?? {};
 /** Returns the device's own APNs or FCM token, which needs no notification permission. */
 async function getToken() {
   await createAndroidChannel(UPDATE_CHANNEL_ID, 'Chapter updates');
+  await createAndroidChannel(SILENT_CHANNEL_ID, 'Terms of office', { isSilent: true });
   const { data, type } = await Notifications.getDevicePushTokenAsync();
   return { value: data, platform: type };
 }

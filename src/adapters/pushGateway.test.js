@@ -24,10 +24,10 @@ const runBackgroundTask = () => defineTask.mock.lastCall[1]();
 
 beforeEach(() => jest.clearAllMocks());
 
-test('getToken returns the native token, after creating the channel on Android', async () => {
+test('getToken returns the native token, after creating the channels on Android', async () => {
   expect(await createPushGateway().getToken()).toEqual({ value: 'abc123', platform: 'ios' });
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
-    Platform.OS === 'android' ? 1 : 0,
+    Platform.OS === 'android' ? 2 : 0,
   );
 });
 

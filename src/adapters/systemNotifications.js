@@ -2,11 +2,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-export async function createAndroidChannel(channelId, name) {
+export async function createAndroidChannel(channelId, name, { isSilent = false } = {}) {
   if (Platform.OS !== 'android') return;
+  const { LOW, HIGH } = Notifications.AndroidImportance;
   await Notifications.setNotificationChannelAsync(channelId, {
     name,
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: isSilent ? LOW : HIGH,
+    enableVibrate: !isSilent,
   });
 }
 

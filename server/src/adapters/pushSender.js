@@ -8,7 +8,7 @@ export const MAX_PUSH_BATCH_SIZE = 100;
 
 // Keeps a payload under the 4 KB that APNs and FCM accept.
 const MAX_BODY_LENGTH = 400;
-// Both match the app's src/adapters/systemNotifications.js.
+// Both match the app's src/adapters/pushGateway.js.
 const UPDATE_CHANNEL_ID = 'updates';
 const SILENT_CHANNEL_ID = 'terms';
 // The relay passes on the reason of APNs or the message of FCM, and has no error codes.
