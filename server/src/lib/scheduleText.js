@@ -2,7 +2,7 @@ import { DAY_MS } from './time.js';
 
 const FULL_DATE = { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' };
 const SHORT_DATE = { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' };
-const TIME = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' };
+const TIME = { hour: 'numeric', minute: '2-digit' };
 
 // Creating a format costs far more than using it, and a digest uses one for every line.
 const formatsByKey = new Map();
@@ -32,10 +32,16 @@ export function formatDates(schedule) {
   return getFormat(SHORT_DATE).formatRange(new Date(startDate), new Date(endDate));
 }
 
-/** The reader's zone is unknown, so times always name their own. */
-export function formatTimes({ allDay, startDate, endDate, startsAt, endsAt, timeZone }) {
+/** Gives the event's own time, with its zone unless that is `recipientTimeZone`. */
+function getTimeFormat(timeZone, recipientTimeZone) {
+  const timeZoneName = timeZone === recipientTimeZone ? undefined : 'short';
+  return getFormat({ ...TIME, timeZoneName }, timeZone);
+}
+
+export function formatTimes(schedule, recipientTimeZone) {
+  const { allDay, startDate, endDate, startsAt, endsAt, timeZone } = schedule;
   if (allDay) return 'All day';
-  const timeFormat = getFormat(TIME, timeZone);
+  const timeFormat = getTimeFormat(timeZone, recipientTimeZone);
   const [start, end] = [new Date(startsAt), new Date(endsAt)];
   // The narrow spaces that Intl inserts almost vanish in Manrope.
   if (startDate === endDate) return timeFormat.formatRange(start, end).replace(/\s/g, ' ');
@@ -45,12 +51,8 @@ export function formatTimes({ allDay, startDate, endDate, startsAt, endsAt, time
 export const formatShortDate = (date) =>
   formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
 
-/** Gives the event's own time, with its zone unless that is `recipientTimeZone`. */
 function formatTime(instant, timeZone, recipientTimeZone) {
-  const timeZoneName = timeZone === recipientTimeZone ? undefined : 'short';
-  return new Date(instant)
-    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', timeZone, timeZoneName })
-    .replace(/\s/g, ' ');
+  return getTimeFormat(timeZone, recipientTimeZone).format(new Date(instant)).replace(/\s/g, ' ');
 }
 
 export function formatStart({ allDay, startDate, startsAt, timeZone }, recipientTimeZone) {

@@ -86,6 +86,20 @@ test('a digest groups events by day and marks their changes', async () => {
   ]);
 });
 
+for (const [timeZone, expectedTimes] of Object.entries({
+  'America/Chicago': '8:00 – 11:00 AM',
+  'America/New_York': '8:00 – 11:00 AM CST',
+})) {
+  test(`a reader in ${timeZone} gets the times "${expectedTimes}"`, async () => {
+    const { reader } = await createReaderFixture();
+    await reportTimeZone(server, reader, timeZone);
+
+    const [{ text }] = await listDigestsAt(reader);
+
+    assert.equal(text.match(/^8:00.*/m)[0], expectedTimes);
+  });
+}
+
 test('HTML in a title stays text in a digest', async () => {
   const { reader } = await createReaderFixture({ title: '<b>Pie</b>' });
 

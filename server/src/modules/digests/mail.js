@@ -46,14 +46,14 @@ function listMarks(occurrence) {
   ].filter(Boolean);
 }
 
-function createOccurrenceBlock(config, occurrence) {
+function createOccurrenceBlock(config, occurrence, recipient) {
   const { id, status, calendarName, venue, endDate } = occurrence;
   const title = occurrence.title.replace(/\s+/g, ' ');
   const url = `${config.PUBLIC_URL}/occurrences/${id}`;
   const marks = listMarks(occurrence);
   const details = [
     joinDetails(
-      formatTimes(occurrence),
+      formatTimes(occurrence, recipient.timeZone),
       isMultiDay(occurrence) && `Until ${formatShortDate(endDate)}`,
     ),
     joinDetails(calendarName, venue?.name),
@@ -76,13 +76,13 @@ function createDayBlock(date) {
 }
 
 /** An event that is already under way is listed under `today`. */
-function listDayBlocks(config, occurrences, today) {
+function listDayBlocks(config, { occurrences, recipient, today }) {
   const groups = groupBy(occurrences, ({ startDate }) => (startDate < today ? today : startDate));
   return [...groups.keys()]
     .sort()
     .flatMap((date) => [
       createDayBlock(date),
-      ...groups.get(date).map((occurrence) => createOccurrenceBlock(config, occurrence)),
+      ...groups.get(date).map((occurrence) => createOccurrenceBlock(config, occurrence, recipient)),
     ]);
 }
 
@@ -106,7 +106,7 @@ export function renderDigestMail(config, { recipient, period, occurrences, hasMo
       overline: dateRange,
       heading,
       blocks: [
-        ...listDayBlocks(config, occurrences, period.today),
+        ...listDayBlocks(config, { occurrences, recipient, today: period.today }),
         ...(hasMore ? [createParagraphBlock('Open Trestle to see the rest.')] : []),
       ],
       footerBlocks: [
