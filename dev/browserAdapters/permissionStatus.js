@@ -1,4 +1,4 @@
-/** End-to-end tests set TRESTLE_BLOCKED_PERMISSIONS to the names of the adapters to deny. */
+/** End-to-end tests set TRESTLE_PERMISSIONS, which maps an adapter's name to its status. */
 export function getPreviewPermissionStatus(adapterName) {
-  return window.TRESTLE_BLOCKED_PERMISSIONS?.includes(adapterName) ? 'blocked' : 'granted';
+  return window.TRESTLE_PERMISSIONS?.[adapterName] ?? 'granted';
 }

@@ -45,7 +45,7 @@ test('inbox of a member', async ({ device, server }) => {
 
 test('inbox of an advisor who denied notifications', async ({ device, server }) => {
   await device.page.addInitScript(() => {
-    window.TRESTLE_BLOCKED_PERMISSIONS = ['notifications'];
+    window.TRESTLE_PERMISSIONS = { notifications: 'blocked' };
   });
   const advisor = await signInDemoUser(server, 'advisor');
   await captureInbox(device, advisor, 'Notifications are off', 'inbox-denied');
@@ -56,25 +56,43 @@ test('inbox without notifications', async ({ addDevice, server }) => {
   await captureInbox(await addDevice(), null, 'Sign in for notifications', 'inbox-guest');
 });
 
-for (const [digest, login] of Object.entries({ weekly: 'member', monthly: 'officer' })) {
-  test(`${digest} digest`, async ({ device, server }) => {
-    const reader = await signInDemoUser(server, login);
-    await updateSettings(server, reader, { digest });
-    await runTransaction(server.pool, (client) =>
-      enqueueDueDigests(client, new Date('2027-03-01T13:01:00Z')),
-    );
-
-    await openMail(device, server, reader);
-    await captureScreen(device, `mail-${digest}`);
-    await device.getControl('link', 'Unsubscribe').scrollIntoViewIfNeeded();
-    await captureScreen(device, `mail-${digest}-end`);
-    await device.getControl('link', 'Unsubscribe').click();
-    await captureScreen(device, 'unsubscribe');
-    await device.pressButton('Unsubscribe');
-    await expect(device.getText('You’re unsubscribed')).toBeVisible();
-    await captureScreen(device, 'unsubscribed');
+test('inbox before the permission prompt', async ({ device, server }) => {
+  await device.page.addInitScript(() => {
+    window.TRESTLE_PERMISSIONS = { notifications: 'undetermined' };
   });
+  await captureInbox(device, await createUser(server), 'Turn on notifications', 'inbox-prompt');
+});
+
+test('inbox that was never loaded, offline', async ({ device, server }) => {
+  await device.disconnectApi();
+  await captureInbox(device, await createUser(server), 'Retry', 'inbox-error');
+});
+
+async function openDigest(device, server, { digest, login }) {
+  const reader = await signInDemoUser(server, login);
+  await updateSettings(server, reader, { digest });
+  await runTransaction(server.pool, (client) =>
+    enqueueDueDigests(client, new Date('2027-03-01T13:01:00Z')),
+  );
+  await openMail(device, server, reader);
 }
+
+test('weekly digest', async ({ device, server }) => {
+  await openDigest(device, server, { digest: 'weekly', login: 'member' });
+  await captureScreen(device, 'mail-weekly');
+});
+
+test('monthly digest', async ({ device, server }) => {
+  await openDigest(device, server, { digest: 'monthly', login: 'officer' });
+  await captureScreen(device, 'mail-monthly');
+  await device.getControl('link', 'Unsubscribe').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'mail-monthly-end');
+  await device.getControl('link', 'Unsubscribe').click();
+  await captureScreen(device, 'unsubscribe');
+  await device.pressButton('Unsubscribe');
+  await expect(device.getText('You’re unsubscribed')).toBeVisible();
+  await captureScreen(device, 'unsubscribed');
+});
 
 test('change mail', async ({ device, server }) => {
   const fixture = await createEventFixture(server, { title: 'Pancakes & <b>Waffles</b>' });

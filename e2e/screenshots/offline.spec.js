@@ -35,6 +35,11 @@ test('reminders', async ({ device, server }) => {
   await device.pressButton('Add');
   await captureScreen(device, 'reminder-custom-error');
 
+  await device.launchApp('/bookmarks');
+  await device.pressButton(/^Leadership Campout/);
+  await device.pressButton(/^\d reminder/);
+  await captureScreen(device, 'reminder-all-day');
+
   await device.launchApp('/profile');
   await device.pressButton(/^Default reminders/);
   await captureScreen(device, 'reminder-defaults');
@@ -60,16 +65,21 @@ test('phone calendar', async ({ addDevice, server }) => {
   await device.pressButton('Add anyway');
   await expect(device.getText(/^Up to date/)).toBeVisible();
   await captureScreen(device, 'phone-calendar');
+
+  await device.disconnectApi();
+  await device.launchApp('/phone-calendar');
+  await expect(device.getText(/^Offline/)).toBeVisible();
+  await captureScreen(device, 'phone-calendar-offline');
 });
 
 test('denied permissions', async ({ device, server }) => {
   await device.page.addInitScript(() => {
-    window.TRESTLE_BLOCKED_PERMISSIONS = ['notifications', 'phoneCalendar'];
+    window.TRESTLE_PERMISSIONS = { notifications: 'blocked', phoneCalendar: 'blocked' };
   });
   await device.launchAppAs(await signInDemoUser(server, 'member'));
   await device.pressButton(/^Pancake Breakfast/);
   await captureScreen(device, 'reminder-button-denied');
-  await device.pressButton('Reminders off');
+  await device.pressButton('Alerts off');
   await captureScreen(device, 'reminder-denied');
   await device.pressButton('Close');
   await device.pressButton('Add to calendar');

@@ -1,74 +1,45 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { useAccount, useIsOffline } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
-import { RowGroupItem } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { PagedListScreen } from '../../components/ui/PagedListScreen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionItem } from '../../components/ui/Section';
 import { SignInPromptScreen } from '../../components/ui/SignInPrompt';
-import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
-import { useFeedback } from '../../components/ui/useFeedback';
-import { countDaysBetween, formatDateWithYear, formatIsoDate } from '../../lib/dates';
-import { useToday } from '../../lib/useNow';
+import { useSubmission } from '../../components/ui/useSubmission';
+import { useNow } from '../../lib/useNow';
+import { useLayout } from '../../theme/useLayout';
+import { PushPermissionBanner } from '../notificationPermission/PushPermissionBanner';
 import { useInbox, useMarkAllRead, useOpenNotification } from './api';
 import { NotificationRow } from './components/NotificationRow';
-import { PermissionNotice } from './components/PermissionNotice';
+import { createInboxRows } from './inboxRows';
 
-const RECENT_DAY_NAMES = ['Today', 'Yesterday'];
-
-function createDayRows(notifications) {
-  const dates = notifications.map(({ createdAt }) => formatIsoDate(createdAt));
-  return notifications.map((notification, index) => ({
-    notification,
-    date: dates[index],
-    isFirst: dates[index] !== dates[index - 1],
-    isLast: dates[index] !== dates[index + 1],
-  }));
-}
-
-function DayHeading({ date }) {
-  const dayName = RECENT_DAY_NAMES[countDaysBetween(date, useToday())];
-  return (
-    <Text
-      role="heading"
-      aria-level={2}
-      variant="overline"
-      color="on-accent-container"
-      className="pb-2 pl-1 pt-4"
-    >
-      {dayName ?? formatDateWithYear(date, 'EEEE, MMM d')}
-    </Text>
-  );
-}
-
+/** The compact layout leaves out the label, which would wrap in the fixed top bar. */
 function MarkAllReadButton({ newestNotification }) {
-  const markAllRead = useMarkAllRead();
+  const { submit, isPending } = useSubmission(useMarkAllRead(), { hasErrorToast: true });
   const isOffline = useIsOffline();
-  const { reportFailure } = useFeedback();
-  const onError = (error) => reportFailure(getErrorMessage(error));
+  const { isCompact } = useLayout();
+  const props = {
+    label: 'Mark all as read',
+    icon: 'checkmark-done',
+    onPress: () => submit(newestNotification, 'All marked as read'),
+  };
 
+  if (isCompact) return <IconButton isDisabled={isOffline || isPending} {...props} />;
   return (
-    <Button
-      label="Mark all as read"
-      className="shrink"
-      icon="checkmark-done"
-      tone="surface"
-      size="medium"
-      isDisabled={isOffline}
-      isLoading={markAllRead.isPending}
-      onPress={() => markAllRead.mutate(newestNotification, { onError })}
-    />
+    <Button tone="surface" size="medium" isDisabled={isOffline} isLoading={isPending} {...props} />
   );
 }
 
 function Inbox() {
   const { query, notifications, unreadCount } = useInbox();
   const openNotification = useOpenNotification();
-  const rows = useMemo(() => createDayRows(notifications), [notifications]);
+  const now = useNow();
+  const rows = useMemo(() => createInboxRows(notifications, now), [notifications, now]);
 
   return (
     <PagedListScreen
@@ -85,21 +56,19 @@ function Inbox() {
             title="Notifications"
           />
           <OfflineBar updatedAt={query.dataUpdatedAt} />
-          <PermissionNotice />
+          <PushPermissionBanner />
         </>
       }
       data={rows}
       keyExtractor={({ notification }) => notification.id}
-      renderItem={({ item: { notification, date, isFirst, isLast } }) => (
-        <>
-          {isFirst && <DayHeading date={date} />}
-          <RowGroupItem isFirst={isFirst} isLast={isLast}>
-            <NotificationRow
-              notification={notification}
-              onPress={() => openNotification(notification)}
-            />
-          </RowGroupItem>
-        </>
+      renderItem={({ item: { notification, dayName, age, isFirst, isLast } }) => (
+        <SectionItem title={dayName} isFirst={isFirst} isLast={isLast}>
+          <NotificationRow
+            notification={notification}
+            age={age}
+            onPress={() => openNotification(notification)}
+          />
+        </SectionItem>
       )}
       emptyState={
         <EmptyState

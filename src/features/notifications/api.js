@@ -25,11 +25,15 @@ export function useInbox() {
   return { query, notifications, unreadCount: pages?.[0].unreadCount ?? 0 };
 }
 
-function markItemRead(page, notificationId) {
-  const items = page.items.map((item) =>
-    item.id === notificationId ? { ...item, isRead: true } : item,
-  );
-  return { ...page, items };
+function markItemRead(pages, notificationId) {
+  const isTarget = ({ id, isRead }) => id === notificationId && !isRead;
+  if (!pages.some(({ items }) => items.some(isTarget))) return pages;
+
+  return pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (isTarget(item) ? { ...item, isRead: true } : item)),
+    unreadCount: page.unreadCount - 1,
+  }));
 }
 
 /** A failure is not reported: the item shows as unread again after the next fetch. */
@@ -44,8 +48,7 @@ function useMarkRead() {
     onMutate: (notificationId) =>
       queryClient.setQueryData(
         INBOX_KEY,
-        (data) =>
-          data && { ...data, pages: data.pages.map((page) => markItemRead(page, notificationId)) },
+        (data) => data && { ...data, pages: markItemRead(data.pages, notificationId) },
       ),
     onSuccess: useRefreshQueries(INBOX_KEY),
   });

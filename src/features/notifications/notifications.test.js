@@ -1,5 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildMembership, buildOccurrence, CALENDAR_ID } from '../../../dev/testing/builders';
+import {
+  buildMembership,
+  buildOccurrence,
+  buildPage,
+  CALENDAR_ID,
+} from '../../../dev/testing/builders';
+import { returnToForeground } from '../../../dev/testing/foreground';
 import { createTestApp, launchTestApp, pressButton } from '../../../dev/testing/testApp';
 import { registerBackgroundSync } from './backgroundSync';
 
@@ -62,11 +68,24 @@ test('an inbox item shows the approval that it announces, although no push arriv
   Object.assign(app.notification, { title: 'You’re in', path: `/calendars/${CALENDAR_ID}` });
   await app.launchApp('/');
   await pressButton('Notifications, 1 unread');
-  profile.memberships = [buildMembership()];
+  Object.assign(profile, { memberships: [buildMembership()], memberCalendarIds: [CALENDAR_ID] });
 
   await pressButton(/^You’re in/);
 
   expect(await screen.findByText('Joined')).toBeVisible();
+});
+
+test('an item that is opened offline leaves the unread count', async () => {
+  const app = createInboxApp();
+  await app.launchApp('/');
+  await pressButton('Notifications, 1 unread');
+  await app.setOnline(false);
+
+  await pressButton(/^Moved: Bowling Night, unread/);
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Moved: Bowling Night, Now/ })).toBeVisible();
+  expect(screen.queryByText('1 unread')).toBeNull();
 });
 
 test('Mark all as read clears the unread state', async () => {
@@ -103,6 +122,20 @@ test('a tap at cold start opens the event and marks the notification read', asyn
 
   expect(await screen.findByText('Shoes are included.')).toBeVisible();
   expect(app.notification.isRead).toBe(true);
+});
+
+test('a tap that Android delivers again at a later launch is ignored', async () => {
+  const app = createInboxApp();
+  app.gateway.tapPush(app.pushData);
+  await app.launchApp('/');
+  await screen.findByText('Shoes are included.');
+  screen.unmount();
+
+  app.gateway.tapPush(app.pushData);
+  await app.launchApp('/');
+
+  await waitFor(() => expect(app.api.listCalls('reportTimeZone').length).toBeGreaterThan(2));
+  expect(app.api.listCalls('markNotificationRead')).toHaveLength(1);
 });
 
 test('a tap on a push for another account is ignored', async () => {
@@ -158,4 +191,27 @@ test('a background push removes the reminder of a cancelled event while the app 
   await gateway.firePush();
 
   expect(await adapters.notifications.listReminders()).toEqual([]);
+});
+
+test('the cache survives a background sync that overlaps a launch with no network', async () => {
+  // A list of this length is stored in a segment of its own.
+  const buildOccurrences = (title) => Array.from({ length: 10 }, () => buildOccurrence({ title }));
+  const { api, adapters, launchApp } = createTestApp({ occurrences: buildOccurrences('Bowling') });
+  registerBackgroundSync(adapters);
+  await adapters.pushGateway.firePush();
+  let sendPage;
+  api.setHandler('listOccurrences', () => new Promise((resolve) => (sendPage = resolve)));
+  const backgroundSync = adapters.pushGateway.firePush();
+  await waitFor(() => expect(sendPage).toBeDefined());
+  api.isReachable = false;
+  await launchApp();
+
+  sendPage(buildPage(buildOccurrences('Car Wash')));
+  await backgroundSync;
+  const multiSet = jest.spyOn(adapters.storage, 'multiSet');
+  await returnToForeground();
+  await waitFor(() => expect(JSON.stringify(multiSet.mock.calls)).toContain('queryCache#0'));
+  await launchApp();
+
+  expect(screen.getAllByText('Car Wash')[0]).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { useNotificationPermission } from '../notificationPermission/useNotifica
 import { syncAccount } from '../sync/syncAccount';
 import { refreshServerData, useOpenNotification } from './api';
 import { registerDevice } from './deviceRegistration';
+import { recordPushTap } from './pushTaps';
 
 /** Repeating the registration retries a failure, and picks up a new token, zone or permission. */
 function useDeviceRegistration() {
@@ -44,7 +45,9 @@ export function usePushEffects() {
   useEffect(
     () =>
       adapters.pushGateway.onTap(({ notificationId, userId, path }) => {
-        if (userId === account.userId) openNotification({ id: notificationId, path });
+        if (userId === account.userId && recordPushTap(account, notificationId)) {
+          openNotification({ id: notificationId, path });
+        }
       }),
     [account, adapters],
   );

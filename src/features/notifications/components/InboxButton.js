@@ -17,7 +17,7 @@ export function InboxButton() {
     >
       <IconCircle icon="notifications-outline" tone="surface" />
       {unreadCount > 0 && (
-        <View className="absolute -right-1 -top-1 min-h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-background bg-accent px-1">
+        <View className="absolute -right-1.5 -top-0.5 min-h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-background bg-accent px-1">
           <Text variant="tab" weight="bold" color="on-accent">
             {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
           </Text>

@@ -31,7 +31,7 @@ function Tab({ label, icon, isSelected, className, onPress }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className={`items-center justify-center rounded-hero ${isSelected ? 'bg-accent' : 'bg-transparent'} ${className}`}
+      className={`items-center justify-center ${isSelected ? 'bg-accent' : 'bg-transparent'} ${className}`}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
       <Text variant="tab" color={color} numberOfLines={1}>
@@ -78,8 +78,10 @@ function FloatingBar({ children }) {
 /** `guard` is set while the current tab has unsaved changes. */
 export function TabBar({ state, navigation, guard }) {
   const { hasRail, isCompact } = useLayout();
-  // Equal widths would truncate the longest label in the compact layout.
-  const barTabClass = isCompact ? 'min-w-[44px] grow' : 'flex-1';
+  // With equal widths, the longest label would overflow its pill.
+  const barTabClass = isCompact
+    ? 'min-w-[48px] grow rounded-card'
+    : 'min-w-[62px] grow rounded-hero';
   const Container = hasRail ? Rail : FloatingBar;
 
   async function selectTab(route) {
@@ -96,7 +98,7 @@ export function TabBar({ state, navigation, guard }) {
           key={route.key}
           {...TABS[route.name]}
           isSelected={index === state.index}
-          className={hasRail ? 'h-16 w-[74px] shrink' : barTabClass}
+          className={hasRail ? 'h-16 w-[74px] shrink rounded-hero' : barTabClass}
           onPress={() => selectTab(route)}
         />
       ))}
