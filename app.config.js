@@ -11,6 +11,12 @@ const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
 const CAMERA_PERMISSION =
   'Trestle uses the camera to scan invite codes and to photograph event posters.';
 
+const OPTIONAL_HARDWARE = [
+  'android.hardware.camera',
+  'android.hardware.camera.autofocus',
+  'android.hardware.location',
+];
+
 // The paths match server/src/modules/appLinks/routes.js.
 const APP_PATH_PREFIXES = ['/occurrences/', '/calendars/', '/invite/', '/sign-in/link'];
 const LINK_HOSTS = isRelease ? [requireApiUrl(process.env).hostname] : [];
@@ -106,7 +112,8 @@ module.exports = {
           'Trestle lists the chapters nearest to you. Your location stays on this device.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links CoreMotion, and App Store Connect rejects that without a purpose string.
+        motionUsagePermission: 'Trestle doesn’t read your motion or fitness activity.',
       },
     ],
     [
@@ -126,6 +133,9 @@ module.exports = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeMb: 64 }],
+    ['./plugins/withOptionalHardware', { featureNames: OPTIONAL_HARDWARE }],
+    // A store build with this scheme would open the development server's QR code.
+    ['expo-dev-client', { addGeneratedScheme: !isRelease }],
     'expo-apple-authentication',
     ...listGoogleSignInPlugins(),
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
