@@ -55,6 +55,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 header {
@@ -78,6 +79,7 @@ h1 {
   font-size: 30px;
   line-height: 35px;
   letter-spacing: -1px;
+  text-wrap: balance;
 }
 
 h2 {
@@ -91,6 +93,7 @@ a {
 }
 
 label {
+  margin: 8px 0 -6px;
   font-size: 13px;
   font-weight: 600;
 }
@@ -185,6 +188,13 @@ input {
   white-space: pre-line;
 }
 
+.footnote {
+  margin-top: 12px;
+  text-align: center;
+  text-wrap: balance;
+}
+
+.footnote,
 .caption {
   color: var(--text-muted);
   font-size: 14px;
@@ -194,6 +204,10 @@ input {
   overflow: hidden;
   border-radius: 22px;
   background: var(--surface);
+}
+
+.rows:not(:has(.row)) {
+  display: none;
 }
 
 .row {

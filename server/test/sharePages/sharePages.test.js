@@ -13,6 +13,13 @@ import {
 import { startTestServer } from '../support/testServer.js';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
+const AGENDA_SESSION = {
+  title: 'Opening',
+  startDate: '2027-03-13',
+  startTime: '09:00',
+  endDate: '2027-03-13',
+  endTime: '10:00',
+};
 const MARKUP = '"><script>alert(1)</script>';
 
 const server = await startTestServer({
@@ -81,6 +88,18 @@ for (const [description, fields, expectedText] of [
   });
 }
 
+test('a description links bare web and email addresses, but no other scheme', async () => {
+  const description = 'See www.example.org/shifts, mail kitchen@example.org, not ftp://example.org';
+  const { occurrence } = await createEventFixture(server, { description });
+
+  const page = await readPage(`/occurrences/${occurrence.id}`);
+
+  assert.deepEqual(page.match(/[^"]+(?=" rel="nofollow)/g), [
+    'https://www.example.org/shifts',
+    'mailto:kitchen@example.org',
+  ]);
+});
+
 test('the poster is the preview image, and has its description as alternative text', async () => {
   const fixture = await createCalendarFixture(server);
   const posterUrl = await createPoster(server.pool, server.adapters.posterStore, {
@@ -100,17 +119,19 @@ test('the poster is the preview image, and has its description as alternative te
   );
 });
 
+test('the venue of a session links to a map', async () => {
+  const venue = { name: 'Gym', address: '1 Elm St' };
+  const { occurrence } = await createEventFixture(server, {
+    agendaSessions: [{ ...AGENDA_SESSION, venue }],
+  });
+
+  assertIncludes(await readPage(`/occurrences/${occurrence.id}`), 'query=1+Elm+St');
+});
+
 test('an itinerary lists its sessions', async () => {
-  const session = {
-    title: 'Opening',
-    startDate: '2027-03-13',
-    startTime: '09:00',
-    endDate: '2027-03-13',
-    endTime: '10:00',
-  };
   const agendaSessions = [
-    session,
-    { ...session, title: 'Banquet', startTime: '18:00', endTime: '20:00' },
+    AGENDA_SESSION,
+    { ...AGENDA_SESSION, title: 'Banquet', startTime: '18:00', endTime: '20:00' },
   ];
   const { occurrence } = await createEventFixture(server, { agendaSessions });
 
@@ -269,4 +290,20 @@ test('the Android association file names the app and its certificates', async ()
     package_name: 'org.trestle.app',
     sha256_cert_fingerprints: [FINGERPRINT],
   });
+});
+
+test('an ended event says so and offers no calendar file', async () => {
+  const { occurrence } = await createEventFixture(server);
+  server.clock.setTime(occurrence.endsAt);
+
+  const page = await readPage(`/occurrences/${occurrence.id}`);
+
+  assert.deepEqual(page.match(/This event has ended|Add to calendar/g), ['This event has ended']);
+});
+
+test('a calendar page omits an event that ended earlier today', async () => {
+  const { calendarId, occurrence } = await createEventFixture(server);
+  server.clock.setTime(occurrence.endsAt);
+
+  assert.doesNotMatch(await readPage(`/calendars/${calendarId}`), /Pancake Breakfast/);
 });

@@ -2,6 +2,7 @@ import { html } from '../../lib/html.js';
 import { formatDate, formatDates, formatTimes, isMultiDay } from '../../lib/scheduleText.js';
 import { joinDetails } from '../../lib/text.js';
 import {
+  INSTALL_HINT,
   renderAppButton,
   renderDateTile,
   renderDescription,
@@ -33,10 +34,11 @@ export function createCalendarPage({ calendar, occurrences }, publicUrl) {
   const path = `/calendars/${id}`;
   const summary = joinDetails(ORGANIZATION_NAMES[organization], `${city}, ${state}`);
   const subscriptionUrl = `webcal://${new URL(publicUrl).host}/ics${path}`;
+  const upcomingOccurrences = occurrences.filter(({ hasEnded }) => !hasEnded);
   const eventRows =
-    occurrences.length > 0
-      ? occurrences.map(renderOccurrenceRow)
-      : renderRow('No public events yet', 'Subscribe to see new ones as they’re added.');
+    upcomingOccurrences.length > 0
+      ? upcomingOccurrences.map(renderOccurrenceRow)
+      : renderRow('No public events planned', 'Subscribe to see new ones as they’re added.');
 
   const head = renderPreviewTags({ title: name, description: summary, path, publicUrl });
   const content = html`
@@ -63,6 +65,7 @@ export function createCalendarPage({ calendar, occurrences }, publicUrl) {
         <span class="pill">Download</span>
       </a>
     </div>
+    ${INSTALL_HINT}
   `;
   return { title: name, head, content };
 }

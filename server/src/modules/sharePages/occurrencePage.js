@@ -3,9 +3,11 @@ import { html } from '../../lib/html.js';
 import { formatDate, formatDates, formatTimes } from '../../lib/scheduleText.js';
 import { joinDetails } from '../../lib/text.js';
 import {
+  INSTALL_HINT,
   renderAppButton,
   renderDateTile,
   renderDescription,
+  renderMapRow,
   renderPlaceRow,
   renderPreviewTags,
   renderRow,
@@ -21,8 +23,9 @@ function renderPoster({ posterUrl, posterDescription, posterAspectRatio, title }
   />`;
 }
 
-function renderNotice({ status, rescheduledFromDate, startDate }) {
+function renderNotice({ status, hasEnded, rescheduledFromDate, startDate }) {
   if (status === 'cancelled') return html`<p class="notice danger">This event was cancelled</p>`;
+  if (hasEnded) return html`<p class="notice">This event has ended</p>`;
   if (!rescheduledFromDate) return false;
   const message =
     rescheduledFromDate === startDate
@@ -33,7 +36,8 @@ function renderNotice({ status, rescheduledFromDate, startDate }) {
 
 function renderAgenda({ agendaSessions, timeZone }) {
   const renderAgendaSession = (session) =>
-    renderRow(
+    renderMapRow(
+      session.venue?.address,
       session.title,
       formatTimes({ ...session, timeZone }),
       joinDetails(session.venue?.name, session.venue?.address),
@@ -51,6 +55,7 @@ export function createOccurrencePage(occurrence, publicUrl) {
   const { id, title, calendarId, calendarName, venue, description, posterUrl, status } = occurrence;
   const path = `/occurrences/${id}`;
   const isCancelled = status === 'cancelled';
+  const isUpcoming = !isCancelled && !occurrence.hasEnded;
   const [dates, times] = [formatDates(occurrence), formatTimes(occurrence)];
 
   const head = renderPreviewTags({
@@ -66,7 +71,7 @@ export function createOccurrencePage(occurrence, publicUrl) {
     <h1>${title}</h1>
     ${renderNotice(occurrence)}
     <div class="rows">${renderRow(dates, times)} ${venue && renderPlaceRow(venue)}</div>
-    ${!isCancelled && html`<a class="button" href="/ics${path}">Add to calendar</a>`}
+    ${isUpcoming && html`<a class="button" href="/ics${path}">Add to calendar</a>`}
     ${renderAppButton(path, 'button secondary')}
     ${description && [html`<h2 class="section-title">About</h2>`, renderDescription(description)]}
     ${occurrence.agendaSessions && renderAgenda(occurrence)}
@@ -77,6 +82,7 @@ export function createOccurrencePage(occurrence, publicUrl) {
         <span class="pill">More events</span>
       </a>
     </div>
+    ${INSTALL_HINT}
   `;
   return { title, head, content };
 }

@@ -1,9 +1,10 @@
+import { tokenize } from 'linkifyjs';
 import { html } from '../../lib/html.js';
 import { formatDate } from '../../lib/scheduleText.js';
 import { createAppUrl } from '../../lib/webPage.js';
 
-// The group keeps each match in the result of `split`. Closing punctuation belongs to the sentence.
-const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/;
+// Other schemes would let an event's author trigger actions in any installed app.
+const ALLOWED_URL = /^(https?|mailto):/i;
 
 /** The Open Graph tags from which messaging apps build a link preview. */
 export function renderPreviewTags({ title, description, path, posterUrl, publicUrl }) {
@@ -38,21 +39,35 @@ export function renderRow(title, ...captions) {
   return html`<div class="row">${renderRowText(title, ...captions)}</div>`;
 }
 
-export function renderPlaceRow({ name, address }) {
-  if (!address) return renderRow(name);
+/** A row that links to `address` on a map, or a plain row if there is no address. */
+export function renderMapRow(address, title, ...captions) {
+  if (!address) return renderRow(title, ...captions);
   const mapUrl = `https://www.google.com/maps/search/?${new URLSearchParams({ api: 1, query: address })}`;
   return html`<a class="row" href="${mapUrl}">
-    ${renderRowText(name || address, name && address)}
+    ${renderRowText(title, ...captions)}
     <span class="pill">Map</span>
   </a>`;
 }
 
+export function renderPlaceRow({ name, address }) {
+  return renderMapRow(address, name || address, name && address);
+}
+
+function renderToken(token) {
+  const url = token.toHref('https');
+  if (!token.isLink || !ALLOWED_URL.test(url)) return token.toString();
+  return html`<a href="${url}" rel="nofollow ugc">${token.toString()}</a>`;
+}
+
 export function renderDescription(text) {
-  const renderLink = (url) => html`<a href="${url}" rel="nofollow ugc">${url}</a>`;
-  const parts = text.split(WEB_ADDRESS).map((part, index) => (index % 2 ? renderLink(part) : part));
-  return html`<p class="description">${parts}</p>`;
+  return html`<p class="description">${tokenize(text).map(renderToken)}</p>`;
 }
 
 export function renderAppButton(path, className = 'button') {
   return html`<a class="${className}" href="${createAppUrl(path)}">Open in Trestle</a>`;
 }
+
+/** The app button does nothing on a device without the app. */
+export const INSTALL_HINT = html`<p class="footnote">
+  Don’t have the app yet? Trestle is free in your phone’s app store.
+</p>`;

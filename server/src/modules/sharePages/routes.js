@@ -23,13 +23,17 @@ export default async function registerSharePageRoutes(app) {
       .send(writeCalendarFile({ name, occurrences, publicUrl }));
   }
 
+  function findRequestedOccurrence({ params, caller }) {
+    return findPublicOccurrence(app.pool, { occurrenceId: params.id, now: caller.now });
+  }
+
   function findRequestedCalendar({ params, caller }, range) {
     return findPublicCalendar(app.pool, { calendarId: params.id, now: caller.now, ...range });
   }
 
-  app.get('/occurrences/:id', PAGE_ROUTE_OPTIONS, async ({ params }, reply) => {
-    const occurrence = await findPublicOccurrence(app.pool, params.id);
-    if (!occurrence) return sendUnavailablePage(reply, '/occurrences', params.id);
+  app.get('/occurrences/:id', PAGE_ROUTE_OPTIONS, async (request, reply) => {
+    const occurrence = await findRequestedOccurrence(request);
+    if (!occurrence) return sendUnavailablePage(reply, '/occurrences', request.params.id);
     return sendPage(reply, createOccurrencePage(occurrence, publicUrl));
   });
 
@@ -40,9 +44,9 @@ export default async function registerSharePageRoutes(app) {
   });
 
   // Files have a prefix of their own, because the installed app opens every path beneath a page.
-  app.get('/ics/occurrences/:id', PAGE_ROUTE_OPTIONS, async ({ params }, reply) => {
-    const occurrence = await findPublicOccurrence(app.pool, params.id);
-    if (!occurrence) return sendUnavailablePage(reply, '/occurrences', params.id);
+  app.get('/ics/occurrences/:id', PAGE_ROUTE_OPTIONS, async (request, reply) => {
+    const occurrence = await findRequestedOccurrence(request);
+    if (!occurrence) return sendUnavailablePage(reply, '/occurrences', request.params.id);
     return sendCalendarFile(reply, occurrence.calendarName, [occurrence]);
   });
 

@@ -9,9 +9,14 @@ import { findCalendarAccess } from '../permissions/repository.js';
 
 const isId = (text) => idSchema.safeParse(text).success;
 
-export async function findPublicOccurrence(client, occurrenceId) {
+function addHasEnded(occurrence, now) {
+  return { ...occurrence, hasEnded: Date.parse(occurrence.endsAt) <= now };
+}
+
+export async function findPublicOccurrence(client, { occurrenceId, now }) {
   if (!isId(occurrenceId)) return undefined;
-  return findVisibleOccurrence(client, { occurrenceId, userId: GUEST_USER_ID });
+  const occurrence = await findVisibleOccurrence(client, { occurrenceId, userId: GUEST_USER_ID });
+  return occurrence && addHasEnded(occurrence, now);
 }
 
 /** Returns `{ calendar, occurrences }`, or undefined unless the calendar is public. */
@@ -24,5 +29,5 @@ export async function findPublicCalendar(client, { calendarId, now, pastDayCount
 
   const fromDate = addDays(getLocalDate(now, calendar.timeZone), -pastDayCount);
   const page = await listOccurrences(client, guest, { calendarIds: [calendarId], fromDate, limit });
-  return { calendar, occurrences: page.items };
+  return { calendar, occurrences: page.items.map((occurrence) => addHasEnded(occurrence, now)) };
 }

@@ -1,5 +1,5 @@
 import { html } from '../../lib/html.js';
-import { renderAppButton, renderPreviewTags } from './parts.js';
+import { INSTALL_HINT, renderAppButton, renderPreviewTags } from './parts.js';
 
 const TITLE = 'Open this link in the app';
 const DESCRIPTION =
@@ -12,7 +12,7 @@ export function createUnavailablePage(path, publicUrl) {
     <p class="overline">Shared with you</p>
     <h1>${TITLE}</h1>
     <p class="muted">${DESCRIPTION}</p>
-    ${renderAppButton(path)}
+    ${renderAppButton(path)} ${INSTALL_HINT}
   `;
   return { title: TITLE, head, content };
 }
