@@ -16,3 +16,15 @@ export function Badge({ label, icon, tone = 'muted' }) {
     </View>
   );
 }
+
+/** Badges that wrap onto further lines. Each of `badges` holds the props of one. */
+export function BadgeList({ badges }) {
+  if (badges.length === 0) return null;
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-1.5">
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </View>
+  );
+}

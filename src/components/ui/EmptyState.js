@@ -52,7 +52,7 @@ function Illustration({ icon }) {
 export function EmptyState({ icon = 'ticket', title, message, isAnnounced = false, children }) {
   useAnnouncement(isAnnounced && title);
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-10">
+    <View className="grow items-center justify-center gap-2 py-10">
       <Illustration icon={icon} />
       <Text role="heading" aria-level={2} variant="title" className="text-center">
         {title}

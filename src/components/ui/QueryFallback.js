@@ -7,12 +7,15 @@ import { SkeletonRows } from './Skeleton';
 
 const REFUSAL_STATUSES = [401, 403, 404];
 
+// The only unchecked input of a read is the id in a link.
+const ERROR_MESSAGES = { VALIDATION_FAILED: 'The link may be mistyped or cut short.' };
+
 function GuestRefusal() {
   return (
     <SignInPrompt
       icon="lock-closed"
       title="Sign in to see this"
-      message="It’s for a chapter’s members only, or it was removed."
+      message="It’s for members only, or it was removed."
     />
   );
 }
@@ -29,7 +32,7 @@ export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
       isAnnounced
       icon={isRefused ? 'lock-closed' : 'cloud-offline'}
       title={isRefused ? 'This isn’t available' : 'This didn’t load'}
-      message={getErrorMessage(query.error)}
+      message={getErrorMessage(query.error, ERROR_MESSAGES)}
     >
       <Button
         label="Retry"

@@ -5,6 +5,10 @@ import { Text } from './Text';
 // A longer title would fill a small screen at the display size.
 const MAX_DISPLAY_LENGTH = 50;
 
+export function getHeadingVariant(title) {
+  return title?.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
+}
+
 /**
  * An overline above a bold title, with an optional light second line. In the compact layout,
  * `actions` move above a title that does not fit beside them.
@@ -22,15 +26,11 @@ export function ScreenHeader({ overline, title, subtitle, actions }) {
               {overline}
             </Text>
           )}
-          <Text
-            role="heading"
-            aria-level={1}
-            variant={title?.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-          >
+          <Text role="heading" aria-level={1} variant={getHeadingVariant(title)}>
             {title}
           </Text>
         </View>
-        {actions && <View className="flex-row items-center gap-1.5">{actions}</View>}
+        {actions && <View className="flex-row items-center gap-1.5 py-1">{actions}</View>}
       </View>
       {Boolean(subtitle) && (
         <Text variant="display" weight="light">

@@ -1,15 +1,24 @@
 import { createContext, useState } from 'react';
 import { View } from 'react-native';
+import { useColors } from '../../theme/useColors';
 import { useLayout } from '../../theme/useLayout';
-import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { QuarterCircles } from './QuarterCircles';
+import { useScreenInsets } from './screenInsets';
 import { Text } from './Text';
 
 export const DetailPaneContext = createContext(false);
 
 function EmptyDetail() {
+  const { top, bottom } = useScreenInsets();
+  const colors = useColors();
   return (
-    <View className="flex-1 items-center justify-center gap-2">
-      <Icon name="albums-outline" size={40} color="input-outline" />
+    <View
+      className="mx-4 flex-1 items-center justify-center gap-3 overflow-hidden rounded-hero bg-surface"
+      style={{ marginTop: top, marginBottom: bottom }}
+    >
+      <QuarterCircles color={colors.accent} />
+      <IconCircle icon="albums-outline" />
       <Text color="text-muted">Details show up here</Text>
     </View>
   );
