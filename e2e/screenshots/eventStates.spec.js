@@ -1,6 +1,6 @@
 import { createEditor } from '../../server/test/support/eventEdits.js';
 import { createEventFixture, GUEST, publishEvent } from '../../server/test/support/fixtures.js';
-import { captureScreen } from '../support/screenshots.js';
+import { captureScreen, captureWhenVisible } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
 // Private and far away, so that it stays out of the other screenshots of the calendar list.
@@ -46,4 +46,20 @@ test('an event as a guest: open, cancelled and deleted', async ({ device, server
   await device.launchApp(`/occurrences/${crypto.randomUUID()}`);
   await expect(device.getControl('heading', /./)).toBeVisible();
   await captureScreen(device, 'event-deleted');
+});
+
+test('a calendar whose only event has ended', async ({ device, server }) => {
+  const calendar = { ...LONG_CALENDAR, name: 'Laramie Chapter' };
+  const { member, occurrence } = await createEventFixture(server, {}, calendar);
+  server.adapters.clock.setTime('2027-03-15T18:00:00Z');
+  await device.launchAppAs(member);
+  await captureWhenVisible(device, 'Nothing planned yet', 'feed-nothing-planned');
+
+  await device.launchApp(`/occurrences/${occurrence.id}`);
+  await captureWhenVisible(device, 'This event has ended', 'event-ended');
+  await device.pressButton(/^Who’s going/);
+  await captureWhenVisible(device, 'No answers yet', 'event-rsvps-empty');
+
+  await device.launchApp(`/occurrences/${crypto.randomUUID()}`);
+  await captureWhenVisible(device, 'This isn’t available', 'event-unavailable');
 });

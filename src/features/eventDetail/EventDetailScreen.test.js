@@ -1,5 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { ScrollView } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
   buildMembership,
@@ -113,6 +116,28 @@ test('the poster opens in the viewer', async () => {
   expect(await screen.findByRole('img', { name: 'Poster for Pancake Breakfast' })).toBeVisible();
 });
 
+test('a zoomed poster pans no further than its own edges', async () => {
+  const getTransform = () => getAnimatedStyle(screen.getByTestId('zoomedPoster')).transform;
+  await launchDetail({ ...POSTER, posterAspectRatio: 2 }, { window: { width: 400 } });
+  await pressButton('View poster');
+  await pressButton('Zoom in');
+  await waitFor(() => expect(getTransform()).toContainEqual({ scale: 1.6 }));
+
+  const drag = [{}, {}, { translationX: 900, translationY: 900 }];
+  await act(async () => fireGestureHandler(getByGestureTestId('posterPan'), drag));
+  await waitFor(() => expect(getTransform()).toContainEqual({ translateX: 120 }));
+
+  expect(getTransform()).toContainEqual({ translateY: 0 });
+});
+
+test('the viewer says when the event has no poster', async () => {
+  const occurrence = buildOccurrence();
+
+  await launchTestApp(`/occurrences/${occurrence.id}/poster`, { occurrences: [occurrence] });
+
+  expect(await screen.findByText('This event has no poster')).toBeVisible();
+});
+
 test('the poster is named by its description', async () => {
   await launchDetail({ ...POSTER, posterDescription: 'A stack of pancakes' });
 
@@ -194,4 +219,38 @@ test('a guest who follows a members-only link can sign in', async () => {
   await pressButton('Sign in');
 
   expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeVisible();
+});
+
+test.each([
+  ['in landscape on a phone', { width: 844, height: 390 }],
+  ['with 200% text', { fontScale: 2 }],
+])('%s, the RSVP buttons scroll with the content', async (_, window) => {
+  await launchDetail({}, { window });
+  await screen.findByRole('radio', { name: 'Going' });
+
+  const content = within(screen.UNSAFE_getByType(ScrollView));
+
+  expect(content.getByRole('radio', { name: 'Going' })).toBeVisible();
+});
+
+test('the total above the list of who is going is that of the listed answers', async () => {
+  const occurrence = buildOccurrence({ goingCount: 1 });
+  const { api, launchApp } = createTestApp({ occurrences: [occurrence] });
+  const rsvp = { userId: createId(), displayName: 'Jonah Okafor', answer: 'going', guestCount: 2 };
+  api.setHandler('listRsvps', () => buildPage([rsvp]));
+
+  await launchApp(`/occurrences/${occurrence.id}/rsvps`);
+  await screen.findByText('Jonah Okafor');
+
+  expect(screen.getByText('3 people in all')).toBeVisible();
+});
+
+test('a link whose id is cut short says so', async () => {
+  const { api, launchApp } = createTestApp();
+  api.setHandler('getOccurrence', () => createErrorResponse(400, 'VALIDATION_FAILED'));
+
+  await launchApp(`/occurrences/${createId()}`);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  expect(screen.getByText('The link may be mistyped or cut short.')).toBeVisible();
 });

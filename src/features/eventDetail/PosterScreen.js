@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { useScreenInsets } from '../../components/ui/screenInsets';
@@ -16,14 +17,14 @@ const ZOOM_STEP = 1.6;
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 function PosterViewer({ occurrence }) {
-  const { gesture, style, zoomBy } = useZoomGesture();
-  const { top } = useScreenInsets();
+  const { gesture, style, zoomBy } = useZoomGesture(occurrence.posterAspectRatio);
+  const { top, left, right } = useScreenInsets();
 
   return (
     <View className="flex-1 overflow-hidden bg-viewer">
       <Stack.Screen options={SCREEN_OPTIONS} />
       <StatusBar style="light" />
-      <View pointerEvents="box-none" className="absolute inset-x-4 z-10" style={{ top }}>
+      <View pointerEvents="box-none" className="absolute z-10 px-4" style={{ top, left, right }}>
         <TopBar hasCloseIcon>
           <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
           <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
@@ -37,15 +38,13 @@ function PosterViewer({ occurrence }) {
           collapsable={false}
           className="flex-1"
         >
-          <Animated.View style={[StyleSheet.absoluteFill, style]}>
-            {occurrence.posterUrl && (
-              <PosterImage
-                posterUrl={occurrence.posterUrl}
-                thumbhash={occurrence.posterThumbhash}
-                contentFit="contain"
-                allowDownscaling={false}
-              />
-            )}
+          <Animated.View testID="zoomedPoster" style={[StyleSheet.absoluteFill, style]}>
+            <PosterImage
+              posterUrl={occurrence.posterUrl}
+              thumbhash={occurrence.posterThumbhash}
+              contentFit="contain"
+              allowDownscaling={false}
+            />
           </Animated.View>
         </View>
       </GestureDetector>
@@ -55,9 +54,13 @@ function PosterViewer({ occurrence }) {
 
 export function PosterScreen() {
   const { query, occurrence } = useOccurrence(useLocalSearchParams().occurrenceId);
-  return occurrence ? (
-    <PosterViewer occurrence={occurrence} />
-  ) : (
-    <QueryFallbackScreen query={query} />
+  if (!occurrence) return <QueryFallbackScreen query={query} />;
+  if (occurrence.posterUrl) return <PosterViewer occurrence={occurrence} />;
+  return (
+    <EmptyStateScreen
+      icon="image"
+      title="This event has no poster"
+      message="It may have just been removed."
+    />
   );
 }

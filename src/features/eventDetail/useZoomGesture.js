@@ -5,17 +5,31 @@ import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-nativ
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
-/** Limits an offset so that the scaled content always covers a window of `length`. */
-function clampOffset(offset, scale, length) {
+/** Keeps content of `length` centred while it fits the window, and covering it once it does not. */
+function clampOffset(offset, length, windowLength) {
   'worklet';
-  const limit = ((scale - 1) * length) / 2;
+  const limit = Math.max(0, (length - windowLength) / 2);
   return clamp(offset, -limit, limit);
 }
 
-/** Pinch, pan and double-tap for content that fills the window. `withTiming` obeys reduced motion. */
-export function useZoomGesture() {
+/**
+ * Pinch, pan and double-tap for an image of `aspectRatio` that is fitted to the window.
+ * `withTiming` obeys reduced motion.
+ */
+export function useZoomGesture(aspectRatio) {
   const { width, height } = useWindowDimensions();
+  const imageWidth = Math.min(width, height * aspectRatio);
+  const imageHeight = imageWidth / aspectRatio;
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+
+  function clampTransform({ scale, x, y }) {
+    'worklet';
+    return {
+      scale,
+      x: clampOffset(x, imageWidth * scale, width),
+      y: clampOffset(y, imageHeight * scale, height),
+    };
+  }
 
   /** Returns the transform after scaling by `factor` around a point of the window. */
   function getScaledTransform(factor, focalX, focalY) {
@@ -23,11 +37,11 @@ export function useZoomGesture() {
     const current = transform.get();
     const scale = clamp(current.scale * factor, 1, MAX_SCALE);
     const ratio = scale / current.scale;
-    return {
+    return clampTransform({
       scale,
-      x: clampOffset(current.x * ratio + (focalX - width / 2) * (1 - ratio), scale, width),
-      y: clampOffset(current.y * ratio + (focalY - height / 2) * (1 - ratio), scale, height),
-    };
+      x: current.x * ratio + (focalX - width / 2) * (1 - ratio),
+      y: current.y * ratio + (focalY - height / 2) * (1 - ratio),
+    });
   }
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -35,14 +49,11 @@ export function useZoomGesture() {
   });
 
   const pan = Gesture.Pan()
+    .withTestId('posterPan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();
-      transform.set({
-        scale,
-        x: clampOffset(x + changeX, scale, width),
-        y: clampOffset(y + changeY, scale, height),
-      });
+      transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }));
     });
 
   const doubleTap = Gesture.Tap()

@@ -53,7 +53,8 @@ export function formatTimeRange({ startTime, endTime }) {
 
 function formatDateRange({ startDate, endDate }) {
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  return `${formatDate(startDate, 'MMM d')} – ${formatDate(endDate, isSameMonth ? 'd' : 'MMM d')}`;
+  const end = formatDateWithYear(endDate, isSameMonth ? 'd' : 'MMM d');
+  return `${formatDate(startDate, 'MMM d')} – ${end}`;
 }
 
 /** The times of a one-day event, or the dates of a longer one. */

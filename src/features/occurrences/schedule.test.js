@@ -8,6 +8,7 @@ test.each([
   [{ startTime: '21:00', endDate: '2027-03-14', endTime: '01:00' }, '9:00 PM – 1:00 AM'],
   [{ allDay: true }, 'All day'],
   [{ allDay: true, endDate: '2027-04-02' }, 'Mar 13 – Apr 2'],
+  [{ allDay: true, startDate: '2028-03-20', endDate: '2028-03-22' }, 'Mar 20 – 22, 2028'],
   [
     { timeZone: 'America/Los_Angeles', startsAt: '2027-03-13T16:00:00.000Z' },
     '8:00 – 11:00 AM PST',

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { formatDate, formatTime } from '../../../lib/dates';
-import { joinDetails } from '../../../lib/text';
+import { joinDetails, joinPhrases } from '../../../lib/text';
 import { useNow, useToday } from '../../../lib/useNow';
 import { useLayout } from '../../../theme/useLayout';
 import { getAgendaSessionStatus, groupAgendaSessionsByDay } from '../../occurrences/agenda';
@@ -58,30 +58,37 @@ function AgendaSessionStatus({ status }) {
   );
 }
 
+function AgendaSessionDetails({ session: { title, venue }, isEnded }) {
+  return (
+    <>
+      <AgendaSessionText isEnded={isEnded}>{title}</AgendaSessionText>
+      {venue && (
+        <View className="flex-row items-center gap-0.5">
+          <Icon name="location-outline" size={14} color="text-muted" />
+          <Text variant="caption" color="text-muted" className="shrink underline">
+            {getVenueName(venue)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
 function AgendaSessionContent({ session, status }) {
   const { isCompact } = useLayout();
   const isEnded = status === 'ended';
-  const backgroundClass = status === 'current' ? 'bg-accent-container' : 'bg-surface';
+  const details = <AgendaSessionDetails session={session} isEnded={isEnded} />;
 
   return (
-    <View
-      className={`px-4 py-3.5 ${isCompact ? 'flex-col gap-0.5' : 'flex-row gap-3'} ${backgroundClass}`}
-    >
-      <AgendaSessionTimes session={session} isEnded={isEnded} />
-      <View className={`flex-1 gap-1.5 ${isCompact ? 'items-start' : 'flex-row items-center'}`}>
-        <View className="max-w-full shrink grow self-start">
-          <AgendaSessionText isEnded={isEnded}>{session.title}</AgendaSessionText>
-          {session.venue && (
-            <View className="flex-row items-center gap-0.5">
-              <Icon name="location-outline" size={14} color="text-muted" />
-              <Text variant="caption" color="text-muted" className="shrink underline">
-                {getVenueName(session.venue)}
-              </Text>
-            </View>
-          )}
+    <View className={`px-4 py-3.5 ${status === 'current' ? 'bg-accent-container' : 'bg-surface'}`}>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AgendaSessionTimes session={session} isEnded={isEnded} />
+        {!isCompact && <View className="flex-1">{details}</View>}
+        <View className="justify-center">
+          <AgendaSessionStatus status={status} />
         </View>
-        <AgendaSessionStatus status={status} />
       </View>
+      {isCompact && details}
     </View>
   );
 }
@@ -91,9 +98,12 @@ function AgendaSessionRow({ session, status }) {
   const openAddress = useOpenAddress();
   const { title, venue } = session;
   const content = <AgendaSessionContent session={session} status={status} />;
-  const label = [formatTimeRange(session), title, getVenueName(venue), STATUS_LABELS[status]]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinPhrases([
+    formatTimeRange(session),
+    title,
+    getVenueName(venue),
+    STATUS_LABELS[status],
+  ]);
 
   if (!venue) {
     return (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { RowGroup } from '../../../components/ui/Card';
+import { Card, RowGroup } from '../../../components/ui/Card';
 import { LinkedText } from '../../../components/ui/LinkedText';
 import { ListRow } from '../../../components/ui/ListRow';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
@@ -11,11 +10,13 @@ import { Section } from '../../../components/ui/Section';
 import { SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { formatInstant } from '../../../lib/dates';
+import { useLayout } from '../../../theme/useLayout';
 import { useHasPermission } from '../../currentUser/api';
 import { useIsMemberViewer } from '../../currentUser/family';
 import { useOccurrence } from '../../occurrences/api';
 import { ReportButton } from '../../reports/components/ReportButton';
 import { SuggestChangeCard } from '../../suggestions/components/SuggestChangeCard';
+import { useHeroScroll } from '../useHeroScroll';
 import { Agenda } from './Agenda';
 import { EventActions } from './EventActions';
 import { EventHeading } from './EventHeading';
@@ -25,8 +26,6 @@ import { GoingSummaryRow } from './GoingSummaryRow';
 import { RsvpPanel } from './RsvpPanel';
 import { ScheduleCard } from './ScheduleCard';
 import { VenueMap } from './VenueMap';
-
-const SOLID_TOP_BAR_OFFSET = 64;
 
 const SOURCE_LABELS = {
   app: 'Added in the app',
@@ -62,22 +61,23 @@ function ChapterCards({ occurrence }) {
 
 export function EventDetail({ occurrenceId, onDeleted }) {
   const { query, occurrence } = useOccurrence(occurrenceId);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isShort } = useLayout();
+  const { isPastHero, handleHeroLayout, handleScroll } = useHeroScroll();
   if (!occurrence) return <QueryFallbackScreen query={query} skeleton={SKELETON} />;
 
+  const rsvpPanel = <RsvpPanel occurrence={occurrence} />;
   return (
     <View className="flex-1">
-      <EventTopBar occurrence={occurrence} isScrolled={isScrolled} />
+      <EventTopBar occurrence={occurrence} isPastHero={isPastHero} />
       <Screen
-        onScroll={(event) =>
-          setIsScrolled(event.nativeEvent.contentOffset.y > SOLID_TOP_BAR_OFFSET)
-        }
-        hero={<EventHero occurrence={occurrence} />}
-        footer={<RsvpPanel occurrence={occurrence} />}
+        onScroll={handleScroll}
+        hero={<EventHero occurrence={occurrence} onLayout={handleHeroLayout} />}
+        footer={!isShort && rsvpPanel}
       >
         <OfflineBar updatedAt={query.dataUpdatedAt} />
         <EventHeading occurrence={occurrence} />
         <ScheduleCard occurrence={occurrence} />
+        {isShort && <Card>{rsvpPanel}</Card>}
         {occurrence.agendaSessions && <Agenda occurrence={occurrence} />}
         <EventActions occurrence={occurrence} onDeleted={onDeleted} />
         {occurrence.description !== '' && (

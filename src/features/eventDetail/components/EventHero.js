@@ -1,11 +1,9 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Cover } from '../../../components/ui/Cover';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from '../../../components/ui/screenInsets';
-import { DetailPaneContext } from '../../../components/ui/SplitView';
 import { Touchable } from '../../../components/ui/Touchable';
 import { joinPhrases } from '../../../lib/text';
 import { FLOATING_SHADOW } from '../../../theme/tokens';
@@ -30,14 +28,15 @@ function PosterHero({ occurrence, topInset }) {
     <Touchable
       label={joinPhrases(['View poster', occurrence.posterDescription])}
       className="items-center justify-end bg-surface-muted p-4"
-      style={{ height: heroHeight }}
-      onPress={() => router.push(`/occurrences/${id}/poster`)}
+      style={{ height: fillsHero ? Math.max(heroHeight, windowWidth / aspectRatio) : heroHeight }}
+      onPress={() => router.navigate(`/occurrences/${id}/poster`)}
     >
       {fillsHero ? (
         poster
       ) : (
         <>
           <Image accessibilityLabel="" source={{ thumbhash }} style={StyleSheet.absoluteFill} />
+          <View className="absolute inset-0 bg-viewer opacity-30" />
           <View
             className="max-w-full overflow-hidden rounded-field"
             style={{ ...FLOATING_SHADOW, width: posterHeight * aspectRatio, aspectRatio }}
@@ -53,10 +52,11 @@ function PosterHero({ occurrence, topInset }) {
   );
 }
 
-export function EventHero({ occurrence }) {
-  const isInDetailPane = useContext(DetailPaneContext);
+/** Runs edge to edge beneath the status bar on a phone, and is a card on a tablet. */
+export function EventHero({ occurrence, onLayout }) {
+  const { hasRail } = useLayout();
   const { top } = useScreenInsets();
-  const topInset = isInDetailPane ? 16 : top;
+  const topInset = hasRail ? 16 : top;
 
   const artwork = occurrence.posterUrl ? (
     <PosterHero occurrence={occurrence} topInset={topInset} />
@@ -69,9 +69,19 @@ export function EventHero({ occurrence }) {
     />
   );
 
-  if (!isInDetailPane) return <View className="mb-4">{artwork}</View>;
+  if (!hasRail) {
+    return (
+      <View className="mb-4" onLayout={onLayout}>
+        {artwork}
+      </View>
+    );
+  }
   return (
-    <View className={`mb-4 ${CONTENT_COLUMN_CLASS}`} style={{ paddingTop: top }}>
+    <View
+      className={`mb-4 ${CONTENT_COLUMN_CLASS}`}
+      style={{ paddingTop: top }}
+      onLayout={onLayout}
+    >
       <View className="overflow-hidden rounded-hero">{artwork}</View>
     </View>
   );

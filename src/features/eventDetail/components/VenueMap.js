@@ -19,7 +19,8 @@ export function VenueMap({ venue }) {
       <View aria-hidden pointerEvents="none" className="flex-1">
         <AreaMap lat={venue.lat} lng={venue.lng} />
       </View>
-      <View className="absolute bottom-3 left-3">
+      {/* The map provider's logo and legal link are along the bottom edge. */}
+      <View className="absolute left-3 top-3">
         <Badge label="General area" icon="map-outline" tone="surface" />
       </View>
     </Touchable>

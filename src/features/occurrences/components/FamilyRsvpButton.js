@@ -35,6 +35,7 @@ function PersonAnswerRow({ occurrence, person: { id, displayName, isDependent } 
 }
 
 function FamilyAnswers({ occurrence }) {
+  const { isCompact } = useLayout();
   const eligibleIds = useEligiblePeople(occurrence).map(({ id }) => id);
   return (
     <RowGroup>
@@ -47,7 +48,7 @@ function FamilyAnswers({ occurrence }) {
             title={person.displayName}
             titleColor="text-muted"
             subtitle="This event is for members only"
-            leading={<Avatar name={person.displayName} />}
+            leading={!isCompact && <Avatar name={person.displayName} />}
           />
         ),
       )}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
+import { BadgeList } from '../../../components/ui/Badge';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -28,6 +28,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
 }) {
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const { title, status, isBookmarked } = occurrence;
+  const isMembersOnly = occurrence.visibility === 'members';
   const badges = listBadges(occurrence, useFamily(), { hasGoingCount });
   const venueSummary = formatVenueSummary(occurrence);
   const time = joinDetails(
@@ -40,6 +41,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
     time,
     caption,
     ...badges.map(({ label, accessibilityLabel }) => accessibilityLabel ?? label),
+    isMembersOnly && 'Members only',
     isBookmarked && 'Bookmarked',
   ];
 
@@ -61,18 +63,19 @@ export const OccurrenceCard = memo(function OccurrenceCard({
           >
             {title}
           </Text>
+          {isMembersOnly && <Icon name="lock-closed" size={15} color="text-muted" />}
           {isBookmarked && <Icon name="bookmark" size={15} color="on-accent-container" />}
         </View>
         <Text variant="caption">{time}</Text>
-        <View className="min-h-[24px] flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="caption" color="text-muted" numberOfLines={2} className="shrink grow">
-            {caption}
-          </Text>
-          <View className="max-w-full flex-row flex-wrap gap-1.5">
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </View>
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          {Boolean(caption) && (
+            <View className="min-h-[24px] shrink grow justify-center">
+              <Text variant="caption" color="text-muted" numberOfLines={2}>
+                {caption}
+              </Text>
+            </View>
+          )}
+          <BadgeList badges={badges} />
         </View>
       </View>
     </Touchable>
