@@ -34,6 +34,8 @@ test('feed, event detail, month and bookmarks', async ({ device, server }) => {
   await device.selectTab('Month');
   await device.pressButton(/^6 March/);
   await captureScreen(device, 'month');
+  await device.pressButton('Next month');
+  await captureScreen(device, 'month-empty-day');
 });
 
 test('a new user', async ({ device, server }) => {
@@ -57,6 +59,9 @@ test('loading and error states', async ({ device, server }) => {
   await device.launchApp();
   await expect(device.getControl('button', 'Retry')).toBeVisible();
   await captureScreen(device, 'feed-error');
+  await device.selectTab('Month');
+  await expect(device.getText('This month didn’t load')).toBeVisible();
+  await captureScreen(device, 'month-error');
 });
 
 test('a guest', async ({ device }) => {

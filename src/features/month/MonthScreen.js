@@ -5,16 +5,20 @@ import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { addMonthsToDate, formatDate, getMonthStart } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { useToday } from '../../lib/useNow';
+import { useLayout } from '../../theme/useLayout';
 import { OccurrenceListScreen } from '../eventDetail/components/OccurrenceListScreen';
 import { useFollowedCalendarIds } from '../follows/api';
 import { createDayRows } from '../occurrences/dayRows';
 import { EmptyDay } from './components/EmptyDay';
 import { MonthGrid } from './components/MonthGrid';
 import { MonthHeader } from './components/MonthHeader';
+import { findNextEventDate } from './monthGrid';
 import { useMonth } from './useMonth';
 
 export function MonthScreen() {
   const { screenReader } = useAdapters();
+  const { hasRail, isSplit, isShort } = useLayout();
+  const isWide = hasRail && !isSplit && !isShort;
   const calendarCount = useFollowedCalendarIds()?.length;
   const today = useToday();
   // Null follows the current date, since the tab can stay mounted for days.
@@ -22,7 +26,7 @@ export function MonthScreen() {
   const selectedDate = pickedDate ?? today;
   const monthStart = getMonthStart(selectedDate);
 
-  const { query, occurrencesByDate, countEvents, findNextEventDate } = useMonth(monthStart);
+  const { query, occurrencesByDate, isLoaded } = useMonth(monthStart);
   const occurrences = occurrencesByDate.get(selectedDate);
   const note = occurrences.length > 0 ? formatCount(occurrences.length, 'event') : '';
   const selection = useDetailSelection('/occurrences', occurrences[0]?.id, selectedDate);
@@ -38,6 +42,7 @@ export function MonthScreen() {
       <MonthHeader
         monthStart={monthStart}
         calendarCount={calendarCount}
+        isWide={isWide}
         onToday={() => setPickedDate(null)}
         onStep={stepMonth}
       />
@@ -46,7 +51,9 @@ export function MonthScreen() {
         monthStart={monthStart}
         today={today}
         selectedDate={selectedDate}
-        countEvents={countEvents}
+        occurrencesByDate={occurrencesByDate}
+        isLoaded={isLoaded}
+        isWide={isWide}
         onSelectDate={setPickedDate}
         onSwipe={stepMonth}
       />
@@ -56,7 +63,7 @@ export function MonthScreen() {
     <EmptyDay
       query={query}
       hasNoFollows={calendarCount === 0}
-      nextEventDate={findNextEventDate(selectedDate)}
+      nextEventDate={findNextEventDate(occurrencesByDate, selectedDate)}
       onSelectDate={setPickedDate}
     />
   );

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { buildOccurrence } from '../../../dev/testing/builders';
+import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
+import { buildOccurrence, buildPage } from '../../../dev/testing/builders';
 import { launchTestApp, pressButton } from '../../../dev/testing/testApp';
 
 test('pressing a day lists its events', async () => {
@@ -76,6 +77,21 @@ test('a date of a month that did not load has no event count', async () => {
   expect(screen.getByRole('button', { name: '6 February, Saturday' })).toBeVisible();
 });
 
+test('Retry loads a month after a server error', async () => {
+  const { api } = await launchTestApp('/month');
+  await screen.findByText('Nothing planned');
+  api.setHandler('listOccurrences', () => createErrorResponse(500, 'INTERNAL_ERROR'));
+  await pressButton('Previous month');
+  await screen.findByText('This month didn’t load');
+  api.setHandler('listOccurrences', () =>
+    buildPage([buildOccurrence({ startDate: '2027-02-01' })]),
+  );
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Pancake Breakfast')).toBeVisible();
+});
+
 test('an overnight event shows only its end on the second date', async () => {
   const lockIn = buildOccurrence({ startTime: '19:00', endDate: '2027-03-14', endTime: '07:00' });
   await launchTestApp('/month', { occurrences: [lockIn] });
@@ -93,4 +109,15 @@ test('an empty day leads to the next day with an event', async () => {
   await pressButton('Nothing planned, Next event: Sat, Mar 13');
 
   expect(await screen.findByText('Pancake Breakfast')).toBeVisible();
+});
+
+test('on a tablet in portrait, a cell names its first events and counts the rest', async () => {
+  const occurrences = ['Breakfast', 'Cleanup', 'Practice', 'Dance'].map((title) =>
+    buildOccurrence({ title }),
+  );
+
+  await launchTestApp('/month', { occurrences, window: { width: 820, height: 1180 } });
+
+  const cell = await screen.findByRole('button', { name: '13 March, Saturday, 4 events' });
+  expect(cell).toHaveTextContent('13BreakfastCleanup+2 more');
 });

@@ -35,3 +35,9 @@ export function groupOccurrencesByDate(occurrences, monthStart) {
     ]),
   );
 }
+
+export function findNextEventDate(occurrencesByDate, afterDate) {
+  return [...occurrencesByDate.keys()].find(
+    (date) => date > afterDate && occurrencesByDate.get(date).length > 0,
+  );
+}

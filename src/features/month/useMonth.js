@@ -19,15 +19,5 @@ export function useMonth(monthStart) {
     [occurrences, monthStart],
   );
 
-  /** Returns undefined instead of 0 for a date that has not loaded. */
-  function countEvents(date) {
-    const eventCount = occurrencesByDate.get(date).length;
-    return eventCount > 0 || coversDate(query, date) ? eventCount : undefined;
-  }
-
-  function findNextEventDate(afterDate) {
-    return [...occurrencesByDate.keys()].find((date) => date > afterDate && countEvents(date) > 0);
-  }
-
-  return { query, occurrencesByDate, countEvents, findNextEventDate };
+  return { query, occurrencesByDate, isLoaded: (date) => coversDate(query, date) };
 }

@@ -4,6 +4,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { formatDate } from '../../../lib/dates';
 import { formatCount, joinPhrases } from '../../../lib/text';
+import { DayEventTitles } from './DayEventTitles';
 
 function getForeground({ isSelected, isInMonth }) {
   if (isSelected) return { color: 'on-accent', dotClass: 'bg-on-accent' };
@@ -11,18 +12,21 @@ function getForeground({ isSelected, isInMonth }) {
   return { color: 'text-muted', dotClass: 'bg-input-outline' };
 }
 
-/** `eventCount` is undefined for a date that has not loaded. */
+/** With `isWide`, the titles of the day's events replace its dot. */
 export const DayCell = memo(function DayCell({
   date,
-  eventCount,
+  occurrences,
+  isLoaded,
   isInMonth,
   isToday,
   isSelected,
+  isWide,
   onSelect,
 }) {
+  const hasEvents = occurrences.length > 0;
   const labelParts = [
     formatDate(date, 'd MMMM, EEEE'),
-    eventCount !== undefined && formatCount(eventCount, 'event'),
+    (hasEvents || isLoaded) && formatCount(occurrences.length, 'event'),
     isToday && 'today',
     isSelected && 'selected',
   ];
@@ -32,19 +36,20 @@ export const DayCell = memo(function DayCell({
   return (
     <Touchable
       label={joinPhrases(labelParts)}
-      className="h-12 flex-1 items-center justify-center"
+      className={`flex-1 items-center ${isWide ? 'border-t border-surface-muted pt-1' : 'py-0.5'}`}
       onPress={() => onSelect(date)}
     >
       <View
-        className={`aspect-square w-11 max-w-full items-center justify-center rounded-full border-2 ${circleClass}`}
+        className={`items-center justify-center rounded-full border-2 ${isWide ? 'h-9 w-9' : 'h-11 w-11'} ${circleClass}`}
       >
         <Text variant="day" weight={isInMonth ? 'semibold' : 'light'} color={color}>
           {formatDate(date, 'd')}
         </Text>
-        {eventCount > 0 && (
+        {hasEvents && !isWide && (
           <View className={`absolute bottom-[3px] h-[5px] w-[5px] rounded-full ${dotClass}`} />
         )}
       </View>
+      {isWide && <DayEventTitles occurrences={occurrences} />}
     </Touchable>
   );
 });

@@ -38,7 +38,16 @@ function useMonthSwipe(onSwipe) {
   return { gesture, style };
 }
 
-export function MonthGrid({ monthStart, today, selectedDate, countEvents, onSelectDate, onSwipe }) {
+export function MonthGrid({
+  monthStart,
+  today,
+  selectedDate,
+  occurrencesByDate,
+  isLoaded,
+  isWide,
+  onSelectDate,
+  onSwipe,
+}) {
   const weeks = listMonthWeeks(monthStart);
   const swipe = useMonthSwipe(onSwipe);
   const isInset = useWindowDimensions().width >= MIN_INSET_WINDOW_WIDTH;
@@ -63,7 +72,9 @@ export function MonthGrid({ monthStart, today, selectedDate, countEvents, onSele
                 <DayCell
                   key={date}
                   date={date}
-                  eventCount={countEvents(date)}
+                  occurrences={occurrencesByDate.get(date)}
+                  isLoaded={isLoaded(date)}
+                  isWide={isWide}
                   isInMonth={getMonthStart(date) === monthStart}
                   isToday={date === today}
                   isSelected={date === selectedDate}

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -6,14 +7,19 @@ import { formatDate } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
 import { useLayout } from '../../../theme/useLayout';
 
-// A longer name does not fit on one line beside the buttons.
-const MAX_MONTH_NAME_LENGTH = 5;
+// On a phone, a name of this length fits beside the year and the buttons from this window width.
+const SHORT_NAME_LENGTH = 5;
+const SHORT_NAME_MIN_WIDTH = 375;
 
-function MonthTitle({ monthStart }) {
-  const monthName = formatDate(monthStart, 'MMMM');
+function MonthTitle({ monthStart, isWide }) {
+  const { width, fontScale } = useWindowDimensions();
+  const fullName = formatDate(monthStart, 'MMMM');
+  const fitsFullName =
+    isWide || (fullName.length <= SHORT_NAME_LENGTH && width / fontScale >= SHORT_NAME_MIN_WIDTH);
+
   return (
     <>
-      {monthName.length > MAX_MONTH_NAME_LENGTH ? formatDate(monthStart, 'MMM') : monthName}{' '}
+      {fitsFullName ? fullName : formatDate(monthStart, 'MMM')}{' '}
       <Text variant="display" weight="light">
         {formatDate(monthStart, 'yyyy')}
       </Text>
@@ -21,14 +27,15 @@ function MonthTitle({ monthStart }) {
   );
 }
 
-export function MonthHeader({ monthStart, calendarCount, onToday, onStep }) {
+export function MonthHeader({ monthStart, calendarCount, isWide, onToday, onStep }) {
   const { isCompact } = useLayout();
   const overline = calendarCount ? formatCount(calendarCount, 'calendar') : 'Month';
+  const title = <MonthTitle monthStart={monthStart} isWide={isWide} />;
 
   return (
     <ScreenHeader
       overline={isCompact ? formatDate(monthStart, 'yyyy') : overline}
-      title={isCompact ? formatDate(monthStart, 'MMM') : <MonthTitle monthStart={monthStart} />}
+      title={isCompact ? formatDate(monthStart, 'MMM') : title}
       actions={
         <>
           <Button label="Today" size="small" tone="surface" onPress={onToday} />
