@@ -45,6 +45,14 @@ function BookmarkList() {
     <QueryFallback query={query} skeleton={<SkeletonRows hasThumbnail />} />
   );
 
+  if (rows.length === 0 && !selection.selectedId) {
+    return (
+      <Screen onRefresh={query.refetch}>
+        {header}
+        {emptyState}
+      </Screen>
+    );
+  }
   return (
     <OccurrenceListScreen
       header={header}

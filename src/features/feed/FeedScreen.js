@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { OCCURRENCES_KEY, PROFILE_KEY } from '../../api/queryKeys';
+import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { OfflineBar } from '../../components/ui/OfflineBar';
 import { Screen } from '../../components/ui/Screen';
-import { SearchField } from '../../components/ui/SearchField';
 import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { addDaysToDate } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
@@ -15,6 +16,7 @@ import { createUpcomingRows } from '../occurrences/dayRows';
 import { isScheduled } from '../occurrences/schedule';
 import { FeedHeader } from './components/FeedHeader';
 import { FeedEmptyState, LaterEventsStatus } from './components/FeedStates';
+import { SearchHeader } from './components/SearchHeader';
 import { TypeFilter } from './components/TypeFilter';
 import { UpNextCard } from './components/UpNextCard';
 import { findFeaturedOccurrence } from './featuredOccurrence';
@@ -40,48 +42,43 @@ function FollowedFeed() {
 
   // The card ignores the type filter, so that the chips below it stay where they are.
   const featuredOccurrence = findFeaturedOccurrence(upcomingOccurrences, today);
-  const nextOccurrence = isSearching ? undefined : featuredOccurrence;
+  const omittedId = isSearching || isFiltered ? undefined : featuredOccurrence?.id;
   const rows = useMemo(() => {
-    const listedOccurrences = isFiltered
-      ? occurrences
-      : occurrences.filter(({ id }) => id !== nextOccurrence?.id);
+    const listedOccurrences = occurrences.filter(({ id }) => id !== omittedId);
     return createUpcomingRows(listedOccurrences, today);
-  }, [occurrences, isFiltered, nextOccurrence, today]);
+  }, [occurrences, omittedId, today]);
   const selection = useDetailSelection(
     '/occurrences',
     (featuredOccurrence ?? upcomingOccurrences[0])?.id,
   );
 
-  function toggleSearch() {
-    setIsSearching(!isSearching);
-    setFilter({ ...filter, search: '' });
-  }
+  const closeSearch = useCallback(() => {
+    setIsSearching(false);
+    setFilter(({ type }) => ({ type, search: '' }));
+  }, []);
 
   const header = (
     <>
-      <FeedHeader
-        greeting="Hello"
-        subtitle={upcomingQuery.data && summarizeWeek(upcomingOccurrences, today)}
-        actions={
-          <IconButton
-            icon={isSearching ? 'close' : 'search-outline'}
-            label={isSearching ? 'Close search' : 'Search'}
-            onPress={toggleSearch}
-          />
-        }
-      />
-      <OfflineBar updatedAt={upcomingQuery.dataUpdatedAt} />
-      {isSearching && (
-        <SearchField
-          autoFocus
-          label="Search events"
-          placeholder="Event, place or chapter"
-          value={filter.search}
-          onChangeText={(search) => setFilter({ ...filter, search })}
+      {isSearching ? (
+        <SearchHeader
+          search={filter.search}
+          onChangeSearch={(search) => setFilter({ ...filter, search })}
+          onClose={closeSearch}
+        />
+      ) : (
+        <FeedHeader
+          greeting="Hello"
+          subtitle={upcomingQuery.data && summarizeWeek(upcomingOccurrences, today)}
+          actions={
+            <IconButton icon="search-outline" label="Search" onPress={() => setIsSearching(true)} />
+          }
         />
       )}
-      {nextOccurrence && <UpNextCard occurrence={nextOccurrence} onOpen={selection.openDetail} />}
-      {(isFiltered || occurrences.length > 0) && (
+      <OfflineBar updatedAt={upcomingQuery.dataUpdatedAt} />
+      {featuredOccurrence && !isSearching && (
+        <UpNextCard occurrence={featuredOccurrence} onOpen={selection.openDetail} />
+      )}
+      {(isFiltered || rows.length > 0) && (
         <TypeFilter
           selectedType={filter.type}
           onChange={(type) => setFilter({ ...filter, type })}
@@ -89,21 +86,20 @@ function FollowedFeed() {
       )}
     </>
   );
+  const emptyState = occurrences.length === 0 && (
+    <FeedEmptyState
+      feed={feed}
+      isFiltered={isFiltered}
+      onClearFilter={() => setFilter(NO_FILTER)}
+    />
+  );
 
   return (
     <OccurrenceListScreen
       header={header}
       rows={rows}
       selection={selection}
-      emptyState={
-        occurrences.length === 0 && (
-          <FeedEmptyState
-            feed={feed}
-            isFiltered={isFiltered}
-            onClearFilter={() => setFilter(NO_FILTER)}
-          />
-        )
-      }
+      emptyState={emptyState}
       trailer={occurrences.length > 0 && <LaterEventsStatus laterQuery={feed.laterQuery} />}
       onEndReached={feed.loadMore}
       onEndReachedThreshold={1}
@@ -111,12 +107,10 @@ function FollowedFeed() {
   );
 }
 
-export function FeedScreen() {
-  const hasNoFollows = useFollowedCalendarIds()?.length === 0;
-  if (!hasNoFollows) return <FollowedFeed />;
-
+function EmptyFeed() {
+  const refreshQueries = useRefreshQueries(OCCURRENCES_KEY, PROFILE_KEY);
   return (
-    <Screen>
+    <Screen onRefresh={refreshQueries}>
       <FeedHeader greeting="Welcome" />
       <EmptyState
         title="Follow a calendar to see events"
@@ -126,4 +120,9 @@ export function FeedScreen() {
       </EmptyState>
     </Screen>
   );
+}
+
+export function FeedScreen() {
+  const hasNoFollows = useFollowedCalendarIds()?.length === 0;
+  return hasNoFollows ? <EmptyFeed /> : <FollowedFeed />;
 }

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { Dimensions, RefreshControl } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
-import { buildOccurrence, buildPage, buildProfile } from '../../../dev/testing/builders';
+import { pressHardwareBack } from '../../../dev/testing/backButton';
+import {
+  buildOccurrence,
+  buildPage,
+  buildProfile,
+  CALENDAR_ID,
+} from '../../../dev/testing/builders';
 import {
   createTestApp,
   fillField,
@@ -21,6 +28,9 @@ const occurrences = [
   buildOccurrence({ title: 'Pancake Breakfast', startDate: '2027-03-06' }),
   buildOccurrence({ title: 'Café Cleanup', type: 'service', startDate: '2027-03-20' }),
 ];
+
+const pullToRefresh = () =>
+  act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
 test('with no follows, the empty message has a button to Calendars', async () => {
   await launchTestApp('/', { profile: buildProfile({ followedCalendarIds: [] }) });
@@ -79,7 +89,7 @@ test('pull to refresh shows a new event', async () => {
   await screen.findByText('Pancake Breakfast');
   api.data.occurrences.push(buildOccurrence({ title: 'Bowling Night' }));
 
-  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
 
   expect(await screen.findByText('Bowling Night')).toBeVisible();
 });
@@ -128,4 +138,34 @@ test('a double tap on a card opens one detail', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Hello, Maya' })).toBeVisible();
+});
+
+test('the back action closes the search', async () => {
+  await launchTestApp('/', { occurrences });
+  await pressButton('Search');
+
+  await pressHardwareBack();
+
+  expect(screen.queryByLabelText('Search events')).not.toBeOnTheScreen();
+});
+
+test('with no follows, pull to refresh shows a calendar that was joined meanwhile', async () => {
+  const profile = buildProfile({ followedCalendarIds: [] });
+  const { api } = await launchTestApp('/', { profile, occurrences });
+  await screen.findByText('Follow a calendar to see events');
+  api.data.profile.followedCalendarIds = [CALENDAR_ID];
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Pancake Breakfast')).toBeVisible();
+});
+
+test('a detail pane that a rotation has hidden does not style the status bar', async () => {
+  await launchTestApp('/', { occurrences, window: { width: 1133, height: 744 } });
+  await screen.findByRole('heading', { name: 'Stated Meeting' });
+
+  const window = { ...Dimensions.get('window'), width: 744, height: 1133 };
+  await act(async () => Dimensions.set({ window }));
+
+  expect(screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style)).toEqual(['auto']);
 });

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { joinDetails } from '../../../lib/text';
+import { joinDetails, joinPhrases } from '../../../lib/text';
 import { useNow, useToday } from '../../../lib/useNow';
 import { MOVED_BADGE } from '../../occurrences/badges';
 import { EventThumbnail } from '../../occurrences/components/EventThumbnail';
@@ -16,7 +16,7 @@ import { FamilyRsvpBadges } from '../../occurrences/components/FamilyRsvpBadges'
 import { FamilyRsvpButton } from '../../occurrences/components/FamilyRsvpButton';
 import { RsvpButtons } from '../../occurrences/components/RsvpButtons';
 import { useOccurrenceWithQueue } from '../../occurrences/mutationQueue/store';
-import { formatStartSummary } from '../../occurrences/schedule';
+import { formatStartSummary, formatTimeOnDate } from '../../occurrences/schedule';
 import { useEligiblePeople } from '../../occurrences/useEligiblePeople';
 import { formatVenueSummary } from '../../occurrences/venues';
 
@@ -52,19 +52,22 @@ export const UpNextCard = memo(function UpNextCard({ occurrence: storedOccurrenc
   const occurrence = useOccurrenceWithQueue(storedOccurrence);
   const hasFamily = useEligiblePeople(occurrence).length > 1;
   const status = Date.parse(occurrence.startsAt) <= useNow() ? 'Happening now' : 'Up next';
-  const time = formatStartSummary(occurrence, useToday());
+  const isMoved = Boolean(occurrence.rescheduledFrom);
+  const today = useToday();
+  const formatSchedule = occurrence.startDate < today ? formatTimeOnDate : formatStartSummary;
+  const time = formatSchedule(occurrence, today);
   const caption = joinDetails(occurrence.calendarName, formatVenueSummary(occurrence));
 
   return (
     <HeroCard>
       <Touchable
-        label={`${occurrence.title}, ${time}, ${caption}, ${status}${occurrence.rescheduledFrom ? `, ${MOVED_BADGE.label}` : ''}`}
+        label={joinPhrases([occurrence.title, time, caption, status, isMoved && MOVED_BADGE.label])}
         className="gap-3"
         onPress={() => onOpen(occurrence.id)}
       >
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge label={status} tone="accent" />
-          {occurrence.rescheduledFrom && <Badge {...MOVED_BADGE} />}
+          {isMoved && <Badge {...MOVED_BADGE} />}
           <Text variant="caption" color="on-hero-muted" className="shrink grow">
             {time}
           </Text>

@@ -1,0 +1,35 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { SearchField } from '../../../components/ui/SearchField';
+
+/** Shorter than the greeting, so that results fit above the keyboard. `onClose` must be stable. */
+export function SearchHeader({ search, onChangeSearch, onClose }) {
+  useFocusEffect(
+    useCallback(() => {
+      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => backSubscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        title="Search"
+        actions={<IconButton icon="close" label="Close search" onPress={onClose} />}
+      />
+      <SearchField
+        autoFocus
+        label="Search events"
+        placeholder="Event, place or chapter"
+        value={search}
+        onChangeText={onChangeSearch}
+      />
+    </>
+  );
+}
