@@ -1,5 +1,5 @@
 import { GUEST } from '../../server/test/support/fixtures.js';
-import { captureScreen, signInDemoUser } from '../support/screenshots.js';
+import { captureScreen, captureWhenVisible, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
 test('the calendar list and page', async ({ device, server }) => {
@@ -16,6 +16,20 @@ test('the calendar list and page', async ({ device, server }) => {
   await captureScreen(device, 'calendar-page-end');
   await device.pressButton(/^Member list/);
   await captureScreen(device, 'calendar-members');
+});
+
+test('a search without results, and a private calendar', async ({ device }) => {
+  await device.launchAppAs(GUEST, '/calendars');
+  const searchField = device.getControl('searchbox', 'Search calendars');
+  await searchField.fill('Atlantis');
+  await captureWhenVisible(device, 'No calendars found', 'calendars-no-match');
+
+  await searchField.fill('50613');
+  await captureWhenVisible(device, 'Is that a ZIP code?', 'calendars-zip-search');
+
+  await searchField.fill('North Star');
+  await device.pressButton(/^North Star Chapter/);
+  await captureWhenVisible(device, 'This calendar is private', 'calendar-page-private');
 });
 
 test('the calendar list without a location', async ({ device }) => {

@@ -12,6 +12,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SectionTitle } from '../../components/ui/Section';
 import { SplitView } from '../../components/ui/SplitView';
 import { useDetailSelection } from '../../components/ui/useDetailSelection';
+import { useItemSheet } from '../../components/ui/useItemSheet';
 import { formatCity } from '../../lib/text';
 import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
 import { CalendarRequestStatusRow } from '../calendarRequests/components/CalendarRequestStatusRow';
@@ -41,7 +42,7 @@ export function CalendarsScreen() {
   const refreshQueries = useRefreshQueries(CALENDARS_KEY, PROFILE_KEY);
   const [filter, setFilter] = useState(NO_FILTER);
   const [prefersNearest, setPrefersNearest] = useState(true);
-  const [isOriginSheetOpen, setIsOriginSheetOpen] = useState(false);
+  const originSheet = useItemSheet();
   const isNearestFirst = prefersNearest && origin.point !== null;
 
   const entries = useMemo(
@@ -51,14 +52,15 @@ export function CalendarsScreen() {
   const rows = useMemo(() => createCalendarRows(entries, filter), [entries, filter]);
   const { selectedId, openDetail } = useDetailSelection('/calendars', entries[0]?.calendar.id);
 
-  const openOriginSheet = () => setIsOriginSheetOpen(true);
+  const sortByDistance = () => setPrefersNearest(true);
+  const openOriginSheet = () => originSheet.open(null);
 
   // `followedIds` is fixed at this point, so a row that is unfollowed by mistake stays in view.
   const selectScope = (scope) => setFilter({ ...filter, scope, followedIds });
 
-  function selectNearest() {
-    setPrefersNearest(true);
-    if (!origin.point) openOriginSheet();
+  function selectZipCode(zipCode) {
+    setFilter({ ...filter, search: '' });
+    originSheet.open(zipCode);
   }
 
   function renderRow({ item: { key, type, ...row }, index }) {
@@ -98,21 +100,29 @@ export function CalendarsScreen() {
             label="Nearest"
             icon="navigate"
             isSelected={isNearestFirst}
-            onPress={selectNearest}
+            onPress={origin.point ? sortByDistance : openOriginSheet}
           />
           <Chip label="A–Z" isSelected={!isNearestFirst} onPress={() => setPrefersNearest(false)} />
         </ChipGroup>
         <OrganizationFilter scope={filter.scope} onChange={selectScope} />
       </View>
-      {!origin.point && !origin.isLoading && (
-        <LocationBanner origin={origin} onEnterZipCode={openOriginSheet} />
+      {!origin.point && !origin.isLoading && filter.search === '' && (
+        <LocationBanner
+          origin={origin}
+          onLocated={sortByDistance}
+          onEnterZipCode={openOriginSheet}
+        />
       )}
       <CalendarRequestStatusRow />
     </>
   );
 
   const emptyState = calendarsQuery.data ? (
-    <NoCalendars filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />
+    <NoCalendars
+      filter={filter}
+      onClearFilter={() => setFilter(NO_FILTER)}
+      onSelectZipCode={selectZipCode}
+    />
   ) : (
     <QueryFallback query={calendarsQuery} />
   );
@@ -131,8 +141,10 @@ export function CalendarsScreen() {
       />
       <OriginSheet
         origin={origin}
-        isOpen={isOriginSheetOpen}
-        onClose={() => setIsOriginSheetOpen(false)}
+        zipCode={originSheet.item}
+        isOpen={originSheet.isOpen}
+        onLocated={sortByDistance}
+        onClose={originSheet.close}
       />
     </SplitView>
   );

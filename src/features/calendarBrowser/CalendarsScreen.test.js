@@ -5,6 +5,7 @@ import {
   buildOccurrence,
   buildPage,
   buildProfile,
+  CALENDAR_ID,
   createId,
 } from '../../../dev/testing/builders';
 import {
@@ -77,6 +78,30 @@ test('a ZIP code becomes the origin', async () => {
   await pressButton('Show nearest');
 
   expect(await screen.findByText('Near Waterloo, IA')).toBeVisible();
+});
+
+test('a ZIP code typed into the search can become the origin', async () => {
+  const { api } = await launchTestApp('/calendars', { session: 'guest', calendars });
+  api.setHandler('searchPlaces', () => buildPage([WATERLOO]));
+  await fillField('Search calendars', '50701');
+
+  await pressButton('Use this ZIP code');
+  await pressButton('Show nearest');
+
+  expect(await screen.findByText('Cedar Falls, IA · 5.3 mi')).toBeVisible();
+});
+
+test('Show nearest replaces an earlier choice of A–Z', async () => {
+  const { api } = await launchTestApp('/calendars', { session: 'guest', calendars });
+  api.setHandler('searchPlaces', () => buildPage([WATERLOO]));
+  await pressControl('radio', 'A–Z');
+  await pressButton('Change location');
+
+  await fillField('ZIP code', '50701');
+  await pressButton('Show nearest');
+  await screen.findByText('Near Waterloo, IA');
+
+  expect(screen.getByRole('radio', { name: 'Nearest' })).toBeChecked();
 });
 
 test('the organization filter hides other organizations', async () => {
@@ -166,4 +191,27 @@ test('a profile response from before a follow does not undo it', async () => {
   await pressControl('tab', 'Feed');
 
   expect(await screen.findByRole('heading', { name: /Maya$/ })).toHaveTextContent('Hello, Maya');
+});
+
+test('a search hides the location banner, which would push its results under the keyboard', async () => {
+  await launchTestApp('/calendars', { session: 'guest', calendars });
+  await screen.findByText('See the nearest chapters first');
+
+  await fillField('Search calendars', 'cedar');
+
+  expect(screen.queryByText('See the nearest chapters first')).not.toBeOnTheScreen();
+});
+
+test('a page of events that fails to load is reported', async () => {
+  const { adapters, api, launchApp } = createTestApp({ session: 'guest' });
+  api.setHandler('listOccurrences', ({ params }) =>
+    params.cursor
+      ? createErrorResponse(500, 'INTERNAL_ERROR')
+      : { items: [buildOccurrence()], nextCursor: '1' },
+  );
+  await launchApp(`/calendars/${CALENDAR_ID}`);
+
+  await pressButton('Show more events');
+
+  await waitFor(() => expect(adapters.haptics.playFailure).toHaveBeenCalled());
 });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { HeroCard } from '../../../components/ui/Card';
 import { LinkedText } from '../../../components/ui/LinkedText';
+import { getHeadingVariant } from '../../../components/ui/ScreenHeader';
 import { Text } from '../../../components/ui/Text';
 import { formatCount, joinDetails } from '../../../lib/text';
 import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
@@ -27,8 +28,13 @@ export function CalendarHero({ calendar, isMember, canViewDetails }) {
           )}
         </View>
       </View>
-      <View>
-        <Text role="heading" aria-level={1} variant="display" color="on-hero">
+      <View className="gap-0.5">
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={getHeadingVariant(calendar.name)}
+          color="on-hero"
+        >
           {calendar.name}
         </Text>
         <Text variant="caption" color="on-hero-muted">

@@ -48,7 +48,10 @@ export function CalendarPage({ calendarId }) {
   const calendar = query.data ?? (isOffline && listQuery.data?.find(({ id }) => id === calendarId));
 
   return (
-    <Screen topBar={<CalendarTopBar calendarId={calendarId} />} onRefresh={refreshQueries}>
+    <Screen
+      topBar={calendar ? <CalendarTopBar calendarId={calendarId} /> : <TopBar />}
+      onRefresh={refreshQueries}
+    >
       <OfflineBar updatedAt={query.dataUpdatedAt || listQuery.dataUpdatedAt} />
       {calendar ? (
         <CalendarContent calendar={calendar} />

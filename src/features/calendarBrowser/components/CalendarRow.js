@@ -50,7 +50,13 @@ export const CalendarRow = memo(function CalendarRow({
             </Text>
           </View>
         </Touchable>
-        <View className={isCompact ? 'items-start pb-3 pl-[72px]' : 'py-1 pr-4'}>
+        <View
+          className={
+            isCompact
+              ? '-mt-2 min-h-[52px] items-start justify-center pb-2 pl-[72px] pr-4'
+              : 'py-1 pr-4'
+          }
+        >
           <CalendarRelation calendar={calendar} onOpen={onOpen} />
         </View>
       </View>

@@ -2,10 +2,15 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { ZipCodeForm } from '../../places/components/ZipCodeForm';
 import { DeviceLocationButton } from './DeviceLocationButton';
 
-export function OriginSheet({ origin, isOpen, onClose }) {
+export function OriginSheet({ origin, zipCode, isOpen, onLocated, onClose }) {
+  function handleLocated() {
+    onLocated();
+    onClose();
+  }
+
   async function savePlace(place) {
     await origin.saveHomeGeo(place);
-    onClose();
+    handleLocated();
   }
 
   return (
@@ -16,11 +21,11 @@ export function OriginSheet({ origin, isOpen, onClose }) {
       subtitle="Your exact location never leaves this device."
     >
       <ZipCodeForm
-        initialZipCode={origin.homeGeo?.zipCode}
+        initialZipCode={zipCode ?? origin.homeGeo?.zipCode}
         submitLabel="Show nearest"
         onSubmit={savePlace}
       />
-      <DeviceLocationButton origin={origin} tone="surface" onLocated={onClose} />
+      <DeviceLocationButton origin={origin} tone="surface" onLocated={handleLocated} />
     </Sheet>
   );
 }

@@ -1,8 +1,10 @@
+import { getErrorMessage } from '../../../api/errors';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { useFeedback } from '../../../components/ui/useFeedback';
 import { useNow } from '../../../lib/useNow';
 import { useCalendarOccurrences } from '../../occurrences/api';
 import { listQueryOccurrences } from '../../occurrences/cache';
@@ -13,8 +15,14 @@ import { hasEnded } from '../../occurrences/schedule';
 export function UpcomingEvents({ calendarId }) {
   const query = useCalendarOccurrences(calendarId);
   const now = useNow();
+  const { reportFailure } = useFeedback();
   if (!query.data)
     return <QueryFallback query={query} skeleton={<SkeletonRows hasThumbnail rowCount={3} />} />;
+
+  async function loadNextPage() {
+    const { error } = await query.fetchNextPage();
+    if (error) reportFailure(getErrorMessage(error));
+  }
 
   const occurrences = listQueryOccurrences(query.data).filter(
     (occurrence) => !hasEnded(occurrence, now),
@@ -44,7 +52,7 @@ export function UpcomingEvents({ calendarId }) {
           label="Show more events"
           tone="surface"
           isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
+          onPress={loadNextPage}
         />
       )}
     </>

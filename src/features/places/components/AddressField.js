@@ -37,7 +37,7 @@ export function AddressField({ value, hint, onChangeText, onSelectPlace, ...prop
     <View className="gap-2">
       <TextField
         label="Address"
-        placeholder="Street, city or ZIP code"
+        placeholder="Street, city or ZIP"
         autoComplete="street-address"
         autoCapitalize="words"
         autoCorrect={false}

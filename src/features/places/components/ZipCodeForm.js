@@ -6,12 +6,10 @@ import { Button } from '../../../components/ui/Button';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useZipCodeLookup } from '../api';
+import { ZIP_CODE_PATTERN } from '../zipCode';
 
 const formSchema = z.object({
-  zipCode: z
-    .string()
-    .trim()
-    .regex(/^\d{5}([-\s]?\d{4})?$/, 'Enter a 5-digit ZIP code.'),
+  zipCode: z.string().trim().regex(ZIP_CODE_PATTERN, 'Enter a 5-digit ZIP code.'),
 });
 
 /** Calls `onSubmit(place)`; if that rejects, the error shows beside the field. */
@@ -32,7 +30,7 @@ export function ZipCodeForm({ initialZipCode = '', submitLabel, onSubmit }) {
     try {
       const place = await lookup.mutateAsync(zipCode);
       if (place) await onSubmit(place);
-      else showError('We couldn’t find that ZIP code. Check it or try one nearby.');
+      else showError('We couldn’t find that ZIP code. Try one nearby.');
     } catch (error) {
       showError(getErrorMessage(error));
     }
