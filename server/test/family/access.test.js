@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { insertMemberRecord } from '../../dev/records.js';
+import { insertGuardianship } from '../../src/modules/guardianships/repository.js';
 import {
   addDependent,
   addSecondGuardian,
   admitDependent,
+  createClaimant,
   createFamilyFixture,
   getRsvpUrl,
   TEEN_FIELDS,
@@ -205,6 +207,43 @@ test('blocking one guardian leaves the feed of the other', async () => {
   await blockGuardian(fixture, await addSecondGuardian(server, fixture));
 
   assert.equal((await listOccurrences(server, fixture.guardian)).length, 1);
+});
+
+test('a guardian asks to join for a sibling whose other guardian is blocked', async () => {
+  const fixture = await createFamilyFixture(server);
+  const guardian = await createUser(server);
+  const sibling = await addDependent(server, guardian, TEEN_FIELDS);
+  await insertGuardianship(server.pool, {
+    guardianId: fixture.guardian.id,
+    dependentId: sibling.id,
+  });
+  await blockGuardian(fixture, fixture.guardian);
+
+  const url = getMembershipUrl(fixture.calendarId, sibling);
+  const { body } = await server.request(guardian, 'PUT', url, {});
+
+  assert.equal(body.status, 'requested');
+});
+
+test('a blocked guardian cannot turn their dependent into an account', async () => {
+  const fixture = await createFamilyFixture(server, TEEN_FIELDS);
+  await blockGuardian(fixture, fixture.guardian);
+
+  const url = `${fixture.dependent.url}/conversion`;
+  const response = await server.request(fixture.guardian, 'POST', url, { email: 'a@example.org' });
+
+  assert.deepEqual(getErrorResult(response), [409, 'GUARDIAN_BLOCKED']);
+});
+
+test('a blocked guardian cannot confirm a second guardian', async () => {
+  const fixture = await createFamilyFixture(server);
+  const claimant = await createClaimant(server, fixture);
+  await blockGuardian(fixture, fixture.guardian);
+
+  const url = `${fixture.dependent.url}/guardians/${claimant.id}`;
+  const response = await server.request(fixture.guardian, 'PUT', url);
+
+  assert.deepEqual(getErrorResult(response), [409, 'GUARDIAN_BLOCKED']);
 });
 
 test('blocking a guardian ends their own membership', async () => {

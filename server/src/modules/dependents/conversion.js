@@ -5,13 +5,18 @@ import { enqueueAccountNotice } from '../accountNotices/service.js';
 import { describeChallenge, issueChallenge } from '../challenges/service.js';
 import { assignContact, verifyContact } from '../credentials/service.js';
 import { deleteGuardianInvite } from '../guardians/repository.js';
-import { lockOwnDependent, unlinkGuardians } from '../guardians/service.js';
+import {
+  lockOwnDependent,
+  requireUnblockedGuardian,
+  unlinkGuardians,
+} from '../guardians/service.js';
 import { notifyDependentConversion } from './notices.js';
 import { updateDependentToAccount } from './repository.js';
 
 async function lockConvertibleDependent(client, caller, dependentId) {
   const dependent = await lockOwnDependent(client, caller, dependentId);
   requireAccountAge(dependent, caller.now);
+  await requireUnblockedGuardian(client, { dependentId, guardianId: caller.userId });
   return dependent;
 }
 

@@ -40,6 +40,16 @@ export async function lockOwnDependent(client, caller, dependentId) {
   return { ...dependent, guardianIds };
 }
 
+/** A blocked user must neither gain the dependent's access nor pass it to another account. */
+export async function requireUnblockedGuardian(client, { guardianId, dependentId }) {
+  if (await isBlockedByDependentCalendar(client, { guardianId, dependentId })) {
+    throw new ConflictError(
+      'GUARDIAN_BLOCKED',
+      `User ${guardianId} is blocked on a calendar of dependent ${dependentId}`,
+    );
+  }
+}
+
 export async function unlinkGuardians(client, { dependentId, guardianIds, now }) {
   await deleteGuardianships(client, { dependentId, guardianIds });
   const calendarIds = await listActiveCalendarIds(client, dependentId);
@@ -101,12 +111,8 @@ export async function confirmGuardian(client, caller, { dependentId, guardianId 
       `User ${guardianId} has no pending claim on dependent ${dependentId}`,
     );
   }
-  if (await isBlockedByDependentCalendar(client, guardianship)) {
-    throw new ConflictError(
-      'GUARDIAN_BLOCKED',
-      `User ${guardianId} is blocked on a calendar of dependent ${dependentId}`,
-    );
-  }
+  await requireUnblockedGuardian(client, guardianship);
+  await requireUnblockedGuardian(client, { dependentId, guardianId: caller.userId });
 
   await insertGuardianship(client, guardianship);
   await insertDependentCalendarFollows(client, guardianship);

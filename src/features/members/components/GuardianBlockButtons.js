@@ -1,4 +1,5 @@
 import { useAccount } from '../../../api/SessionProvider';
+import { Section } from '../../../components/ui/Section';
 import { SubmitButton } from '../../../components/ui/SubmitButton';
 import { getFirstName } from '../../../lib/text';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
@@ -7,15 +8,15 @@ import { useBlockedUsers, useBlockGuardian, useUnblockUser } from '../api';
 
 function BlockButton({ calendarId, member, guardian: { userId, displayName } }) {
   const firstName = getFirstName(member.displayName);
+  const soleGuardianNote = member.guardians.length === 1 ? ', but has no other guardian' : '';
   return (
     <ConfirmedActionButton
       label={`Block ${displayName}`}
       icon="ban-outline"
-      size="medium"
       tone="surface"
       confirmation={{
         title: `Block ${displayName}?`,
-        message: `They stop seeing members-only events and the member list, and any membership of their own ends. ${firstName} stays a member.`,
+        message: `They stop seeing members-only events and the member list, and any membership of their own ends. ${firstName} stays a member${soleGuardianNote}.`,
         confirmLabel: 'Block guardian',
       }}
       mutation={useBlockGuardian(calendarId)}
@@ -30,7 +31,6 @@ function UnblockButton({ calendarId, guardian: { userId, displayName } }) {
   return (
     <SubmitButton
       label={`Unblock ${displayName}`}
-      size="medium"
       tone="surface"
       submission={submission}
       onPress={() => submission.submit(userId, `${displayName} is unblocked`)}
@@ -44,16 +44,22 @@ export function GuardianBlockButtons({ calendarId, member }) {
   const { data: blockedUsers = [] } = useBlockedUsers(calendarId);
   const guardians = member.guardians.filter(({ userId }) => userId !== account.userId);
 
-  return guardians.map((guardian) =>
-    blockedUsers.some(({ userId }) => userId === guardian.userId) ? (
-      <UnblockButton key={guardian.userId} calendarId={calendarId} guardian={guardian} />
-    ) : (
-      <BlockButton
-        key={guardian.userId}
-        calendarId={calendarId}
-        member={member}
-        guardian={guardian}
-      />
-    ),
+  if (guardians.length === 0) return null;
+
+  const isBlocked = (guardian) => blockedUsers.some(({ userId }) => userId === guardian.userId);
+  return (
+    <Section title="Guardian access">
+      {guardians.map((guardian) => {
+        const ActionButton = isBlocked(guardian) ? UnblockButton : BlockButton;
+        return (
+          <ActionButton
+            key={guardian.userId}
+            calendarId={calendarId}
+            member={member}
+            guardian={guardian}
+          />
+        );
+      })}
+    </Section>
   );
 }
