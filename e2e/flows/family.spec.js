@@ -29,7 +29,7 @@ test('a parent answers for two children in different organizations', async ({
   await device.getControl('radio', 'June').click();
   await device.fillField('Birth year', '2015');
   await device.pressButton('Add to family');
-  await expect(device.getControl('button', 'Nora Brandt, Age 11')).toBeVisible();
+  await expect(device.getControl('button', /^Nora Brandt, Age 11/)).toBeVisible();
 
   await device.launchApp(assemblyPath);
   await device.pressButton(/^Request to join/);

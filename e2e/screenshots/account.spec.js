@@ -8,6 +8,7 @@ import {
   postAuth,
   verifyEmail,
 } from '../../server/test/support/accounts.js';
+import { createUser } from '../../server/test/support/fixtures.js';
 import { captureScreen, captureWhenVisible } from '../support/screenshots.js';
 import {
   enterCode,
@@ -64,6 +65,16 @@ test('sign-in failures', async ({ device }) => {
   await device.disconnectApi();
   await device.launchApp();
   await captureWhenVisible(device, 'We can’t reach Trestle', 'sign-in-unreachable');
+});
+
+test('a password reset after a device was signed out', async ({ device, server }) => {
+  const user = await createUser(server);
+  await device.launchAppAs({ ...user, token: 'expired' }, '/');
+  await captureWhenVisible(device, 'You were signed out', 'sign-in-expired');
+
+  await postAuth(server, 'email', { email: user.email, intent: 'passwordReset' });
+  await device.launchApp(getLastLink(server, user.email));
+  await captureWhenVisible(device, 'Choose a new one', 'sign-in-new-password');
 });
 
 test('second step', async ({ device, server }) => {
@@ -131,6 +142,9 @@ test('profile', async ({ device, server }) => {
   await captureSubscreen(device, /^Change email/, 'Change your email', 'account-email');
   await device.pressButton('Back');
   await captureSubscreen(device, /^\(319\)/, 'Change your number', 'account-phone');
+  await device.getControl('switch', 'Two-step sign-in').click();
+  await captureWhenVisible(device, 'Turn off', 'account-two-step-off');
+  await device.pressButton('Back');
   await captureSubscreen(device, /^Recovery codes/, 'Get new codes', 'account-recovery-codes');
   await captureSubscreen(device, /^Password/, 'Change password', 'account-password');
   await captureSubscreen(device, /^Connected accounts/, 'Disconnect', 'account-connected');
@@ -163,9 +177,17 @@ test('security notices', async ({ device, server }) => {
   await captureWhenVisible(device, 'Leave it off', 'account-two-step-review');
 });
 
-test('guest profile', async ({ device }) => {
-  await device.launchAppAs(null, '/profile');
+test('guest profile', async ({ device, server }) => {
+  const user = await createUser(server, { email: 'robin@example.org', password: PASSWORD });
+  await device.launchAppAs(null, '/calendars');
+  await device.pressButton('Follow Cedar Falls Chapter');
+  await device.selectTab('Profile');
   await captureWhenVisible(device, 'You’re browsing as a guest', 'profile-guest');
+
+  await device.pressButton('Sign in');
+  await openPasswordSignIn(device);
+  await enterPassword(device, user.email);
+  await captureWhenVisible(device, 'Keep following', 'sign-in-keep-follows');
 });
 
 test('the sign-in mail and the page of its link', async ({ device, server }) => {

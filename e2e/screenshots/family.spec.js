@@ -79,6 +79,14 @@ test('joining for a dependent, as the guardian and the advisor', async ({
   await advisorDevice.launchApp(`/calendars/${calendarId}/manage/members`);
   await advisorDevice.pressButton(/^Eli Brandt/);
   await captureScreen(advisorDevice, 'family-member');
+  await advisorDevice.pressButton('Block Maya Brandt');
+  await captureScreen(advisorDevice, 'family-block-guardian');
+  await advisorDevice.pressButton('Block guardian');
+  await expect(advisorDevice.getControl('button', 'Unblock Maya Brandt')).toBeVisible();
+
+  await device.launchApp(`/calendars/${calendarId}`);
+  await expect(device.getText('This calendar is private')).toBeVisible();
+  await captureScreen(device, 'family-blocked');
 });
 
 test('an empty family and a guardian code', async ({ device, server }) => {
@@ -101,18 +109,16 @@ test('an empty family and a guardian code', async ({ device, server }) => {
 test('inviting and confirming a second guardian', async ({ device, server }) => {
   const fixture = await createFamilyFixture(server);
   const path = `/family/${fixture.dependent.id}`;
-  const scrollToEnd = () => device.getControl('button', /^Delete/).scrollIntoViewIfNeeded();
 
   await device.launchAppAs(fixture.guardian, path);
   await device.pressButton('Invite a second guardian');
   await expect(device.getText('Guardian code')).toBeVisible();
-  await scrollToEnd();
+  await device.getControl('button', /^Delete/).scrollIntoViewIfNeeded();
   await captureScreen(device, 'family-invite');
 
   await createClaimant(server, fixture, { email: 'dan.brandt@example.org' });
   await device.launchApp(path);
   await expect(device.getControl('button', 'Confirm guardian')).toBeVisible();
-  await scrollToEnd();
   await captureScreen(device, 'family-claimant');
   await device.pressButton('Confirm guardian');
   await expect(device.getControl('button', 'Remove Daniel Brandt')).toBeVisible();

@@ -31,7 +31,11 @@ export function PasswordSignInScreen() {
   }
 
   return (
-    <FormScreen overline="Sign in" title="Welcome back">
+    <FormScreen
+      overline="Sign in"
+      title="Welcome back"
+      description="Enter your email and password."
+    >
       <FormTextField
         control={control}
         {...EMAIL_FIELD.inputProps}

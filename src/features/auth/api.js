@@ -4,7 +4,9 @@ import { Keyboard } from 'react-native';
 import { useAdapters } from '../../adapters/context';
 import { readBody } from '../../api/client';
 import { PERSISTED_QUERY } from '../../api/queryClient';
+import { PROFILE_KEY } from '../../api/queryKeys';
 import { useAccount, useApi, useSession } from '../../api/SessionProvider';
+import { useRefreshQueries } from '../../api/useRefreshQueries';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { clearGuestFollows, getGuestCalendarIds } from '../follows/api';
 import { setFlowResult } from './flowStore';
@@ -41,6 +43,7 @@ function useCompleteSignIn() {
   return async function completeSignIn({ token, user }) {
     if (account.userId === user.id) {
       account.queryClient.setQueryData(CURRENT_AUTH_SESSION_KEY, { hasRecentSignIn: true });
+      account.queryClient.setQueryData(PROFILE_KEY, user);
       return;
     }
     const calendarIds = getGuestCalendarIds(account).filter(
@@ -63,11 +66,13 @@ function openStepScreen(result) {
  */
 function useSignInMutation(sendRequest, { onStep = openStepScreen, onComplete }) {
   const completeSignIn = useCompleteSignIn();
+  const refreshProfile = useRefreshQueries(PROFILE_KEY);
   const { reportSuccess, reportFailure } = useFeedback();
 
   return useMutation({
     async mutationFn(variables) {
       const result = await sendRequest(variables);
+      if (result?.twoStepResetAt) refreshProfile();
       if (result?.step) onStep(result);
       if (!result?.token) return;
 

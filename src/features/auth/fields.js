@@ -5,12 +5,16 @@ import { createTextSchema, emailSchema } from '../../lib/textSchema';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
-const isPastYear = (year) =>
-  Number.isInteger(year) && year >= 1900 && year < new Date().getFullYear();
+const isPlausibleYear = (year) => year >= 1900 && year < new Date().getFullYear();
 
 export const BIRTH_SCHEMAS = {
   birthMonth: z.number('Choose a month.'),
-  birthYear: z.string().transform(Number).refine(isPastYear, 'Enter the 4-digit year of birth.'),
+  birthYear: z
+    .string()
+    .trim()
+    .regex(/^\d{4}$/, 'Enter a 4-digit year.')
+    .transform(Number)
+    .refine(isPlausibleYear, 'Check the year.'),
 };
 
 // Each field pairs its validation with the props of its text input.

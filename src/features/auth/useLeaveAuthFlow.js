@@ -5,6 +5,7 @@ import { useSession } from '../../api/SessionProvider';
 export function useLeaveAuthFlow() {
   const rootNavigation = useNavigation().getParent();
   return function leaveAuthFlow() {
+    if (!rootNavigation.isFocused()) return;
     if (rootNavigation.getState().index > 0) rootNavigation.pop();
     else router.replace('/');
   };

@@ -10,6 +10,9 @@ import { DependentGate, returnToFamily } from './components/FamilyGate';
 
 const DEPENDENT_EMAIL_FIELD = {
   ...EMAIL_FIELD,
+  errorMessages: {
+    GUARDIAN_BLOCKED: 'You can’t do this yet. Talk to one of the chapter’s advisors.',
+  },
   inputProps: { ...EMAIL_FIELD.inputProps, label: 'Their email', autoComplete: 'off' },
 };
 
@@ -27,7 +30,7 @@ function Conversion({ dependent }) {
     <ContactChange
       overline="Family"
       title={`Give ${firstName} an account`}
-      description={`We’ll email ${firstName} a code to enter here. This can’t be undone.`}
+      description={`We’ll email ${firstName} a code to enter here. After that, you no longer manage their profile. This can’t be undone.`}
       field={DEPENDENT_EMAIL_FIELD}
       path={path}
       confirmationPath={`${path}/confirm`}
@@ -46,7 +49,7 @@ function Conversion({ dependent }) {
           <ListRow
             icon="phone-portrait-outline"
             title="They take over"
-            subtitle="They RSVP and get notices on their own phone."
+            subtitle="They RSVP from their own phone."
           />
           <ListRow
             icon="eye-off-outline"

@@ -17,8 +17,14 @@ import { CalendarAvatar } from '../calendars/components/CalendarAvatar';
 import { ConfirmedActionButton } from '../calendars/components/ConfirmedActionButton';
 import { ORGANIZATIONS } from '../calendars/organizations';
 import { MembershipBadge, STATUS_BADGES } from '../joining/components/MembershipBadge';
-import { useDeleteDependent, useRefreshFamily } from './api';
+import {
+  findGuardianInvite,
+  useDeleteDependent,
+  useGuardianInvites,
+  useRefreshFamily,
+} from './api';
 import { DependentGate, returnToFamily } from './components/FamilyGate';
+import { ClaimantCard } from './components/GuardianInviteCards';
 import { GuardiansSection } from './components/GuardiansSection';
 
 function DependentHero({ dependent: { displayName, age, birthYear, birthMonth } }) {
@@ -112,6 +118,7 @@ function DeleteDependentButton({ dependent: { id, displayName, guardians } }) {
 }
 
 function DependentDetails({ dependent }) {
+  const claimant = findGuardianInvite(useGuardianInvites(), dependent.id)?.claimant;
   const topBar = (
     <TopBar>
       <Button
@@ -127,6 +134,7 @@ function DependentDetails({ dependent }) {
     <Screen topBar={topBar} onRefresh={useRefreshFamily()}>
       <OfflineChangesBar />
       <DependentHero dependent={dependent} />
+      {claimant && <ClaimantCard dependent={dependent} claimant={claimant} />}
       <ChaptersSection dependent={dependent} />
       <GuardiansSection dependent={dependent} />
       <OwnAccountSection dependent={dependent} />

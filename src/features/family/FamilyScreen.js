@@ -13,17 +13,28 @@ import { joinDetails } from '../../lib/text';
 import { findGuardianInvite, useGuardianInvites, useRefreshFamily } from './api';
 import { FamilyGate } from './components/FamilyGate';
 
-function DependentRow({ dependent: { id, displayName, age, memberships }, hasClaimant }) {
+const WAITING_NOTICE = {
+  title: 'Waiting to be confirmed',
+  message: 'The child shows up here once the guardian who gave you the code confirms it’s you.',
+};
+
+function describeChapters(memberships) {
   const calendarNames = memberships
     .filter(({ status }) => status === 'active')
     .map(({ calendarName }) => calendarName);
+  if (calendarNames.length > 0) return joinDetails(...calendarNames);
+  const isPending = memberships.some(({ status }) => status === 'requested');
+  return isPending ? 'Request pending' : 'No chapter yet';
+}
+
+function DependentRow({ dependent: { id, displayName, age, memberships }, hasClaimant }) {
   return (
     <ListRow
       title={displayName}
       subtitle={
         hasClaimant
           ? 'Someone used your guardian code'
-          : joinDetails(`Age ${age}`, ...calendarNames)
+          : joinDetails(`Age ${age}`, describeChapters(memberships))
       }
       leading={<Avatar name={displayName} tone="accentContainer" />}
       trailing={hasClaimant ? <Badge label="Review" tone="accent" /> : undefined}
@@ -32,16 +43,41 @@ function DependentRow({ dependent: { id, displayName, age, memberships }, hasCla
   );
 }
 
-function AddButtons() {
+/** While `isWaiting` for a shared child, adding one would most likely make a duplicate. */
+function AddButtons({ isWaiting }) {
   return (
     <>
-      <Button label="Add a child" icon="add" onPress={() => router.push('/family/new')} />
+      <Button
+        label={isWaiting ? 'Add a different child' : 'Add a child'}
+        icon="add"
+        tone={isWaiting ? 'surface' : 'accent'}
+        onPress={() => router.push('/family/new')}
+      />
       <Button
         label="Enter a guardian code"
         tone="plain"
         onPress={() => router.push('/family/code')}
       />
     </>
+  );
+}
+
+function EmptyFamily({ isWaiting }) {
+  if (isWaiting) {
+    return (
+      <EmptyState icon="hourglass" {...WAITING_NOTICE}>
+        <AddButtons isWaiting />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="people"
+      title="Bring your kids along"
+      message="Add a child to join a chapter and RSVP for them. They don’t need an email or a phone."
+    >
+      <AddButtons />
+    </EmptyState>
   );
 }
 
@@ -57,25 +93,20 @@ function useRefreshOnChange(dependents, invitesQuery) {
 function Family({ profile: { dependents } }) {
   const invitesQuery = useGuardianInvites();
   const hasDependents = dependents.length > 0;
+  const isWaiting = invitesQuery.data?.pendingClaimCount > 0;
   useRefreshOnChange(dependents, invitesQuery);
 
   return (
     <FormScreen
       overline="Account"
       title="Family"
-      description={hasDependents && 'You see their events, RSVP for them and get their notices.'}
+      description={hasDependents && 'You see their events and RSVP for them.'}
       onRefresh={useRefreshFamily()}
     >
       <OfflineChangesBar />
-      {invitesQuery.data?.pendingClaimCount > 0 && (
-        <Banner
-          icon="time-outline"
-          title="Waiting to be confirmed"
-          message="The child shows up here once the guardian who gave you the code confirms it’s you."
-        />
-      )}
       {hasDependents ? (
         <>
+          {isWaiting && <Banner icon="time-outline" {...WAITING_NOTICE} />}
           <RowGroup>
             {dependents.map((dependent) => (
               <DependentRow
@@ -85,16 +116,10 @@ function Family({ profile: { dependents } }) {
               />
             ))}
           </RowGroup>
-          <AddButtons />
+          <AddButtons isWaiting={isWaiting} />
         </>
       ) : (
-        <EmptyState
-          icon="people"
-          title="Bring your kids along"
-          message="Add a child to join a chapter and RSVP for them. They don’t need an email or a phone."
-        >
-          <AddButtons />
-        </EmptyState>
+        <EmptyFamily isWaiting={isWaiting} />
       )}
     </FormScreen>
   );

@@ -134,5 +134,5 @@ test('conversion sends the emailed code for that dependent', async () => {
 test('deleting the account of the only guardian names the dependent first', async () => {
   await launchGuardianApp('/account/delete');
 
-  expect(await screen.findByText(/This also deletes Eli Brandt/)).toBeVisible();
+  expect(await screen.findByText(/This also deletes the profile of Eli Brandt/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { OfflineChangesBar } from '../../components/ui/OfflineBar';
+import { Text } from '../../components/ui/Text';
 import { SingleFieldForm, useSingleFieldForm } from '../auth/components/SingleFieldForm';
 import { parseInviteCode } from '../invites/inviteCodes';
 import { useFinishScreen } from '../profile/useFinishScreen';
@@ -35,7 +36,7 @@ function GuardianCodeForm() {
     <FormScreen
       overline="Family"
       title="Enter your code"
-      description="The child’s other guardian makes it under Family. They’ll see your name and email, and confirm it’s you. After that, the chapter’s advisors see your name, email and phone."
+      description="Ask the child’s other guardian for it. They make one for each child under Family."
     >
       <OfflineChangesBar />
       <SingleFieldForm
@@ -43,6 +44,10 @@ function GuardianCodeForm() {
         submitLabel="Continue"
         onSubmit={(body) => claim.mutateAsync(body).then(finishScreen)}
       />
+      <Text variant="caption" color="text-muted" className="px-4 text-center">
+        They’ll see your name and email. Once they confirm, the chapter’s advisors see those and
+        your phone.
+      </Text>
     </FormScreen>
   );
 }

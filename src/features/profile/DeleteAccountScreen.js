@@ -18,7 +18,8 @@ function describeDependentDeletion({ dependents }) {
     .filter(({ guardians }) => guardians.length === 1)
     .map(({ displayName }) => displayName);
   if (names.length === 0) return '';
-  return `This also deletes ${formatList(names)}, with their memberships and service hours.`;
+  const profiles = names.length === 1 ? 'profile' : 'profiles';
+  return `This also deletes the ${profiles} of ${formatList(names)}, with their memberships and service hours.`;
 }
 
 function AccountDeletion({ profile }) {
@@ -56,7 +57,7 @@ function AccountDeletion({ profile }) {
         <ListRow
           icon="trash-outline"
           title="Your data is erased"
-          subtitle="Your profile, RSVPs, bookmarks and service hours."
+          subtitle="Profile, RSVPs, bookmarks and hours."
         />
         <ListRow
           icon="calendar-outline"

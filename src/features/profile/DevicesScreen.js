@@ -90,7 +90,7 @@ function DeviceSettings() {
     <FormScreen
       overline="Security"
       title="Signed-in devices"
-      description="Sign out any that you don’t recognize or no longer use."
+      description="Sign out any that you don’t recognize."
       onRefresh={query.refetch}
     >
       {query.data ? <DeviceList authSessions={query.data} /> : <QueryFallback query={query} />}

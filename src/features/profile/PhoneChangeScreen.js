@@ -1,6 +1,7 @@
 import { Button } from '../../components/ui/Button';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
 import { FieldError } from '../../components/ui/FieldError';
+import { Text } from '../../components/ui/Text';
 import { formatPhoneNumber } from '../../lib/phone';
 import { PHONE_FIELD } from '../auth/fields';
 import { getAuthErrorMessage } from '../auth/messages';
@@ -47,6 +48,11 @@ function PhoneChange({ profile: { phone, twoStep } }) {
           isLoading={removal.isPending}
           onPress={removePhone}
         />
+      )}
+      {twoStep && (
+        <Text variant="caption" color="text-muted" className="px-4 text-center">
+          To remove your number, turn off two-step first.
+        </Text>
       )}
       <FieldError message={getAuthErrorMessage(removal.error)} />
     </ContactChange>

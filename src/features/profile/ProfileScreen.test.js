@@ -24,6 +24,16 @@ async function launchProfile(profile, { hasTexts = true } = {}) {
   return app;
 }
 
+async function openSecondStepConfirmation() {
+  const { api } = await launchProfile({ ...VERIFIED_PHONE, twoStep: true, recoveryCodeCount: 10 });
+  const challenge = { channel: 'sms', destinationHint: '0142' };
+  api.setHandler('getCurrentAuthSession', () => ({ hasRecentSignIn: false }));
+  api.setHandler('startEmailSignIn', () => ({ step: 'secondStep', flowToken: 'token', challenge }));
+  await pressButton(/^Recovery codes/);
+  await pressButton('Email me a code');
+  return api;
+}
+
 /** Holds back the empty response of an operation until the returned function is called. */
 function deferResponse(api, operationId) {
   let resolveResponse;
@@ -172,6 +182,30 @@ test('a change refused for an old sign-in keeps its text through the confirmatio
   await pressButton('Confirm');
 
   expect(await screen.findByLabelText('New password')).toHaveDisplayValue('a brand new password');
+});
+
+test('Profile counts a recovery code that confirmed a change', async () => {
+  const api = await openSecondStepConfirmation();
+  const user = { ...api.data.profile, recoveryCodeCount: 9 };
+  api.setHandler('verifyCode', () => ({ token: 'test-token', user }));
+
+  await fillField('Code', 'K7M2Q-X9DPA');
+  await pressButton('Verify');
+
+  expect(await screen.findByText(/codes left/)).toHaveTextContent('9 codes left');
+});
+
+test('a two-step reset requested on this device refetches the profile', async () => {
+  const api = await openSecondStepConfirmation();
+  const twoStepResetAt = '2027-03-04T18:00:00.000Z';
+  api.setHandler('verifyCode', () => ({ step: 'twoStepResetScheduled', twoStepResetAt }));
+  const callCount = api.listCalls('getProfile').length;
+
+  await fillField('Code', '482913');
+  await pressButton('Verify');
+
+  await screen.findByRole('button', { name: 'Got it' });
+  expect(api.listCalls('getProfile')).toHaveLength(callCount + 1);
 });
 
 test('a save that finishes after its screen was left does not go back again', async () => {

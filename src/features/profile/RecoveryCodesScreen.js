@@ -36,7 +36,7 @@ function RecoveryCodeSettings({ profile }) {
         <ListRow
           icon="key-outline"
           title={`${formatCount(profile.recoveryCodeCount, 'code')} left`}
-          subtitle="Each one signs you in once without your phone."
+          subtitle="Each works once, without your phone."
         />
       </RowGroup>
       <FieldError message={getAuthErrorMessage(regeneration.error)} />

@@ -44,10 +44,10 @@ function TwoStepSettings({ profile: { phone, smsOptOut, twoStep, needsTwoStepRev
   return (
     <FormScreen
       overline="Security"
-      title={twoStep ? 'Turn off two-step?' : 'Two-step sign-in'}
+      title={twoStep ? 'Turn off two-step?' : 'Turn on two-step?'}
       description={
         twoStep
-          ? 'Your password or email alone will open your account, and your recovery codes will stop working.'
+          ? 'One password or code will be enough to sign in, and your recovery codes will stop working.'
           : 'Keeps your account yours, even if someone learns your password or reads your email.'
       }
     >
@@ -56,7 +56,7 @@ function TwoStepSettings({ profile: { phone, smsOptOut, twoStep, needsTwoStepRev
         <Banner
           icon="chatbubble-ellipses-outline"
           title="Texts are off"
-          message="Reply START to our last text before you turn this on."
+          message="Reply START to our last text first."
         />
       )}
       <FieldError message={getAuthErrorMessage(activation.error ?? deactivation.error)} />

@@ -2,7 +2,7 @@ import { html } from '../../lib/html.js';
 
 const OVERLINE = 'Delete account';
 const CONSEQUENCES =
-  'This removes your profile, memberships, offices, RSVPs, bookmarks and service hours, and can’t be undone. It also deletes any child under Family who has no other guardian. Events you wrote stay, without your name.';
+  'This removes your profile, memberships, offices, RSVPs, bookmarks and service hours, and can’t be undone. It also deletes the profile of any child under Family who has no other guardian. Events you wrote stay, without your name.';
 
 const ERROR_MESSAGES = {
   VALIDATION_FAILED: 'Check what you entered and try again.',

@@ -6,6 +6,7 @@ import {
 } from '../../lib/mailLayout.js';
 
 const APP_LINK_PATH = '/sign-in/link';
+const DEFAULT_FOOTER = 'If you didn’t ask for this, you can ignore this email.';
 
 // A link continues on whichever device opens it. A purpose that follows another proof therefore
 // has none: a stranger's half-finished sign-in must not be completed by the address's owner.
@@ -33,6 +34,8 @@ const PURPOSES = {
   secondStep: {
     subject: 'Finish signing in to Trestle',
     instruction: 'Enter this code to confirm that it’s you.',
+    footer:
+      'If you aren’t signing in, someone else passed the first step. Change your password, and check the phone number in Profile.',
   },
   dependentConversion: {
     subject: 'Get your own Trestle account',
@@ -50,7 +53,7 @@ export function hasLink(purpose) {
 }
 
 export function renderChallengeMail(config, { purpose, code, linkToken }) {
-  const { subject, instruction, link, isLinkOnly } = PURPOSES[purpose];
+  const { subject, instruction, link, isLinkOnly, footer = DEFAULT_FOOTER } = PURPOSES[purpose];
   const blocks = [
     createParagraphBlock(instruction),
     !isLinkOnly && createCodeBlock(code),
@@ -60,7 +63,7 @@ export function renderChallengeMail(config, { purpose, code, linkToken }) {
   return renderMail(config, {
     subject,
     blocks: blocks.filter(Boolean),
-    footerBlocks: [createParagraphBlock('If you didn’t ask for this, you can ignore this email.')],
+    footerBlocks: [createParagraphBlock(footer)],
   });
 }
 

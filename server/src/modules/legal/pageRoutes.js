@@ -11,13 +11,14 @@ function renderSection([heading, paragraphs]) {
 
 export default async function registerLegalPageRoutes(app) {
   const contactAddress = app.config.MAIL_FROM;
+  const contactButton = html`<a class="button" href="mailto:${contactAddress}">Email support</a>`;
 
-  function sendDocument(reply, { overline = 'Legal', title, summary, sections }) {
+  function sendDocument(reply, { overline = 'Legal', title, summary, sections }, action) {
     return sendMessagePage(reply, {
       overline,
       title,
       message: summary,
-      content: html`${Object.entries(sections).map(renderSection)}
+      content: html`${action}${Object.entries(sections).map(renderSection)}
         <h2>Contact</h2>
         <p>
           Write to <a href="mailto:${contactAddress}">${contactAddress}</a> with any question. You
@@ -26,7 +27,9 @@ export default async function registerLegalPageRoutes(app) {
     });
   }
 
-  app.get('/support', PAGE_ROUTE_OPTIONS, (request, reply) => sendDocument(reply, SUPPORT));
+  app.get('/support', PAGE_ROUTE_OPTIONS, (request, reply) =>
+    sendDocument(reply, SUPPORT, contactButton),
+  );
   app.get('/terms', PAGE_ROUTE_OPTIONS, (request, reply) => sendDocument(reply, TERMS));
   app.get('/privacy', PAGE_ROUTE_OPTIONS, (request, reply) => sendDocument(reply, PRIVACY_POLICY));
 }

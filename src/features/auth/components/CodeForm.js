@@ -49,7 +49,7 @@ function LockNotice({ lockSeconds }) {
         icon="lock-closed"
         tone="danger"
         title={title}
-        message={`You can try again in ${formatCountdown(lockSeconds)}, with a new code.`}
+        message={`You can try again in ${formatCountdown(lockSeconds)}.`}
       />
     </>
   );

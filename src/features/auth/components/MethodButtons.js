@@ -3,6 +3,7 @@ import { useAdapters } from '../../../adapters/context';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { FieldError } from '../../../components/ui/FieldError';
+import { SkeletonBlock } from '../../../components/ui/Skeleton';
 import { usePlatformSignIn, useSignInMethods } from '../api';
 import { getAuthErrorMessage } from '../messages';
 import { useLeaveAuthFlow } from '../useLeaveAuthFlow';
@@ -43,9 +44,17 @@ function PlatformButtons({ serverProviders }) {
   );
 }
 
+/** Holds the space of the phone and platform buttons, so that the others do not move. */
+function MethodPlaceholders() {
+  const { providers } = useAdapters().platformSignIn;
+  return ['phone', ...providers].map((method) => (
+    <SkeletonBlock key={method} className="h-[52px] rounded-full" />
+  ));
+}
+
 /** Offers only the methods that both the server and this build are configured for. */
 export function MethodButtons() {
-  const { data: methods, error, isFetching, refetch } = useSignInMethods();
+  const { data: methods, error, isPending, isFetching, refetch } = useSignInMethods();
   return (
     <>
       {error && (
@@ -77,6 +86,7 @@ export function MethodButtons() {
         />
       )}
       {methods && <PlatformButtons serverProviders={methods.providers} />}
+      {isPending && <MethodPlaceholders />}
     </>
   );
 }

@@ -5,6 +5,8 @@ import { useResendCode, useSignInStep } from '../api';
 import { CodeForm } from '../components/CodeForm';
 import { describeChallenge } from '../messages';
 
+const FIRST_STEP_OVERLINES = { email: 'Check your email', sms: 'Check your texts' };
+
 function describeStep({ challenge, isSecondStep, isCodeSent }) {
   if (!isCodeSent) return 'We couldn’t send a code just now. Use a recovery code, or ask again.';
   const description = describeChallenge(challenge);
@@ -20,7 +22,7 @@ export function CodeStep({ result, flow, onBack }) {
 
   return (
     <FormScreen
-      overline={isSecondStep ? 'Two-step sign-in' : 'Sign in'}
+      overline={isSecondStep ? 'Two-step sign-in' : FIRST_STEP_OVERLINES[challenge.channel]}
       title="Enter your code"
       description={describeStep({ challenge, isSecondStep, isCodeSent })}
       onBack={onBack}

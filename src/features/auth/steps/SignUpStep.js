@@ -77,7 +77,8 @@ export function SignUpStep({ result, flow }) {
   });
   const submitForm = handleSubmit(
     (values) => signUp.mutate(values),
-    () => reportFailure(),
+    // The field with the error may have scrolled out of view.
+    () => reportFailure('Check the marked fields'),
   );
 
   const isUnderMinimumAge = signUp.error?.code === 'UNDER_MINIMUM_AGE';
@@ -90,7 +91,7 @@ export function SignUpStep({ result, flow }) {
     <FormScreen
       overline="New account"
       title="Tell us about you"
-      description="Your chapter sees your name. Your birthday stays private."
+      description="Your chapter sees your name, never your birthday. Parents add their children afterward."
     >
       <FormTextField control={control} returnKeyType="done" {...NAME_FIELD.inputProps} />
       <BirthFields control={control} autoComplete="bday-year" />
@@ -102,9 +103,14 @@ export function SignUpStep({ result, flow }) {
         returnKeyType="done"
       />
       <TermsField control={control} />
-      <FieldError message={getAuthErrorMessage(signUp.error)} />
-      <Button label="Create account" isLoading={signUp.isPending} onPress={submitForm} />
       <LegalLinks prefix="Read the" />
+      <FieldError message={getAuthErrorMessage(signUp.error)} />
+      <Button
+        label="Create account"
+        className="mt-2"
+        isLoading={signUp.isPending}
+        onPress={submitForm}
+      />
     </FormScreen>
   );
 }

@@ -35,12 +35,12 @@ export function GuardianCodeCard({ dependent, invite: { code, expiresAt } }) {
           They enter it under Family in their own account. Then you confirm it’s them.
         </Text>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <ConfirmedActionButton
           label="Revoke"
           size="medium"
           tone="hero"
-          className="flex-1"
+          className="min-w-[45%] grow"
           confirmation={{
             title: 'Revoke this code?',
             message: 'It stops working right away. You can make a new one.',
@@ -54,7 +54,7 @@ export function GuardianCodeCard({ dependent, invite: { code, expiresAt } }) {
           label="Share"
           icon="share-outline"
           size="medium"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={shareCode}
         />
       </View>

@@ -17,7 +17,7 @@ import {
   useRemoveGuardian,
 } from '../api';
 import { returnToFamily } from './FamilyGate';
-import { ClaimantCard, GuardianCodeCard } from './GuardianInviteCards';
+import { GuardianCodeCard } from './GuardianInviteCards';
 
 function RemoveGuardianButton({ dependent, guardian, isSelf }) {
   const firstName = getFirstName(dependent.displayName);
@@ -46,7 +46,15 @@ function GuardianInvite({ dependent }) {
   const submission = useCalendarSubmission(useCreateGuardianInvite());
   const invite = findGuardianInvite(query, dependent.id);
 
-  if (invite?.claimant) return <ClaimantCard dependent={dependent} claimant={invite.claimant} />;
+  if (invite?.claimant) {
+    return (
+      <Banner
+        icon="arrow-up"
+        tone="muted"
+        message="Your code was used. Confirm or decline above."
+      />
+    );
+  }
   if (invite) return <GuardianCodeCard dependent={dependent} invite={invite} />;
   if (query.isPending) return <SkeletonBlock className="h-[52px] rounded-full" />;
   if (!query.data) {

@@ -6,7 +6,6 @@ import { formatList, getFirstName } from '../../../lib/text';
 
 export function AccountSection({ profile }) {
   const dependentNames = profile.dependents.map(({ displayName }) => getFirstName(displayName));
-  const memberships = [profile, ...profile.dependents].flatMap((person) => person.memberships);
   return (
     <RowGroup>
       <ListRow
@@ -19,12 +18,12 @@ export function AccountSection({ profile }) {
         <ListRow
           icon="people-outline"
           title="Family"
-          subtitle={formatList(dependentNames) || 'Add a child and RSVP for them'}
+          subtitle={formatList(dependentNames) || 'RSVP for your children'}
           onPress={() => router.push('/family')}
         />
       )}
       <ListRow icon="heart-outline" title="Service hours" onPress={() => router.push('/hours')} />
-      {memberships.some(({ status }) => status === 'active') && (
+      {profile.memberCalendarIds.length > 0 && (
         <ListRow
           icon="git-compare-outline"
           title="Your suggestions"

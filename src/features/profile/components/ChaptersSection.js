@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
-import { getFirstName, joinDetails } from '../../../lib/text';
+import { groupBy } from '../../../lib/collections';
+import { formatList, getFirstName, joinDetails } from '../../../lib/text';
 import { useCalendars } from '../../calendars/api';
 import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
 import { findPersonMembership, isActiveMember, useFamily } from '../../currentUser/family';
@@ -12,18 +13,24 @@ const STATUS_LABELS = {
   requested: 'Request pending',
   declined: 'Request declined',
 };
-const DEPENDENT_STATUS_SUFFIXES = {
-  active: ' is a member',
-  requested: '’s request is pending',
-  declined: '’s request was declined',
-};
 
-function describeMembership(person, calendarId) {
-  const membership = findPersonMembership(person, calendarId);
-  if (!membership) return null;
-  if (!person.isDependent)
-    return membership.isAdvisor ? 'Advisor' : STATUS_LABELS[membership.status];
-  return getFirstName(person.displayName) + DEPENDENT_STATUS_SUFFIXES[membership.status];
+const getStatusLabel = ({ isAdvisor, status }) => (isAdvisor ? 'Advisor' : STATUS_LABELS[status]);
+
+/** "Member" for the user alone, and otherwise "Member: you and Eli". */
+function describeGroup([label, people]) {
+  if (!people.some((person) => person.isDependent)) return label;
+  const names = people.map((person) =>
+    person.isDependent ? getFirstName(person.displayName) : 'you',
+  );
+  return `${label}: ${formatList(names)}`;
+}
+
+function describeMemberships(family, calendarId) {
+  const getMembership = (person) => findPersonMembership(person, calendarId);
+  const peopleByLabel = groupBy(family.filter(getMembership), (person) =>
+    getStatusLabel(getMembership(person)),
+  );
+  return joinDetails(...[...peopleByLabel].map(describeGroup));
 }
 
 /** The calendars that the user or a dependent has joined or asked to join. */
@@ -43,9 +50,7 @@ export function ChaptersSection() {
           <ListRow
             key={calendar.id}
             title={calendar.name}
-            subtitle={joinDetails(
-              ...family.map((person) => describeMembership(person, calendar.id)),
-            )}
+            subtitle={describeMemberships(family, calendar.id)}
             leading={<CalendarAvatar calendar={calendar} />}
             onPress={() => router.push(`/calendars/${calendar.id}`)}
           />

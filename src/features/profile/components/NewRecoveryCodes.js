@@ -42,7 +42,6 @@ export function NewRecoveryCodes({ recoveryCodes }) {
       overline="Two-step sign-in"
       title="Save these codes"
       description="Each one signs you in once if you don’t have your phone. This is the only time we can show them."
-      footer={<Button label="I’ve saved them" onPress={leaveScreen} />}
     >
       <Card>
         <View className="-m-1 flex-row flex-wrap">
@@ -62,22 +61,23 @@ export function NewRecoveryCodes({ recoveryCodes }) {
           ))}
         </View>
       </Card>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Copy"
           icon="copy-outline"
           tone="surface"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={copyCodes}
         />
         <Button
           label="Share"
           icon="share-outline"
           tone="surface"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => shareText(text)}
         />
       </View>
+      <Button label="I’ve saved them" onPress={leaveScreen} />
     </FormScreen>
   );
 }

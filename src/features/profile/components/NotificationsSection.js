@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { Section } from '../../../components/ui/Section';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { NotificationPermissionBanner } from '../../notificationPermission/NotificationPermissionBanner';
+import { PushPermissionBanner } from '../../notificationPermission/PushPermissionBanner';
 import { DefaultRemindersRow } from '../../reminders/components/DefaultRemindersRow';
 
 const DIGEST_OPTIONS = [
@@ -21,7 +21,7 @@ function DigestRow({ value, onChange }) {
       <ListRow title="Email digest" value={label} onPress={() => setIsOpen(true)} />
       <OptionSheet
         title="Email digest"
-        subtitle="One email with the events of the calendars you follow."
+        subtitle="Events from the calendars you follow."
         isOpen={isOpen}
         options={DIGEST_OPTIONS}
         value={value}
@@ -35,7 +35,7 @@ function DigestRow({ value, onChange }) {
 export function NotificationsSection({ values, onChange }) {
   return (
     <Section title="Notifications">
-      <NotificationPermissionBanner />
+      <PushPermissionBanner />
       <RowGroup>
         <SwitchRow
           title="New events"

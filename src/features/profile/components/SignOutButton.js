@@ -4,6 +4,7 @@ import { formatCount, formatList } from '../../../lib/text';
 import { useSignOut } from '../../auth/api';
 import { useDraftCount } from '../../eventEditor/drafts';
 import { useQueueLength } from '../../occurrences/mutationQueue/store';
+import { useSuggestionDraftCount } from '../../suggestions/drafts';
 
 /** What exists on this device only, and so is lost at sign-out. */
 function useUnsentWork() {
@@ -17,7 +18,12 @@ function useUnsentWork() {
     noun: 'draft',
     warning: 'Event drafts are kept only on this device. Publish them first to keep them.',
   };
-  return [queuedWrites, drafts].filter(({ count }) => count > 0);
+  const suggestions = {
+    count: useSuggestionDraftCount(),
+    noun: 'unsent suggestion',
+    warning: 'To keep a suggestion, open its event and send it first.',
+  };
+  return [queuedWrites, drafts, suggestions].filter(({ count }) => count > 0);
 }
 
 function createConfirmation(unsentWork) {
