@@ -1,9 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAccount } from '../../api/SessionProvider';
 import { Button } from '../../components/ui/Button';
 import { RowGroupItem } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SearchField } from '../../components/ui/SearchField';
@@ -23,10 +24,26 @@ function getSearchText({ displayName, email, officeTitles, roles }) {
   return [displayName, email, ...officeTitles, ...roles.map((role) => role.name)].join(' ');
 }
 
+function MembersTopBar({ calendarId }) {
+  const isAdvisor = useIsAdvisor(calendarId);
+  const canInvite = useHasPermission(calendarId, 'reviewRequests');
+  return (
+    <TopBar>
+      {isAdvisor && <BlockedUsersButton calendarId={calendarId} />}
+      {canInvite && (
+        <IconButton
+          icon="person-add-outline"
+          label="Invite people"
+          onPress={() => router.push(`/calendars/${calendarId}/manage/invites`)}
+        />
+      )}
+    </TopBar>
+  );
+}
+
 function MemberList({ calendarId }) {
   const query = useMembers(calendarId);
   const canManageMembers = useHasPermission(calendarId, 'manageMembers');
-  const isAdvisor = useIsAdvisor(calendarId);
   const [search, setSearch] = useState('');
   const memberSheet = useItemSheet();
   const selectedMember =
@@ -42,7 +59,7 @@ function MemberList({ calendarId }) {
       />
       <SearchField
         label="Search members"
-        placeholder="Name, office or role"
+        placeholder="Name or office"
         value={search}
         onChangeText={setSearch}
       />
@@ -50,7 +67,12 @@ function MemberList({ calendarId }) {
   );
 
   const emptyState = query.data ? (
-    <EmptyState icon="search" title="No members found" message="Try just a first or last name.">
+    <EmptyState
+      isAnnounced
+      icon="search"
+      title="No members found"
+      message="Try just a first or last name."
+    >
       <Button label="Show all members" onPress={() => setSearch('')} />
     </EmptyState>
   ) : (
@@ -69,7 +91,7 @@ function MemberList({ calendarId }) {
   return (
     <>
       <ListScreen
-        topBar={<TopBar>{isAdvisor && <BlockedUsersButton calendarId={calendarId} />}</TopBar>}
+        topBar={<MembersTopBar calendarId={calendarId} />}
         header={header}
         data={members}
         renderItem={renderRow}

@@ -1,7 +1,12 @@
+import { compareText } from '../../lib/text';
 import { useCalendarList, useCalendarMutation } from '../calendars/api';
 
+// The API's order follows the database's collation, which may sort lowercase and accents last.
+const sortByName = (members) =>
+  [...members].sort((a, b) => compareText(a.displayName, b.displayName));
+
 export function useMembers(calendarId) {
-  return useCalendarList(calendarId, '/v1/calendars/{calendarId}/members');
+  return useCalendarList(calendarId, '/v1/calendars/{calendarId}/members', { select: sortByName });
 }
 
 export function useBlockedUsers(calendarId) {

@@ -42,7 +42,7 @@ export function RequestStatus({ person, membership: { calendarId, status, declin
         size="medium"
         tone="surface"
         confirmation={{
-          title: 'Withdraw your request?',
+          title: 'Withdraw this request?',
           message: 'The chapter will no longer see it. You can ask again later.',
           confirmLabel: 'Withdraw',
         }}

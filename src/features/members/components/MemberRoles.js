@@ -28,6 +28,12 @@ function createAdvisorConfirmation({ displayName }, { isAssigned, isSelf }) {
   };
 }
 
+function describeRole(role, member) {
+  return member.officeRoleIds.includes(role.id)
+    ? 'Comes with their office this term'
+    : describePermissions(role.permissions);
+}
+
 function RoleSwitch({ calendarId, member, role }) {
   const setMemberRole = useSetMemberRole(calendarId);
   const submission = useCalendarSubmission(setMemberRole);
@@ -52,7 +58,7 @@ function RoleSwitch({ calendarId, member, role }) {
     <>
       <SwitchRow
         title={role.name}
-        subtitle={isUnderage ? 'Adults only' : describePermissions(role.permissions)}
+        subtitle={isUnderage ? 'Adults only' : describeRole(role, member)}
         isOn={isOn}
         isDisabled={isOffline || isUnderage}
         onChange={changeRole}
@@ -79,7 +85,7 @@ export function MemberRoles({ calendarId, member }) {
       </RowGroup>
       {member.officeTitles.length > 0 && (
         <Text variant="caption" color="text-muted" className="px-1">
-          If their office has a role, it also applies until the term ends.
+          A role switched on here stays after their term ends.
         </Text>
       )}
     </Section>
