@@ -31,7 +31,10 @@ function ValidInvite({ invite, isFocused }) {
 
   return (
     <Screen topBar={<TopBar hasCloseIcon />} footer={<Button {...getAction()} />}>
-      <ScreenHeader overline="Invite" title={isMember ? 'You’re a member' : 'You’re invited'} />
+      <ScreenHeader
+        overline="Join a chapter"
+        title={isMember ? 'You’re a member' : 'You’re invited'}
+      />
       <InviteSummary calendar={calendar} />
       <JoinSheet
         calendar={calendar}

@@ -9,6 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useInvites } from '../api';
 import { formatInviteCode } from '../inviteCodes';
+import { INVITE_KINDS } from '../inviteKinds';
 import { InviteCode } from './InviteCode';
 import { ShareInviteButton } from './ShareInviteButton';
 
@@ -28,15 +29,16 @@ function InvitePrompt({ onOpen }) {
   );
 }
 
-/** The newest standard invite. `onOpen` leads to all of the calendar's invites. */
+/** The newest standard invite, or else the newest meeting invite. `onOpen` leads to all of them. */
 export function CurrentInviteCard({ calendarId, onOpen }) {
   const query = useInvites(calendarId);
   if (query.isPending) return <SkeletonBlock className="h-[140px] rounded-hero" />;
 
-  const invite = query.data?.find(({ kind }) => kind === 'standard');
+  const invite = query.data?.find(({ kind }) => kind === 'standard') ?? query.data?.[0];
   if (!invite) return <InvitePrompt onOpen={onOpen} />;
 
-  const caption = `Invite code · expires ${format(invite.expiresAt, 'MMM d')}`;
+  const title = invite.kind === 'standard' ? 'Invite code' : INVITE_KINDS[invite.kind].label;
+  const caption = `${title} · expires ${format(invite.expiresAt, 'MMM d')}`;
   return (
     <HeroCard>
       <View className="flex-row flex-wrap items-center gap-4">

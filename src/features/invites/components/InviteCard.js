@@ -7,6 +7,7 @@ import { QrCode } from '../../../components/ui/QrCode';
 import { Text } from '../../../components/ui/Text';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { formatInstant } from '../../../lib/dates';
+import { useLayout } from '../../../theme/useLayout';
 import { ConfirmedActionButton } from '../../calendars/components/ConfirmedActionButton';
 import { useRevokeInvite } from '../api';
 import { formatInviteCode } from '../inviteCodes';
@@ -18,6 +19,7 @@ const SECONDARY_BUTTON_PROPS = { size: 'medium', tone: 'hero', className: 'grow'
 
 export function InviteCard({ calendarId, invite }) {
   const { sharing } = useAdapters();
+  const { hasRail } = useLayout();
   const revokeInvite = useRevokeInvite(calendarId, invite.id);
   const { reportSuccess, reportFailure } = useFeedback();
   const { label, effect, icon, tone } = INVITE_KINDS[invite.kind];
@@ -32,7 +34,7 @@ export function InviteCard({ calendarId, invite }) {
     <HeroCard>
       <View className="items-center gap-3">
         <Badge label={label} icon={icon} tone={tone} />
-        <QrCode text={invite.url} size={228} label={`${label} QR code`} />
+        <QrCode text={invite.url} size={hasRail ? 360 : 228} label={`${label} QR code`} />
         <View className="items-center">
           <InviteCode code={invite.code} variant="display" />
           <Text variant="caption" color="on-hero-muted" className="text-center">

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAdapters } from '../../../adapters/context';
@@ -5,10 +6,19 @@ import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { OpenSettingsButton } from '../../../components/ui/OpenSettingsButton';
 import { useColors } from '../../../theme/useColors';
+import { useLayout } from '../../../theme/useLayout';
 import { useCameraPermission } from '../useCameraPermission';
 
 const CORNER_MARKS =
   'M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76';
+
+const CORNER_MARK_RATIO = 0.72;
+
+function useViewfinderHeight() {
+  const { isCompact, hasRail } = useLayout();
+  if (isCompact) return 180;
+  return hasRail ? 400 : 340;
+}
 
 function CameraDeniedBanner({ isBlocked, onRequestPermission }) {
   return (
@@ -30,6 +40,18 @@ export function Viewfinder({ isBusy, onScan }) {
   const { ScannerView } = useAdapters().qrScanner;
   const { status, requestPermission } = useCameraPermission();
   const colors = useColors();
+  const height = useViewfinderHeight();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) {
+    return (
+      <Banner
+        icon="videocam-off-outline"
+        title="The camera didn’t start"
+        message="Type the invite’s code below."
+      />
+    );
+  }
 
   if (status && status !== 'granted') {
     return (
@@ -41,10 +63,17 @@ export function Viewfinder({ isBusy, onScan }) {
   }
 
   return (
-    <View className="h-[260px] items-center justify-center overflow-hidden rounded-hero bg-hero">
-      {status === 'granted' && <ScannerView onScan={onScan} />}
+    <View
+      className="items-center justify-center overflow-hidden rounded-hero bg-hero"
+      style={{ height }}
+    >
+      {status === 'granted' && <ScannerView onScan={onScan} onError={() => setHasFailed(true)} />}
       <View accessible role="img" aria-label="Camera. Point it at the invite’s QR code.">
-        <Svg width={190} height={190} viewBox="0 0 100 100">
+        <Svg
+          width={height * CORNER_MARK_RATIO}
+          height={height * CORNER_MARK_RATIO}
+          viewBox="0 0 100 100"
+        >
           <Path
             d={CORNER_MARKS}
             fill="none"
