@@ -28,7 +28,7 @@ export function ManageGate({ calendarId, sectionName, children }) {
     <NoticeScreen
       icon="lock-closed"
       title="You don’t have access to this"
-      message="If you need it, ask one of the chapter’s advisors."
+      message="If you need it, ask an advisor."
       actionLabel="Open the calendar"
       onAction={() => router.dismissTo(`/calendars/${calendarId}`)}
       onRefresh={profileQuery.refetch}

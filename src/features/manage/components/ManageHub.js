@@ -11,11 +11,12 @@ import { RowGroup } from '../../../components/ui/Card';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
 import { formatCount } from '../../../lib/text';
 import { useLayout } from '../../../theme/useLayout';
 import { ManageHeader } from '../../calendars/components/ManageHeader';
-import { useMembership } from '../../currentUser/api';
+import { useMembership, useProfile } from '../../currentUser/api';
 import { CurrentInviteCard } from '../../invites/components/CurrentInviteCard';
 import { useManageSummary } from '../api';
 import { canManage, listSections } from '../sections';
@@ -72,18 +73,21 @@ export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
   const membership = useMembership(calendarId);
   const query = useManageSummary(calendarId);
   const refreshQueries = useRefreshQueries([...CALENDARS_KEY, calendarId], PROFILE_KEY);
-  const { data: summary, refetch } = query;
+  const { data: summary, refetch: refetchSummary } = query;
+  const { refetch: refetchProfile } = useProfile();
   const { remainingSteps, hideSetup } = useSetup(calendarId);
   const isSettingUp = remainingSteps.length > 0;
   const queues = listSections(QUEUE_NAMES, { membership, summary });
   const otherSections = listSections(TILE_NAMES, { membership, summary });
-  const hasTiles = !useLayout().isCompact && otherSections.length > 1;
+  const { isCompact, isSplit } = useLayout();
+  const hasTiles = !isCompact && otherSections.length > 1;
   const rows = hasTiles ? queues : [...queues, ...otherSections];
 
   useFocusEffect(
     useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
+      refetchSummary({ cancelRefetch: false });
+      refetchProfile({ cancelRefetch: false });
+    }, [refetchSummary, refetchProfile]),
   );
 
   const getSectionProps = (section) => ({
@@ -98,6 +102,7 @@ export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
         calendarId={calendarId}
         title="Manage"
         subtitle={getSubtitle(queues, isSettingUp)}
+        hasOfflineBar={!isSplit}
       />
       <SummaryError query={query} />
       {isSettingUp && <SetupChecklist steps={remainingSteps} onOpen={onOpen} onHide={hideSetup} />}
@@ -117,6 +122,11 @@ export function ManageHub({ calendarId, selectedName, onOpen, onBack }) {
       )}
       {canManage(membership, 'invites') && (
         <CurrentInviteCard calendarId={calendarId} onOpen={() => onOpen('invites')} />
+      )}
+      {!membership?.isAdvisor && (
+        <Text variant="caption" color="text-muted" className="px-1">
+          These come with your role or office.
+        </Text>
       )}
     </Screen>
   );
