@@ -1,15 +1,16 @@
 import { Stack } from 'expo-router';
 import { useAccount } from '../../api/SessionProvider';
-import { EmptyStateScreen } from '../../components/ui/EmptyStateScreen';
+import { NoticeScreen } from '../../components/ui/NoticeScreen';
 import { QueryFallbackScreen } from '../../components/ui/QueryFallbackScreen';
 import { SignInPromptScreen } from '../../components/ui/SignInPrompt';
 import { useStackOptions } from '../../components/ui/useStackOptions';
+import { navigateBack } from '../../lib/navigation';
 import { useProfile } from '../currentUser/api';
 
 const REFUSAL = {
   icon: 'lock-closed',
   title: 'For Trestle’s admins',
-  message: 'Only a platform admin’s account can open the queue.',
+  message: 'This needs an admin’s account.',
 };
 
 export function AdminLayout() {
@@ -18,5 +19,6 @@ export function AdminLayout() {
   const stackOptions = useStackOptions();
   if (query.data?.isAdmin) return <Stack screenOptions={stackOptions} />;
   if (isGuest) return <SignInPromptScreen {...REFUSAL} />;
-  return query.data ? <EmptyStateScreen {...REFUSAL} /> : <QueryFallbackScreen query={query} />;
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  return <NoticeScreen {...REFUSAL} actionLabel="Go back" onAction={navigateBack} />;
 }

@@ -25,8 +25,14 @@ const getGroupRowProps = (group) => ({
   subtitle: describeGroup(group),
 });
 
+const isSafetyReport = (report) => report.category === 'safety';
+
 const getReportRowProps = (report) => ({
-  leading: <IconCircle icon="flag" tone="danger" />,
+  leading: isSafetyReport(report) ? (
+    <IconCircle icon="warning" tone="danger" />
+  ) : (
+    <IconCircle icon="flag" tone="accentContainer" />
+  ),
   title: report.title,
   subtitle: `${describeTarget(report)}\n${REPORT_CATEGORY_LABELS[report.category]}`,
 });
@@ -54,8 +60,14 @@ function QueueSections({ queue }) {
   return (
     <>
       <QueueSection
+        title="Safety reports"
+        items={queue.reports.filter(isSafetyReport)}
+        getRowProps={getReportRowProps}
+        sheet={ReportSheet}
+      />
+      <QueueSection
         title="Reports"
-        items={queue.reports}
+        items={queue.reports.filter((report) => !isSafetyReport(report))}
         getRowProps={getReportRowProps}
         sheet={ReportSheet}
       />
@@ -113,7 +125,7 @@ export function AdminQueueScreen() {
         <EmptyState
           icon="checkmark-done"
           title="All caught up"
-          message="Calendar requests and reports will show up here."
+          message="New requests and reports show up here."
         />
       )}
       <AdminTools />

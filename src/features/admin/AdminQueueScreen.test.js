@@ -77,6 +77,17 @@ test('declining a request requires a reason', async () => {
   expect(api.listCalls('declineCalendarRequest')).toEqual([]);
 });
 
+test('a safety report is listed before older reports', async () => {
+  const reports = ['spam', 'safety'].map((category) =>
+    buildSample('Report', { id: createId(), title: `Report of ${category}`, category }),
+  );
+
+  await launchAdminRoute('/admin', { listOpenReports: reports });
+
+  const [firstTitle] = await screen.findAllByText(/^Report of/);
+  expect(firstTitle).toHaveTextContent('Report of safety');
+});
+
 test('a reported event is taken down after a confirmation', async () => {
   const report = buildSample('Report', { ...target, title: 'Pool Party' });
   const { api } = await launchAdminRoute('/admin', { listOpenReports: [report] });

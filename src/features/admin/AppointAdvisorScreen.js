@@ -11,6 +11,7 @@ import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
 import { getGroupEdges } from '../../lib/collections';
 import { filterBySearch } from '../../lib/search';
+import { compareText } from '../../lib/text';
 import { useCalendars } from '../calendars/api';
 import { CalendarAvatar } from '../calendars/components/CalendarAvatar';
 import { AppointmentSheet } from './components/AppointmentSheet';
@@ -23,7 +24,7 @@ export function AppointAdvisorScreen() {
   const sheet = useItemSheet();
   const [search, setSearch] = useState('');
   const calendars = [...filterBySearch(query.data ?? [], search, getSearchText)].sort((a, b) =>
-    a.name.localeCompare(b.name),
+    compareText(a.name, b.name),
   );
 
   const renderCalendar = ({ item: calendar, index }) => (
@@ -50,7 +51,12 @@ export function AppointAdvisorScreen() {
     </>
   );
   const emptyState = query.data ? (
-    <EmptyState icon="search" title="No calendars found" message="Try the city or the state." />
+    <EmptyState
+      isAnnounced
+      icon="search"
+      title="No calendars found"
+      message="Try the city or the state."
+    />
   ) : (
     <QueryFallback query={query} />
   );

@@ -61,7 +61,7 @@ function ReportDecision({ report, onDone }) {
 
   const takedownConfirmation = {
     title: `Take down ${title}?`,
-    message: `${TAKEDOWN_CONSEQUENCES[targetType]} You can restore it later.`,
+    message: `${TAKEDOWN_CONSEQUENCES[targetType]} They are told, and you can restore it later.`,
     confirmLabel: 'Take down',
   };
 

@@ -49,7 +49,7 @@ function ApprovalForm({ request: { id, requester }, onDone }) {
       hint={
         requester.isAdult
           ? 'This account will manage the new calendar.'
-          : `${requester.displayName} is under 18, so name an adult who has an account.`
+          : `${requester.displayName} is under 18, so name an adult’s account.`
       }
       submitLabel="Approve"
       submission={submission}
