@@ -45,15 +45,15 @@ function CalendarInfoForm({ calendar }) {
         characterLimit={MAX_DESCRIPTION_LENGTH}
       />
       <Section title="Meetings">
-        <FormAddressField
-          {...getFieldProps('address')}
-          onSelectPlace={(place) => form.setFieldValue('timeZone', place.timeZone)}
-        />
         <FormTextField
           {...getFieldProps('meetingSchedule')}
           placeholder="2nd and 4th Tuesdays, 7:00 PM"
           returnKeyType="done"
           characterLimit={MAX_NOTE_LENGTH}
+        />
+        <FormAddressField
+          {...getFieldProps('address')}
+          onSelectPlace={(place) => form.setFieldValue('timeZone', place.timeZone)}
         />
         <TimeZoneField control={form.control} />
       </Section>

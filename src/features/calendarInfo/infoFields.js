@@ -11,7 +11,8 @@ import { getTimeZoneName } from '../../lib/timeZones';
 export const VISIBILITIES = {
   public: {
     label: 'Public',
-    description: 'Anyone can follow and see public events, meetings and the address.',
+    description:
+      'Anyone can see public events, when and where you meet, and officers’ first names.',
   },
   members: { label: 'Members only', description: 'Others see just the name, group and city.' },
 };

@@ -82,8 +82,8 @@ function CalendarRequestForm() {
     <Screen topBar={<TopBar hasCloseIcon />} footer={footer} scrollRef={scrollRef}>
       <ScreenHeader
         overline="Free for every chapter"
-        title="Add your group’s"
-        subtitle="calendar"
+        title="Add a calendar"
+        subtitle="for your group"
       />
       <OfflineBar message="Offline. Sending a request needs a connection." />
       <FormChipField

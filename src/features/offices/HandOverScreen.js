@@ -11,6 +11,7 @@ import { TopBar } from '../../components/ui/TopBar';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../lib/navigation';
 import { formatCount } from '../../lib/text';
+import { useLayout } from '../../theme/useLayout';
 import { useOfficeRoster, usePreviewHandOver } from './api';
 import { OfficeRolesBanner } from './components/OfficeRolesBanner';
 import { SlatePreview } from './components/SlatePreview';
@@ -26,12 +27,10 @@ import {
 } from './terms';
 import { useOfficeSubmission } from './useOfficeSubmission';
 
-function HandOverHeader({ offices }) {
-  return offices.some((office) => findInstallation(office, 'current')) ? (
-    <ScreenHeader overline="Offices" title="Hand over" subtitle="to the next slate" />
-  ) : (
-    <ScreenHeader overline="Offices" title="Install" subtitle="a slate of officers" />
-  );
+function getSlateTexts(offices) {
+  return offices.some((office) => findInstallation(office, 'current'))
+    ? { title: 'Hand over', subtitle: 'to the next slate', confirmLabel: 'Confirm hand-over' }
+    : { title: 'Install', subtitle: 'a slate of officers', confirmLabel: 'Confirm slate' };
 }
 
 function HandOverNote({ offices, termStart }) {
@@ -47,6 +46,8 @@ function HandOverNote({ offices, termStart }) {
 
 function HandOverForm({ calendarId, roster }) {
   const { offices } = roster;
+  const { title, subtitle, confirmLabel } = getSlateTexts(offices);
+  const { isCompact } = useLayout();
   const [term, setTerm] = useState(() => getNextSlateTerm(roster));
   const [membersByOfficeId, setMembersByOfficeId] = useState({});
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -69,9 +70,10 @@ function HandOverForm({ calendarId, roster }) {
     navigateBack();
   }
 
+  const note = <HandOverNote offices={offices} termStart={term.termStart} />;
   const footer = (
     <>
-      <HandOverNote offices={offices} termStart={term.termStart} />
+      {!isCompact && note}
       <SubmitButton
         label={`Install ${hasAssignments ? formatCount(assignments.length, 'officer') : 'officers'}`}
         submission={preview}
@@ -82,7 +84,7 @@ function HandOverForm({ calendarId, roster }) {
   );
   return (
     <Screen topBar={<TopBar />} footer={footer}>
-      <HandOverHeader offices={offices} />
+      <ScreenHeader overline="Offices" title={title} subtitle={subtitle} />
       <OfflineChangesBar />
       <OfficeRolesBanner calendarId={calendarId} offices={offices} />
       <TermFields term={term} isNewTerm onChange={setTerm} />
@@ -93,6 +95,7 @@ function HandOverForm({ calendarId, roster }) {
         membersByOfficeId={membersByOfficeId}
         onChange={setMembersByOfficeId}
       />
+      {isCompact && note}
       <Sheet
         title="Check the new slate"
         subtitle={formatTerm(term)}
@@ -105,6 +108,7 @@ function HandOverForm({ calendarId, roster }) {
             slate={previewMutation.variables}
             changes={previewMutation.data.items}
             membersByOfficeId={membersByOfficeId}
+            confirmLabel={confirmLabel}
             onInstalled={leaveScreen}
           />
         )}

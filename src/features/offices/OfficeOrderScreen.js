@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAdapters } from '../../adapters/context';
 import { RowGroup } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { OfflineChangesBar } from '../../components/ui/OfflineBar';
@@ -47,6 +48,7 @@ function OrderRow({ title, isFirst, isLast, onMove }) {
 }
 
 function OfficeOrderForm({ calendarId, storedOffices }) {
+  const { screenReader } = useAdapters();
   const [officeIds, setOfficeIds] = useState([]);
   const offices = sortOffices(storedOffices, officeIds);
   const hasChanges = offices.some((office, index) => office !== storedOffices[index]);
@@ -57,9 +59,7 @@ function OfficeOrderForm({ calendarId, storedOffices }) {
     const reorderedIds = offices.map(({ id }) => id).filter((id) => id !== office.id);
     reorderedIds.splice(targetIndex, 0, office.id);
     setOfficeIds(reorderedIds);
-    AccessibilityInfo.announceForAccessibility(
-      `${office.title}, ${targetIndex + 1} of ${offices.length}`,
-    );
+    screenReader.announceMessage(`${office.title}, ${targetIndex + 1} of ${offices.length}`);
   }
 
   async function saveOrder() {

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSample } from '../../../dev/fakeApiServer/openapi';
 import { createErrorResponse } from '../../../dev/fakeApiServer/responses';
 import {
@@ -71,6 +71,21 @@ test('an office is added by its title', async () => {
   await screen.findByText('Office added');
 
   expect(api.listCalls('createOffice')[0].body).toEqual({ title: 'Sentinel' });
+});
+
+test('the return key adds no second office while the first is saving', async () => {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  const { api } = await launchOffices('', { createOffice: () => response });
+  await pressButton('Add an office');
+  await fillField('Title', 'Sentinel');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Save', busy: true });
+
+  await act(async () => void fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
+  resolveResponse(buildSample('OfficeRoster'));
+
+  expect(api.listCalls('createOffice')).toHaveLength(1);
 });
 
 test('offline, the hand-over is disabled and the screen says why', async () => {

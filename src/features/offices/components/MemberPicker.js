@@ -6,6 +6,7 @@ import { ChoiceRow } from '../../../components/ui/ChoiceRow';
 import { ListRow } from '../../../components/ui/ListRow';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { SearchField } from '../../../components/ui/SearchField';
+import { Text } from '../../../components/ui/Text';
 import { formatList } from '../../../lib/text';
 import { useMembers } from '../../members/api';
 import { filterMembersByName } from '../../members/search';
@@ -60,13 +61,7 @@ export function MemberPicker({
             onPress={() => onSelect(member)}
           />
         ))}
-        {members.length === 0 && (
-          <ListRow
-            icon="search-outline"
-            title="No members found"
-            subtitle="Only people who have joined can hold an office."
-          />
-        )}
+        {members.length === 0 && <ListRow icon="search-outline" title="No members found" />}
       </RowGroup>
       {members.length > rowCount && (
         <Button
@@ -75,6 +70,9 @@ export function MemberPicker({
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
+      <Text variant="caption" color="text-muted" className="px-1">
+        Someone missing? They need to join first.
+      </Text>
     </>
   );
 }

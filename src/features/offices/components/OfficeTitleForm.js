@@ -35,7 +35,7 @@ export function OfficeTitleForm({ title = '', mutation, successMessage, onSaved 
         autoCapitalize="words"
         returnKeyType="done"
         characterLimit={MAX_NAME_LENGTH}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.isPending ? undefined : submitForm}
       />
       <SubmitButton label="Save" submission={submission} onPress={submitForm} />
     </>

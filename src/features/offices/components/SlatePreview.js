@@ -63,7 +63,14 @@ function ShortenedTerms({ changes, termStart }) {
 }
 
 /** Shows the `changes` that the server reported for `slate`, and sends it once confirmed. */
-export function SlatePreview({ calendarId, slate, changes, membersByOfficeId, onInstalled }) {
+export function SlatePreview({
+  calendarId,
+  slate,
+  changes,
+  membersByOfficeId,
+  confirmLabel,
+  onInstalled,
+}) {
   const submission = useOfficeSubmission(useHandOverSlate(calendarId));
 
   async function confirmSlate() {
@@ -76,7 +83,7 @@ export function SlatePreview({ calendarId, slate, changes, membersByOfficeId, on
       <OfflineChangesBar />
       <SlateOutcomes changes={changes} membersByOfficeId={membersByOfficeId} />
       <ShortenedTerms changes={changes} termStart={slate.termStart} />
-      <SubmitButton label="Confirm hand-over" submission={submission} onPress={confirmSlate} />
+      <SubmitButton label={confirmLabel} submission={submission} onPress={confirmSlate} />
     </>
   );
 }

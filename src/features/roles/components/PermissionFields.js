@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { RowGroup } from '../../../components/ui/Card';
-import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { Section } from '../../../components/ui/Section';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { PERMISSIONS } from '../permissions';
@@ -18,7 +19,7 @@ export function PermissionFields({ form }) {
   return (
     <>
       <Section title="Start from a preset">
-        <ChipGroup label="Preset">
+        <ChipRow label="Preset">
           {Object.entries(PRESETS).map(([preset, { label }]) => (
             <Chip
               key={preset}
@@ -27,7 +28,7 @@ export function PermissionFields({ form }) {
               onPress={() => applyPreset(preset)}
             />
           ))}
-        </ChipGroup>
+        </ChipRow>
       </Section>
       <Section title="Permissions">
         <RowGroup>
