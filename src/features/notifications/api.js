@@ -1,11 +1,11 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { readBody } from '../../api/client';
 import { PERSISTED_QUERY } from '../../api/queryClient';
 import { useAccount, useApi } from '../../api/SessionProvider';
 import { CURSOR_PAGING } from '../../api/usePagedQuery';
 import { useRefreshQueries } from '../../api/useRefreshQueries';
+import { navigateToPath } from '../../lib/navigation';
 
 const INBOX_KEY = ['notifications'];
 
@@ -71,7 +71,7 @@ export function useOpenNotification() {
       refreshServerData(account);
       markRead.mutate(id);
     }
-    router.navigate(path);
+    navigateToPath(path);
   };
 }
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import {
   buildMembership,
   buildOccurrence,
@@ -73,6 +74,18 @@ test('an inbox item shows the approval that it announces, although no push arriv
   await pressButton(/^You’re in/);
 
   expect(await screen.findByText('Joined')).toBeVisible();
+});
+
+test('an item that opens a tab returns to the mounted tabs', async () => {
+  const app = createInboxApp();
+  app.notification.path = '/profile';
+  await app.launchApp('/');
+  await pressButton('Notifications, 1 unread');
+
+  await pressButton(/^Moved: Bowling Night/);
+
+  expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('an item that is opened offline leaves the unread count', async () => {
