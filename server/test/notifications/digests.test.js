@@ -100,6 +100,15 @@ for (const [timeZone, expectedTimes] of Object.entries({
   });
 }
 
+test('a digest gives both dates of a multi-day event', async () => {
+  const { reader } = await createReaderFixture({ endDate: '2027-03-15' });
+  await reportTimeZone(server, reader);
+
+  const [{ text }] = await listDigestsAt(reader);
+
+  assert.match(text, /^Sat, Mar 13, 8:00 AM – Mon, Mar 15, 11:00 AM$/m);
+});
+
 test('HTML in a title stays text in a digest', async () => {
   const { reader } = await createReaderFixture({ title: '<b>Pie</b>' });
 

@@ -2,7 +2,7 @@ import { createButtonBlock, createParagraphBlock, renderMail } from '../../lib/m
 import { createDigestMail } from '../digests/service.js';
 
 const CHANGE_MAIL_FOOTER =
-  'You’re getting this email because you or your child answered Going, and Trestle can’t send notifications to your phone.';
+  'You’re getting this email because you or someone in your family is going, and Trestle can’t send notifications to your phone.';
 
 function createChangeMail({ config }, { notification }) {
   if (!notification) return null;

@@ -3,7 +3,7 @@ import { html } from '../../lib/html.js';
 import { createParagraphBlock, renderMail } from '../../lib/mailLayout.js';
 import {
   formatDate,
-  formatShortDate,
+  formatEnd,
   formatStart,
   formatTimes,
   isMultiDay,
@@ -46,18 +46,17 @@ function listMarks(occurrence) {
   ].filter(Boolean);
 }
 
+function describeTimes(occurrence, { timeZone }) {
+  if (!isMultiDay(occurrence)) return formatTimes(occurrence, timeZone);
+  return `${formatStart(occurrence, timeZone)} – ${formatEnd(occurrence, timeZone)}`;
+}
+
 function createOccurrenceBlock(config, occurrence, recipient) {
-  const { id, status, calendarName, venue, endDate } = occurrence;
+  const { id, status, calendarName, venue } = occurrence;
   const title = occurrence.title.replace(/\s+/g, ' ');
   const url = `${config.PUBLIC_URL}/occurrences/${id}`;
   const marks = listMarks(occurrence);
-  const details = [
-    joinDetails(
-      formatTimes(occurrence, recipient.timeZone),
-      isMultiDay(occurrence) && `Until ${formatShortDate(endDate)}`,
-    ),
-    joinDetails(calendarName, venue?.name),
-  ];
+  const details = [describeTimes(occurrence, recipient), joinDetails(calendarName, venue?.name)];
   const textTitle = [title, ...marks.map(({ label }) => `[${label}]`)].join(' ');
 
   return {
