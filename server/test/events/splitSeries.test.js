@@ -109,6 +109,27 @@ test('"Members only" for all dates hides every part from a guest', async () => {
   assert.deepEqual(await listOccurrences(server, GUEST, { calendarIds: calendarId }), []);
 });
 
+test('a venue entered on a members-only part is not shown to a guest on another', async () => {
+  const { editor, dates, calendarId } = await createSplitSeries({ visibility: 'members' });
+
+  await editor.saveEdit(dates[3], 'all', { venue: { name: 'The Whitakers’ home' } });
+
+  assert.deepEqual(await listOccurrences(server, GUEST, { calendarIds: calendarId }), []);
+});
+
+for (const [changes, expected] of [
+  [{ title: 'Pool Party' }, true],
+  [{ startTime: '09:00' }, false],
+]) {
+  test(`a new ${Object.keys(changes)} on a members-only part previews hidesPublicDates as ${expected}`, async () => {
+    const { editor, dates } = await createSplitSeries({ visibility: 'members' });
+
+    const { hidesPublicDates } = await editor.previewEdit(dates[3], 'all', changes);
+
+    assert.equal(hidesPublicDates, expected);
+  });
+}
+
 test('an edit of several parts sends one notification', async () => {
   const { editor, dates, member } = await createSplitSeries();
 

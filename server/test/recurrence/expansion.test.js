@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expandEvent, listRecurrenceDates } from '../../src/modules/recurrence/expansion.js';
 import { normalizeRule } from '../../src/modules/recurrence/rules.js';
+import { splitSeries } from '../../src/modules/recurrence/split.js';
 
 const HORIZON_DATE = '2029-03-01';
 const PACIFIC_EVENING = {
@@ -73,6 +74,12 @@ test('a series that starts past the horizon has its first date', () => {
   const event = { startDate: '2030-01-01', rrule: 'FREQ=WEEKLY' };
 
   assert.deepEqual(listRecurrenceDates(event, HORIZON_DATE), ['2030-01-01']);
+});
+
+test('a split after the last date of a series adds no date to its earlier part', () => {
+  const event = { ...PACIFIC_EVENING, rrule: 'FREQ=WEEKLY;COUNT=1', expandedUntil: HORIZON_DATE };
+
+  assert.equal(splitSeries(event, '2027-03-23').earlier.rrule, 'FREQ=WEEKLY;UNTIL=20270302');
 });
 
 test('normalizeRule converts a UTC UNTIL to the last local date', () => {

@@ -71,30 +71,23 @@ test('Discard returns to the published version', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pancake Breakfast');
 });
 
-test('dropped dates are named before anything is saved', async () => {
-  const { api } = await renameEvent();
-  api.setHandler('previewEventUpdate', () => ({
-    isAlreadyRescheduled: false,
-    droppedDates: [{ startDate: '2027-03-20', participantCount: 3 }],
-  }));
-
-  await pressButton('Publish');
-  await screen.findByText(/Mar 20 \(3 people\)/);
-  await pressButton('Keep editing');
-
-  expect(api.listCalls('updateEvent')).toEqual([]);
-});
-
-test('the parts of a series that keep their repeat are named before anything is saved', async () => {
+test.each([
+  [/Mar 20 \(3 people\)/, { droppedDates: [{ startDate: '2027-03-20', participantCount: 3 }] }],
+  [
+    /From Jun 1 · Repeats every Tuesday/,
+    { retainedRules: [{ nextDate: '2027-06-01', rrule: 'FREQ=WEEKLY;BYDAY=TU' }] },
+  ],
+  [/^This hides some public dates/, { hidesPublicDates: true }],
+])('the editor says %s before anything is saved', async (expectedText, preview) => {
   const { api } = await renameEvent();
   api.setHandler('previewEventUpdate', () => ({
     isAlreadyRescheduled: false,
     droppedDates: [],
-    retainedRules: [{ nextDate: '2027-06-01', rrule: 'FREQ=WEEKLY;BYDAY=TU' }],
+    ...preview,
   }));
 
   await pressButton('Publish');
-  await screen.findByText(/From Jun 1 · Repeats every Tuesday/);
+  await screen.findByText(expectedText);
   await pressButton('Keep editing');
 
   expect(api.listCalls('updateEvent')).toEqual([]);

@@ -18,11 +18,14 @@ export const selectIsDirty = ({ fields, baseFields }) => !areFieldsEqual(fields,
 function createActions(setState, getState, store) {
   let lastKeystroke;
 
-  /** Merges `changes` as one undo step, and clears the error at `errorKey`. */
+  /** Merges `changes` as one undo step, and clears the form's error and the one at `errorKey`. */
   function changeFields(changes, errorKey) {
     setState(({ fields, errors }) => ({
       fields: { ...fields, ...changes },
-      errors: errors[errorKey] ? { ...errors, [errorKey]: undefined } : errors,
+      errors:
+        errors[errorKey] || errors.form
+          ? { ...errors, [errorKey]: undefined, form: undefined }
+          : errors,
     }));
   }
 

@@ -6,9 +6,8 @@ import { useApi } from '../../api/SessionProvider';
 import { useConfirmation } from '../../components/ui/ConfirmDialog';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { fetchMergePreview, fetchUpdatePreview, sendDraft } from './api';
-import { createDropConfirmation } from './dropConfirmation';
 import { selectIsDirty } from './editorStore';
-import { createRuleConfirmation } from './ruleConfirmation';
+import { listUpdateConfirmations } from './updateConfirmations';
 
 const DELETED_EVENT_CONFIRMATION = {
   title: 'This event was deleted',
@@ -21,13 +20,6 @@ const DELETED_EVENT_CONFIRMATION = {
 function ignoreVersionConflict(error) {
   if (error.code !== 'VERSION_CONFLICT') throw error;
   return { droppedDates: [], isAlreadyRescheduled: false };
-}
-
-function listConfirmations({ retainedRules = [], droppedDates }) {
-  return [
-    retainedRules.length > 0 && createRuleConfirmation(retainedRules),
-    droppedDates.length > 0 && createDropConfirmation(droppedDates),
-  ].filter(Boolean);
 }
 
 /**
@@ -43,7 +35,7 @@ export function usePublishFlow(store, { onBeforeSend, onPublished }) {
 
   async function confirmUpdate(draft) {
     const preview = await fetchUpdatePreview(api, draft).catch(ignoreVersionConflict);
-    for (const confirmation of listConfirmations(preview)) {
+    for (const confirmation of listUpdateConfirmations(preview)) {
       if (!(await requestConfirmation(confirmation))) return false;
     }
     if (preview.isAlreadyRescheduled) setPrompt({ type: 'timeChange' });

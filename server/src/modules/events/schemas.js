@@ -156,6 +156,12 @@ export const updatePreviewSchema = z.object({
     .array(z.object({ nextDate: z.iso.date(), rrule: z.string() }))
     .optional()
     .describe('Other parts of a split series, which a new rrule or startDate does not apply to.'),
+  hidesPublicDates: z
+    .boolean()
+    .optional()
+    .describe(
+      'True if changes to a members-only part of a split series make a public part members-only.',
+    ),
 });
 
 export const fieldChangeSchema = z

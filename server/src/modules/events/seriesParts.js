@@ -32,8 +32,11 @@ export function getSharedChanges(part, before, after) {
   const entries = diffEvents(before, after)
     .filter(({ field }) => SHARED_FIELDS.includes(field))
     .map(({ field }) => [field, after[field]]);
+  // What was entered for members only must not appear on a public part.
+  const hasPrivateContent = entries.length > 0 && after.visibility === 'members';
   return {
     ...Object.fromEntries(entries),
+    ...(hasPrivateContent && { visibility: 'members' }),
     ...(!isDeepStrictEqual(oldTimes, newTimes) && newTimes),
   };
 }

@@ -22,7 +22,7 @@ import {
 } from './repository.js';
 import { listCoveredParts, listRetainedRules } from './seriesParts.js';
 import { getEventSnapshot, lockEditTarget, resolveEditedFields } from './targets.js';
-import { hasRepeatedReschedule, planUpdate } from './updatePlan.js';
+import { hasRepeatedReschedule, narrowsVisibility, planUpdate } from './updatePlan.js';
 
 export async function createEvent(client, caller, { calendarId, fields, source = 'app' }) {
   const [event] = await createEvents(client, caller, { calendarId, source, drafts: [fields] });
@@ -63,10 +63,11 @@ async function prepareUpdate(client, caller, edit) {
 
 /** Validates `edit` as updateEvent does, and returns what an editor must decide before saving. */
 export async function previewEventUpdate(client, caller, edit) {
-  const { plans, changes, retainedRules } = await prepareUpdate(client, caller, edit);
+  const { target, plans, changes, retainedRules } = await prepareUpdate(client, caller, edit);
   return {
     changes,
     retainedRules,
+    hidesPublicDates: target.event.visibility === 'members' && plans.some(narrowsVisibility),
     isAlreadyRescheduled: plans.some(hasRepeatedReschedule),
     droppedDates: plans
       .flatMap(({ updates }) => updates)

@@ -164,6 +164,10 @@ export function hasRepeatedReschedule({ updates }) {
   );
 }
 
+export function narrowsVisibility({ oldEvent, event }) {
+  return oldEvent.visibility === 'public' && event.visibility === 'members';
+}
+
 /**
  * Computes what saving `edited` on `target` does to `seriesRows`, the stored occurrences. `parts`
  * are the other parts of a split series that the edit covers.

@@ -25,8 +25,10 @@ export function splitSeries(event, splitDate) {
 
   const lastDate = dates[earlierCount - 1];
   const startDate = dates[earlierCount] ?? splitDate;
+  // A dropped date can lie past the end of the rule, which must not grow up to it.
+  const untilDate = earlierCount < dates.length ? addDays(splitDate, -1) : lastDate;
   return {
-    earlier: { rrule: endRuleOn(event.rrule, addDays(splitDate, -1)), lastDate },
+    earlier: { rrule: endRuleOn(event.rrule, untilDate), lastDate },
     later: {
       rrule: reduceRuleCount(event.rrule, earlierCount),
       startDate,
