@@ -25,6 +25,10 @@ const TEXTS_BY_SHAPE = {
     '1. **Car Wash** (Apr 10, 9am) at Fareway\n• Spring Dance — Apr 24 — 7pm — Elm Hall',
   'a month heading':
     'April 2027\nSat 10 Car Wash, 9am, Fareway\n24th - Spring Dance, 7pm, Elm Hall',
+  'week headings':
+    'Week of April 5\nSat - Car Wash 9am at Fareway\n\nWeek of 4/19:\nSat - Spring Dance 7pm at Elm Hall',
+  'sentences behind a category':
+    'Fundraiser: Our Car Wash is April 10 at 9am at Fareway.\nSocial: Spring Dance, April 24, 7pm, Elm Hall',
   'an inline month heading': 'April: 10th Car Wash 9am @ Fareway; 24th Spring Dance 7pm @ Elm Hall',
   'tabs with a title row and an empty row':
     'Spring plan\t\t\t\nDate\tEvent\tTime\tWhere\n4/10\tCar Wash\t9:00 AM\tFareway\n\t\t\t\n4/24\tSpring Dance\t7:00 PM\tElm Hall',
@@ -226,6 +230,12 @@ test('a line that calls off a date is listed as skipped', () => {
     drafts: [],
     skippedEntries: [{ sourceText: 'March 23 - no meeting', reason: 'CANCELLED' }],
   });
+});
+
+test('a start date before the title belongs to the repeat', () => {
+  const text = 'Starting April 7, choir rehearsal will be Wednesdays at 5pm until May 19.';
+
+  assert.deepEqual(summarizeDrafts(text), ['choir rehearsal | 2027-04-07 | 17:00']);
 });
 
 test('a conditional cancellation keeps its event', () => {

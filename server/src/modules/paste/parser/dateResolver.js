@@ -76,7 +76,10 @@ function findDayOfMonth(day, fromDate) {
   return dates.find((date) => date >= fromDate) ?? null;
 }
 
-function resolveRelativeDate({ text }, { referenceDate, previousDate }) {
+function resolveRelativeDate({ text }, context) {
+  const { weekStartText, previousDate } = context;
+  const weekStart = weekStartText && resolveExplicitDate({ text: weekStartText }, null, context);
+  const referenceDate = weekStart ?? context.referenceDate;
   const day = Number(text.match(/\d+/)?.[0]);
   if (day) return findDayOfMonth(day, previousDate ?? referenceDate);
 

@@ -1,9 +1,9 @@
 import { buildDrafts } from './drafts.js';
 import { groupFragments } from './entries.js';
 import { readFragment } from './fragments.js';
+import { applyMonthHeadings, applyWeekHeadings } from './headings.js';
 import { joinStackedCells, readLabels } from './labels.js';
 import { cleanLines, joinWrappedLines, normalizeText } from './lines.js';
-import { applyMonthHeadings } from './monthHeadings.js';
 import { splitSentences } from './sentences.js';
 import { applyGeneralRules, isGeneralRule, shareBlockFields } from './sharedFields.js';
 import { rewriteSerialDates, rewriteShortDates, rewriteSpelledTimes } from './spellings.js';
@@ -24,6 +24,7 @@ const LINE_STAGES = [
   joinStackedCells,
   readLabels,
   applyMonthHeadings,
+  applyWeekHeadings,
   rewriteSerialDates,
   rewriteShortDates,
   rewriteSpelledTimes,

@@ -18,6 +18,7 @@ const FILLER_PATTERN = createPattern`^(?:(?:hi|hey|hello|dear|good (?:morning|ev
   |(?:up )?next(?: up| week| month)?|coming up|important|attention|p\.?s|note|new|new date|date change
   |(?:this|that|the (?:following|next|same)) (?:week(?:end)?|day|month|night)
   |parents|families|brothers|sisters|girls|ladies|team|folks|week \S+|\W*\d*\W*)$`;
+const CATEGORY_PATTERN = /^(?:service|social|fun|fund-?rais(?:er|ing)): [a-z]/i;
 const NON_TITLE_PATTERN = createPattern`^(?:day|night|weekend|fun|volunteer|dates?|calendars?
   |girls|boys|kids|members|parents|families)$`;
 const EDGE_WORD_PATTERN = createGlobalPattern`^(?:[ .!?"“”'&/-]|(?:and|then|also|plus|on|from|for|sharp|to|through|thru)\b(?!-))+
@@ -102,6 +103,7 @@ function findTitle(markedText, segments, trailingText = '') {
   const candidates = segments.filter(
     (text) => !FILLER_PATTERN.test(text) && listPhrases(text).length > 0,
   );
+  if (CATEGORY_PATTERN.test(markedText) && isEventName(candidates[1] ?? '')) candidates.shift();
   const [firstSegment] = candidates;
   const phrase = findBestPhrase([...candidates, trailingText], scoreTitlePhrase);
 

@@ -39,8 +39,9 @@ function listDates(entry, context) {
   if (anchor.dateRanges.length === 0) return [NO_DATES];
 
   const labelledEnd = fragments.find(({ label }) => label === 'end')?.dateRanges[0]?.start;
-  return anchor.dateRanges.map((range) =>
-    resolveDateRange({ end: labelledEnd, ...range }, context),
+  const { dateRanges, weekStartText } = anchor;
+  return dateRanges.map((range) =>
+    resolveDateRange({ end: labelledEnd, ...range }, { ...context, weekStartText }),
   );
 }
 

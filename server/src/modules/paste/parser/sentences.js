@@ -38,7 +38,7 @@ function splitClauses(sentence) {
   dateMatches.slice(1).forEach((dateMatch, index) => {
     const gapStart = dateMatches[index].index + dateMatches[index][0].length;
     const boundary = findClauseBoundary(sentence.slice(gapStart, dateMatch.index));
-    if (!boundary) return;
+    if (!boundary || (index === 0 && /^(?:starting|beginning) /i.test(sentence))) return;
     clauses.push(sentence.slice(clauseStart, gapStart + boundary.index));
     clauseStart = gapStart + boundary.index + boundary[0].length;
   });

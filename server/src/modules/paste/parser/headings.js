@@ -7,6 +7,7 @@ const DAY_LINE_PATTERN = createPattern`^(?<weekday>${WEEKDAY}\b\.?(?:[-/]${WEEKD
   (?![-.]\d|(?: of)?[ -]${MONTH}\b(?! (?:day|for|madness)|\.? ${DAY}))`;
 
 const ITEM_SEPARATOR_PATTERN = /; |(?<!\d(?:st|nd|rd|th)), (?=\d\d?(?:st|nd|rd|th) )/;
+const WEEK_HEADING_PATTERN = createPattern`^week of ((?:${MONTH}\.? |\d\d?/)${DAY}(?:,? 20\d\d)?):?$`;
 const MONTH_CELL_PATTERN = createPattern`^(?<month>${MONTH})\b`;
 const INLINE_HEADING_PATTERN = createPattern`^(${MONTH}\.?(?: 20\d\d)?): (?=(?:${WEEKDAY}\.? )?${DAY})(.*)$`;
 
@@ -15,6 +16,16 @@ function splitInlineHeading(line) {
   const [, heading, items] = line.text.match(INLINE_HEADING_PATTERN) ?? [];
   if (!heading || line.label) return [line];
   return [heading, ...items.split(ITEM_SEPARATOR_PATTERN)].map((text) => ({ ...line, text }));
+}
+
+/** Removes a heading such as "Week of March 8", and sets `weekStartText` of the lines below it. */
+export function applyWeekHeadings(lines) {
+  let weekStartText;
+  return lines.flatMap((line) => {
+    const [, dateText] = (!line.label && line.text.match(WEEK_HEADING_PATTERN)) || [];
+    weekStartText = dateText ?? weekStartText;
+    return dateText ? [] : [{ ...line, weekStartText }];
+  });
 }
 
 /** Writes the month of a heading such as "September 2027" into the day-only lines below it. */
