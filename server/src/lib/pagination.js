@@ -31,10 +31,9 @@ export function createPage(rows, limit, getKey) {
   return { items, nextCursor };
 }
 
-/** Returns the JSON text of a page. `serializeItem` returns the JSON text of one item. */
-export function serializePage({ items, nextCursor }, serializeItem) {
-  const itemsJson = items.map(serializeItem).join(',');
-  return `{"items":[${itemsJson}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+/** Returns the JSON text of a page whose items are JSON texts. */
+export function serializePage({ items, nextCursor }) {
+  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 /** The only page of a list whose length is bounded. */

@@ -94,6 +94,45 @@ test('search treats % as text', async () => {
   assert.deepEqual(await listTitles(fixture.member, { search: '%' }), ['50% off']);
 });
 
+for (const [search, title] of [
+  ['mothers day cafe', 'Mother’s Day Café'],
+  ['Mother’s CAFÉ', "Mother's Day Cafe"],
+  ['St. Patrick', 'St Patrick Parade'],
+]) {
+  test(`search "${search}" matches "${title}"`, async () => {
+    const fixture = await createEventFixture(server);
+    await publishEvent(server, fixture, { title });
+
+    assert.deepEqual(await listTitles(fixture.member, { search }), [title]);
+  });
+}
+
+test('search finds a match in each calendar', async () => {
+  const first = await createEventFixture(server, { title: 'Bowling', startTime: '08:00' });
+  const second = await createEventFixture(server, { title: 'Bowling Night', startTime: '09:00' });
+  const query = { calendarIds: [first.calendarId, second.calendarId], search: 'bowling' };
+
+  assert.deepEqual(await listTitles(GUEST, query), ['Bowling', 'Bowling Night']);
+});
+
+test('the dates of two series alternate in start order', async () => {
+  const rrule = 'FREQ=DAILY;COUNT=2';
+  const fixture = await createEventFixture(server, { title: 'Late', startTime: '10:00', rrule });
+  await publishEvent(server, fixture, { title: 'Early', rrule });
+
+  assert.deepEqual(await listTitles(fixture.member), ['Early', 'Late', 'Early', 'Late']);
+});
+
+test('hidden occurrences do not shorten a page', async () => {
+  const hiddenSeries = { visibility: 'members', rrule: 'FREQ=DAILY;COUNT=5' };
+  const fixture = await createEventFixture(server, hiddenSeries);
+  const dates = { startDate: '2027-03-20', endDate: '2027-03-20' };
+  await publishEvent(server, fixture, { title: 'Car Wash', ...dates });
+  const query = { calendarIds: fixture.calendarId, limit: 1 };
+
+  assert.deepEqual(await listTitles(GUEST, query), ['Car Wash']);
+});
+
 test('a malformed cursor responds 400', async () => {
   const response = await server.request(GUEST, 'GET', '/v1/occurrences?cursor=abc');
 

@@ -38,11 +38,12 @@ const EVENT_COLUMNS = `
   coalesce(o.overrides ->> 'posterDescription', e.poster_description) as "posterDescription",
   ${formatInstant('e.updated_at')} as "updatedAt"`;
 
+// The sort key comes first, so that the JSON texts of occurrences sort in start order.
 const OCCURRENCE_COLUMNS = `
-  o.id, o.status, o.all_day as "allDay", o.time_zone as "timeZone",
+  ${formatInstant('o.starts_at')} as "startsAt", o.id, ${formatInstant('o.ends_at')} as "endsAt",
+  o.status, o.all_day as "allDay", o.time_zone as "timeZone",
   o.start_date as "startDate", ${formatTime('o.start_time')} as "startTime",
   o.end_date as "endDate", ${formatTime('o.end_time')} as "endTime",
-  ${formatInstant('o.starts_at')} as "startsAt", ${formatInstant('o.ends_at')} as "endsAt",
   ${formatInstant('o.rescheduled_from')} as "rescheduledFrom",
   o.rescheduled_from_date as "rescheduledFromDate",
   ${formatTime('o.rescheduled_from_time')} as "rescheduledFromTime",
@@ -67,27 +68,27 @@ export function createOccurrenceSql(rowSql) {
 }
 
 /**
- * Like `createOccurrenceSql`, but each row holds JSON text beside its cursor key, so that
- * Node parses no field. An event is read and serialized once, however many dates it has.
+ * Like `createOccurrenceSql`, but for `serializeOccurrences`, so that Node parses no field. A row
+ * holds an event as JSON and its dates as JSON lines, so each event is read and sent once.
  */
 export function createOccurrenceJsonSql(rowSql) {
   return `
-    with selected as (${rowSql}),
-    event_parts as materialized (
-      select o.event_id, o.overrides, row_to_json(fields)::text as json
-      from (select distinct event_id, overrides, override_poster_id from selected) o ${EVENT_JOINS}
-      cross join lateral (select ${EVENT_COLUMNS}) fields
-    )
-    select o.id, o.starts_at as "startsAt", row_to_json(fields)::text as "occurrenceJson",
-      part.json as "eventJson"
-    from selected o
-    join event_parts part
-      on part.event_id = o.event_id and part.overrides is not distinct from o.overrides
-    cross join lateral (select ${OCCURRENCE_COLUMNS}) fields
-    order by o.starts_at, o.id`;
+    select row_to_json(fields)::text as "eventJson", o.json_lines as "dateJsonLines"
+    from (
+      select o.event_id, o.overrides, o.override_poster_id,
+        string_agg(row_to_json(fields)::text, E'\\n') as json_lines
+      from (${rowSql}) o cross join lateral (select ${OCCURRENCE_COLUMNS}) fields
+      group by o.event_id, o.overrides, o.override_poster_id
+    ) o ${EVENT_JOINS}
+    cross join lateral (select ${EVENT_COLUMNS}) fields`;
 }
 
-/** Joins the two JSON objects in a row of `createOccurrenceJsonSql` into one. */
-export function serializeOccurrence({ occurrenceJson, eventJson }) {
-  return `${occurrenceJson.slice(0, -1)},${eventJson.slice(1)}`;
+/** Returns the JSON text of each `Occurrence` in the rows of `createOccurrenceJsonSql`, by start. */
+export function serializeOccurrences(rows) {
+  return rows
+    .flatMap(({ eventJson, dateJsonLines }) =>
+      dateJsonLines.split('\n').map((dateJson) => ({ dateJson, eventJson })),
+    )
+    .sort((a, b) => (a.dateJson < b.dateJson ? -1 : 1))
+    .map(({ dateJson, eventJson }) => `${dateJson.slice(0, -1)},${eventJson.slice(1)}`);
 }

@@ -20,56 +20,52 @@ const IS_IN_PAGE_RANGE = `
     coalesce($5::uuid, '00000000-0000-0000-0000-000000000000')
   )`;
 
+const SEARCH_TEXT = `normalize_search_text(
+  concat_ws(' ', ${TITLE}, ${DESCRIPTION}, ${VENUE} ->> 'name', ${VENUE} ->> 'address', c.name))`;
+
 // $8 is the type and $9 the search patterns.
 const MATCHING_EVENT_SQL = `
   select e.id from events e
   join calendars c on c.id = e.calendar_id
   where ($8::text is null or ${TYPE} = $8)
-    and concat_ws(' ', ${TITLE}, ${DESCRIPTION}, ${VENUE} ->> 'name', ${VENUE} ->> 'address', c.name)
-      ilike all ($9::text[])`;
-
-// $7 holds the calendar ids, or null for the viewer's follows.
-const CALENDARS = `
-  unnest(coalesce($7::uuid[], array(select calendar_id from follows where user_id = $1))) calendar (id)`;
-
-/**
- * Condition that the event of `o` is one that `eventIdSql` selects for a `calendar`. `offset 0` runs
- * it once per calendar, and `is true` makes a hash lookup of what would be a join and a sort.
- */
-function createEventCondition(eventIdSql) {
-  return `(o.event_id in (
-    select event.id from ${CALENDARS}, lateral (${eventIdSql} offset 0) event (id)
-  )) is true`;
-}
+    and ${SEARCH_TEXT} like all (array(select normalize_search_text(unnest($9::text[]))))`;
 
 // Text is matched once per event, and again only for a date with overrides.
 const MATCHES_FILTER = `
   case when o.overrides is null
-    then ${createEventCondition(`
+    then o.event_id in (
       select matching.id from (select null::jsonb as overrides) o,
-        lateral (${MATCHING_EVENT_SQL} and e.calendar_id = calendar.id) matching`)}
+        lateral (${MATCHING_EVENT_SQL} and e.calendar_id = viewer.calendar_id) matching)
     else exists (${MATCHING_EVENT_SQL} and e.id = o.event_id)
   end`;
 
-const IS_VISIBLE_IN_CALENDAR = createEventCondition(
-  'select event_id from event_viewers where calendar_id = calendar.id and user_id = $1',
-);
+const HIDDEN_EVENT_IDS = `array(
+  select id from events
+  where calendar_id = viewer.calendar_id
+    and not is_event_visible(visibility, taken_down_at, viewer.is_member))`;
 
 /**
- * Takes one page from the index range of each calendar and merges them. The parameters are those
- * of `listPageValues`, then the calendar ids.
+ * Takes one page from the index range of each visible calendar and merges them. The merge sorts row
+ * addresses (`ctid`), not whole rows. The parameters are those of `listPageValues`, then the
+ * calendar ids, or null for the viewer's follows.
  */
 export function createCalendarRowSql(filterSql = 'true') {
   return `
-    select page.*
-    from ${CALENDARS}
-    cross join lateral (
-      select * from occurrences o
-      where o.calendar_id = calendar.id and ${IS_IN_PAGE_RANGE}
-        and ${filterSql} and ${IS_VISIBLE_IN_CALENDAR}
-      order by o.starts_at, o.id limit $6
-    ) page
-    order by page.starts_at, page.id limit $6`;
+    select * from occurrences where ctid = any (array(
+      select page.ctid
+      from unnest(
+        coalesce($7::uuid[], array(select calendar_id from follows where user_id = $1))
+      ) calendar (id)
+      cross join lateral (
+        select * from calendar_viewers where calendar_id = calendar.id and user_id = $1 offset 0
+      ) viewer
+      cross join lateral (
+        select o.ctid, o.starts_at, o.id from occurrences o
+        where o.calendar_id = viewer.calendar_id and ${IS_IN_PAGE_RANGE}
+          and o.event_id <> all (${HIDDEN_EVENT_IDS}) and ${filterSql}
+        order by o.starts_at, o.id limit $6
+      ) page
+      order by page.starts_at, page.id limit $6))`;
 }
 
 const CALENDAR_PAGE_SQL = createOccurrenceJsonSql(createCalendarRowSql());
@@ -90,14 +86,13 @@ export function listPageValues({ userId, fromDate, toDate = LAST_DATE, afterKey,
   return [userId, fromDate, toDate, afterStartsAt, afterId, limit];
 }
 
-function createLikePattern(word) {
-  // An apostrophe matches any character, because keyboards type both straight and curly ones.
-  return `%${word.replace(/[\\%_]/g, '\\$&').replace(/['’]/g, '_')}%`;
+function createSearchPatterns(search) {
+  return search.split(/[\s.,#]+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
 export async function listCalendarOccurrences(client, { calendarIds, type, search, ...page }) {
   const values = [...listPageValues(page), calendarIds && [...new Set(calendarIds)]];
-  const patterns = search ? search.split(/\s+/).map(createLikePattern) : [];
+  const patterns = search ? createSearchPatterns(search) : [];
   const query =
     type || search
       ? {

@@ -7,7 +7,7 @@ import {
   serializePage,
 } from '../../lib/pagination.js';
 import { getLocalDate, requireValidDateRange } from '../../lib/time.js';
-import { serializeOccurrence } from './occurrenceSql.js';
+import { serializeOccurrences } from './occurrenceSql.js';
 import {
   findVisibleOccurrence,
   listBookmarkedOccurrences,
@@ -30,8 +30,8 @@ async function getOccurrencePageJson(client, caller, query, listRows) {
     afterKey: decodeCursor(query.cursor, instantCursorSchema),
     limit: query.limit + 1,
   });
-  const page = createPage(rows, query.limit, getStartKey);
-  return serializePage(page, serializeOccurrence);
+  const getKey = (occurrenceJson) => getStartKey(JSON.parse(occurrenceJson));
+  return serializePage(createPage(serializeOccurrences(rows), query.limit, getKey));
 }
 
 export function listOccurrencesAsJson(client, caller, query) {
