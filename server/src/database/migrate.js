@@ -6,8 +6,8 @@ const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 
 const discardMessage = () => {};
 
-/** Applies the job queue's schema and all pending migrations; returns the applied names. */
-export async function migrateDatabase(pool) {
+/** Applies the job queue's schema and the pending migrations; returns the applied names. */
+export async function migrateDatabase(pool, maxMigrationCount = Infinity) {
   await runMigrations({ pgPool: pool, logger: new Logger(() => discardMessage) });
 
   const client = await pool.connect();
@@ -16,6 +16,7 @@ export async function migrateDatabase(pool) {
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
+      count: maxMigrationCount,
       migrationsTable: 'migrations',
       advisoryLockMode: 'wait',
       singleTransaction: true,

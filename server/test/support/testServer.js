@@ -21,10 +21,14 @@ function createFakeClock() {
   };
 }
 
-/** Builds the real app on a fresh database, for one test file. Each test starts at INITIAL_TIME. */
-export async function startTestServer(configOverrides) {
+/**
+ * Builds the real app on a fresh database, for one test file. Each test starts at INITIAL_TIME.
+ * `prepareDatabase(pool)` runs before the migrations.
+ */
+export async function startTestServer(configOverrides, prepareDatabase) {
   const { config, removeStorage } = await createTemporaryStorage(configOverrides);
   const pool = createPool(config);
+  await prepareDatabase?.(pool);
   await migrateDatabase(pool);
 
   const clock = createFakeClock();
