@@ -10,13 +10,30 @@ const SAMPLE_STRINGS = {
   uri: 'https://example.org/',
 };
 
+const DOCUMENT_ID = 'openapi.json';
+const AJV_OPTIONS = {
+  strict: false,
+  validateSchema: false,
+  meta: false,
+  inlineRefs: false,
+  code: { optimize: false },
+};
+
+/** Points each `$ref` of `schema` at the document, so that a component is compiled only once. */
+function qualifyReferences(schema) {
+  return JSON.parse(JSON.stringify(schema), (key, value) =>
+    key === '$ref' ? DOCUMENT_ID + value : value,
+  );
+}
+
 function createValidator(options) {
-  const ajv = addFormats(new Ajv({ strict: false, validateSchema: false, ...options }));
+  const ajv = addFormats(new Ajv({ ...AJV_OPTIONS, ...options }));
+  ajv.addSchema({ components: document.components }, DOCUMENT_ID);
   const compiledSchemas = new WeakMap();
 
   return function validateValue(schema, value, description) {
     if (!compiledSchemas.has(schema)) {
-      compiledSchemas.set(schema, ajv.compile({ ...schema, components: document.components }));
+      compiledSchemas.set(schema, ajv.compile(qualifyReferences(schema)));
     }
     const isValid = compiledSchemas.get(schema);
     if (!isValid(value))
