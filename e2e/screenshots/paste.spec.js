@@ -101,6 +101,7 @@ test('import', async ({ device, server }) => {
   await device.pressButton('Create 3 selected');
   await device.pressButton(/^Import/);
   await chooseCalendarFile(device, CHANGED_CALENDAR_FILE);
+  await expect(device.getText('3 events created')).toBeHidden();
   await captureResult(device, 'No new events', 'import-review-changed');
 });
 

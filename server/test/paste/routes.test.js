@@ -196,8 +196,8 @@ for (const [oldText, newText, expected] of [
   ['STATUS:CONFIRMED', 'STATUS:CANCELLED', ['Car Wash', '2027-04-10', 'cancellation']],
   ['SUMMARY:Car Wash', 'SUMMARY:Dog Wash', ['Car Wash', '2027-04-10', 'title']],
   ['Fareway', 'Hy-Vee', ['Car Wash', '2027-04-10', 'venue']],
-  ['COUNT=5', 'COUNT=4', ['Stated Meeting', '2027-04-06', 'schedule']],
-  ['COUNT=5', 'COUNT=6', ['Stated Meeting', '2027-04-06', 'schedule']],
+  ['COUNT=5', 'COUNT=4', ['Stated Meeting', '2027-04-06', 'removal']],
+  ['COUNT=5', 'COUNT=6', ['Stated Meeting', '2027-04-13', 'addition']],
 ]) {
   test(`a second import with ${newText} for ${oldText} lists the changed event`, async () => {
     const fixture = await createImportedFixture(TERM_FILE);

@@ -37,6 +37,26 @@ function buildDraft(overrides) {
 
 const UNDATED_DRAFT = buildDraft({ sourceKey: 'formal', title: 'Spring Formal', startDate: null });
 
+const MOVED_EVENT = {
+  sourceKey: 'carWash',
+  title: 'Car Wash',
+  startDate: '2027-03-13',
+  dateCount: 1,
+  differences: ['schedule', 'venue'],
+  fileOccurrence: {
+    title: 'Car Wash',
+    status: 'scheduled',
+    venue: { name: 'Hy-Vee', address: '' },
+    allDay: true,
+    startDate: '2027-04-17',
+    startTime: null,
+    startsAt: '2027-04-17T05:00:00Z',
+    endDate: '2027-04-17',
+    endTime: null,
+    endsAt: '2027-04-18T05:00:00Z',
+  },
+};
+
 async function findDrafts(drafts) {
   const app = await launchTestApp(PASTE_URL, { profile: buildAdvisorProfile() });
   app.api.setHandler('previewPaste', () => ({ drafts, skippedEntries: [] }));
@@ -84,6 +104,7 @@ test('an incomplete draft stays in the review after the others are created', asy
   await createSelected(api, 1);
 
   expect(await screen.findByText('1 event left')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled();
 });
 
 test('an unselected draft can still be reviewed after the others are created', async () => {
@@ -214,17 +235,14 @@ test('an import lists what it left out, and creates a series with its exceptions
 test('a second import links to an event that differs from the file', async () => {
   const occurrence = buildOccurrence({ title: 'Car Wash', description: 'Bring towels.' });
   const { api } = await chooseFile(1000, [occurrence]);
-  const { id: occurrenceId, title, startDate } = occurrence;
   api.setHandler('previewImport', () => ({
     drafts: [buildDraft({ warnings: ['ALREADY_IMPORTED'], occurrences: [] })],
     skippedEntries: [],
-    changedEvents: [
-      { sourceKey: 'carWash', occurrenceId, title, startDate, differences: ['schedule', 'venue'] },
-    ],
+    changedEvents: [{ ...MOVED_EVENT, occurrenceId: occurrence.id }],
   }));
   await pressButton('Find events');
 
-  await pressButton(/^Car Wash, .*The file has another date or time and another venue/s);
+  await pressButton(/^Car Wash, Sat, Mar 13\sIn the file: Sat, Apr 17 · All day · Hy-Vee$/);
 
   expect(await screen.findByText('Bring towels.')).toBeOnTheScreen();
 });

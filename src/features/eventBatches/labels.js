@@ -1,5 +1,5 @@
 import { formatDate, formatDateWithYear, formatTime } from '../../lib/dates';
-import { formatCount, formatList, joinDetails } from '../../lib/text';
+import { formatCount, formatList, joinDetails, joinPhrases } from '../../lib/text';
 import { getTimeZoneName } from '../../lib/timeZones';
 import { EVENT_TYPES } from '../occurrences/eventTypes';
 import { formatTimeRange } from '../occurrences/schedule';
@@ -51,18 +51,6 @@ export const SKIP_REASONS = {
   EVENT_TOO_LONG: 'It lasts more than 366 days',
 };
 
-const DIFFERENCE_NAMES = {
-  cancellation: 'a cancellation',
-  schedule: 'another date or time',
-  title: 'another title',
-  venue: 'another venue',
-};
-
-export function describeChangedEvent({ startDate, differences }) {
-  const names = formatList(differences.map((difference) => DIFFERENCE_NAMES[difference]));
-  return `${formatDateWithYear(startDate, 'EEE, MMM d')}\nThe file has ${names}`;
-}
-
 export function listWarningMessages({ warnings, parsedDraft }) {
   return warnings.map((code) => WARNINGS[code]?.formatMessage(parsedDraft)).filter(Boolean);
 }
@@ -100,15 +88,47 @@ function formatDates(fields) {
     : formatDateWithYear(startDate, 'EEE, MMM d');
 }
 
+function formatTimes({ allDay, startTime, endTime }) {
+  return allDay ? 'All day' : formatTimeRange({ startTime, endTime: endTime ?? startTime });
+}
+
 /** "Sat, Apr 10 · 9:00 AM – 1:00 PM · Fundraiser", with the repeat and the venue below. */
 export function summarizeDraft({ fields }, calendarTimeZone) {
-  const { allDay, startTime, endTime, rrule, type, timeZone, venue, visibility } = fields;
+  const { allDay, rrule, type, timeZone, venue, visibility } = fields;
   const zoneName = !allDay && timeZone !== calendarTimeZone && getTimeZoneName(timeZone);
-  const times = allDay ? 'All day' : formatTimeRange({ startTime, endTime: endTime ?? startTime });
-  const summary = joinDetails(formatDates(fields), times, zoneName, EVENT_TYPES[type].label);
+  const summary = joinDetails(
+    formatDates(fields),
+    formatTimes(fields),
+    zoneName,
+    EVENT_TYPES[type].label,
+  );
   const venueLine = joinDetails(
     venue.name || venue.address,
     visibility === 'members' && 'Members only',
   );
   return [summary, rrule && describeRule(rrule), venueLine].filter(Boolean).join('\n');
+}
+
+const FILE_VALUE_FORMATTERS = {
+  schedule: (occurrence) => joinDetails(formatDates(occurrence), formatTimes(occurrence)),
+  title: ({ title }) => `“${title}”`,
+  venue: ({ venue }) => joinPhrases([venue.name, venue.address]),
+};
+const PRESENCE_MESSAGES = {
+  addition: 'Only in the file',
+  removal: 'Not in the file',
+  cancellation: 'Cancelled in the file',
+};
+
+/** "Sat, Apr 10 and 2 more dates", with what the file says on a second line. */
+export function describeChangedEvent({ startDate, dateCount, differences, fileOccurrence }) {
+  const dates = [
+    formatDateWithYear(startDate, 'EEE, MMM d'),
+    dateCount > 1 && formatCount(dateCount - 1, 'more date'),
+  ];
+  const formatValue = (difference) => FILE_VALUE_FORMATTERS[difference](fileOccurrence);
+  const message =
+    PRESENCE_MESSAGES[differences[0]] ??
+    `In the file: ${joinDetails(...differences.map(formatValue))}`;
+  return `${formatList(dates.filter(Boolean))}\n${message}`;
 }

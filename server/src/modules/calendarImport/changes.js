@@ -6,40 +6,51 @@ const getTimesKey = ({ startsAt, endsAt }) => `${Date.parse(startsAt)}/${Date.pa
 /** A value that only the calendar has, such as a cancellation or an added venue, is no difference. */
 function listDifferences(row, fileOccurrence) {
   if (row.status === 'cancelled') return [];
-  if (!fileOccurrence) return ['schedule'];
+  if (!fileOccurrence) return ['removal'];
 
   const { status, title, venue } = fileOccurrence;
   if (status === 'cancelled') return ['cancellation'];
   return [
+    getTimesKey(fileOccurrence) !== getTimesKey(row) && 'schedule',
     title && title !== row.title && 'title',
     venue && formatVenue(venue) !== formatVenue(row.venue) && 'venue',
   ].filter(Boolean);
 }
 
+/** Pairs each row with the file's occurrence at the same times, or else with the next unpaired one. */
+function listChanges(fileOccurrences, rows, range) {
+  const storedTimes = new Set(rows.map(getTimesKey));
+  const { expandedUntil } = rows.at(-1);
+  const occurrencesByTimes = new Map(fileOccurrences.map((item) => [getTimesKey(item), item]));
+  const unpairedOccurrences = fileOccurrences
+    .filter(({ status, startDate }) => status === 'scheduled' && startDate <= expandedUntil)
+    .filter((occurrence) => !storedTimes.has(getTimesKey(occurrence)));
+
+  const rowChanges = rows
+    .filter((row) => overlapsRange(row, range))
+    .map((row) => {
+      const fileOccurrence =
+        occurrencesByTimes.get(getTimesKey(row)) ?? unpairedOccurrences.shift();
+      return { ...row, fileOccurrence, differences: listDifferences(row, fileOccurrence) };
+    });
+  const additions = unpairedOccurrences.map((fileOccurrence) => ({
+    ...rows.at(-1),
+    startDate: fileOccurrence.startDate,
+    fileOccurrence,
+    differences: ['addition'],
+  }));
+  return [...rowChanges, ...additions].filter(({ differences }) => differences.length > 0);
+}
+
 /**
- * Compares `draft` with the occurrence `rows` that an earlier import of it created. Returns an item
+ * Compares a draft with the occurrence `rows` that an earlier import of it created. Returns an item
  * of `changedEvents`, or null if they agree within `range`.
  */
 export function findChangedEvent({ sourceKey, occurrences }, rows, range) {
-  const occurrencesByTimes = new Map(occurrences.map((item) => [getTimesKey(item), item]));
-  const changes = rows
-    .filter((row) => overlapsRange(row, range))
-    .map((row) => ({ row, names: listDifferences(row, occurrencesByTimes.get(getTimesKey(row))) }))
-    .filter(({ names }) => names.length > 0);
-
-  const storedTimes = new Set(rows.map(getTimesKey));
-  const addedOccurrence = occurrences
-    .filter(
-      ({ status, startDate }) => status === 'scheduled' && startDate <= rows.at(-1).expandedUntil,
-    )
-    .find((occurrence) => !storedTimes.has(getTimesKey(occurrence)));
-  if (addedOccurrence) {
-    const nextRow = rows.find(({ startDate }) => startDate >= addedOccurrence.startDate);
-    changes.push({ row: nextRow ?? rows.at(-1), names: ['schedule'] });
-  }
+  const changes = listChanges(occurrences, rows, range);
   if (changes.length === 0) return null;
 
-  const { id: occurrenceId, title, startDate } = changes[0].row;
-  const differences = [...new Set(changes.flatMap(({ names }) => names))];
-  return { sourceKey, occurrenceId, title, startDate, differences };
+  const { id: occurrenceId, title, startDate, differences, fileOccurrence = null } = changes[0];
+  const dateCount = changes.length;
+  return { sourceKey, occurrenceId, title, startDate, differences, fileOccurrence, dateCount };
 }

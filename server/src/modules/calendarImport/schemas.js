@@ -23,17 +23,30 @@ const previewOccurrenceSchema = z.object({
   startDate: z.iso.date(),
   startTime: timeSchema.nullable(),
   endDate: z.iso.date(),
+  endTime: timeSchema.nullable(),
+  venue: previewDraftSchema.shape.venue,
   startsAt: instantSchema,
   endsAt: instantSchema,
   status: z.enum(['scheduled', 'cancelled']),
 });
 
+const differenceSchema = z.enum([
+  'addition',
+  'removal',
+  'cancellation',
+  'schedule',
+  'title',
+  'venue',
+]);
+
 const changedEventSchema = z.object({
   sourceKey: previewDraftSchema.shape.sourceKey,
-  occurrenceId: idSchema.describe('The occurrence at, or nearest to, the first difference.'),
+  dateCount: z.int().describe('How many dates differ. The other fields describe the first.'),
+  occurrenceId: idSchema.describe('For an addition, the last occurrence of the event.'),
   title: z.string(),
   startDate: z.iso.date(),
-  differences: z.array(z.enum(['cancellation', 'schedule', 'title', 'venue'])),
+  differences: z.array(differenceSchema),
+  fileOccurrence: previewOccurrenceSchema.nullable().describe('Null for a removal.'),
 });
 
 const importDraftSchema = previewDraftSchema.extend({

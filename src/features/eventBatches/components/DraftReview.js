@@ -27,7 +27,7 @@ const LONG_LIST_DRAFT_COUNT = 6;
 const FOCUSED_FIELD_OFFSET = 170;
 const DISCARD_CONFIRMATION = {
   title: 'Discard these drafts?',
-  message: 'They and your changes to them will be removed. Nothing is created.',
+  message: 'They won’t be added to the calendar, and your changes will be lost.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep reviewing',
   isDestructive: true,
@@ -96,6 +96,8 @@ export function DraftReview({ calendar, batch, preview }) {
     : drafts;
 
   const isLongList = drafts.length >= LONG_LIST_DRAFT_COUNT;
+  const isFinished =
+    drafts.length === 0 || (preview.isPartlyCreated && creation.selectedCount === 0);
 
   function renderRow({ item: row }) {
     if (row.type === 'changed') return <ChangedEventRow row={row} />;
@@ -134,10 +136,10 @@ export function DraftReview({ calendar, batch, preview }) {
         </>
       }
       footer={
-        drafts.length > 0 ? (
-          <CreateBar creation={creation} />
-        ) : (
+        isFinished ? (
           <Button label="Done" onPress={() => closeReview(batch)} />
+        ) : (
+          <CreateBar creation={creation} />
         )
       }
       data={listReviewRows({ ...review, drafts: visibleDrafts, expandedKeys })}
