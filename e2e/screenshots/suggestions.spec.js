@@ -109,4 +109,7 @@ test('no suggestions', async ({ device, server }) => {
   await device.launchAppAs(await signInDemoUser(server, 'newUser'), '/suggestions');
   await expect(device.getText('No suggestions yet')).toBeVisible();
   await captureScreen(device, 'suggestions-empty');
+
+  await device.launchApp(`/suggestions/${crypto.randomUUID()}`);
+  await captureWhenVisible(device, 'This suggestion is gone', 'suggestion-missing');
 });

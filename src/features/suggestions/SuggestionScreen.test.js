@@ -130,6 +130,15 @@ test('a suggestion that went stale while open replaces Apply with a re-diff', as
   expect(screen.queryByRole('button', { name: 'Apply' })).not.toBeOnTheScreen();
 });
 
+test('a suggestion that no longer exists says why', async () => {
+  const app = createTestApp({ profile: buildAdvisorProfile() });
+  app.api.setHandler('getSuggestion', () => createErrorResponse(404, 'NOT_FOUND'));
+
+  await app.launchApp(`/suggestions/${SUGGESTION.id}`);
+
+  expect(await screen.findByText('This suggestion is gone')).toBeVisible();
+});
+
 test('closing the decline sheet keeps the typed reason', async () => {
   await launchSuggestion();
   await pressButton('Decline');
@@ -170,6 +179,17 @@ test('a refused suggestion says why and keeps the note', async () => {
 
   expect(await screen.findByText('Change at least one detail first.')).toBeVisible();
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('The hall is being painted');
+});
+
+test('changing a detail clears the refusal', async () => {
+  const { api } = await launchForm(MEMBER_PROFILE);
+  api.setHandler('createSuggestion', () => createErrorResponse(400, 'SUGGESTION_HAS_NO_CHANGES'));
+  await pressButton('Send suggestion');
+  await screen.findByText('Change at least one detail first.');
+
+  await fillField('Title', 'Waffle Breakfast');
+
+  expect(screen.queryByText('Change at least one detail first.')).toBeNull();
 });
 
 test('an unsent suggestion survives a relaunch, and its event links to it', async () => {

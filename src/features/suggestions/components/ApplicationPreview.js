@@ -7,7 +7,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { RetryableError } from '../../../components/ui/RetryableError';
 import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../lib/text';
-import { createDropConfirmation } from '../../eventEditor/dropConfirmation';
+import { listUpdateConfirmations } from '../../eventEditor/updateConfirmations';
 import { useApplicationPreview } from '../api';
 import { getReviewErrorMessage } from '../labels';
 
@@ -16,9 +16,10 @@ function formatRecipients(recipientCount) {
   return `Applying this will notify ${formatCount(recipientCount, 'person', 'people')}.`;
 }
 
-function DroppedDatesBanner({ droppedDates }) {
-  const { title, message } = createDropConfirmation(droppedDates);
-  return <Banner tone="danger" icon="alert-circle" title={title} message={message} />;
+function WarningBanners({ preview }) {
+  return listUpdateConfirmations(preview).map(({ title, message }) => (
+    <Banner key={title} tone="danger" icon="alert-circle" title={title} message={message} />
+  ));
 }
 
 /** Retry also reloads the suggestion, which may have gone stale. */
@@ -39,14 +40,13 @@ export function ApplicationPreview({ suggestion }) {
   if (error && !isOffline) return <PreviewError error={error} isFetching={isFetching} />;
   if (!preview) return null;
 
-  const { droppedDates, recipientCount } = preview;
   return (
     <>
-      {droppedDates.length > 0 && <DroppedDatesBanner droppedDates={droppedDates} />}
+      <WarningBanners preview={preview} />
       <View className="flex-row gap-1.5 px-1">
         <Icon name="notifications-outline" size={17} color="text-muted" />
         <Text variant="caption" color="text-muted" className="shrink">
-          {formatRecipients(recipientCount)}
+          {formatRecipients(preview.recipientCount)}
         </Text>
       </View>
     </>

@@ -5,14 +5,14 @@ import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { useConfirmation } from '../../../components/ui/ConfirmDialog';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { TimeChangeSheet } from '../../eventEditor/components/TimeChangeSheet';
-import { createDropConfirmation } from '../../eventEditor/dropConfirmation';
+import { listUpdateConfirmations } from '../../eventEditor/updateConfirmations';
 import { useApplicationPreview, useReviewSuggestion } from '../api';
 import { getReviewErrorMessage, isDateDeleted } from '../labels';
 import { DeclineButton } from './DeclineButton';
 
 // A refusal can replace the button, so its message is a toast.
 const SUBMISSION_OPTIONS = { formatError: getReviewErrorMessage, hasErrorToast: true };
-const DROP_CONFIRMATION_LABELS = { confirmLabel: 'Apply anyway', cancelLabel: 'Not now' };
+const CONFIRMATION_LABELS = { confirmLabel: 'Apply anyway', cancelLabel: 'Not now' };
 
 function ApplyButton({ suggestion }) {
   const { data: preview, isSuccess } = useApplicationPreview(suggestion);
@@ -26,11 +26,10 @@ function ApplyButton({ suggestion }) {
   }
 
   async function confirmAndApply() {
-    const { droppedDates, isAlreadyRescheduled } = preview;
-    const confirmation = { ...createDropConfirmation(droppedDates), ...DROP_CONFIRMATION_LABELS };
-    if (droppedDates.length > 0 && !(await requestConfirmation(confirmation))) return;
-
-    if (isAlreadyRescheduled) setIsSheetOpen(true);
+    for (const confirmation of listUpdateConfirmations(preview)) {
+      if (!(await requestConfirmation({ ...confirmation, ...CONFIRMATION_LABELS }))) return;
+    }
+    if (preview.isAlreadyRescheduled) setIsSheetOpen(true);
     else applySuggestion('move');
   }
 

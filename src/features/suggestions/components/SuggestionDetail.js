@@ -4,12 +4,14 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { OfflineBar } from '../../../components/ui/OfflineBar';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Text } from '../../../components/ui/Text';
 import { TopBar } from '../../../components/ui/TopBar';
+import { navigateBack } from '../../../lib/navigation';
 import { joinDetails } from '../../../lib/text';
 import { useNow } from '../../../lib/useNow';
 import { useHasPermission } from '../../currentUser/api';
@@ -35,11 +37,25 @@ function AuthorCard({ suggestion: { authorName, createdAt, note } }) {
   );
 }
 
+function MissingSuggestionScreen() {
+  return (
+    <NoticeScreen
+      isAnnounced
+      icon="git-compare"
+      title="This suggestion is gone"
+      message="It was withdrawn, its event was deleted, or you can no longer see it."
+      actionLabel="Go back"
+      onAction={navigateBack}
+    />
+  );
+}
+
 export function SuggestionDetail({ suggestionId }) {
   const { userId } = useAccount();
   const query = useSuggestion(suggestionId);
   const suggestion = query.data;
   const isReviewer = useHasPermission(suggestion?.calendarId, 'reviewSuggestions');
+  if (query.error?.code === 'NOT_FOUND') return <MissingSuggestionScreen />;
   if (!suggestion) return <QueryFallbackScreen query={query} />;
 
   const isOpen = suggestion.status === 'open';
