@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { TopBar } from '../../components/ui/TopBar';
 import { useFeedback } from '../../components/ui/useFeedback';
 import { useUnsavedChangesGuard } from '../../components/ui/useUnsavedChangesGuard';
+import { formatDateWithYear } from '../../lib/dates';
 import { navigateBack } from '../../lib/navigation';
 import { formatCount } from '../../lib/text';
 import { getToday } from '../../lib/useNow';
@@ -38,6 +39,12 @@ function summarizeErrors({ date, userIds, root }) {
   return date ? 'Check the date, then try again.' : (userIds ?? root)?.message;
 }
 
+/** Names the date, which may be outside the period that the previous screen shows. */
+function describeAddedHours({ hours, userIds, date }) {
+  const members = formatCount(userIds.length, 'member');
+  return `Added ${formatHours(hours)} for ${members} on ${formatDateWithYear(date, 'MMM d')}`;
+}
+
 function AddHoursForm({ calendarId, members, initialUserIds }) {
   const { device } = useAdapters();
   const [idempotencyKey] = useState(() => device.createUuid());
@@ -55,9 +62,7 @@ function AddHoursForm({ calendarId, members, initialUserIds }) {
       { ...fields, idempotencyKey },
       {
         onSuccess() {
-          reportSuccess(
-            `Added ${formatHours(fields.hours)} for ${formatCount(fields.userIds.length, 'member')}`,
-          );
+          reportSuccess(describeAddedHours(fields));
           disableGuard();
           navigateBack();
         },

@@ -71,7 +71,7 @@ describe('managing hours', () => {
     await pressControl('checkbox', 'Sam Ruiz');
     await pressButton('Save hours');
 
-    expect(await screen.findByText('Added 1.25 hours for 1 member')).toBeOnTheScreen();
+    expect(await screen.findByText('Added 1.25 hours for 1 member on Mar 1')).toBeOnTheScreen();
     expect(api.listCalls('createHourEntries')[0].body).toMatchObject({
       title: 'Raking leaves',
       date: '2027-03-01',

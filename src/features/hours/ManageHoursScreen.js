@@ -29,7 +29,7 @@ function CalendarTotalCard({ calendarId, totals }) {
       <Text color="on-hero-muted" className="-mt-2">
         {contributorCount > 0
           ? `Served by ${formatCount(contributorCount, 'member')}`
-          : 'Take attendance at a service event to get started.'}
+          : 'No service hours in this period'}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <RecentEventsButton calendarId={calendarId} {...buttonProps} />

@@ -28,7 +28,7 @@ export function EntryRow({ entry, hasCalendarName, onSelect }) {
   const label = joinPhrases([title, hours > 0 ? formatHours(hours) : 'Attended', ...details]);
   const content = (
     <View className="flex-1 gap-0.5">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
         <Text variant="headline" className="grow basis-1/2">
           {title}
         </Text>
