@@ -12,6 +12,7 @@ import { useLeaveAuthFlow } from './useLeaveAuthFlow';
 
 const SIGNED_IN_NOTICE = {
   icon: 'mail',
+  isAnnounced: true,
   title: 'You’re already signed in',
   message: 'That link has expired or was already used.',
 };
@@ -26,6 +27,7 @@ function LinkErrorScreen({ error, onRetry }) {
   const leaveAuthFlow = useLeaveAuthFlow();
   const notice = {
     icon: 'mail',
+    isAnnounced: true,
     title: 'That link didn’t work',
     message: getAuthErrorMessage(error),
   };

@@ -2,6 +2,7 @@ import { createEmail, getLastCode } from '../../support/accounts.js';
 import {
   addDependent,
   addSecondGuardian,
+  admitDependent,
   createClaimant,
   createGuardianCode,
   DEPENDENT_FIELDS,
@@ -40,6 +41,13 @@ async function createClaimBody({ server }) {
   return { code: await createGuardianCode(server, { guardian, dependent }) };
 }
 
+async function createGuardianParams({ server, calendarId, advisor }) {
+  const guardian = await createUser(server);
+  const dependent = await addDependent(server, guardian);
+  await admitDependent(server, { calendarId, advisor, guardian, dependent });
+  return { userId: guardian.id };
+}
+
 export default {
   listDependents: SIGNED_IN,
   createDependent: { ...ADULTS, body: DEPENDENT_FIELDS },
@@ -58,8 +66,5 @@ export default {
   claimGuardianInvite: { ...ADULTS, body: createClaimBody },
   confirmGuardian: createOtherGuardianEntry(createClaimant),
   removeGuardian: createOtherGuardianEntry(addSecondGuardian),
-  blockGuardian: {
-    ...ADVISORS,
-    params: (scenario) => ({ userId: getFamily(scenario).guardian.id }),
-  },
+  blockGuardian: { ...ADVISORS, params: createGuardianParams },
 };

@@ -7,6 +7,7 @@ export function ResetScheduledStep({ result, flow }) {
   const { isGuest } = useAccount();
   return (
     <NoticeScreen
+      isAnnounced
       icon="hourglass"
       title={`Come back after ${formatInstant(new Date(result.twoStepResetAt))}`}
       message="Two-step sign-in turns off then, and your email will be enough to get in. The wait gives you time to cancel a request that isn’t yours."

@@ -53,6 +53,7 @@ function TermsField({ control }) {
 function UnderMinimumAgeNotice() {
   return (
     <NoticeScreen
+      isAnnounced
       icon="people"
       title="Ask a parent to add you"
       message="A parent or guardian can add you under Family in their own account, and RSVP for you there. We didn’t save anything you entered."

@@ -9,7 +9,7 @@ import { CalendarAvatar } from '../../calendars/components/CalendarAvatar';
 import { findPersonMembership, isActiveMember, useFamily } from '../../currentUser/family';
 
 const STATUS_LABELS = {
-  active: 'Member',
+  active: 'Joined',
   requested: 'Request pending',
   declined: 'Request declined',
 };
