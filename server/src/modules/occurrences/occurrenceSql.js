@@ -58,7 +58,7 @@ const EVENT_JOINS = `
 
 /**
  * Builds the query that returns whole `Occurrence` objects in start order. `rowSql` selects rows of
- * `occurrences` and must apply `event_viewers`.
+ * `occurrences` and must leave out those that the viewer may not see.
  */
 export function createOccurrenceSql(rowSql) {
   return `
