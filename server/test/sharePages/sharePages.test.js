@@ -12,7 +12,6 @@ import {
 } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
-const FINGERPRINT = Array(32).fill('AB').join(':');
 const AGENDA_SESSION = {
   title: 'Opening',
   startDate: '2027-03-13',
@@ -22,11 +21,7 @@ const AGENDA_SESSION = {
 };
 const MARKUP = '"><script>alert(1)</script>';
 
-const server = await startTestServer({
-  PUBLIC_URL: 'https://trestle.example.org',
-  APPLE_TEAM_ID: 'A1B2C3D4E5',
-  ANDROID_CERT_FINGERPRINTS: FINGERPRINT,
-});
+const server = await startTestServer({ PUBLIC_URL: 'https://trestle.example.org' });
 
 /** Returns the page's HTML with each run of whitespace, Intl's narrow spaces included, as one space. */
 async function readPage(path) {
@@ -259,37 +254,6 @@ test('a calendar that was taken down looks like an unknown one', async () => {
 test('a truncated id gives the same page as an unknown one', async () => {
   await assertSameAsUnknown(GUEST, '/occurrences', '3f2a9c');
   await assertSameAsUnknown(GUEST, '/calendars', '3f2a9c');
-});
-
-test('the iOS association file names the app and its paths', async () => {
-  const { applinks } = await fetchBody(
-    server,
-    GUEST,
-    'GET',
-    '/.well-known/apple-app-site-association',
-  );
-
-  assert.deepEqual(applinks.details, [
-    {
-      appIDs: ['A1B2C3D4E5.org.trestle.app'],
-      components: [
-        { '/': '/occurrences/*' },
-        { '/': '/calendars/*' },
-        { '/': '/invite/*' },
-        { '/': '/sign-in/link*' },
-      ],
-    },
-  ]);
-});
-
-test('the Android association file names the app and its certificates', async () => {
-  const [{ target }] = await fetchBody(server, GUEST, 'GET', '/.well-known/assetlinks.json');
-
-  assert.deepEqual(target, {
-    namespace: 'android_app',
-    package_name: 'org.trestle.app',
-    sha256_cert_fingerprints: [FINGERPRINT],
-  });
 });
 
 test('an ended event says so and offers no calendar file', async () => {

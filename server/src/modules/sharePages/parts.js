@@ -69,5 +69,5 @@ export function renderAppButton(path, className = 'button') {
 
 /** The app button does nothing on a device without the app. */
 export const INSTALL_HINT = html`<p class="footnote">
-  Don’t have the app yet? Trestle is free in your phone’s app store.
+  Don’t have the app yet?<br />Trestle is free in your phone’s app store.
 </p>`;
