@@ -14,6 +14,7 @@ import { SplitView } from '../../components/ui/SplitView';
 import { useDetailSelection } from '../../components/ui/useDetailSelection';
 import { useItemSheet } from '../../components/ui/useItemSheet';
 import { formatCity } from '../../lib/text';
+import { useDebouncedValue } from '../../lib/useDebouncedValue';
 import { AddCalendarCard } from '../calendarRequests/components/AddCalendarCard';
 import { CalendarRequestStatusRow } from '../calendarRequests/components/CalendarRequestStatusRow';
 import { useCalendars } from '../calendars/api';
@@ -50,7 +51,8 @@ export function CalendarsScreen() {
     [calendarsQuery.data, origin.point, isNearestFirst],
   );
   const rows = useMemo(() => createCalendarRows(entries, filter), [entries, filter]);
-  const { selectedId, openDetail } = useDetailSelection('/calendars', entries[0]?.calendar.id);
+  const firstMatchId = useDebouncedValue(rows.find(({ type }) => type === 'calendar')?.calendar.id);
+  const { selectedId, openDetail } = useDetailSelection('/calendars', firstMatchId);
 
   const sortByDistance = () => setPrefersNearest(true);
   const openOriginSheet = () => originSheet.open(null);

@@ -215,3 +215,12 @@ test('a page of events that fails to load is reported', async () => {
 
   await waitFor(() => expect(adapters.haptics.playFailure).toHaveBeenCalled());
 });
+
+test('on a wide window, the detail pane shows the first match until a row is pressed', async () => {
+  await launchTestApp('/calendars', { calendars, window: { width: 1180, height: 820 } });
+  await screen.findByRole('heading', { name: 'Saguaro Assembly' });
+
+  await fillField('Search calendars', 'cedar');
+
+  expect(await screen.findByRole('heading', { name: 'Cedar Falls Chapter' })).toBeVisible();
+});

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { Button } from '../../../components/ui/Button';
+import { navigateToPath } from '../../../lib/navigation';
 
 export function FindCalendarsButton() {
   return (
     <Button
       label="Find calendars"
       icon="compass-outline"
-      onPress={() => router.navigate('/calendars')}
+      onPress={() => navigateToPath('/calendars')}
     />
   );
 }
