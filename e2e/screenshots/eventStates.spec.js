@@ -26,6 +26,9 @@ test('a 120-character title in a calendar with a long name', async ({ device, se
 
   await device.pressButton(/Up next/);
   await captureScreen(device, 'long-event');
+  await device.pressButton(/^Who’s going/);
+  await captureWhenVisible(device, 'No answers yet', 'event-rsvps-empty');
+  await device.pressButton('Back');
   await device.pressButton(/See the calendar/);
   await captureScreen(device, 'long-calendar');
 });
@@ -57,8 +60,6 @@ test('a calendar whose only event has ended', async ({ device, server }) => {
 
   await device.launchApp(`/occurrences/${occurrence.id}`);
   await captureWhenVisible(device, 'This event has ended', 'event-ended');
-  await device.pressButton(/^Who’s going/);
-  await captureWhenVisible(device, 'No answers yet', 'event-rsvps-empty');
 
   await device.launchApp(`/occurrences/${crypto.randomUUID()}`);
   await captureWhenVisible(device, 'This isn’t available', 'event-unavailable');

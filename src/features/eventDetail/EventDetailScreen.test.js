@@ -86,6 +86,14 @@ test('a cancelled occurrence offers no RSVP', async () => {
   expect(screen.queryByRole('radio', { name: 'Going' })).not.toBeOnTheScreen();
 });
 
+test('an ended occurrence offers no bookmark, since Bookmarks would not list it', async () => {
+  await launchDetail({ startDate: '2027-02-27' });
+
+  await screen.findByText('This event has ended');
+
+  expect(screen.queryByRole('button', { name: 'Bookmark' })).not.toBeOnTheScreen();
+});
+
 test('pressing the venue opens its address in the maps app', async () => {
   const { adapters } = await launchDetail({ venue: VENUE });
 

@@ -35,7 +35,7 @@ function AgendaSessionTimes({ session: { startDate, startTime, endDate, endTime 
   const endDay = endDate === startDate ? '' : `${formatDate(endDate, 'EEE')} `;
   return (
     <View
-      className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-1' : 'flex-col'}
+      className={isCompact ? 'max-w-full flex-row flex-wrap items-baseline gap-x-1' : 'flex-col'}
       style={{ width: isCompact ? 'auto' : TIME_COLUMN_WIDTH * fontScale }}
     >
       <AgendaSessionText isEnded={isEnded}>{formatTime(startTime)}</AgendaSessionText>

@@ -10,10 +10,12 @@ import { Section } from '../../../components/ui/Section';
 import { SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { formatInstant } from '../../../lib/dates';
+import { useNow } from '../../../lib/useNow';
 import { useLayout } from '../../../theme/useLayout';
 import { useHasPermission } from '../../currentUser/api';
 import { useIsMemberViewer } from '../../currentUser/family';
 import { useOccurrence } from '../../occurrences/api';
+import { hasEnded, isScheduled } from '../../occurrences/schedule';
 import { ReportButton } from '../../reports/components/ReportButton';
 import { SuggestChangeCard } from '../../suggestions/components/SuggestChangeCard';
 import { useHeroScroll } from '../useHeroScroll';
@@ -43,10 +45,12 @@ const SKELETON = (
 function ChapterCards({ occurrence }) {
   const isMemberViewer = useIsMemberViewer(occurrence.calendarId);
   const canEdit = useHasPermission(occurrence.calendarId, 'editEvents');
+  const isAnswerable = !hasEnded(occurrence, useNow()) && isScheduled(occurrence);
+  const hasGoingRow = isMemberViewer && (isAnswerable || occurrence.goingCount > 0);
   return (
     <>
       <RowGroup>
-        {isMemberViewer && <GoingSummaryRow occurrence={occurrence} />}
+        {hasGoingRow && <GoingSummaryRow occurrence={occurrence} />}
         <ListRow
           icon="compass-outline"
           title={occurrence.calendarName}

@@ -28,11 +28,7 @@ export function FeedEmptyState({ feed: { upcomingQuery, laterQuery }, isFiltered
     );
   }
   return (
-    <EmptyState
-      icon="calendar"
-      title="Nothing planned yet"
-      message="New events from your calendars will show up here."
-    >
+    <EmptyState icon="calendar" title="Nothing planned yet" message="New events will show up here.">
       <FindCalendarsButton />
     </EmptyState>
   );

@@ -1,21 +1,11 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SearchField } from '../../../components/ui/SearchField';
+import { useHardwareBack } from '../../../components/ui/useHardwareBack';
 
 /** Shorter than the greeting, so that results fit above the keyboard. `onClose` must be stable. */
 export function SearchHeader({ search, onChangeSearch, onClose }) {
-  useFocusEffect(
-    useCallback(() => {
-      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => backSubscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onClose);
 
   return (
     <>
