@@ -1,24 +1,19 @@
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAdapters } from '../../../adapters/context';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { OpenSettingsButton } from '../../../components/ui/OpenSettingsButton';
 import { useColors } from '../../../theme/useColors';
-import { useLayout } from '../../../theme/useLayout';
 import { useCameraPermission } from '../useCameraPermission';
 
 const CORNER_MARKS =
   'M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76';
 
 const CORNER_MARK_RATIO = 0.72;
-
-function useViewfinderHeight() {
-  const { isCompact, hasRail } = useLayout();
-  if (isCompact) return 180;
-  return hasRail ? 400 : 340;
-}
+// Leaves the code field in view on the smallest phone.
+const WINDOW_HEIGHT_RATIO = 0.33;
 
 function CameraDeniedBanner({ isBlocked, onRequestPermission }) {
   return (
@@ -40,7 +35,7 @@ export function Viewfinder({ isBusy, onScan }) {
   const { ScannerView } = useAdapters().qrScanner;
   const { status, requestPermission } = useCameraPermission();
   const colors = useColors();
-  const height = useViewfinderHeight();
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
