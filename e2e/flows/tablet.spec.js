@@ -1,9 +1,12 @@
 import {
+  createCalendarFixture,
   createEventFixture,
+  createMember,
   createUser,
   publishEvent,
 } from '../../server/test/support/fixtures.js';
 import { expect, test } from '../support/test.js';
+import { waitForStableDocument } from '../support/variants.js';
 
 const LATER_EVENT = { title: 'Car Wash', startDate: '2027-03-27', endDate: '2027-03-27' };
 
@@ -55,6 +58,23 @@ test('a sheet that fills the window stays inside it when the window shrinks', as
 
   await expect(device.getControl('button', 'Close')).toBeInViewport({ ratio: 1 });
   await expect(device.getControl('radio', 'July')).toBeInViewport({ ratio: 1 });
+});
+
+test('a sheet that fills the window in both orientations stays inside it', async ({
+  device,
+  server,
+}) => {
+  const { calendarId, advisor } = await createCalendarFixture(server);
+  for (let count = 0; count < 15; count += 1) await createMember(server, calendarId);
+  await device.applyVariant('tablet-portrait');
+  await device.launchAppAs(advisor, `/calendars/${calendarId}/manage/offices/hand-over`);
+  await device.pressButton('Choose, next Scribe');
+  await expect(device.getControl('radio', 'Ada Advisor')).toBeVisible();
+  await waitForStableDocument(device.page);
+
+  await device.applyVariant('tablet-landscape');
+
+  await expect(device.getControl('button', 'Close')).toBeInViewport({ ratio: 1 });
 });
 
 test('deleting the selected event shows the next one', async ({ device, server }) => {

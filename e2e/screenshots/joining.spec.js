@@ -1,4 +1,4 @@
-import { fetchBody, GUEST } from '../../server/test/support/fixtures.js';
+import { createUser, fetchBody, GUEST } from '../../server/test/support/fixtures.js';
 import { captureScreen, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
@@ -46,6 +46,13 @@ test('the scanner, an invite and its web page', async ({ device, server }) => {
 
   await device.page.goto(`${server.url}/invite/${code}`);
   await captureScreen(device, 'invite-web-page');
+});
+
+test('an invite that a parent opens', async ({ device, server }) => {
+  const parent = await createUser(server, { displayName: 'Anna Berg', email: 'anna@example.org' });
+  await device.launchAppAs(parent, `/invite/${await getDemoInviteCode(server)}`);
+  await expect(device.getControl('button', 'Send')).toBeVisible();
+  await captureScreen(device, 'invite-join');
 });
 
 test('the scanner without camera access', async ({ addDevice }) => {

@@ -1,9 +1,11 @@
 import {
   createCalendarFixture,
   createMember,
+  createUser,
   fetchBody,
 } from '../../server/test/support/fixtures.js';
-import { captureScreen, signInDemoUser } from '../support/screenshots.js';
+import { requestCalendar } from '../../server/test/support/officeFixtures.js';
+import { captureScreen, captureWhenVisible, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
 async function openManage({ device, server }, login, path = '') {
@@ -91,6 +93,35 @@ test('an officer’s hub, and a section without permission', async ({ device, se
   await captureScreen(device, 'manage-no-permission');
 });
 
+test('the setup of a new calendar', async ({ device, server }) => {
+  const advisor = await createUser(server);
+  const request = await requestCalendar(server, advisor, {
+    name: 'Green Mountain Assembly',
+    address: '12 Church St, Burlington, VT',
+  });
+  const admin = await signInDemoUser(server, 'admin');
+  const approvalUrl = `/v1/admin/calendar-requests/${request.id}/approve`;
+  const { calendarId } = await fetchBody(server, admin, 'POST', approvalUrl, {});
+  await device.launchAppAs(advisor, `/calendars/${calendarId}`);
+  await captureWhenVisible(device, 'Set up your calendar', 'calendar-setup');
+  await device.pressButton(/^Set up your calendar/);
+  await captureWhenVisible(device, 'Get started', 'manage-setup');
+
+  await device.pressButton(/^Invite your members/);
+  await captureWhenVisible(device, 'No invites right now', 'manage-invites-empty');
+  await device.pressButton('New invite');
+  await device.getControl('radio', /^Meeting invite/).click();
+  await device.pressButton('Create invite');
+  await captureWhenVisible(device, 'Copy link', 'manage-invites-meeting');
+});
+
+test('the member list as a member sees it', async ({ device, server }) => {
+  const member = await signInDemoUser(server, 'member');
+  const { calendarId } = member.memberships.find(({ status }) => status === 'active');
+  await device.launchAppAs(member, `/calendars/${calendarId}/members`);
+  await captureWhenVisible(device, 'Dale Whitaker', 'member-list');
+});
+
 test('a chapter with 200 members and nothing to review', async ({ device, server }) => {
   const { calendarId, advisor } = await createCalendarFixture(server, {
     name: 'General Thaddeus Kościuszko Memorial Chapter of the Upper Valley',
@@ -102,6 +133,7 @@ test('a chapter with 200 members and nothing to review', async ({ device, server
     await createMember(server, calendarId, { displayName, preset: 'serviceLead' });
   }
   await device.launchAppAs(advisor, `/calendars/${calendarId}/manage`);
+  await device.pressButton('Hide the setup steps');
   await expect(device.getText('All caught up')).toBeVisible();
   await captureScreen(device, 'manage-empty');
   await device.pressButton(/^Requests/);

@@ -38,12 +38,12 @@ test('the admin queue without permission', async ({ device, server }) => {
 test('a takedown', async ({ device, server }) => {
   const member = await signInDemoUser(server, 'member');
   const { id } = (await listOccurrences(server, member)).find(({ posterUrl }) => posterUrl);
-  await fetchBody(server, member, 'POST', `/v1/occurrences/${id}/reports`, { category: 'spam' });
+  await fetchBody(server, member, 'POST', `/v1/occurrences/${id}/reports`, { category: 'safety' });
   await device.launchAppAs(await signInDemoUser(server, 'admin'), '/admin');
-  await expect(device.getText('Reports · 3')).toBeVisible();
+  await expect(device.getText('Safety reports · 1')).toBeVisible();
   await captureScreen(device, 'admin-queue-reports');
 
-  await device.pressButton(/not a real group$/);
+  await device.pressButton(/may be at risk$/);
   await captureScreen(device, 'admin-report');
 
   await device.pressButton('Take down event');

@@ -29,6 +29,9 @@ test('the office list and its order', async ({ device, server }) => {
   await launchOffices(device, server);
   await captureScreen(device, 'offices');
 
+  await device.pressButton('Office roles');
+  await captureScreen(device, 'office-roles');
+  await device.pressButton('Back');
   await device.pressButton('Add an office');
   await device.pressButton('Save');
   await captureScreen(device, 'offices-add');
