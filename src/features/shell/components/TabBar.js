@@ -80,8 +80,8 @@ export function TabBar({ state, navigation, guard }) {
   const { hasRail, isCompact } = useLayout();
   // With equal widths, the longest label would overflow its pill.
   const barTabClass = isCompact
-    ? 'min-w-[48px] grow rounded-card'
-    : 'min-w-[62px] grow rounded-hero';
+    ? 'min-w-[44px] grow rounded-card'
+    : 'min-w-[60px] grow rounded-hero';
   const Container = hasRail ? Rail : FloatingBar;
 
   async function selectTab(route) {
