@@ -32,6 +32,7 @@ export function createConnection(network) {
 
   async function sendRequest(request) {
     const isRead = request.method === 'GET';
+    const hadNetwork = store.getState().hasNetwork;
     const controller = new AbortController();
     const abortTimeout = setTimeout(
       () => controller.abort(),
@@ -42,6 +43,8 @@ export function createConnection(network) {
     try {
       const response = await network.fetch(request, { signal: controller.signal });
       recordOutcome(request, !UNAVAILABLE_STATUSES.includes(response.status));
+      // iOS can omit the event for a network that returned while the app was suspended.
+      if (!hadNetwork) store.setState({ hasNetwork: true });
       return response;
     } catch (error) {
       recordOutcome(request, false);

@@ -59,3 +59,22 @@ test('a health check notices that the server is back', async () => {
 
   expect(onReconnect).toHaveBeenCalledTimes(1);
 });
+
+test('a response corrects a stale report that there is no network', async () => {
+  const { connection, sendRead, isOffline } = createTestConnection();
+  connection.store.setState({ hasNetwork: false });
+
+  await sendRead();
+
+  expect(isOffline()).toBe(false);
+});
+
+test('a response to a request from before the loss of the network changes nothing', async () => {
+  const { connection, sendRead, isOffline } = createTestConnection();
+  const read = sendRead();
+  connection.store.setState({ hasNetwork: false });
+
+  await read;
+
+  expect(isOffline()).toBe(true);
+});
