@@ -19,7 +19,7 @@ export function useDuplicateWarnings() {
   return {
     getExportWarning(calendarId) {
       return hasOverlap(calendarId, subscribedIds)
-        ? 'You have a subscription link for the same events. If you use it on this device, you don’t need to add them.'
+        ? 'You have a subscription link for the same events. Skip this if you use it on this device.'
         : null;
     },
 

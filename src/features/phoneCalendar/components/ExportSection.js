@@ -18,7 +18,7 @@ import { CalendarAccessBanner } from './CalendarAccessBanner';
 function describeExport({ isExportingAll, isDenied, query, upcomingCount }) {
   if (!isExportingAll) return 'Every event from the calendars you follow';
   if (isDenied) return 'Paused until you allow calendar access';
-  if (query.isError) return 'Updates when Trestle can be reached';
+  if (query.isError) return 'Waiting to update';
   return query.data
     ? `Up to date · ${formatCount(upcomingCount, 'event')} ahead`
     : 'Adding events…';

@@ -23,7 +23,7 @@ const SYSTEM_SHEET = Platform.select({
   default: {
     label: 'Subscribe',
     icon: 'calendar-outline',
-    hint: 'Your calendar app checks the link for changes, even when Trestle is closed.',
+    hint: 'Your calendar app picks up changes, even with Trestle closed.',
   },
 });
 
