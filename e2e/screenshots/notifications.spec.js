@@ -95,7 +95,7 @@ test('monthly digest', async ({ device, server }) => {
 });
 
 test('change mail', async ({ device, server }) => {
-  const fixture = await createEventFixture(server, { title: 'Pancakes & <b>Waffles</b>' });
+  const fixture = await createEventFixture(server);
   await reportTimeZone(server, fixture.member);
   await putAnswer(server, fixture.member, fixture.occurrence);
   await putEvent(server, fixture, { startTime: '09:00' });
