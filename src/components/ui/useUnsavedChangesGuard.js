@@ -22,7 +22,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, confirmation = DISCARD
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isDisabledRef.current || (await requestConfirmation(confirmation))) {
-      navigation.dispatch(data.action);
+      // `dispatch` defaults `source` to this screen, which makes a parent stack ignore the action.
+      navigation.dispatch({ source: undefined, ...data.action });
     }
   });
 

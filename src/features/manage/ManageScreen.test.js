@@ -129,6 +129,34 @@ describe('on a tablet', () => {
     expect(screen.getByRole('button', { name: 'Smart paste' })).toBeVisible();
   });
 
+  test('the rail opens a tab', async () => {
+    await launchManage('/roles', { window: LANDSCAPE_WINDOW });
+
+    await pressControl('tab', 'Bookmarks');
+
+    expect(await screen.findByRole('heading', { name: 'Bookmarks' })).toBeVisible();
+  });
+
+  test('the rail asks before it leaves an edited form', async () => {
+    await launchManage('/info', { window: LANDSCAPE_WINDOW });
+    await fillField('Meeting schedule', 'Fridays');
+
+    await pressControl('tab', 'Bookmarks');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Meeting schedule')).toHaveDisplayValue('Fridays');
+  });
+
+  test('the rail opens its tab once an edited form is discarded', async () => {
+    await launchManage('/info', { window: LANDSCAPE_WINDOW });
+    await fillField('Meeting schedule', 'Fridays');
+
+    await pressControl('tab', 'Bookmarks');
+    await pressButton('Discard changes');
+
+    expect(await screen.findByRole('heading', { name: 'Bookmarks' })).toBeVisible();
+  });
+
   test('rotating keeps the text in a section’s form', async () => {
     await launchManage('/info', { window: LANDSCAPE_WINDOW });
     await fillField('Meeting schedule', 'Fridays');

@@ -5,7 +5,21 @@ import { AccountBoundary, useSessionState } from '../../api/SessionProvider';
 import { BottomOverlayContext } from '../../components/ui/screenInsets';
 import { SetTabGuardContext } from '../../components/ui/useTabLeaveGuard';
 import { useLayout } from '../../theme/useLayout';
-import { TAB_BAR_HEIGHT, TabBar, TABS } from './components/TabBar';
+import { TAB_BAR_HEIGHT, TabList, TABS } from '../tabs/TabList';
+
+/** `guard` is set while the current tab has unsaved changes. */
+function TabBar({ state, navigation, guard }) {
+  const selectedName = state.routes[state.index].name;
+
+  async function selectTab(name) {
+    if (guard && name !== selectedName && !(await guard.confirmLeave())) return;
+    const target = state.routes.find((route) => route.name === name).key;
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return <TabList selectedName={selectedName} onSelect={selectTab} />;
+}
 
 function TabScreenLayout({ children }) {
   const { hasRail } = useLayout();

@@ -1,11 +1,11 @@
 import { Platform, View } from 'react-native';
-import { Icon } from '../../../components/ui/Icon';
-import { Logo } from '../../../components/ui/Logo';
-import { useScreenInsets } from '../../../components/ui/screenInsets';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { FLOATING_SHADOW } from '../../../theme/tokens';
-import { useLayout } from '../../../theme/useLayout';
+import { Icon } from '../../components/ui/Icon';
+import { Logo } from '../../components/ui/Logo';
+import { useScreenInsets } from '../../components/ui/screenInsets';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { FLOATING_SHADOW } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 
 export const TAB_BAR_HEIGHT = 64;
 
@@ -14,11 +14,11 @@ const TAB_LIST_PROPS =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export const TABS = {
-  index: { label: 'Feed', icon: 'home' },
-  month: { label: 'Month', icon: 'calendar' },
-  calendars: { label: 'Calendars', icon: 'compass' },
-  bookmarks: { label: 'Bookmarks', icon: 'bookmark' },
-  profile: { label: 'Profile', icon: 'person' },
+  index: { label: 'Feed', icon: 'home', href: '/' },
+  month: { label: 'Month', icon: 'calendar', href: '/month' },
+  calendars: { label: 'Calendars', icon: 'compass', href: '/calendars' },
+  bookmarks: { label: 'Bookmarks', icon: 'bookmark', href: '/bookmarks' },
+  profile: { label: 'Profile', icon: 'person', href: '/profile' },
 };
 
 function Tab({ label, icon, isSelected, className, onPress }) {
@@ -75,8 +75,8 @@ function FloatingBar({ children }) {
   );
 }
 
-/** `guard` is set while the current tab has unsaved changes. */
-export function TabBar({ state, navigation, guard }) {
+/** The app's tabs: a rail on a tablet, and otherwise a floating bar. Names are keys of TABS. */
+export function TabList({ selectedName, onSelect }) {
   const { hasRail, isCompact } = useLayout();
   // With equal widths, the longest label would overflow its pill.
   const barTabClass = isCompact
@@ -84,22 +84,16 @@ export function TabBar({ state, navigation, guard }) {
     : 'min-w-[60px] grow rounded-hero';
   const Container = hasRail ? Rail : FloatingBar;
 
-  async function selectTab(route) {
-    const isLeaving = route !== state.routes[state.index];
-    if (guard && isLeaving && !(await guard.confirmLeave())) return;
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name);
-  }
-
   return (
     <Container>
-      {state.routes.map((route, index) => (
+      {Object.entries(TABS).map(([name, { label, icon }]) => (
         <Tab
-          key={route.key}
-          {...TABS[route.name]}
-          isSelected={index === state.index}
+          key={name}
+          label={label}
+          icon={icon}
+          isSelected={name === selectedName}
           className={hasRail ? 'h-16 w-[74px] shrink rounded-hero' : barTabClass}
-          onPress={() => selectTab(route)}
+          onPress={() => onSelect(name)}
         />
       ))}
     </Container>
