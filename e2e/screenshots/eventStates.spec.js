@@ -1,5 +1,10 @@
 import { createEditor } from '../../server/test/support/eventEdits.js';
-import { createEventFixture, GUEST, publishEvent } from '../../server/test/support/fixtures.js';
+import {
+  createEventFixture,
+  fetchBody,
+  GUEST,
+  publishEvent,
+} from '../../server/test/support/fixtures.js';
 import { captureScreen, captureWhenVisible } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
@@ -63,4 +68,15 @@ test('a calendar whose only event has ended', async ({ device, server }) => {
 
   await device.launchApp(`/occurrences/${crypto.randomUUID()}`);
   await captureWhenVisible(device, 'This isn’t available', 'event-unavailable');
+});
+
+test('an event that is deleted after the feed listed it', async ({ device, server }) => {
+  const calendar = { ...LONG_CALENDAR, name: 'Casper Chapter' };
+  const { advisor, member, event } = await createEventFixture(server, {}, calendar);
+  await device.launchAppAs(member);
+  await expect(device.getText('Up next')).toBeVisible();
+  await fetchBody(server, advisor, 'DELETE', `/v1/events/${event.id}?baseVersion=1`);
+
+  await device.pressButton(/Up next/);
+  await captureWhenVisible(device, 'This date is no longer listed', 'event-unlisted');
 });

@@ -221,6 +221,17 @@ test('an unknown occurrence says that it is not available', async () => {
   expect(await screen.findByText('This isn’t available')).toBeVisible();
 });
 
+test('an occurrence that was removed after it was listed leads to its calendar', async () => {
+  const { api } = await launchTestApp('/', { occurrences: [buildOccurrence()] });
+  api.setHandler('getOccurrence', () => createErrorResponse(404, 'NOT_FOUND'));
+  await pressButton(/^Pancake Breakfast/);
+  await screen.findByText('This date is no longer listed');
+
+  await pressButton('See the calendar');
+
+  expect(await screen.findByRole('heading', { name: 'Cedar Falls Chapter' })).toBeVisible();
+});
+
 test('a guest who follows a members-only link can sign in', async () => {
   await launchTestApp(`/occurrences/${createId()}`, { session: 'guest' });
 

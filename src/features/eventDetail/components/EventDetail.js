@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, RowGroup } from '../../../components/ui/Card';
 import { LinkedText } from '../../../components/ui/LinkedText';
@@ -27,6 +28,7 @@ import { EventTopBar } from './EventTopBar';
 import { GoingSummaryRow } from './GoingSummaryRow';
 import { RsvpPanel } from './RsvpPanel';
 import { ScheduleCard } from './ScheduleCard';
+import { UnlistedNotice } from './UnlistedNotice';
 import { VenueMap } from './VenueMap';
 
 const SOURCE_LABELS = {
@@ -67,6 +69,14 @@ export function EventDetail({ occurrenceId, onDeleted }) {
   const { query, occurrence } = useOccurrence(occurrenceId);
   const { isShort } = useLayout();
   const { isPastHero, handleHeroLayout, handleScroll } = useHeroScroll();
+  const [shownCalendarId, setShownCalendarId] = useState(occurrence?.calendarId);
+  if (occurrence && occurrence.calendarId !== shownCalendarId) {
+    setShownCalendarId(occurrence.calendarId);
+  }
+
+  if (shownCalendarId && query.error?.code === 'NOT_FOUND') {
+    return <UnlistedNotice calendarId={shownCalendarId} />;
+  }
   if (!occurrence) return <QueryFallbackScreen query={query} skeleton={SKELETON} />;
 
   const rsvpPanel = <RsvpPanel occurrence={occurrence} />;
