@@ -111,7 +111,7 @@ test('an event that responds 404 leaves the cache and loses its reminder', async
 
   await pressButton(/^Pancake Breakfast/);
 
-  expect(await screen.findByText('This isn’t available')).toBeVisible();
+  expect(await screen.findByText('This date is no longer listed')).toBeVisible();
   await waitFor(async () => expect(await readDeviceText(app.adapters)).not.toContain('Pancake'));
 });
 
