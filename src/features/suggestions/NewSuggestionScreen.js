@@ -14,7 +14,7 @@ function NonMemberScreen({ calendarId }) {
     <EmptyStateScreen
       icon="lock-closed"
       title="Suggestions are for members"
-      message="Join this chapter to suggest changes to its events."
+      message="Join this chapter to suggest changes."
     >
       <Button label="See the calendar" onPress={() => router.replace(`/calendars/${calendarId}`)} />
     </EmptyStateScreen>

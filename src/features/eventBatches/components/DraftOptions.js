@@ -20,16 +20,24 @@ function describeDates(label, dates) {
   );
 }
 
-function describeExceptions({ parsedDraft, fields }) {
-  const { excludedDates = [], overrides = [] } = parsedDraft;
+function groupExceptionDates({ excludedDates = [], overrides = [] }) {
   const listOverrideDates = (isCancelled) =>
     overrides
       .filter((override) => Boolean(override.isCancelled) === isCancelled)
       .map(({ recurrenceDate }) => recurrenceDate);
+  return {
+    excludedDates,
+    changedDates: listOverrideDates(false),
+    cancelledDates: listOverrideDates(true),
+  };
+}
+
+function describeExceptions({ parsedDraft, fields }) {
+  const { excludedDates, changedDates, cancelledDates } = groupExceptionDates(parsedDraft);
   const lines = [
     describeDates('Skipped', excludedDates),
-    describeDates('Moved or changed', listOverrideDates(false)),
-    describeDates('Cancelled', listOverrideDates(true)),
+    describeDates('Moved or changed', changedDates),
+    describeDates('Cancelled', cancelledDates),
   ].filter(Boolean);
 
   const isRuleChanged =
@@ -41,6 +49,7 @@ function describeExceptions({ parsedDraft, fields }) {
 
 export function DraftOptions({ draft, onChange }) {
   const { fields } = draft;
+  const { excludedDates, cancelledDates } = groupExceptionDates(draft.parsedDraft);
   const exceptions = fields.rrule && describeExceptions(draft);
   return (
     <View className="-mx-4 -mb-4">
@@ -56,7 +65,7 @@ export function DraftOptions({ draft, onChange }) {
             rrule={fields.rrule}
             startDate={fields.startDate}
             timeZone={fields.timeZone}
-            excludedDates={draft.parsedDraft.excludedDates}
+            excludedDates={[...excludedDates, ...cancelledDates]}
             onChange={(rrule) => onChange({ rrule })}
           />
         )}
