@@ -18,7 +18,7 @@ import { useScreenInsets } from './screenInsets';
 import { SetOpenSheetCountContext } from './SheetHost';
 import { Text } from './Text';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
-import { SetSheetGuardCountContext, useGuardedClose } from './useSheetCloseGuard';
+import { SheetGuardContext, useGuardedClose } from './useSheetCloseGuard';
 
 const MAX_SHEET_WIDTH = 560;
 const TOP_MARGIN_RATIO = 0.015;
@@ -198,9 +198,9 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
       {...bounds}
     >
       <SheetScrollView>
-        <SetSheetGuardCountContext value={setGuardCount}>
+        <SheetGuardContext value={{ setGuardCount, requestClose }}>
           <SheetContent titleRef={titleRef} onClose={requestClose} {...contentProps} />
-        </SetSheetGuardCountContext>
+        </SheetGuardContext>
       </SheetScrollView>
     </SheetModal>
   );

@@ -2,17 +2,22 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { useConfirmation } from './ConfirmDialog';
 import { DISCARD_CONFIRMATION } from './useUnsavedChangesGuard';
 
-export const SetSheetGuardCountContext = createContext(null);
+export const SheetGuardContext = createContext(null);
 
 /** Makes the enclosing Sheet ask before the user closes it while `hasUnsavedChanges`. */
 export function useSheetCloseGuard(hasUnsavedChanges) {
-  const setGuardCount = useContext(SetSheetGuardCountContext);
+  const { setGuardCount } = useContext(SheetGuardContext);
 
   useEffect(() => {
     if (!hasUnsavedChanges) return undefined;
     setGuardCount((count) => count + 1);
     return () => setGuardCount((count) => count - 1);
   }, [hasUnsavedChanges, setGuardCount]);
+}
+
+/** Returns the enclosing Sheet's `requestClose`, which resolves to whether the sheet closed. */
+export function useRequestSheetClose() {
+  return useContext(SheetGuardContext).requestClose;
 }
 
 /** Sheet's side of the guard. `requestClose` calls `onClose`, after a confirmation if guarded. */
@@ -22,7 +27,9 @@ export function useGuardedClose(onClose) {
   const isGuarded = guardCount > 0;
 
   async function requestClose() {
-    if (!isGuarded || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
+    const isConfirmed = !isGuarded || (await requestConfirmation(DISCARD_CONFIRMATION));
+    if (isConfirmed) onClose();
+    return isConfirmed;
   }
 
   return { isGuarded, setGuardCount, requestClose };

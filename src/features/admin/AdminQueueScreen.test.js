@@ -66,6 +66,20 @@ test('the request of a youth is approved with the advisor that the admin names',
   });
 });
 
+test('opening a similar calendar asks before it drops typed text', async () => {
+  await launchAdminRoute('/admin', {
+    listPendingCalendarRequests: [youthRequest],
+    listSimilarCalendars: [{ id: createId(), name: 'Bluff Assembly', city: 'Elgin', state: 'IL' }],
+  });
+  await pressButton(/^Bluff City Assembly/);
+  await fillField('Advisor’s email', 'carol@example.org');
+
+  await pressButton(/^Bluff Assembly/);
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Advisor’s email')).toHaveDisplayValue('carol@example.org');
+});
+
 test('declining a request requires a reason', async () => {
   const { api } = await launchAdminRoute('/admin', { listPendingCalendarRequests: [youthRequest] });
   await pressButton(/^Bluff City Assembly/);

@@ -9,7 +9,10 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { OfflineChangesBar } from '../../../components/ui/OfflineBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { useSheetCloseGuard } from '../../../components/ui/useSheetCloseGuard';
+import {
+  useRequestSheetClose,
+  useSheetCloseGuard,
+} from '../../../components/ui/useSheetCloseGuard';
 import { useSubmission } from '../../../components/ui/useSubmission';
 import { joinDetails } from '../../../lib/text';
 import { SimilarCalendarsHint } from '../../calendarRequests/components/SimilarCalendarsHint';
@@ -34,6 +37,16 @@ function RequestDetails({ request: { requester, contactRole, address, note } }) 
       )}
     </RowGroup>
   );
+}
+
+function SimilarCalendars({ request }) {
+  const requestClose = useRequestSheetClose();
+
+  async function openRoute(path) {
+    if (await requestClose()) router.push(path);
+  }
+
+  return <SimilarCalendarsHint request={request} onOpen={openRoute} />;
 }
 
 function ApprovalForm({ request: { id, requester }, onDone }) {
@@ -102,16 +115,11 @@ function RequestDecision({ request, onDone }) {
 export function RequestSheet({ sheet: { item: request, isOpen, close } }) {
   if (!request) return null;
 
-  function openRoute(path) {
-    close();
-    router.push(path);
-  }
-
   return (
     <Sheet title={request.name} subtitle={describeGroup(request)} isOpen={isOpen} onClose={close}>
       <OfflineChangesBar />
       <RequestDetails request={request} />
-      <SimilarCalendarsHint request={request} onOpen={openRoute} />
+      <SimilarCalendars request={request} />
       <RequestDecision key={request.id} request={request} onDone={close} />
     </Sheet>
   );
