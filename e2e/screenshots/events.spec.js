@@ -53,6 +53,10 @@ test('managing events, and adding a poster to a draft', async ({ device, server 
   await device.fillField('Title', 'Spring Car Wash');
   await device.pressButton(/^Add a poster/);
   await captureScreen(device, 'poster-sources');
+  await device.page.context().grantPermissions([]);
+  await device.pressButton('Take a photo');
+  await device.getControl('button', 'Open Settings').waitFor();
+  await captureScreen(device, 'poster-camera-denied');
 
   const uploadRoute = new Promise((resolve) => {
     device.page.route('**/posters', resolve, { times: 1 });

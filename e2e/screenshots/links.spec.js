@@ -16,6 +16,14 @@ test('a link to an unknown route', async ({ device }) => {
   await captureScreen(device, 'not-found');
 });
 
+test('a screen that fails to render', async ({ device }) => {
+  const path = `/occurrences/${crypto.randomUUID()}`;
+  await device.page.route(`**/v1${path}`, (route) => route.fulfill({ json: {} }));
+  await device.launchAppAs(GUEST, path);
+  await expect(device.getControl('button', 'Try again')).toBeVisible();
+  await captureScreen(device, 'screen-error');
+});
+
 test('legal and account pages', async ({ device, server }) => {
   for (const [name, path] of Object.entries(WEB_PAGES)) {
     await device.page.goto(server.url + path);
