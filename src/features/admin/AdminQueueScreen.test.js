@@ -69,7 +69,15 @@ test('the request of a youth is approved with the advisor that the admin names',
 test('opening a similar calendar asks before it drops typed text', async () => {
   await launchAdminRoute('/admin', {
     listPendingCalendarRequests: [youthRequest],
-    listSimilarCalendars: [{ id: createId(), name: 'Bluff Assembly', city: 'Elgin', state: 'IL' }],
+    listSimilarCalendars: [
+      {
+        id: createId(),
+        name: 'Bluff Assembly',
+        organization: 'rainbow',
+        city: 'Elgin',
+        state: 'IL',
+      },
+    ],
   });
   await pressButton(/^Bluff City Assembly/);
   await fillField('Advisor’s email', 'carol@example.org');
