@@ -10,7 +10,7 @@ test('clearing a declined request after reading its reason brings back the Reque
   const { calendarId, advisor } = await createCalendarFixture(server, { visibility: 'members' });
   const requesterDevice = await addDevice();
   await requesterDevice.launchAppAs(await createUser(server), `/calendars/${calendarId}`);
-  await requesterDevice.pressButton('Request to join Test Chapter');
+  await requesterDevice.pressButton('Request to join Tallgrass Chapter');
   await requesterDevice.fillField('Note (optional)', 'New in town');
   await requesterDevice.pressButton('Send');
   await expect(requesterDevice.getText('Your request is pending')).toBeVisible();
@@ -20,7 +20,7 @@ test('clearing a declined request after reading its reason brings back the Reque
   await advisorDevice.pressButton('Manage');
   await advisorDevice.pressButton('Requests, 1 person wants to join');
   await expect(advisorDevice.getText('New in town')).toBeVisible();
-  await advisorDevice.pressButton('Decline Robin Tester');
+  await advisorDevice.pressButton('Decline Robin Turner');
   await advisorDevice.fillField('Reason', 'Visit a meeting first');
   await advisorDevice.pressButton('Decline request');
   await expect(advisorDevice.getControl('heading', 'Nobody is waiting')).toBeVisible();
@@ -29,7 +29,9 @@ test('clearing a declined request after reading its reason brings back the Reque
   await expect(requesterDevice.getText('Visit a meeting first')).toBeVisible();
   await requesterDevice.pressButton('Clear');
 
-  await expect(requesterDevice.getControl('button', 'Request to join Test Chapter')).toBeVisible();
+  await expect(
+    requesterDevice.getControl('button', 'Request to join Tallgrass Chapter'),
+  ).toBeVisible();
 });
 
 test('scanning a meeting invite joins at once', async ({ addDevice, server }) => {

@@ -32,7 +32,7 @@ test('a member suggests a time for one date, and the manager declines the diff w
   await expect(advisorDevice.getText('Give a reason for declining.')).toBeVisible();
   await advisorDevice.fillField('Reason', 'The hall closes at 11.');
   await advisorDevice.pressButton('Decline suggestion');
-  await expect(advisorDevice.getText('Declined by Ada Advisor')).toBeVisible();
+  await expect(advisorDevice.getText('Declined by Ada Albright')).toBeVisible();
   await expect(advisorDevice.page.getByRole('dialog')).toBeHidden();
 
   await memberDevice.pressButton('Back');
@@ -52,7 +52,7 @@ test('a stale suggestion applies after a re-diff and keeps the other edit', asyn
   await expect(device.getText('Applying this will notify 1 person.')).toBeVisible();
   await device.pressButton('Apply');
 
-  await expect(device.getText('Applied by Ada Advisor')).toBeVisible();
+  await expect(device.getText('Applied by Ada Albright')).toBeVisible();
   expect(await getOccurrence(server, fixture.member, fixture.occurrence.id)).toMatchObject({
     title: 'Waffle Breakfast',
     startTime: '09:00',

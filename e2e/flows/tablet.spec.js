@@ -69,7 +69,7 @@ test('a sheet that fills the window in both orientations stays inside it', async
   await device.applyVariant('tablet-portrait');
   await device.launchAppAs(advisor, `/calendars/${calendarId}/manage/offices/hand-over`);
   await device.pressButton('Choose, next Scribe');
-  await expect(device.getControl('radio', 'Ada Advisor')).toBeVisible();
+  await expect(device.getControl('radio', 'Ada Albright')).toBeVisible();
   await waitForStableDocument(device.page);
 
   await device.applyVariant('tablet-landscape');

@@ -5,6 +5,7 @@ import {
   fetchBody,
 } from '../../server/test/support/fixtures.js';
 import { requestCalendar } from '../../server/test/support/officeFixtures.js';
+import { createRoster } from '../support/roster.js';
 import { captureScreen, captureWhenVisible, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
@@ -128,10 +129,8 @@ test('a chapter with 200 members and nothing to review', async ({ device, server
     city: 'Bangor',
     state: 'ME',
   });
-  for (let index = 1; index <= 198; index += 1) {
-    const displayName = `Alexander Montgomery-Featherstonehaugh ${index}`;
-    await createMember(server, calendarId, { displayName, preset: 'serviceLead' });
-  }
+  await createRoster(server, calendarId, 197, { preset: 'serviceLead' });
+  await createMember(server, calendarId, { displayName: 'Zane Voss', email: 'zane@example.org' });
   await device.launchAppAs(advisor, `/calendars/${calendarId}/manage`);
   await device.pressButton('Hide the setup steps');
   await expect(device.getText('All caught up')).toBeVisible();
@@ -146,11 +145,11 @@ test('a chapter with 200 members and nothing to review', async ({ device, server
   await captureScreen(device, 'manage-events-empty');
   await device.pressButton('Back');
   await device.pressButton('Members, 200 active');
-  await expect(device.getControl('button', /^Ada Advisor/)).toBeVisible();
+  await expect(device.getControl('button', /^Ada Albright/)).toBeVisible();
   await captureScreen(device, 'manage-members-200');
 
-  await device.getControl('searchbox', 'Search members').fill('max');
-  await device.pressButton('Max Member');
+  await device.getControl('searchbox', 'Search members').fill('zane');
+  await device.pressButton('Zane Voss');
   await device.pressButton('Remove and block');
   await captureScreen(device, 'manage-member-remove');
   await device.pressButton('Block');

@@ -4,6 +4,7 @@ import {
   fetchBody,
   GUEST,
 } from '../../server/test/support/fixtures.js';
+import { createRoster } from '../support/roster.js';
 import { captureScreen, signInDemoUser } from '../support/screenshots.js';
 import { expect, test } from '../support/test.js';
 
@@ -90,9 +91,7 @@ test('a first slate among 200 members, one with a long name', async ({ device, s
   });
   const longName = 'Bartholomew Maximilian Featherstonehaugh-Villanueva III';
   await createMember(server, calendarId, { displayName: longName });
-  for (let number = 100; number < 297; number += 1) {
-    await createMember(server, calendarId, { displayName: `Member ${number}` });
-  }
+  await createRoster(server, calendarId, 197);
   await device.launchAppAs(advisor, `/calendars/${calendarId}/manage/offices`);
   await expect(device.getText('0 of 9 filled')).toBeVisible();
   await captureScreen(device, 'offices-vacant');
@@ -101,7 +100,7 @@ test('a first slate among 200 members, one with a long name', async ({ device, s
   await chooseOfficer(device, 'Master Councilor', longName);
   await captureScreen(device, 'hand-over-first');
   await device.pressButton('Choose, next Scribe');
-  await device.getControl('searchbox', 'Search members').fill('29');
+  await device.getControl('searchbox', 'Search members').fill('novak');
   await captureScreen(device, 'hand-over-search');
 });
 

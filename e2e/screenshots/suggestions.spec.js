@@ -50,7 +50,7 @@ test('applying a suggested poster', async ({ device, server }) => {
   await captureWhenVisible(device, 'New poster', 'suggestion-review-poster');
 
   await device.pressButton('Apply');
-  await captureWhenVisible(device, 'Applied by Ada Advisor', 'suggestion-applied');
+  await captureWhenVisible(device, 'Applied by Ada Albright', 'suggestion-applied');
 });
 
 test('making a suggestion', async ({ device, server }) => {

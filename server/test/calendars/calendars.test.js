@@ -23,7 +23,7 @@ test('the calendar list shows only the name, organization and city of a calendar
     items.find(({ id }) => id === calendarId),
     {
       id: calendarId,
-      name: 'Test Chapter',
+      name: 'Tallgrass Chapter',
       organization: 'demolay',
       city: 'Cedar Falls',
       state: 'IA',

@@ -101,7 +101,7 @@ test('a merge preview combines the draft with the stored event and names its edi
 
   assert.deepEqual(
     [fields.title, fields.startTime, editorName],
-    ['Brunch', '09:00', 'Ada Advisor'],
+    ['Brunch', '09:00', 'Ada Albright'],
   );
 });
 

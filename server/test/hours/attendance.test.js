@@ -35,8 +35,8 @@ test('the roster lists active members, with those who answered going first', asy
   assert.deepEqual(
     body.roster.map(({ displayName, answer, entry }) => [displayName, answer, entry]),
     [
-      ['Max Member', 'going', null],
-      ['Ada Advisor', null, null],
+      ['Max Meyer', 'going', null],
+      ['Ada Albright', null, null],
       ['Lee Lead', null, null],
     ],
   );

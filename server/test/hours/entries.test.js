@@ -77,7 +77,7 @@ test('a correction names both the recorder and the corrector', async () => {
 
   assert.deepEqual(
     [body.hours, body.recordedByName, body.correctedByName],
-    [3.25, 'Lee Lead', 'Ada Advisor'],
+    [3.25, 'Lee Lead', 'Ada Albright'],
   );
 });
 
@@ -162,9 +162,9 @@ test('a guardian gets their own totals and then those of each dependent', async 
     { userId: guardian.id, displayName: 'Pat Parent', totalHours: 0, calendars: [] },
     {
       userId: member.id,
-      displayName: 'Max Member',
+      displayName: 'Max Meyer',
       totalHours: 4,
-      calendars: [{ calendarId, calendarName: 'Test Chapter', termHours: 2.5, totalHours: 4 }],
+      calendars: [{ calendarId, calendarName: 'Tallgrass Chapter', termHours: 2.5, totalHours: 4 }],
     },
   ]);
 });

@@ -45,8 +45,8 @@ test('totals list every active member, most hours first', async () => {
       attendanceCount,
     ]),
     [
-      ['Max Member', 4, 2],
-      ['Ada Advisor', 0, 0],
+      ['Max Meyer', 4, 2],
+      ['Ada Albright', 0, 0],
       ['Lee Lead', 0, 0],
     ],
   );
@@ -121,16 +121,16 @@ test('the entries of one member include attendance without hours', async () => {
 test('the hours export has one row per entry with hours', async () => {
   assert.deepEqual(await exportRows(await createRecordedFixture(), 'hours'), [
     ['Date', 'Member', 'Activity', 'Hours', 'Recorded by', 'Corrected by'],
-    ['2027-02-20', 'Max Member', 'Raking leaves', '1.5', 'Lee Lead', ''],
-    ['2027-02-27', 'Max Member', 'Trail Cleanup', '2.5', 'Lee Lead', ''],
+    ['2027-02-20', 'Max Meyer', 'Raking leaves', '1.5', 'Lee Lead', ''],
+    ['2027-02-27', 'Max Meyer', 'Trail Cleanup', '2.5', 'Lee Lead', ''],
   ]);
 });
 
 test('the attendance export has one row per attendee and event', async () => {
   assert.deepEqual(await exportRows(await createRecordedFixture(), 'attendance'), [
     ['Date', 'Event', 'Member', 'Recorded by'],
-    ['2027-02-23', 'Stated Meeting', 'Max Member', 'Lee Lead'],
-    ['2027-02-27', 'Trail Cleanup', 'Max Member', 'Lee Lead'],
+    ['2027-02-23', 'Stated Meeting', 'Max Meyer', 'Lee Lead'],
+    ['2027-02-27', 'Trail Cleanup', 'Max Meyer', 'Lee Lead'],
   ]);
 });
 

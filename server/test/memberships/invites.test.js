@@ -108,7 +108,7 @@ test('a preview reveals no details of a members-only calendar', async () => {
 
   const { calendar } = (await previewInvite(invite.code)).body;
 
-  assert.deepEqual([calendar.name, calendar.address], ['Test Chapter', undefined]);
+  assert.deepEqual([calendar.name, calendar.address], ['Tallgrass Chapter', undefined]);
 });
 
 test('a code with a NUL character is not valid', async () => {

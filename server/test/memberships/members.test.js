@@ -39,7 +39,7 @@ test('manageMembers shows names without contact details', async () => {
 
   const [{ displayName, email, phone, isAdult }] = await listMembers(member, calendarId);
 
-  assert.deepEqual([displayName, email, phone, isAdult], ['Ada Advisor', null, null, null]);
+  assert.deepEqual([displayName, email, phone, isAdult], ['Ada Albright', null, null, null]);
 });
 
 test('a member is listed with the role of their current office', async () => {

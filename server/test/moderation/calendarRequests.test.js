@@ -76,7 +76,7 @@ test('the queue shows who made a request, without their birth date', async () =>
   const { requester, request } = await createRequestFixture({ age: 15 });
 
   assert.deepEqual((await findQueuedRequest(request)).requester, {
-    displayName: 'Robin Tester',
+    displayName: 'Robin Turner',
     email: requester.email,
     isAdult: false,
   });

@@ -152,7 +152,7 @@ for (const [description, isDismissed, runTime, expectedCount] of [
 }
 
 for (const [targetType, expected] of [
-  ['calendar', 'Test Chapter was taken down'],
+  ['calendar', 'Tallgrass Chapter was taken down'],
   ['event', 'Pancake Breakfast was taken down'],
 ]) {
   test(`an advisor is notified once of the takedown of their ${targetType}`, async () => {

@@ -106,7 +106,7 @@ test('iOS gets one push that both alerts and starts the background task', async 
     sound: 'default',
     collapse_id: id,
     title: CANCELLED_TITLE,
-    message: 'Sat, Mar 13, 8:00 AM CST\nTest Chapter',
+    message: 'Sat, Mar 13, 8:00 AM CST\nTallgrass Chapter',
     data: {
       tag: id,
       body: { notificationId: id, userId: member.id, path: `/occurrences/${occurrence.id}` },

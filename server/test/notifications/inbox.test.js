@@ -93,7 +93,7 @@ test('a suggestion notifies its reviewers', async () => {
 
   const [{ body, path }] = await listNotifications(server, advisor);
 
-  assert.equal(body, 'Max Member suggested a change to Pancake Breakfast.');
+  assert.equal(body, 'Max Meyer suggested a change to Pancake Breakfast.');
   assert.equal(path, `/suggestions/${suggestion.id}`);
 });
 

@@ -114,7 +114,7 @@ test('a member sees who answered', async () => {
   );
 
   assert.deepEqual(items, [
-    { userId: advisor.id, displayName: 'Ada Advisor', answer: 'going', guestCount: 1 },
+    { userId: advisor.id, displayName: 'Ada Albright', answer: 'going', guestCount: 1 },
   ]);
 });
 

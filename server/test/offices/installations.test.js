@@ -55,7 +55,7 @@ test('installing a successor ends the term of the holder on the day before', asy
 
   assert.deepEqual(await listTerms(fixture), [
     'Eli Brandt 2027-01-01 2027-03-31',
-    'Max Member 2027-04-01 2027-09-30',
+    'Max Meyer 2027-04-01 2027-09-30',
   ]);
 });
 
@@ -105,7 +105,7 @@ test('a hand-over also ends the term of an office that it leaves vacant', async 
   await postSlate(fixture, createSlate(fixture, APRIL_TERM, [1]));
 
   assert.deepEqual(await listTerms(fixture, 0), ['Eli Brandt 2027-01-01 2027-03-31']);
-  assert.deepEqual(await listTerms(fixture, 1), ['Max Member 2027-04-01 2027-09-30']);
+  assert.deepEqual(await listTerms(fixture, 1), ['Max Meyer 2027-04-01 2027-09-30']);
 });
 
 test('a hand-over does not extend a term that ends earlier', async () => {
@@ -115,7 +115,7 @@ test('a hand-over does not extend a term that ends earlier', async () => {
 
   assert.deepEqual(await listTerms(fixture), [
     'Eli Brandt 2027-01-01 2027-06-30',
-    'Max Member 2027-08-01 2028-01-31',
+    'Max Meyer 2027-08-01 2028-01-31',
   ]);
 });
 

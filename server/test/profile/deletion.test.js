@@ -73,7 +73,7 @@ for (const listName of ['members', 'offices']) {
       termEnd: '2027-06-30',
     });
     const url = `/v1/calendars/${calendarId}/${listName}`;
-    assert.match(await fetchJsonText(advisor, url), /Max Member/);
+    assert.match(await fetchJsonText(advisor, url), /Max Meyer/);
 
     await deleteAccount(member);
 

@@ -132,7 +132,7 @@ test('the author sees who declined and why', async () => {
 
   assert.deepEqual(
     [status, reviewerName, reason],
-    ['declined', 'Ada Advisor', 'The hall is booked'],
+    ['declined', 'Ada Albright', 'The hall is booked'],
   );
 });
 

@@ -41,7 +41,7 @@ export const getErrorResult = ({ statusCode, body }) => [statusCode, body.code];
 export async function createUser({ app, pool, adapters }, overrides = {}) {
   const now = adapters.clock.getTime();
   const email = `${crypto.randomUUID()}@example.org`;
-  const user = { displayName: 'Robin Tester', email, age: 30, ...overrides };
+  const user = { displayName: 'Robin Turner', email, age: 30, ...overrides };
   const id = await insertUserRecord(pool, user, now);
   return {
     ...user,
@@ -64,12 +64,12 @@ export async function createMember(server, calendarId, { preset, status, ...over
 /** Returns a public calendar in the Chicago zone: `{ calendarId, advisor, member }`. */
 export async function createCalendarFixture(server, overrides = {}) {
   const calendar = {
-    name: 'Test Chapter',
+    name: 'Tallgrass Chapter',
     organization: 'demolay',
     city: 'Cedar Falls',
     state: 'IA',
     address: '410 Alder St, Cedar Falls, IA',
-    description: 'A chapter for tests.',
+    description: 'Leadership, service and friendship.',
     meetingSchedule: 'Tuesdays at 7',
     visibility: 'public',
     ...overrides,
@@ -80,9 +80,9 @@ export async function createCalendarFixture(server, overrides = {}) {
     calendarId,
     advisor: await createMember(server, calendarId, {
       preset: 'advisor',
-      displayName: 'Ada Advisor',
+      displayName: 'Ada Albright',
     }),
-    member: await createMember(server, calendarId, { displayName: 'Max Member', age: 16 }),
+    member: await createMember(server, calendarId, { displayName: 'Max Meyer', age: 16 }),
   };
 }
 
