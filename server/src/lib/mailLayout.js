@@ -22,6 +22,10 @@ export function createParagraphBlock(text) {
   return { text, markup: html`<p style="${STYLES.paragraph}">${text}</p>` };
 }
 
+export function createBoldBlock(text) {
+  return { text, markup: html`<p style="${STYLES.paragraph}"><strong>${text}</strong></p>` };
+}
+
 export function createCodeBlock(code) {
   return { text: code, markup: html`<p style="${STYLES.code}">${code}</p>` };
 }

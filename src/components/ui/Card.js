@@ -38,8 +38,9 @@ export function RowGroupItem({ isFirst, isLast, children }) {
   const cornerClass = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`;
   return (
     <View className={`overflow-hidden bg-surface ${cornerClass}`}>
-      {!isFirst && <Divider />}
       {children}
+      {/* FlashList ignores a height change of one pixel, so this divider takes no space. */}
+      {!isFirst && <View className="absolute inset-x-0 top-0 h-px bg-surface-muted" />}
     </View>
   );
 }

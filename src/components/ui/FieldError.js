@@ -8,7 +8,7 @@ export function FieldError({ message }) {
   if (!message) return null;
 
   return (
-    <View accessible role="alert" className="shrink flex-row gap-1.5 px-1">
+    <View accessible role="alert" className="shrink flex-row items-center gap-1.5 px-1">
       <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="caption" weight="bold" color="danger" className="shrink">
         {message}

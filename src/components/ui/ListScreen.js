@@ -3,7 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
 import { ListCell } from './ListCell';
-import { ScreenFrame } from './ScreenFrame';
+import { FOOTER_OVERLAP, ScreenFrame } from './ScreenFrame';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -44,7 +44,7 @@ export function ListScreen({
         ListFooterComponent={
           <View className={`gap-3 py-3 ${CONTENT_COLUMN_CLASS}`}>{trailer}</View>
         }
-        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+        contentContainerStyle={{ paddingBottom: footer ? FOOTER_OVERLAP : bottom }}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { ScreenFrame } from './ScreenFrame';
+import { FOOTER_OVERLAP, ScreenFrame } from './ScreenFrame';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
 import { FOCUSED_FIELD_MARGIN } from './useFocusedInputScroll';
 import { useRefreshControl } from './useRefreshControl';
@@ -28,7 +28,7 @@ export function Screen({ topBar, hero, footer, onRefresh, onScroll, scrollRef, c
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onScroll={onScroll}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? FOOTER_OVERLAP : bottom }}
       >
         {hero}
         <View className={`grow gap-3 pb-4 ${CONTENT_COLUMN_CLASS}`}>{children}</View>

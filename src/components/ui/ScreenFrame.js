@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { FLOATING_SHADOW } from '../../theme/tokens';
+import { FLOATING_SHADOW, RADII } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { CONTENT_COLUMN_CLASS, useScreenInsets } from './screenInsets';
 
 const FOOTER_PADDING = 16;
+
+/** Content scrolls this far beneath the footer, so that it shows behind the rounded corners. */
+export const FOOTER_OVERLAP = RADII.hero;
 
 function Footer({ onLayout, children }) {
   const { bottom } = useScreenInsets();
@@ -35,7 +38,9 @@ export function ScreenFrame({ topBar, footer, isTopInset = true, onFooterLayout,
       style={{ paddingTop: isTopInset ? top : 0, paddingLeft: left, paddingRight: right }}
     >
       {topBar && <View className={`pb-2.5 ${CONTENT_COLUMN_CLASS}`}>{topBar}</View>}
-      <View className="flex-1">{children}</View>
+      <View className="flex-1" style={{ marginBottom: footer ? -FOOTER_OVERLAP : 0 }}>
+        {children}
+      </View>
       {footer && <Footer onLayout={onFooterLayout}>{footer}</Footer>}
     </View>
   );

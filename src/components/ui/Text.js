@@ -2,12 +2,20 @@ import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { useLayout } from '../../theme/useLayout';
 
 const NUMBER_WITH_UNIT = /(\d) (AM|PM|mi)\b/g;
 
-/** Keeps "7:00 PM" and "0.4 mi" on one line. */
-function insertNoBreakSpaces(child) {
-  return typeof child === 'string' ? child.replace(NUMBER_WITH_UNIT, '$1\u00a0$2') : child;
+/** In the compact layout, an address may wrap before its "@" instead of inside a word. */
+function EmailText({ text }) {
+  return useLayout().isCompact ? text.replaceAll('@', '\u200b@') : text;
+}
+
+/** Keeps "7:00 PM" and "0.4 mi" on one line, and lets an email address wrap. */
+function adjustLineBreaks(child) {
+  if (typeof child !== 'string') return child;
+  const text = child.replace(NUMBER_WITH_UNIT, '$1\u00a0$2');
+  return text.includes('@') ? <EmailText text={text} /> : text;
 }
 
 /** `variant`, `weight` and `color` are token names. `selectable` text is copied, so it stays as is. */
@@ -24,7 +32,7 @@ export function Text({ variant = 'body', weight, color = 'text', style, children
       style={textStyle}
       {...props}
     >
-      {props.selectable ? children : Children.map(children, insertNoBreakSpaces)}
+      {props.selectable ? children : Children.map(children, adjustLineBreaks)}
     </NativeText>
   );
 }

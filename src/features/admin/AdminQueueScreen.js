@@ -12,7 +12,7 @@ import { TopBar } from '../../components/ui/TopBar';
 import { useItemSheet } from '../../components/ui/useItemSheet';
 import { formatCount } from '../../lib/text';
 import { CalendarAvatar } from '../calendars/components/CalendarAvatar';
-import { REPORT_CATEGORY_LABELS } from '../reports/categories';
+import { isSafetyReport, REPORT_CATEGORY_LABELS } from '../reports/categories';
 import { useAdminQueue } from './api';
 import { AppointmentSheet } from './components/AppointmentSheet';
 import { ReportSheet } from './components/ReportSheet';
@@ -24,8 +24,6 @@ const getGroupRowProps = (group) => ({
   title: group.name,
   subtitle: describeGroup(group),
 });
-
-const isSafetyReport = (report) => report.category === 'safety';
 
 const getReportRowProps = (report) => ({
   leading: isSafetyReport(report) ? (

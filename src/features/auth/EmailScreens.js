@@ -45,7 +45,7 @@ export function PasswordResetScreen() {
       intent="passwordReset"
       overline="Reset password"
       title="Forgot your password?"
-      description="We’ll email you a link and a code, and then you choose a new one."
+      description="We’ll email you a link and a code. Use either to choose a new password."
     />
   );
 }

@@ -19,7 +19,7 @@ function createRuleConfirmation(retainedRules) {
   return {
     ...BUTTON_LABELS,
     title: 'Some dates won’t move',
-    message: `An earlier edit gave them their own repeat. To change it, edit one of them.\n\n${lines.join('\n')}`,
+    message: `These dates follow their own schedule. To change it, open one of them and edit it.\n\n${lines.join('\n')}`,
   };
 }
 

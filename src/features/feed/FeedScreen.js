@@ -47,10 +47,8 @@ function FollowedFeed() {
     const listedOccurrences = occurrences.filter(({ id }) => id !== omittedId);
     return createUpcomingRows(listedOccurrences, today);
   }, [occurrences, omittedId, today]);
-  const selection = useDetailSelection(
-    '/occurrences',
-    (featuredOccurrence ?? upcomingOccurrences[0])?.id,
-  );
+  const defaultOccurrence = isFiltered ? occurrences[0] : (featuredOccurrence ?? occurrences[0]);
+  const selection = useDetailSelection('/occurrences', defaultOccurrence?.id);
 
   const closeSearch = useCallback(() => {
     setIsSearching(false);

@@ -1,6 +1,7 @@
 import { formatList, getFirstName } from '../../lib/text';
 import { countGuests } from './familyRsvps';
 import { findRsvp } from './rsvps';
+import { hasEnded } from './schedule';
 
 const ANSWER_BADGES = {
   going: { label: 'Going', icon: 'checkmark', tone: 'success' },
@@ -38,8 +39,10 @@ export function listRsvpBadges(occurrence, family) {
   });
 }
 
-function listGoingCountBadges({ goingCount }) {
-  return goingCount > 0 ? [{ label: `${goingCount} going`, icon: 'people', tone: 'muted' }] : [];
+function listGoingCountBadges(occurrence) {
+  const { goingCount } = occurrence;
+  const label = `${goingCount} ${hasEnded(occurrence, Date.now()) ? 'said yes' : 'going'}`;
+  return goingCount > 0 ? [{ label, icon: 'people', tone: 'muted' }] : [];
 }
 
 /**

@@ -19,7 +19,7 @@ export function useDuplicateWarnings() {
   return {
     getExportWarning(calendarId) {
       return hasOverlap(calendarId, subscribedIds)
-        ? 'You have a subscription link for the same events. Skip this if you use it on this device.'
+        ? 'You already have a link for these events. If this device subscribes to it, you’ll see each one twice.'
         : null;
     },
 

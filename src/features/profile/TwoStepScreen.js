@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/ui/Card';
 import { FieldError } from '../../components/ui/FieldError';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { ListRow } from '../../components/ui/ListRow';
+import { SectionTitle } from '../../components/ui/Section';
 import { formatPhoneNumber } from '../../lib/phone';
 import { getAuthErrorMessage } from '../auth/messages';
 import { useDisableTwoStep, useEnableTwoStep } from './api';
@@ -51,6 +52,7 @@ function TwoStepSettings({ profile: { phone, smsOptOut, twoStep, needsTwoStepRev
           : 'Keeps your account yours, even if someone learns your password or reads your email.'
       }
     >
+      {twoStep && <SectionTitle>What you’ll lose</SectionTitle>}
       <TwoStepSummary phone={phone} />
       {smsOptOut && (
         <Banner

@@ -5,3 +5,5 @@ export const REPORT_CATEGORY_LABELS = {
   spam: 'Spam, or not a real group',
   other: 'Something else',
 };
+
+export const isSafetyReport = (report) => report.category === 'safety';

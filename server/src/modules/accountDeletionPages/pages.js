@@ -49,7 +49,7 @@ export function createConfirmationPage(linkToken) {
     message: CONSEQUENCES,
     content: html`<form method="post" action="/delete-account/confirm">
       <input type="hidden" name="linkToken" value="${linkToken}" />
-      <button class="button">Delete my account</button>
+      <button class="button danger">Delete my account</button>
     </form>`,
   };
 }
@@ -64,7 +64,7 @@ export function createSecondStepPage({ flowToken, errorCode }) {
       <label for="code">Code</label>
       <input id="code" name="code" autocomplete="one-time-code" required />
       ${renderError(errorCode)}
-      <button class="button">Delete my account</button>
+      <button class="button danger">Delete my account</button>
     </form>`,
   };
 }

@@ -1,4 +1,9 @@
-import { createButtonBlock, createParagraphBlock, renderMail } from '../../lib/mailLayout.js';
+import {
+  createBoldBlock,
+  createButtonBlock,
+  createParagraphBlock,
+  renderMail,
+} from '../../lib/mailLayout.js';
 import { createDigestMail } from '../digests/service.js';
 
 const CHANGE_MAIL_FOOTER =
@@ -7,11 +12,13 @@ const CHANGE_MAIL_FOOTER =
 function createChangeMail({ config }, { notification }) {
   if (!notification) return null;
   const { id, title, body, calendarName, path } = notification;
+  const [firstLine, ...otherLines] = body.split('\n');
   const content = renderMail(config, {
     subject: title,
     overline: calendarName,
     blocks: [
-      ...body.split('\n').map(createParagraphBlock),
+      createBoldBlock(firstLine),
+      ...otherLines.map(createParagraphBlock),
       createButtonBlock('Open in Trestle', config.PUBLIC_URL + path),
     ],
     footerBlocks: [createParagraphBlock(CHANGE_MAIL_FOOTER)],

@@ -2,10 +2,11 @@ import formbody from '@fastify/formbody';
 import { html } from '../../lib/html.js';
 import { sendMessagePage } from '../../lib/messagePage.js';
 import { idSchema } from '../../lib/schemas.js';
-import { PAGE_ROUTE_OPTIONS } from '../../lib/webPage.js';
+import { createAppUrl, PAGE_ROUTE_OPTIONS } from '../../lib/webPage.js';
 import { updateDigestToNone } from './repository.js';
 
 const OVERLINE = 'Email digest';
+const PROFILE_BUTTON = html`<a class="button" href="${createAppUrl('/profile')}">Open Profile</a>`;
 
 export default async function registerUnsubscribeRoutes(app) {
   await app.register(formbody);
@@ -26,12 +27,14 @@ export default async function registerUnsubscribeRoutes(app) {
         overline: OVERLINE,
         title: 'You’re unsubscribed',
         message: 'To get the digest again, open Profile in Trestle.',
+        content: PROFILE_BUTTON,
       });
     }
     return sendMessagePage(reply.code(404), {
       overline: OVERLINE,
       title: 'This link isn’t valid',
       message: 'Open Profile in Trestle to turn the digest off.',
+      content: PROFILE_BUTTON,
     });
   });
 }

@@ -15,8 +15,8 @@ export default async function registerTwoStepPageRoutes(app) {
       overline: OVERLINE,
       title: 'Keep two-step on?',
       message:
-        'Someone who can read your email asked to turn it off. If that wasn’t you, cancel the request.',
-      content: html`<form method="post"><button class="button">Cancel the request</button></form>`,
+        'Someone who can read your email asked to turn it off. If that wasn’t you, keep it on.',
+      content: html`<form method="post"><button class="button">Keep two-step on</button></form>`,
     }),
   );
 

@@ -13,7 +13,7 @@ import { useSubmission } from '../../../components/ui/useSubmission';
 import { formatInstant } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { PosterImage } from '../../occurrences/components/PosterImage';
-import { REPORT_CATEGORY_LABELS } from '../../reports/categories';
+import { isSafetyReport, REPORT_CATEGORY_LABELS } from '../../reports/categories';
 import { useDismissReport, useTakeDownTarget } from '../api';
 import { describeTarget, getAdminErrorMessage } from '../messages';
 
@@ -103,7 +103,8 @@ export function ReportSheet({ sheet: { item: report, isOpen, close } }) {
     <Sheet title="Report" subtitle={describeTarget(report)} isOpen={isOpen} onClose={close}>
       <OfflineChangesBar />
       <Banner
-        icon="flag"
+        icon={isSafetyReport(report) ? 'warning' : 'flag'}
+        tone={isSafetyReport(report) ? 'danger' : 'accentContainer'}
         title={REPORT_CATEGORY_LABELS[report.category]}
         message={report.note ? `“${report.note}”\n${byline}` : byline}
       />

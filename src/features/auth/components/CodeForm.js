@@ -11,7 +11,7 @@ import { formatCount } from '../../../lib/text';
 import { FONT_FAMILIES } from '../../../theme/tokens';
 import { extractPastedCode, normalizeCode, ONE_TIME_FORMAT, SECOND_STEP_FORMAT } from '../codes';
 import { getAuthErrorMessage } from '../messages';
-import { formatCountdown, useCountdown } from '../useCountdown';
+import { useCountdown } from '../useCountdown';
 import { ResendButton } from './ResendButton';
 
 const CODE_STYLE = {
@@ -49,7 +49,7 @@ function LockNotice({ lockSeconds }) {
         icon="lock-closed"
         tone="danger"
         title={title}
-        message={`You can try again in ${formatCountdown(lockSeconds)}.`}
+        message={`You can try again in ${formatCount(Math.ceil(lockSeconds / 60), 'minute')}.`}
       />
     </>
   );

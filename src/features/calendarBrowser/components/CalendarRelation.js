@@ -5,7 +5,7 @@ import { JoinButton } from '../../joining/components/JoinButton';
 import { MembershipBadge } from '../../joining/components/MembershipBadge';
 
 /** The family's relation to a calendar, as a badge that opens it or the button that changes it. */
-export function CalendarRelation({ calendar, onOpen }) {
+export function CalendarRelation({ calendar, isRowSelected, onOpen }) {
   const memberships = useFamily().flatMap(
     (person) => findPersonMembership(person, calendar.id) ?? [],
   );
@@ -20,5 +20,12 @@ export function CalendarRelation({ calendar, onOpen }) {
   }
   if (calendar.visibility === 'public') return <FollowButton calendar={calendar} />;
   // The key keeps a recycled row from carrying a typed note to another calendar.
-  return <JoinButton key={calendar.id} calendar={calendar} size="small" tone="muted" />;
+  return (
+    <JoinButton
+      key={calendar.id}
+      calendar={calendar}
+      size="small"
+      tone={isRowSelected ? 'surface' : 'muted'}
+    />
+  );
 }

@@ -39,7 +39,7 @@ export const CalendarRow = memo(function CalendarRow({
           className="shrink grow flex-row items-center gap-3 py-3 pl-4 pr-2"
           onPress={() => onOpen(calendar.id)}
         >
-          <CalendarAvatar calendar={calendar} />
+          <CalendarAvatar calendar={calendar} tone={isSelected ? 'accent' : undefined} />
           <View className="flex-1">
             <Text variant="headline">{calendar.name}</Text>
             <Text variant="caption" color="text-muted">
@@ -57,7 +57,7 @@ export const CalendarRow = memo(function CalendarRow({
               : 'py-1 pr-4'
           }
         >
-          <CalendarRelation calendar={calendar} onOpen={onOpen} />
+          <CalendarRelation calendar={calendar} isRowSelected={isSelected} onOpen={onOpen} />
         </View>
       </View>
     </RowGroupItem>

@@ -39,7 +39,11 @@ function AgendaSessionTimes({ session: { startDate, startTime, endDate, endTime 
       style={{ width: isCompact ? 'auto' : TIME_COLUMN_WIDTH * fontScale }}
     >
       <AgendaSessionText isEnded={isEnded}>{formatTime(startTime)}</AgendaSessionText>
-      <Text variant="caption" color="text-muted">
+      <Text
+        variant="caption"
+        color="text-muted"
+        className={isEnded ? 'line-through' : 'no-underline'}
+      >
         {isCompact && '– '}
         {endDay + formatTime(endTime)}
       </Text>

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { useAccount } from '../../../api/SessionProvider';
-import { EmptyStateScreen } from '../../../components/ui/EmptyStateScreen';
+import { NoticeScreen } from '../../../components/ui/NoticeScreen';
 import { QueryFallbackScreen } from '../../../components/ui/QueryFallbackScreen';
 import { SignInPromptScreen } from '../../../components/ui/SignInPrompt';
 import { useCalendar } from '../../calendars/api';
@@ -28,11 +29,13 @@ export function EditorGate({ calendarId, children }) {
   if (canEditEvents) return children(calendarQuery.data);
 
   return (
-    <EmptyStateScreen
+    <NoticeScreen
       hasCloseIcon
       icon="lock-closed"
       title="Editing isn’t available"
       message={`Only advisors and current officers of ${calendarQuery.data.name} can edit its events. Members can suggest a change from an event’s page.`}
+      actionLabel="See the calendar"
+      onAction={() => router.dismissTo(`/calendars/${calendarId}`)}
     />
   );
 }

@@ -10,7 +10,7 @@ export function PublishBar({ isPending, onDiscard, onPublish }) {
 
   return (
     <>
-      <FormErrorSummary />
+      {!isOffline && <FormErrorSummary />}
       <ButtonRow>
         <Button
           label="Discard"
@@ -22,8 +22,8 @@ export function PublishBar({ isPending, onDiscard, onPublish }) {
         <Button
           label={isUploading ? 'Uploading…' : 'Publish'}
           className="grow-[9]"
-          isDisabled={isOffline || isUploading}
-          isLoading={isPending}
+          isDisabled={isOffline}
+          isLoading={isPending || isUploading}
           onPress={onPublish}
         />
       </ButtonRow>

@@ -32,7 +32,7 @@ export function GuardianCodeCard({ dependent, invite: { code, expiresAt } }) {
           Works once, until {formatInstant(expiresAt)}
         </Text>
         <Text color="on-hero" className="pt-1 text-center">
-          They enter it under Family in their own account. Then you confirm it’s them.
+          The other guardian enters it under Family. Then you confirm it’s them.
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">

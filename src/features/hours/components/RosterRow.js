@@ -28,9 +28,13 @@ export function RosterRow({ row, isServiceEvent, onToggle, onSelectEntry }) {
             title={displayName}
             subtitle={describeStatus(member)}
             isSelected={isPresent}
-            isDisabled={isOffline}
+            disabled={isOffline}
             aria-busy={isSaving}
-            leading={<ChoiceIndicator isSelected={isPresent} />}
+            leading={
+              <View className={isOffline ? 'opacity-40' : 'opacity-100'}>
+                <ChoiceIndicator isSelected={isPresent} />
+              </View>
+            }
             trailing={null}
             onPress={() => onToggle(member)}
           />

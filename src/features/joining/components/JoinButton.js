@@ -5,6 +5,12 @@ import { openSignIn } from '../../../components/ui/SignInPrompt';
 import { findPersonMembership, useFamily } from '../../currentUser/family';
 import { JoinSheet } from './JoinSheet';
 
+function getLabel(candidates, family) {
+  if (candidates.length === family.length) return 'Request to join';
+  const hasDependent = candidates.some((person) => person.isDependent);
+  return hasDependent ? 'Add a family member' : 'Request to join yourself';
+}
+
 /**
  * Opens the join sheet, or sign-in for a guest. It is hidden once the whole family has asked.
  * Other props go to Button.
@@ -16,9 +22,7 @@ export function JoinButton({ calendar, ...buttonProps }) {
   const candidates = family.filter((person) => !findPersonMembership(person, calendar.id));
   if (family.length > 0 && candidates.length === 0) return null;
 
-  const isAddingDependent =
-    candidates.length < family.length && candidates.some((person) => person.isDependent);
-  const label = isAddingDependent ? 'Add a family member' : 'Request to join';
+  const label = getLabel(candidates, family);
   return (
     <>
       <Button

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { RowGroup } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -23,9 +24,9 @@ function ContactRow({ icon, text, url }) {
 function ContactGroup({ contact: { email, phone }, title }) {
   if (!email && !phone) return null;
   return (
-    <RowGroup>
+    <View>
       {title && (
-        <Text variant="caption" weight="bold" color="text-muted" className="px-4 py-2.5">
+        <Text variant="caption" weight="bold" color="text-muted" className="px-4 pt-3">
           {title}
         </Text>
       )}
@@ -33,15 +34,15 @@ function ContactGroup({ contact: { email, phone }, title }) {
       {phone && (
         <ContactRow icon="call-outline" text={formatPhoneNumber(phone)} url={`tel:${phone}`} />
       )}
-    </RowGroup>
+    </View>
   );
 }
 
 /** How to reach a member or requester, or their guardians, where the caller may see that. */
 export function ContactRows({ person }) {
-  if (person.guardians.length === 0) return <ContactGroup contact={person} />;
   return (
     <RowGroup>
+      {person.guardians.length === 0 && <ContactGroup contact={person} />}
       {person.guardians.map((guardian) => (
         <ContactGroup
           key={guardian.userId}

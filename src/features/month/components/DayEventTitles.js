@@ -11,7 +11,7 @@ function EventTitle({ occurrence }) {
     <View className="rounded-md px-1 py-0.5" style={{ backgroundColor: tint }}>
       <Text
         variant="tab"
-        numberOfLines={1}
+        numberOfLines={2}
         className={isScheduled(occurrence) ? 'no-underline' : 'line-through'}
         style={{ color }}
       >

@@ -11,11 +11,11 @@ import { countGoing, findRsvp } from '../rsvps';
 function formatGoingCount(occurrence, { userId, isShort }) {
   const { goingCount, rsvps } = occurrence;
   if (goingCount === 0) return 'Nobody is going yet';
-  if (isShort) return `${goingCount} going`;
+  if (isShort) return `${goingCount} going in all`;
   const ownCount = countGoing(rsvps);
   if (ownCount > 1) return `${goingCount} going, including your ${ownCount}`;
   const isGoing = findRsvp(occurrence, userId)?.answer === 'going';
-  return isGoing ? `${goingCount} going, including you` : `${goingCount} going`;
+  return isGoing ? `${goingCount} going, including you` : `${goingCount} going in all`;
 }
 
 export function GoingCount({ occurrence: storedOccurrence, isShort = false, className }) {

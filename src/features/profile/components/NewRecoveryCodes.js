@@ -7,6 +7,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFeedback } from '../../../components/ui/useFeedback';
 import { useUnsavedChangesGuard } from '../../../components/ui/useUnsavedChangesGuard';
 import { navigateBack } from '../../../lib/navigation';
+import { useLayout } from '../../../theme/useLayout';
 import { useShareText } from '../../sharing/useShare';
 
 const LEAVE_CONFIRMATION = {
@@ -21,6 +22,7 @@ const formatRecoveryCode = (code) => `${code.slice(0, 5)}-${code.slice(5)}`;
 /** The one showing of a new set of recovery codes. */
 export function NewRecoveryCodes({ recoveryCodes }) {
   const { sharing } = useAdapters();
+  const { isCompact } = useLayout();
   const shareText = useShareText();
   const { reportSuccess } = useFeedback();
   const disableGuard = useUnsavedChangesGuard(true, LEAVE_CONFIRMATION);
@@ -46,7 +48,7 @@ export function NewRecoveryCodes({ recoveryCodes }) {
       <Card>
         <View className="-m-1 flex-row flex-wrap">
           {codes.map((code) => (
-            <View key={code} className="w-1/2 p-1">
+            <View key={code} className={isCompact ? 'w-full p-1' : 'w-1/2 p-1'}>
               <View className="grow rounded-field bg-background py-3">
                 <Text
                   selectable

@@ -11,11 +11,11 @@ export function SaveBar({ mutation, onSave, onDiscard }) {
     <>
       <OfflineBar message="Go online to save your changes" />
       <FieldError message={mutation.error && getErrorMessage(mutation.error)} />
-      <View className="flex-row gap-2 pb-3">
-        <Button label="Undo" tone="muted" onPress={onDiscard} />
+      <View className="flex-row flex-wrap gap-2 pb-3">
+        <Button label="Undo" tone="muted" className="grow" onPress={onDiscard} />
         <Button
           label="Save changes"
-          className="flex-1"
+          className="grow-[9]"
           isDisabled={isOffline}
           isLoading={mutation.isPending}
           onPress={onSave}

@@ -75,8 +75,8 @@ export function SendBar({ draft: { store, deleteDraft }, creation }) {
           label={isUploading ? 'Uploading…' : 'Send'}
           accessibilityLabel={isUploading ? undefined : 'Send suggestion'}
           className="grow-[9]"
-          isDisabled={isOffline || isUploading}
-          isLoading={creation.isPending}
+          isDisabled={isOffline}
+          isLoading={creation.isPending || isUploading}
           onPress={sendSuggestion}
         />
       </ButtonRow>

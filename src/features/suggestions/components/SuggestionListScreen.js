@@ -40,7 +40,7 @@ function SuggestionRow({ suggestion, isOwnList }) {
           {byline}
         </Text>
       </View>
-      {!badge && <Icon name="chevron-forward" size={18} />}
+      <Icon name="chevron-forward" size={18} />
     </Touchable>
   );
 }
