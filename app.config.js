@@ -3,7 +3,7 @@ const { version } = require('./package.json');
 const { COLORS } = require('./src/theme/tokens');
 
 // Both stores need a higher number for each upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const { name, applicationId, isRelease } = getVariant(process.env);
 const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
