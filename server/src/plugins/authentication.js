@@ -1,7 +1,11 @@
 import fastifyPlugin from 'fastify-plugin';
 import { createGuestCaller } from '../lib/caller.js';
 import { ForbiddenError, UnauthorizedError } from '../lib/errors.js';
-import { authenticateToken, hasRecentSignIn } from '../modules/authSessions/service.js';
+import {
+  authenticateToken,
+  createAuthSessionLoader,
+  hasRecentSignIn,
+} from '../modules/authSessions/service.js';
 import { createTokenSigner } from '../modules/authSessions/tokenSigner.js';
 
 /**
@@ -10,6 +14,7 @@ import { createTokenSigner } from '../modules/authSessions/tokenSigner.js';
  */
 export default fastifyPlugin(async (app) => {
   app.decorate('tokenSigner', createTokenSigner(app.config.JWT_SECRET));
+  app.decorate('authSessionLoader', createAuthSessionLoader(app.pool));
   app.decorateRequest('caller', null);
 
   app.addHook('onRequest', async (request) => {
@@ -17,7 +22,7 @@ export default fastifyPlugin(async (app) => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 
     if (token) {
-      request.caller = await authenticateToken(app.pool, app.tokenSigner, { token, now });
+      request.caller = await authenticateToken(app, { token, now });
     } else if (request.routeOptions.config.isPublic || request.is404) {
       request.caller = createGuestCaller(now);
     } else {

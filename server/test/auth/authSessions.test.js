@@ -16,6 +16,21 @@ test('a token fails as soon as its device signs out', async () => {
   assert.equal(await getProfileStatus(server, user), 401);
 });
 
+test('simultaneous requests each get the user of their own token', async () => {
+  const users = await Promise.all([createUser(server), createUser(server), createUser(server)]);
+  const [first, signedOut, second] = users;
+  await server.request(signedOut, 'POST', '/v1/auth/sign-out');
+
+  const responses = await Promise.all(
+    [second, signedOut, first, second].map((user) => server.request(user, 'GET', '/v1/me')),
+  );
+
+  assert.deepEqual(
+    responses.map(({ body }) => body.id ?? body.code),
+    [second.id, 'UNAUTHENTICATED', first.id, second.id],
+  );
+});
+
 test('a token signed with another secret is rejected', async () => {
   const user = await createUser(server);
   const otherSigner = createTokenSigner('another secret');

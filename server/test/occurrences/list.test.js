@@ -7,6 +7,7 @@ import {
   createUser,
   fetchBody,
   getErrorResult,
+  getOccurrence,
   GUEST,
   listOccurrences,
   publishEvent,
@@ -157,4 +158,17 @@ test('a page has exactly the fields and formats of its schema', async () => {
   assert.deepEqual(page, occurrencePageSchema.parse(page));
   assert.equal(page.items[0].title, title);
   assert.equal(page.items[0].rescheduledFrom, '2027-03-13T14:00:00.000Z');
+});
+
+test('an occurrence read by its id equals its item in a page', async () => {
+  const { member, occurrence } = await createEventFixture(server, { rrule: 'FREQ=DAILY;COUNT=2' });
+  const rsvpUrl = `/v1/occurrences/${occurrence.id}/rsvps/${member.id}`;
+  await fetchBody(server, member, 'PUT', rsvpUrl, { answer: 'going' });
+  await fetchBody(server, member, 'PUT', `/v1/me/bookmarks/${occurrence.id}`);
+  const items = await listOccurrences(server, member);
+
+  const details = await Promise.all(items.map(({ id }) => getOccurrence(server, member, id)));
+
+  assert.equal(details.length, 2);
+  assert.deepEqual(details, items);
 });

@@ -17,7 +17,7 @@ const OTHER_LIST_IDS = [
   'getSubscriptionFeed',
 ];
 const GAZETTEER_LIST_IDS = ['searchPlaces', 'suggestAddresses'];
-const QUERY_STRINGS = { listSimilarCalendars: '?organization=demolay&name=Test' };
+const QUERY_STRINGS = { listSimilarCalendars: '?organization=demolay&name=Tallgrass' };
 
 function isDatabaseList({ method, operationId, responses }) {
   if (method !== 'get' || GAZETTEER_LIST_IDS.includes(operationId)) return false;

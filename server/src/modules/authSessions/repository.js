@@ -8,17 +8,19 @@ export async function insertAuthSession(client, { userId, deviceName, now }) {
   return rows[0].id;
 }
 
-export async function findAuthSession(client, authSessionId) {
+/** Returns the auth session of each id, in order, or undefined for one that has ended. */
+export async function findAuthSessions(client, authSessionIds) {
   const { rows } = await client.query({
-    name: 'findAuthSession',
-    text: `select s.user_id as "userId", u.is_admin as "isAdmin",
+    name: 'findAuthSessions',
+    text: `select s.id, s.user_id as "userId", u.is_admin as "isAdmin",
              s.authenticated_at as "authenticatedAt", s.last_used_at as "lastUsedAt"
            from auth_sessions s
            join users u on u.id = s.user_id
-           where s.id = $1 and u.deleted_at is null`,
-    values: [authSessionId],
+           where s.id = any ($1) and u.deleted_at is null`,
+    values: [authSessionIds],
   });
-  return rows[0];
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return authSessionIds.map((id) => rowsById.get(id));
 }
 
 export async function updateLastUsedAt(client, authSessionId, now) {

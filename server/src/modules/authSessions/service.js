@@ -1,9 +1,10 @@
+import DataLoader from 'dataloader';
 import { UnauthorizedError } from '../../lib/errors.js';
 import { createPage, decodeCursor } from '../../lib/pagination.js';
 import { idSchema } from '../../lib/schemas.js';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time.js';
 import {
-  findAuthSession,
+  findAuthSessions,
   insertAuthSession,
   listAuthSessionRows,
   updateAuthenticatedAt,
@@ -51,10 +52,18 @@ export async function listAuthSessions(client, caller, { cursor, limit }) {
   return createPage(rows, limit, (row) => row.id);
 }
 
+/** The requests of one event loop iteration share a query. Nothing is cached. */
+export function createAuthSessionLoader(pool) {
+  return new DataLoader((authSessionIds) => findAuthSessions(pool, authSessionIds), {
+    cache: false,
+    batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
+  });
+}
+
 /** @returns {Promise<import('../../lib/caller.js').Caller>} */
-export async function authenticateToken(client, tokenSigner, { token, now }) {
+export async function authenticateToken({ pool, tokenSigner, authSessionLoader }, { token, now }) {
   const claims = tokenSigner.verifyToken(TOKEN_AUDIENCE, token);
-  const authSession = claims && (await findAuthSession(client, claims.sid));
+  const authSession = claims && (await authSessionLoader.load(claims.sid));
   if (!authSession) {
     throw new UnauthorizedError('UNAUTHENTICATED', 'Bearer token names no active auth session');
   }
@@ -63,7 +72,7 @@ export async function authenticateToken(client, tokenSigner, { token, now }) {
   if (idleMs > IDLE_TIMEOUT_MS) {
     throw new UnauthorizedError('UNAUTHENTICATED', 'Auth session expired after 180 idle days');
   }
-  if (idleMs > LAST_USED_PRECISION_MS) await updateLastUsedAt(client, claims.sid, now);
+  if (idleMs > LAST_USED_PRECISION_MS) await updateLastUsedAt(pool, claims.sid, now);
 
   const { userId, isAdmin, authenticatedAt } = authSession;
   return { userId, isAdmin, authenticatedAt, authSessionId: claims.sid, now };

@@ -17,12 +17,19 @@ export const FAMILY_RSVPS = `(
   where user_id = any (array(select dependent_id from guardianships where guardian_id = $1) || $1)
 ) family_rsvps`;
 
-// The `in` test is hashed once per query, so only answered occurrences cost an index lookup.
-const RSVPS = `
-  case when o.id in (select occurrence_id from ${FAMILY_RSVPS}) then (
-    select json_agg(json_build_object('userId', user_id, 'answer', answer, 'guestCount', guest_count))
-    from ${FAMILY_RSVPS} where occurrence_id = o.id
-  ) else '[]' end`;
+const RSVPS = `(
+  select coalesce(
+    json_agg(json_build_object('userId', user_id, 'answer', answer, 'guestCount', guest_count)), '[]')
+  from ${FAMILY_RSVPS} where occurrence_id = o.id)`;
+
+const VIEWER_COLUMNS = `
+  ${RSVPS} as rsvps,
+  exists (select from bookmarks where user_id = $1 and occurrence_id = o.id) as "isBookmarked"`;
+
+// Each `in` test is hashed once per query, so only answered occurrences cost an index lookup.
+const PAGE_VIEWER_COLUMNS = `
+  case when o.id in (select occurrence_id from ${FAMILY_RSVPS}) then ${RSVPS} else '[]' end as rsvps,
+  o.id in (select occurrence_id from bookmarks where user_id = $1) as "isBookmarked"`;
 
 const formatTime = (column) => `left(${column}::text, 5)`;
 const formatInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -47,8 +54,9 @@ const OCCURRENCE_COLUMNS = `
   ${formatInstant('o.rescheduled_from')} as "rescheduledFrom",
   o.rescheduled_from_date as "rescheduledFromDate",
   ${formatTime('o.rescheduled_from_time')} as "rescheduledFromTime",
-  o.going_count as "goingCount", ${RSVPS} as rsvps,
-  o.id in (select occurrence_id from bookmarks where user_id = $1) as "isBookmarked"`;
+  o.going_count as "goingCount"`;
+
+const ALL_COLUMNS = `${OCCURRENCE_COLUMNS}, ${VIEWER_COLUMNS}, ${EVENT_COLUMNS}`;
 
 const EVENT_JOINS = `
   join events e on e.id = o.event_id
@@ -56,13 +64,21 @@ const EVENT_JOINS = `
   left join posters p
     on p.id = case when o.overrides ? 'posterUrl' then o.override_poster_id else e.poster_id end`;
 
+/** Returns the `Occurrence` with the id $2 as JSON text, if the viewer may see it. */
+export const SINGLE_OCCURRENCE_SQL = `
+  select row_to_json(fields)::text as json
+  from occurrences o ${EVENT_JOINS}
+  join calendar_viewers v on v.calendar_id = o.calendar_id and v.user_id = $1
+  cross join lateral (select ${ALL_COLUMNS}) fields
+  where o.id = $2 and is_event_visible(e.visibility, e.taken_down_at, v.is_member)`;
+
 /**
  * Builds the query that returns whole `Occurrence` objects in start order. `rowSql` selects rows of
  * `occurrences` and must leave out those that the viewer may not see.
  */
 export function createOccurrenceSql(rowSql) {
   return `
-    select ${OCCURRENCE_COLUMNS}, ${EVENT_COLUMNS}
+    select ${ALL_COLUMNS}
     from (${rowSql}) o ${EVENT_JOINS}
     order by o.starts_at, o.id`;
 }
@@ -77,7 +93,8 @@ export function createOccurrenceJsonSql(rowSql) {
     from (
       select o.event_id, o.overrides, o.override_poster_id,
         string_agg(row_to_json(fields)::text, E'\\n') as json_lines
-      from (${rowSql}) o cross join lateral (select ${OCCURRENCE_COLUMNS}) fields
+      from (${rowSql}) o
+      cross join lateral (select ${OCCURRENCE_COLUMNS}, ${PAGE_VIEWER_COLUMNS}) fields
       group by o.event_id, o.overrides, o.override_poster_id
     ) o ${EVENT_JOINS}
     cross join lateral (select ${EVENT_COLUMNS}) fields`;

@@ -1,9 +1,9 @@
 import { MAX_OCCURRENCE_DAY_COUNT } from '../recurrence/schedule.js';
 import {
   createOccurrenceJsonSql,
-  createOccurrenceSql,
   DESCRIPTION,
   IS_VISIBLE,
+  SINGLE_OCCURRENCE_SQL,
   TITLE,
   TYPE,
   VENUE,
@@ -77,10 +77,6 @@ const BOOKMARK_PAGE_SQL = createOccurrenceJsonSql(`
   where b.user_id = $1 and ${IS_IN_PAGE_RANGE} and ${IS_VISIBLE}
   order by o.starts_at, o.id limit $6`);
 
-const SINGLE_OCCURRENCE_SQL = `
-  select row_to_json(occurrence) as occurrence
-  from (${createOccurrenceSql(`select * from occurrences o where o.id = $2 and ${IS_VISIBLE}`)}) occurrence`;
-
 export function listPageValues({ userId, fromDate, toDate = LAST_DATE, afterKey, limit }) {
   const [afterStartsAt, afterId] = afterKey ?? [null, null];
   return [userId, fromDate, toDate, afterStartsAt, afterId, limit];
@@ -115,13 +111,18 @@ export async function listBookmarkedOccurrences(client, page) {
   return rows;
 }
 
-export async function findVisibleOccurrence(client, { occurrenceId, userId }) {
+export async function findVisibleOccurrenceJson(client, { occurrenceId, userId }) {
   const { rows } = await client.query({
     name: 'findVisibleOccurrence',
     text: SINGLE_OCCURRENCE_SQL,
     values: [userId, occurrenceId],
   });
-  return rows[0]?.occurrence;
+  return rows[0]?.json;
+}
+
+export async function findVisibleOccurrence(client, query) {
+  const json = await findVisibleOccurrenceJson(client, query);
+  return json && JSON.parse(json);
 }
 
 /**

@@ -4,7 +4,7 @@ import {
   occurrenceQuerySchema,
   occurrenceSchema,
 } from './schemas.js';
-import { getOccurrence, listOccurrencesAsJson } from './service.js';
+import { getOccurrenceAsJson, listOccurrencesAsJson } from './service.js';
 
 export default async function registerOccurrenceRoutes(app) {
   app.get('/v1/occurrences', {
@@ -27,6 +27,9 @@ export default async function registerOccurrenceRoutes(app) {
       params: occurrenceParamsSchema,
       response: { 200: occurrenceSchema },
     },
-    handler: ({ caller, params }) => getOccurrence(app.pool, caller, params.occurrenceId),
+    handler({ caller, params }, reply) {
+      reply.type('application/json');
+      return getOccurrenceAsJson(app.pool, caller, params.occurrenceId);
+    },
   });
 }

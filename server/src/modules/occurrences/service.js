@@ -9,7 +9,7 @@ import {
 import { getLocalDate, requireValidDateRange } from '../../lib/time.js';
 import { serializeOccurrences } from './occurrenceSql.js';
 import {
-  findVisibleOccurrence,
+  findVisibleOccurrenceJson,
   listBookmarkedOccurrences,
   listCalendarOccurrences,
   lockOccurrenceRow,
@@ -46,10 +46,14 @@ export async function listOccurrences(client, caller, query) {
   return JSON.parse(await listOccurrencesAsJson(client, caller, query));
 }
 
+export async function getOccurrenceAsJson(client, { userId }, occurrenceId) {
+  const json = await findVisibleOccurrenceJson(client, { occurrenceId, userId });
+  if (!json) throw new NotFoundError('Occurrence', occurrenceId);
+  return json;
+}
+
 export async function getOccurrence(client, caller, occurrenceId) {
-  const occurrence = await findVisibleOccurrence(client, { occurrenceId, userId: caller.userId });
-  if (!occurrence) throw new NotFoundError('Occurrence', occurrenceId);
-  return occurrence;
+  return JSON.parse(await getOccurrenceAsJson(client, caller, occurrenceId));
 }
 
 /** Returns the occurrence, which other rows may then reference for the rest of the transaction. */
