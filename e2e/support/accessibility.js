@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { waitForStableDocument } from './variants.js';
 
 const MAX_HTML_LENGTH = 160;
 // Landmarks and the tab key's order exist in a browser only.
@@ -15,12 +16,19 @@ async function runAxe(builder) {
   return violations.map(formatViolation);
 }
 
+/** A toast that fades during a run has low contrast, so violations are confirmed once it is gone. */
+async function runAxeUntilStable(page, builder) {
+  if ((await runAxe(builder)).length === 0) return [];
+  await waitForStableDocument(page);
+  return runAxe(builder);
+}
+
 const createBuilder = (page) => new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
 
 export function listViolations(page) {
-  return runAxe(createBuilder(page).disableRules(BROWSER_ONLY_RULES));
+  return runAxeUntilStable(page, createBuilder(page).disableRules(BROWSER_ONLY_RULES));
 }
 
 export function listContrastViolations(page) {
-  return runAxe(createBuilder(page).withRules('color-contrast'));
+  return runAxeUntilStable(page, createBuilder(page).withRules('color-contrast'));
 }
