@@ -29,7 +29,7 @@ export function ScreenErrorBoundary({ retry }) {
     <ErrorScreen
       topBar={<TopBar />}
       title="This screen ran into a problem"
-      message="What you’ve saved is safe. Try again, or go back."
+      message="What you’ve saved is safe."
       onRetry={retry}
     />
   );
